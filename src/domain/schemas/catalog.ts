@@ -1,0 +1,113 @@
+import { z } from "zod";
+import { idSchema, levelSchema, timestampSchema } from "./fields";
+import { mediaFileSchema } from "./media";
+
+export const areaSchema = z.object({ id: idSchema, name: z.string() });
+export type Area = z.infer<typeof areaSchema>;
+
+export const lessonTypeSchema = z.enum(["video", "quiz", "simulation", "caseStudy"]);
+export type LessonType = z.infer<typeof lessonTypeSchema>;
+
+export const programStatusSchema = z.enum(["draft", "published", "archived"]);
+export type ProgramStatus = z.infer<typeof programStatusSchema>;
+
+export const programSchema = z.object({
+  id: idSchema,
+  title: z.string(),
+  description: z.string(),
+  outcomes: z.array(z.string()),
+  areaIds: z.array(idSchema),
+  level: levelSchema,
+  hours: z.number(),
+  status: programStatusSchema,
+  publishedAt: timestampSchema.nullable(),
+  moduleOrder: z.array(idSchema),
+});
+export type Program = z.infer<typeof programSchema>;
+
+export const moduleSchema = z.object({
+  id: idSchema,
+  programId: idSchema,
+  title: z.string(),
+  lessonOrder: z.array(idSchema),
+});
+export type Module = z.infer<typeof moduleSchema>;
+
+export const quizSettingsSchema = z.object({ passPercent: z.number(), maxAttempts: z.number() });
+export type QuizSettings = z.infer<typeof quizSettingsSchema>;
+
+export const questionKindSchema = z.enum(["single", "multi", "trueFalse"]);
+export const questionSchema = z.object({
+  id: idSchema,
+  lessonId: idSchema,
+  kind: questionKindSchema,
+  text: z.string(),
+  options: z.array(z.string()),
+  correct: z.array(z.number()),
+  points: z.number(),
+});
+export type Question = z.infer<typeof questionSchema>;
+
+/** A lesson as outlines show it. `sizeBytes` is the size of its files. */
+export const lessonSchema = z.object({
+  id: idSchema,
+  moduleId: idSchema,
+  programId: idSchema,
+  type: lessonTypeSchema,
+  title: z.string(),
+  mediaPath: z.string().optional(),
+  durationSec: z.number().optional(),
+  body: z.string().optional(),
+  attachmentPaths: z.array(z.string()).optional(),
+  quizSettings: quizSettingsSchema.optional(),
+  sizeBytes: z.number(),
+  version: z.number(),
+});
+export type Lesson = z.infer<typeof lessonSchema>;
+
+/** One version of a lesson with all that it takes to open it, the answer key included. */
+export const packagedLessonSchema = lessonSchema.extend({
+  files: z.array(mediaFileSchema),
+  questions: z.array(questionSchema).optional(),
+});
+export type PackagedLesson = z.infer<typeof packagedLessonSchema>;
+
+/** `modules` and `lessons` are in the order in which they are taken. */
+export const packageSchema = z.object({
+  program: programSchema,
+  modules: z.array(moduleSchema),
+  lessons: z.array(packagedLessonSchema),
+});
+export type Package = z.infer<typeof packageSchema>;
+
+export const assignmentSchema = z.object({
+  id: idSchema,
+  programId: idSchema,
+  title: z.string(),
+  dueAt: timestampSchema,
+});
+export type Assignment = z.infer<typeof assignmentSchema>;
+
+export const schoolEventSchema = z.object({
+  id: idSchema,
+  title: z.string(),
+  startsAt: timestampSchema,
+  areaIds: z.array(idSchema),
+  programId: idSchema.optional(),
+});
+export type SchoolEvent = z.infer<typeof schoolEventSchema>;
+
+/** `GET /programs/:id`. `sizeBytes` counts a file once, however many lessons use it. */
+export const programDetailSchema = programSchema.extend({
+  modules: z.array(moduleSchema.extend({ lessons: z.array(lessonSchema) })),
+  assignments: z.array(assignmentSchema),
+  sizeBytes: z.number(),
+});
+export type ProgramDetail = z.infer<typeof programDetailSchema>;
+
+/** `GET /agenda`: the future deadlines and events that concern the caller, soonest first. */
+export const agendaSchema = z.object({
+  assignments: z.array(assignmentSchema.extend({ programTitle: z.string() })),
+  events: z.array(schoolEventSchema),
+});
+export type Agenda = z.infer<typeof agendaSchema>;

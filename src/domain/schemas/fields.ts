@@ -1,0 +1,50 @@
+import { z } from "zod";
+import { countChars } from "../text";
+
+/** PostgreSQL stores neither NUL nor half of a surrogate pair. */
+const UNSTORABLE = /[\0\p{Surrogate}]/u;
+
+/** Text kept exactly as typed. A custom issue's `params.code` is the key of the app's message for it. */
+export function verbatimText(maxChars: number) {
+  return z
+    .string()
+    .refine((text) => !UNSTORABLE.test(text), {
+      message: "Holds a character that cannot be stored. Type it again instead of pasting it.",
+      params: { code: "unstorable" },
+    })
+    .refine((text) => text.length <= maxChars || countChars(text) <= maxChars, {
+      message: `Use at most ${maxChars} characters.`,
+      params: { code: "tooLong", max: maxChars },
+    });
+}
+
+/** Text of several lines, with one kind of line break and no space around it. */
+export function paragraphs(maxChars: number) {
+  return z
+    .string()
+    .overwrite((text) => text.normalize("NFC").replace(/\r\n?/g, "\n").trim())
+    .check(...(verbatimText(maxChars).def.checks ?? []));
+}
+
+/** A required single line, such as a title or a name. Pasted line breaks and runs of spaces become one space. */
+export function singleLine(maxChars: number) {
+  return z
+    .string()
+    .overwrite((text) => text.replace(/\s+/g, " "))
+    .check(...(paragraphs(maxChars).def.checks ?? []))
+    .min(1, "This is required.");
+}
+
+export const idSchema = z.string().regex(/^[\w-]{1,64}$/, "This is not an id.");
+export const sha256Schema = z.string().regex(/^[0-9a-f]{64}$/);
+export const timestampSchema = z.iso.datetime({ offset: true });
+export const levelSchema = z.enum(["beginner", "intermediate", "advanced"]);
+export type Level = z.infer<typeof levelSchema>;
+
+export function pageOf<Item extends z.ZodType>(item: Item) {
+  return z.object({ items: z.array(item), next: z.string().nullable() });
+}
+export type Page<Item> = { items: Item[]; next: string | null };
+
+export const errorReplySchema = z.object({ error: z.object({ code: z.string(), message: z.string() }) });
+export type ErrorReply = z.infer<typeof errorReplySchema>;

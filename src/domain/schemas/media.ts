@@ -1,0 +1,14 @@
+import { z } from "zod";
+import { sha256Schema } from "./fields";
+
+/** `path` ends in the file's true extension; `name` is the uploader's, for display only. */
+export const mediaFileSchema = z.object({
+  path: z.string(),
+  name: z.string(),
+  mime: z.string(),
+  sizeBytes: z.number(),
+  durationSec: z.number().optional(),
+  sha256: sha256Schema,
+  blocks: z.array(sha256Schema),
+});
+export type MediaFile = z.infer<typeof mediaFileSchema>;

@@ -1,0 +1,33 @@
+import { account } from "./account";
+import { admin } from "./admin";
+import { catalog } from "./catalog";
+import { common } from "./common";
+import { downloads } from "./downloads";
+import { errors } from "./errors";
+import { forums } from "./forums";
+import { home } from "./home";
+import { lesson } from "./lesson";
+import { notifications } from "./notifications";
+import { onboarding } from "./onboarding";
+import { program } from "./program";
+import { progress } from "./progress";
+import { signIn } from "./signIn";
+import { sync } from "./sync";
+
+export const en = {
+  account,
+  admin,
+  catalog,
+  common,
+  downloads,
+  errors,
+  forums,
+  home,
+  lesson,
+  notifications,
+  onboarding,
+  program,
+  progress,
+  signIn,
+  sync,
+} as const;

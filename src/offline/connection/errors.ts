@@ -1,0 +1,23 @@
+/** Our server gave no valid answer: a drop, a stall, a redirect, a cut-off body or a stranger's reply. */
+export class NoAnswerError extends Error {
+  override name = "NoAnswerError";
+}
+
+/** The caller cancelled the request. It says nothing about the connection. */
+export class CancelledError extends Error {
+  override name = "CancelledError";
+}
+
+/** Our own server refused or failed. */
+export class ServerError extends Error {
+  override name = "ServerError";
+
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    message: string,
+    readonly retryAfterMs?: number,
+  ) {
+    super(message);
+  }
+}
