@@ -1,0 +1,76 @@
+import { MB } from "@/domain/limits";
+import type { ErrorReply } from "@/domain/schemas/fields";
+import type { MediaFile } from "@/domain/schemas/media";
+import { API_VERSION_HEADER } from "@/domain/wire";
+import { CancelledError, NoAnswerError, ServerError, SILENCE_MS, type Link } from "@/offline/connection";
+import type { PickedFile } from "./documentPicker";
+import { postMultipart, type MultipartReply } from "./multipart";
+
+export type Uploader = { serverUrl: string; token: string; link: Pick<Link, "json" | "probe"> };
+export type UploadOptions = { purpose: "lesson" | "forum"; signal?: AbortSignal; onProgress?(fraction: number): void };
+
+/** iOS copies the whole file before it sends a byte, and the server inspects it after the last one. */
+const QUIET_MS_PER_MB = 20;
+
+/** Rejects as a `Link` call does: with `NoAnswerError`, `ServerError` or `CancelledError`. */
+export async function uploadMedia(uploader: Uploader, file: PickedFile, options: UploadOptions): Promise<MediaFile> {
+  try {
+    return readMediaFile(await send(uploader, file, options));
+  } catch (error) {
+    if (error instanceof NoAnswerError) void uploader.link.probe();
+    // The link owns what a rejected token leads to, so let it hear the refusal for itself.
+    if (error instanceof ServerError && error.status === 401) await uploader.link.json("/me").catch(String);
+    throw error;
+  }
+}
+
+function send({ serverUrl, token }: Uploader, file: PickedFile, options: UploadOptions): Promise<MultipartReply> {
+  if (options.signal?.aborted) return Promise.reject(new CancelledError());
+  const quietMs = SILENCE_MS + ((file.size ?? 0) / MB) * QUIET_MS_PER_MB;
+  const request = new AbortController();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let cancel: () => void;
+
+  return new Promise<MultipartReply>((resolve, reject) => {
+    function stop(reason: Error): void {
+      reject(reason);
+      request.abort();
+    }
+    function restartTimer(): void {
+      clearTimeout(timer);
+      timer = setTimeout(() => stop(new NoAnswerError("The upload stalled.")), quietMs);
+    }
+    cancel = () => stop(new CancelledError());
+    options.signal?.addEventListener("abort", cancel);
+    restartTimer();
+
+    postMultipart({
+      // A phone's picker hands over a copy under a random name, so the real one travels beside it.
+      url: `${serverUrl}/media?purpose=${options.purpose}&name=${encodeURIComponent(file.name)}`,
+      headers: { Authorization: `Bearer ${token}` },
+      file,
+      signal: request.signal,
+      onProgress(fraction) {
+        if (request.signal.aborted) return;
+        restartTimer();
+        options.onProgress?.(fraction);
+      },
+    }).then(resolve, (cause: unknown) => reject(new NoAnswerError("The connection failed.", { cause })));
+  }).finally(() => {
+    clearTimeout(timer);
+    options.signal?.removeEventListener("abort", cancel);
+  });
+}
+
+function readMediaFile(reply: MultipartReply): MediaFile {
+  if (!reply.hasHeader(API_VERSION_HEADER))
+    throw new NoAnswerError("Something other than the school's server replied.");
+  let body: MediaFile | ErrorReply;
+  try {
+    body = JSON.parse(reply.body) as MediaFile | ErrorReply;
+  } catch (cause) {
+    throw new NoAnswerError("The reply was cut off.", { cause });
+  }
+  if ("error" in body) throw new ServerError(reply.status, body.error.code, body.error.message);
+  return body;
+}
