@@ -1,0 +1,20 @@
+import { NoAnswerError, type Link } from "./connection";
+
+/** Hands over a file of the server piece by piece. It rejects unless all of it came, so keep nothing until it resolves. */
+export async function receiveWholeFile(link: Link, path: string, take: (bytes: Uint8Array) => void): Promise<void> {
+  const reply = await link.open(`/media/${path}`, { headers: { "Accept-Encoding": "identity" } });
+  try {
+    let received = 0;
+    for (let bytes = await reply.read(); bytes; bytes = await reply.read()) {
+      take(bytes);
+      received += bytes.length;
+    }
+    // A proxy that compresses announces the length of other bytes, or none.
+    const announced = reply.headers.has("Content-Encoding") ? null : reply.headers.get("Content-Length");
+    if (reply.status !== 200 || received === 0 || received !== Number(announced ?? received)) {
+      throw new NoAnswerError("The file was cut off.");
+    }
+  } finally {
+    reply.close();
+  }
+}

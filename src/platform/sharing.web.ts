@@ -1,0 +1,27 @@
+import { outgoingFileName } from "@/domain/fileName";
+import type { Link } from "@/offline/connection";
+import { receiveWholeFile } from "@/offline/wholeFile";
+import type { OutgoingFile } from "./sharing.types";
+
+let lastAddress: string | undefined;
+
+export function forgetOpenedFiles(): void {
+  if (lastAddress) URL.revokeObjectURL(lastAddress);
+}
+
+/** A blob shares the app's origin, so it gets a type that no browser renders and goes to the browser's downloads. */
+function offer(parts: BlobPart[], file: OutgoingFile): void {
+  forgetOpenedFiles();
+  lastAddress = URL.createObjectURL(new Blob(parts, { type: "application/octet-stream" }));
+  Object.assign(document.createElement("a"), { href: lastAddress, download: outgoingFileName(file) }).click();
+}
+
+export async function openStoredFile(address: string, file: OutgoingFile): Promise<void> {
+  offer([await (await fetch(address)).blob()], file);
+}
+
+export async function openServerFile(link: Link, file: OutgoingFile): Promise<void> {
+  const parts: BlobPart[] = [];
+  await receiveWholeFile(link, file.path, (bytes) => parts.push(bytes.slice()));
+  offer(parts, file);
+}
