@@ -1,0 +1,84 @@
+import { request } from "node:http";
+
+/** The native half of Expo's fetch on real sockets: no timeout, no backpressure, and Android's silent short body. */
+export function fetchModule(phone) {
+  const { SharedObject } = globalThis.expo;
+
+  class NativeResponse extends SharedObject {
+    queued = [];
+    get _rawHeaders() {
+      return Object.entries(this.message.headers);
+    }
+    get status() {
+      return this.message.statusCode;
+    }
+    get statusText() {
+      return this.message.statusMessage;
+    }
+    get redirected() {
+      return false;
+    }
+    receive(message) {
+      this.message = message;
+      message.on("data", (chunk) => {
+        if (this.streaming) this.emit("didReceiveResponseData", new Uint8Array(chunk));
+        else this.queued.push(chunk);
+      });
+      this.whole = new Promise((resolve) => {
+        message.on("close", () => {
+          this.ended = true;
+          this.failed = !message.complete && !phone.android;
+          if (this.streaming) this.emit(this.failed ? "didFailWithError" : "didComplete", "The connection was lost.");
+          resolve();
+        });
+      });
+    }
+    takeQueued() {
+      if (this.failed) throw new Error("The connection was lost.");
+      return new Uint8Array(Buffer.concat(this.queued.splice(0)));
+    }
+    async startStreaming() {
+      if (this.ended) return this.takeQueued();
+      this.streaming = true;
+      this.emit("didReceiveResponseData", this.takeQueued());
+      return null;
+    }
+    cancelStreaming() {
+      this.message.destroy();
+    }
+    async arrayBuffer() {
+      await this.whole;
+      return this.takeQueued().buffer;
+    }
+    async text() {
+      return Buffer.from(await this.arrayBuffer()).toString();
+    }
+  }
+
+  class NativeRequest extends SharedObject {
+    constructor(response) {
+      super();
+      this.response = response;
+    }
+    start(url, { method, headers }, body) {
+      phone.requests.push({ url, method, headers: Object.fromEntries(headers) });
+      return new Promise((resolve, reject) => {
+        if (!phone.reaches(url)) throw new Error("The Internet connection appears to be offline.");
+        const call = request(url, { method, headers: Object.fromEntries(headers), agent: false }, (message) => {
+          this.response.receive(message);
+          resolve();
+        });
+        this.call = call;
+        phone.calls.add(call);
+        call.on("close", () => phone.calls.delete(call));
+        call.on("error", ({ message }) => reject(new Error(message)));
+        call.end(body ? Buffer.from(body) : undefined);
+      });
+    }
+    cancel() {
+      this.call?.destroy();
+    }
+  }
+
+  return { NativeRequest, NativeResponse };
+}

@@ -1,0 +1,49 @@
+import { createHash, randomFillSync, randomUUID } from "node:crypto";
+import { readFileSync } from "node:fs";
+import { fetchModule } from "../standIns/fetch";
+import { fileSystemModule, pathOf } from "../standIns/fileSystem";
+import { createPhone } from "../standIns/phone";
+import { asyncStorageModule, secureStoreModule } from "../standIns/storage";
+import { videoModule } from "../standIns/video";
+
+// Only the native half of each library is replaced, so the app runs against the library's own JavaScript.
+const phone = (globalThis.phone = createPhone());
+
+const expoModules = {
+  FileSystem: fileSystemModule,
+  ExpoFetchModule: fetchModule,
+  ExpoSecureStore: secureStoreModule,
+  ExpoVideo: videoModule,
+  ExpoCrypto: () => ({
+    randomUUID,
+    getRandomValues: randomFillSync,
+    digest: (algorithm, output, data) => output.set(createHash(algorithm.replace("-", "")).update(data).digest()),
+  }),
+  ExpoSharing: () => ({
+    shareAsync: async (uri, options) => void phone.shared.push({ uri, ...options, bytes: readFileSync(pathOf(uri)) }),
+  }),
+};
+
+const core = jest.requireMock("expo-modules-core");
+jest.doMock("expo-modules-core", () => ({
+  ...core,
+  // These two use React, which a restart of the app loads again.
+  useReleasingSharedObject: jest.requireActual("expo-modules-core").useReleasingSharedObject,
+  requireNativeViewManager: (module) => module,
+  requireNativeModule: (name) => expoModules[name]?.(phone) ?? core.requireNativeModule(name),
+}));
+
+const nativeModules = jest.requireMock("react-native/Libraries/BatchedBridge/NativeModules").default;
+Object.defineProperties(nativeModules, {
+  RNCAsyncStorage: { value: asyncStorageModule(phone) },
+  RNCNetInfo: {
+    value: { getCurrentState: async () => phone.netInfo(), configure() {}, addListener() {}, removeListeners() {} },
+  },
+  RNCWebViewModule: { value: { shouldStartLoadWithLockIdentifier: (allowed) => (phone.navigationAllowed = allowed) } },
+});
+
+globalThis.performance.now = () => Number(process.hrtime.bigint()) / 1e6 + phone.skippedMs;
+jest.resetModules();
+
+beforeEach(() => phone.reset());
+afterAll(() => phone.wipe());
