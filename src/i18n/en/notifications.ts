@@ -1,1 +1,8 @@
-export const notifications = {} as const;
+export const notifications = {
+  title: "Notifications",
+  device: {
+    channel: "Deadlines and events",
+    deadlines: "Due in {{hours}} hours",
+    events: "Starts in {{hours}} hours",
+  },
+} as const;
