@@ -1,0 +1,105 @@
+import type { PackagedLesson, ProgramDetail } from "@/domain/schemas/catalog";
+import type { MediaFile } from "@/domain/schemas/media";
+import type { Link } from "../connection";
+import type { FileStore } from "../fileStore";
+import type { Observable } from "../observable";
+import type { Clock, Hasher, KeyValueStore, Randomness } from "../ports";
+
+export type LibraryOptions = {
+  link: Link;
+  /** Only keys under `downloads/` are used. */
+  store: KeyValueStore;
+  /** Only the folder `packages` is used. */
+  files: FileStore;
+  hash: Hasher;
+  clock: Clock;
+  random: Randomness;
+  /** True only on a link known to be cellular. */
+  cellular: Observable<boolean>;
+  isLessonCompleted(lessonId: string): boolean;
+};
+
+/** Why work that is asked for does not go on. None of these uses a retry. */
+export type Hold = "paused" | "needsSignIn" | "diskFull" | "needsConnection" | "needsWifi";
+
+/** Why work has stopped until the learner retries. */
+export type Problem = "failed" | "unavailable" | "notAllowed" | "tooLarge";
+
+export type DownloadStatus = Hold | Problem | "queued" | "downloading" | "updateAvailable" | "done";
+
+export type LessonDownload = {
+  status: DownloadStatus;
+  /** A whole version, perhaps an older one, opens without a connection. */
+  saved: boolean;
+  doneBytes: number;
+  totalBytes: number;
+};
+
+export type PackageDownload = {
+  programId: string;
+  title: string;
+  status: DownloadStatus;
+  /** Of the download or update under way. Both are 0 until the manifest has arrived. */
+  doneBytes: number;
+  totalBytes: number;
+  /** What `update` would fetch, or null when no lesson has changed. */
+  updateBytes: number | null;
+  diskBytes: number;
+  savedLessons: number;
+  lessonCount: number;
+  lessons: Record<string, LessonDownload>;
+};
+
+export type LibraryState = {
+  /** "unreadable": the device's storage could not be read, and `refresh` tries again. */
+  phase: "loading" | "ready" | "unreadable";
+  /** In the order in which they were asked for. */
+  packages: PackageDownload[];
+  /** A file that two packages share counts once. */
+  diskBytes: number;
+  freeBytes: number | null;
+  wifiOnly: boolean;
+};
+
+/** One whole version of a lesson. Its files stay, through an update or a delete, until it is released. */
+export type OpenLesson = {
+  lesson: PackagedLesson;
+  /** For one of `lesson.files`: a `file:` address on a phone, a `blob:` address in a browser. */
+  uriOf(file: MediaFile): string;
+  readText(file: MediaFile): Promise<string>;
+  release(): Promise<void>;
+};
+
+/** A command resolves once it is stored, not when the download ends, and rejects if it could not be stored. */
+export type Library = {
+  /** The first subscriber starts the start-up checks at once, so the first screen should not subscribe. */
+  state: Observable<LibraryState>;
+  /** Whether bytes are being fetched. Subscribing starts nothing. */
+  busy: Observable<boolean>;
+  /** Returns at once. A moment later it checks the records, goes on with downloads and looks for updates. */
+  start(): void;
+  /** Resolves when nothing more will be written. */
+  stop(): Promise<void>;
+  /** For when the app comes to the foreground. Reconnects are noticed without it. Never rejects. */
+  refresh(): Promise<void>;
+
+  /** The outline of a program that was asked for, without assignments. Needs no connection. */
+  savedProgram(programId: string): Promise<ProgramDetail | null>;
+  /** Null unless a whole version is on the device. Needs no connection. */
+  openLesson(lessonId: string): Promise<OpenLesson | null>;
+
+  /** The free bytes if they are below `sizeBytes` plus the margin, otherwise null. */
+  shortOfSpace(sizeBytes: number): Promise<number | null>;
+  download(program: { id: string; title: string }): Promise<void>;
+  update(programId: string): Promise<void>;
+  pause(programId: string): Promise<void>;
+  resume(programId: string): Promise<void>;
+  retry(programId: string): Promise<void>;
+  /** Lifts "Wi-Fi only" until this download or update ends. */
+  allowMobileData(programId: string): Promise<void>;
+  /** Deletes a first download. Of an update, it drops only what is unfinished. */
+  cancel(programId: string): Promise<void>;
+  remove(programId: string): Promise<void>;
+  removeAll(): Promise<void>;
+  setWifiOnly(wifiOnly: boolean): Promise<void>;
+};
