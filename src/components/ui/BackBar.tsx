@@ -1,0 +1,32 @@
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { theme } from "@/theme";
+import { Button } from "./Button";
+import { Row } from "./Row";
+import { Text } from "./Text";
+
+export type BackBarProps = { title?: string; onBack: () => void; actions?: ReactNode };
+
+export function BackBar({ title, onBack, actions }: BackBarProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row style={styles.bar}>
+      <Button iconOnly variant="plain" icon="arrow-back" label={t("common.back")} onPress={onBack} />
+      <View style={styles.title}>
+        {!!title && (
+          <Text variant="strong" heading={1} centered>
+            {title}
+          </Text>
+        )}
+      </View>
+      <Row style={styles.actions}>{actions}</Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { padding: theme.spacing.xs },
+  title: { flex: 1 },
+  actions: { minWidth: theme.sizes.target, justifyContent: "flex-end" },
+});

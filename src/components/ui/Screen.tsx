@@ -1,0 +1,95 @@
+import { router, useFocusEffect, type Href } from "expo-router";
+import { useCallback, type ReactElement, type ReactNode, type Ref } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { setDocumentTitle } from "@/platform/documentTitle";
+import { theme } from "@/theme";
+import { BackBar } from "./BackBar";
+import { KeyboardFrame } from "./KeyboardFrame";
+import { PageTitle } from "./PageTitle";
+
+export type ScreenProps = {
+  title: string;
+  /** The faint line over a large title. */
+  overline?: string;
+  /** Shows the back bar. An address is where it leads when there is no history, as after a reload. */
+  back?: Href | (() => void);
+  /** With `back`: the title stands below the bar, where a long one has room. */
+  titleBelow?: boolean;
+  actions?: ReactNode;
+  /** Stays at the foot, above the keyboard. */
+  footer?: ReactNode;
+  /** "list" leaves the scrolling to a `PagedList` or another child that fills the screen. */
+  body?: "scroll" | "list";
+  /** Keeps to a reading width on tablets. For forms and single columns. */
+  narrow?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  children: ReactNode;
+};
+
+function goBack(back: NonNullable<ScreenProps["back"]>): void {
+  if (typeof back === "function") back();
+  else if (router.canGoBack()) router.back();
+  else router.replace(back);
+}
+
+/** The frame of every screen. The root layout keeps clear of the status bar, and the tab bar of the home bar. */
+export function Screen(props: ScreenProps): ReactElement {
+  const { title, overline, back, titleBelow, actions, footer, body = "scroll", narrow, scrollRef, children } = props;
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  useFocusEffect(useCallback(() => setDocumentTitle(t("common.documentTitle", { title })), [t, title]));
+
+  const width = [styles.column, { maxWidth: narrow ? theme.sizes.narrowPage : theme.sizes.widePage }];
+  const edges = { paddingLeft: insets.left, paddingRight: insets.right };
+  const content = [width, styles.content, !back && styles.belowStatusBar];
+  const heading = (!back || titleBelow) && (
+    <PageTitle title={title} overline={overline} modest={!!back} actions={!back && actions} />
+  );
+
+  return (
+    <View role="main" style={[styles.screen, edges, !!(back || footer) && { paddingBottom: insets.bottom }]}>
+      <KeyboardFrame>
+        {!!back && (
+          <View style={width}>
+            <BackBar title={titleBelow ? undefined : title} actions={actions} onBack={() => goBack(back)} />
+          </View>
+        )}
+        {body === "scroll" ? (
+          // Focusable, so that a page of plain text can be scrolled by keyboard.
+          <ScrollView
+            ref={scrollRef}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[content, styles.scrolled]}
+          >
+            {heading}
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[content, styles.fill]}>
+            {heading}
+            {children}
+          </View>
+        )}
+        {!!footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
+      </KeyboardFrame>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: theme.colors.page },
+  column: { width: "100%", alignSelf: "center" },
+  content: { paddingHorizontal: theme.spacing.lg, paddingTop: theme.spacing.xs, gap: theme.spacing.lg },
+  belowStatusBar: { paddingTop: theme.spacing.lg },
+  scrolled: { flexGrow: 1, paddingBottom: theme.spacing.xl },
+  fill: { flex: 1 },
+  footer: {
+    maxWidth: theme.sizes.narrowPage,
+    paddingHorizontal: theme.spacing.lg,
+    paddingVertical: theme.spacing.md,
+    gap: theme.spacing.sm,
+  },
+});

@@ -1,0 +1,87 @@
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Modal, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useMotion } from "@/hooks/layout/useMotion";
+import { useWide } from "@/hooks/layout/useWide";
+import { theme } from "@/theme";
+import { Button } from "./Button";
+import { Column } from "./Column";
+import { KeyboardFrame } from "./KeyboardFrame";
+import { Row } from "./Row";
+import { SurfaceContext } from "./surface";
+import { Text } from "./Text";
+
+const MAX_WIDTH = 520;
+
+export type SheetProps = {
+  visible: boolean;
+  title: string;
+  /** Called for the close button, a tap outside, Escape and Android's back button. */
+  onClose: () => void;
+  footer?: ReactNode;
+  children?: ReactNode;
+};
+
+/** Floats at the foot of a phone and in the middle of a tablet. */
+export function Sheet({ visible, title, onClose, footer, children }: SheetProps): ReactElement | null {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const wide = useWide();
+  const motion = useMotion();
+  if (!visible) return null;
+
+  const margins = { marginTop: insets.top + theme.spacing.lg, marginBottom: insets.bottom + theme.spacing.sm };
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={["portrait", "landscape"]}
+      aria-label={title}
+      animationType={motion ? "fade" : "none"}
+      onRequestClose={onClose}
+    >
+      <SurfaceContext value="page">
+        <KeyboardFrame>
+          <View style={[styles.stage, wide && styles.centered]}>
+            <View style={styles.scrim} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+            <View style={[styles.sheet, margins]}>
+              <Row spread style={styles.padded}>
+                <Text variant="section" heading={2}>
+                  {title}
+                </Text>
+                <Button iconOnly icon="close" label={t("common.close")} onPress={onClose} />
+              </Row>
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.padded, styles.body]}>
+                {children}
+              </ScrollView>
+              {!!footer && (
+                <Column gap="sm" style={styles.padded}>
+                  {footer}
+                </Column>
+              )}
+            </View>
+          </View>
+        </KeyboardFrame>
+      </SurfaceContext>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, justifyContent: "flex-end", alignItems: "center", paddingHorizontal: theme.spacing.sm },
+  centered: { justifyContent: "center" },
+  scrim: { position: "absolute", inset: 0, backgroundColor: theme.colors.scrim },
+  sheet: {
+    flexShrink: 1,
+    width: "100%",
+    maxWidth: MAX_WIDTH,
+    gap: theme.spacing.md,
+    paddingVertical: theme.spacing.lg,
+    borderRadius: theme.radius.card,
+    backgroundColor: theme.colors.page,
+  },
+  padded: { paddingHorizontal: theme.spacing.lg },
+  body: { gap: theme.spacing.lg, paddingVertical: theme.spacing.xxs },
+});

@@ -1,0 +1,38 @@
+import type { KeyboardEvent, ReactElement, ReactNode } from "react";
+import { Platform, Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
+import { theme } from "@/theme";
+import { usePalette } from "./surface";
+
+export type TappableProps = Omit<PressableProps, "style" | "children" | "onPress"> & {
+  onPress?: () => void;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+};
+
+/** The base of every control: a button unless `role` says otherwise, with press feedback and a focus ring. */
+export function Tappable({ role = "button", style, onPress, ...rest }: TappableProps): ReactElement {
+  const outlineColor = usePalette().inks.brand;
+
+  // react-native-web gives Space to buttons only.
+  function pressOnSpace(event: KeyboardEvent): void {
+    if (event.key !== " " || rest.disabled) return;
+    event.preventDefault();
+    if (!event.repeat) onPress?.();
+  }
+  const keys: object = Platform.OS === "web" && role !== "button" && role !== "link" ? { onKeyDown: pressOnSpace } : {};
+
+  return (
+    <Pressable
+      role={role}
+      onPress={() => onPress?.()}
+      style={({ pressed }) => [styles.target, { outlineColor }, style, pressed && styles.pressed]}
+      {...keys}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: theme.sizes.target, minWidth: theme.sizes.target },
+  pressed: { opacity: 0.7 },
+});

@@ -1,0 +1,19 @@
+import type { ReactElement, ReactNode } from "react";
+import { Row } from "./Row";
+import { Text } from "./Text";
+
+export type ValueRowProps = { label: string; value?: string; children?: ReactNode };
+
+export function ValueRow({ label, value, children }: ValueRowProps): ReactElement {
+  return (
+    <Row spread wrap>
+      <Text variant="detail" ink="secondary">
+        {label}
+      </Text>
+      <Row>
+        {value !== undefined && <Text variant="label">{value}</Text>}
+        {children}
+      </Row>
+    </Row>
+  );
+}

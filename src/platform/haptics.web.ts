@@ -1,0 +1,1 @@
+export const haptics = { select: (): void => {}, succeed: (): void => {} };

@@ -1,0 +1,21 @@
+export const colors = {
+  page: "#FFFFFF",
+  card: "#F3F3F3",
+  text: "#0E0F0C",
+  textSecondary: "#454745",
+  textFaint: "#6A6C6A",
+  primary: "#163300",
+  accent: "#9FE870",
+  selected: "#E2F6D5",
+  track: "#CFCFCF",
+  trackOnPrimary: "#3F5F27",
+  outline: "#868685",
+  success: "#054D28",
+  warning: "#FFD11A",
+  warningText: "#4A3B1C",
+  danger: "#A72027",
+  dangerTint: "#FBE9EA",
+  scrim: "rgba(14, 15, 12, 0.55)",
+  clear: "transparent",
+} as const;
+

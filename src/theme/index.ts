@@ -1,0 +1,13 @@
+import { colors } from "./colors";
+import { fonts } from "./fonts";
+import { surfaces, tones } from "./palettes";
+import { radius } from "./radius";
+import { sizes } from "./sizes";
+import { spacing } from "./spacing";
+import { typography } from "./typography";
+
+export type { Ink, Surface, Tone } from "./palettes";
+export type { SpacingName } from "./spacing";
+export type { TextVariant } from "./typography";
+
+export const theme = { colors, surfaces, tones, fonts, typography, spacing, radius, sizes } as const;

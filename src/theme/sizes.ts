@@ -1,0 +1,12 @@
+export const sizes = {
+  /** The least height and width of anything that can be tapped. */
+  target: 44,
+  control: 48,
+  row: 68,
+  line: 1,
+  focusLine: 2,
+  /** From this window width, screens use two columns. */
+  wideFrom: 768,
+  narrowPage: 640,
+  widePage: 1120,
+} as const;
