@@ -18,4 +18,3 @@ export const colors = {
   scrim: "rgba(14, 15, 12, 0.55)",
   clear: "transparent",
 } as const;
-

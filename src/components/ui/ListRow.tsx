@@ -48,9 +48,7 @@ export function ListRow(props: ListRowProps): ReactElement {
             {content}
           </Tappable>
         ) : (
-          <View style={styles.main}>
-            {content}
-          </View>
+          <View style={styles.main}>{content}</View>
         )}
         {trailing}
       </View>
@@ -61,8 +59,8 @@ export function ListRow(props: ListRowProps): ReactElement {
 const styles = StyleSheet.create({
   row: {
     flexDirection: "row",
- alignItems: "center",
- gap: theme.spacing.sm,
+    alignItems: "center",
+    gap: theme.spacing.sm,
     marginHorizontal: -theme.spacing.sm,
     paddingHorizontal: theme.spacing.sm,
     borderRadius: theme.radius.control,

@@ -1,0 +1,74 @@
+import type { BottomTabBarProps } from "expo-router/js-tabs";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Icon, Tappable, Text } from "@/components/ui";
+import { theme } from "@/theme";
+
+const PILL = { width: 48, height: 28 };
+
+const TABS = [
+  { route: "index", label: "home", icon: "home" },
+  { route: "catalog", label: "catalog", icon: "school" },
+  { route: "my-progress", label: "progress", icon: "insights" },
+  { route: "discussions", label: "forums", icon: "forum" },
+  { route: "inbox", label: "notifications", icon: "notifications" },
+  { route: "manage", label: "admin", icon: "tune" },
+] as const;
+
+export type TabBarProps = Pick<BottomTabBarProps, "state" | "navigation" | "insets"> & { admin: boolean };
+
+/** Each tab is as wide as its label needs, and with very large text the bar wraps, so no label is ever clipped. */
+export function TabBar({ state, navigation, insets, admin }: TabBarProps): ReactElement {
+  const { t } = useTranslation();
+  const current = state.routes[state.index]?.name;
+  const edges = { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right };
+  return (
+    <View role="navigation" aria-label={t("common.tabs.label")} style={[styles.bar, edges]}>
+      <View role="tablist" style={styles.tabs}>
+        {TABS.filter(({ route }) => admin || route !== "manage").map(({ route, label, icon }) => {
+          const selected = route === current;
+          const ink = selected ? "brand" : "faint";
+          return (
+            <Tappable
+              key={route}
+              role="tab"
+              aria-selected={selected}
+              style={styles.tab}
+              onPress={() => navigation.navigate(route)}
+            >
+              <View style={[styles.pill, selected && styles.selected]}>
+                <Icon name={icon} ink={ink} />
+              </View>
+              <Text variant="tag" ink={ink}>
+                {t(`common.tabs.${label}`)}
+              </Text>
+            </Tappable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderTopWidth: theme.sizes.line, borderTopColor: theme.colors.card, backgroundColor: theme.colors.page },
+  tabs: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: theme.sizes.narrowPage,
+    padding: theme.spacing.xs,
+  },
+  tab: {
+    flexGrow: 1,
+    alignItems: "center",
+    gap: theme.spacing.xxs,
+    paddingVertical: theme.spacing.xs,
+    paddingHorizontal: theme.spacing.xxs,
+    borderRadius: theme.radius.field,
+  },
+  pill: { ...PILL, alignItems: "center", justifyContent: "center", borderRadius: theme.radius.control },
+  selected: { backgroundColor: theme.colors.accent },
+});

@@ -1,0 +1,84 @@
+import type { ReactElement, ReactNode, Ref } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
+import { useWide } from "@/hooks/layout/useWide";
+import { theme, type SpacingName } from "@/theme";
+import { Column } from "./Column";
+import { ErrorState } from "./ErrorState";
+import { QueryView } from "./QueryView";
+import { Skeleton, type SkeletonProps } from "./Skeleton";
+
+/** The part of an infinite query that the list reads. `data` holds the items of all pages so far. */
+export type PagedQuery<Item> = {
+  data: readonly Item[] | undefined;
+  error: unknown;
+  refetch: () => unknown;
+  hasNextPage?: boolean;
+  isFetching?: boolean;
+  isFetchNextPageError?: boolean;
+  fetchNextPage?: () => unknown;
+};
+
+export type PagedListProps<Item> = {
+  query: PagedQuery<Item>;
+  renderItem: (item: Item) => ReactNode;
+  /** Scrolls with the items, and stays while they load or fail. */
+  header?: ReactNode;
+  empty: ReactNode;
+  /** Cards stand apart; rows touch. It also shapes the skeleton. */
+  shape?: Exclude<SkeletonProps["shape"], "line">;
+  /** Two columns from 768 wide. */
+  grid?: boolean;
+  ref?: Ref<FlatList<Item>>;
+};
+
+/** A virtualised list that fetches the next page near its end. It fills a `Screen` whose body is "list". */
+export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>): ReactElement {
+  const { query, renderItem, header, empty, shape = "card", grid, ref } = props;
+  const columns = useWide() && grid ? 2 : 1;
+  const gap: SpacingName = shape === "card" ? "md" : "none";
+  const more = query.isFetchNextPageError ? (
+    <ErrorState error={query.error} onRetry={() => void query.fetchNextPage?.()} />
+  ) : (
+    <Skeleton shape={shape} count={1} />
+  );
+
+  function reachEnd(): void {
+    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) void query.fetchNextPage?.();
+  }
+
+  return (
+    <FlatList
+      key={columns}
+      ref={ref}
+      tabIndex={0}
+      data={query.data}
+      numColumns={columns}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item }) => <View style={columns === 2 && styles.half}>{renderItem(item)}</View>}
+      ListHeaderComponent={header ? <Column style={gap === "none" && styles.header}>{header}</Column> : null}
+      ListEmptyComponent={
+        <View>
+          <QueryView query={query} skeleton={<Skeleton shape={shape} count={4} />}>
+            {() => empty}
+          </QueryView>
+        </View>
+      }
+      ListFooterComponent={query.hasNextPage ? more : null}
+      // Dropped during a fetch and then armed again, because the list reports each end only once.
+      onEndReached={query.isFetching ? undefined : reachEnd}
+      keyboardShouldPersistTaps="handled"
+      style={styles.list}
+      contentContainerStyle={[styles.content, { gap: theme.spacing[gap] }]}
+      columnWrapperStyle={columns === 2 ? styles.pair : undefined}
+    />
+  );
+}
+
+const halfGap = theme.spacing.md / 2;
+const styles = StyleSheet.create({
+  list: { marginHorizontal: -theme.spacing.lg },
+  content: { paddingHorizontal: theme.spacing.lg, paddingTop: theme.spacing.xxs, paddingBottom: theme.spacing.xl },
+  header: { paddingBottom: theme.spacing.sm },
+  pair: { marginHorizontal: -halfGap },
+  half: { width: "50%", paddingHorizontal: halfGap },
+});
