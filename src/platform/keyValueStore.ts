@@ -2,9 +2,20 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createLocks } from "@/offline/locks";
 import type { KeyValueStore } from "@/offline/ports";
 
+/** `multiGet` compares each key with every other, so a long list goes in parts. */
+const KEYS_AT_ONCE = 500;
+
+async function getMany(keys: string[]): Promise<(string | null)[]> {
+  const values: (string | null)[] = [];
+  for (let from = 0; from < keys.length; from += KEYS_AT_ONCE) {
+    const pairs = await AsyncStorage.multiGet(keys.slice(from, from + KEYS_AT_ONCE));
+    values.push(...pairs.map(([, value]) => value ?? null));
+  }
+  return values;
+}
+
 export const keyValueStore: KeyValueStore = {
-  // `multiGet` answers a failed read with nulls, which would pass for absent keys. `getItem` rejects.
-  getMany: (keys) => Promise.all(keys.map((key) => AsyncStorage.getItem(key))),
+  getMany,
   get: (key) => AsyncStorage.getItem(key),
   set: (key, value) => AsyncStorage.setItem(key, value),
   remove: (key) => AsyncStorage.removeItem(key),
