@@ -1,0 +1,74 @@
+import type { QueryClient } from "@tanstack/react-query";
+import type { Profile } from "@/domain/schemas/accounts";
+import { createLink, type Credentials, type Link } from "@/offline/connection";
+import { createLibrary, type Library } from "@/offline/packages";
+import { createSyncEngine, type SyncEngine } from "@/offline/sync";
+import { systemClock as clock } from "@/offline/systemClock";
+import { random, sha256 } from "@/platform/crypto";
+import { cellular, connection, wakeups } from "./device";
+import { keepProfile, type KeptProfile } from "./profile";
+import { createQueryClient } from "./queries";
+import type { UserStorage } from "./userStorage";
+
+/** One user's time on this device with one token. Nothing in it outlives Sign out but what it stored. */
+export type Session = UserStorage & {
+  userId: string;
+  serverUrl: string;
+  token: string;
+  link: Link;
+  profile: KeptProfile;
+  sync: SyncEngine;
+  library: Library;
+  queries: QueryClient;
+  stop(): Promise<void>;
+};
+
+export type SessionStart = { credentials: Credentials; deviceId: string; profile: Profile; storage: UserStorage };
+
+export function startSession({ credentials, deviceId, profile: knownProfile, storage }: SessionStart): Session {
+  const { store, files } = storage;
+  const userId = knownProfile.id;
+  const link = createLink(connection, credentials);
+  const profile = keepProfile(knownProfile, link, store);
+  const queries = createQueryClient();
+  const sync = createSyncEngine({ userId, deviceId, link, store, clock, random });
+  const library = createLibrary({
+    link,
+    store,
+    files,
+    hash: sha256,
+    clock,
+    random,
+    cellular,
+    isLessonCompleted: (lessonId) => sync.state.get().progress[lessonId]?.state === "completed",
+  });
+
+  const refreshProfile = (): void => void profile.refresh().catch(String);
+  const stopWaking = wakeups.subscribe(() => {
+    refreshProfile();
+    void sync.syncNow();
+    void library.refresh();
+    void queries.invalidateQueries();
+  });
+
+  void sync.start();
+  void library.start();
+  refreshProfile();
+
+  return {
+    ...storage,
+    userId,
+    serverUrl: connection.serverUrl,
+    token: credentials.token,
+    link,
+    profile,
+    sync,
+    library,
+    queries,
+    async stop() {
+      stopWaking();
+      queries.clear();
+      await Promise.all([sync.stop(), library.stop()]);
+    },
+  };
+}
