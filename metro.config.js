@@ -5,4 +5,5 @@ const config = getDefaultConfig(__dirname);
 // Metro writes this value into the files it caches, and would otherwise reuse an old address.
 config.cacheVersion = process.env.EXPO_PUBLIC_SERVER_URL ?? "";
 
-module.exports = config;
+// Storybook replaces the app only when asked for, so it is never part of a release.
+module.exports = process.env.STORYBOOK ? require("./.rnstorybook/metro")(config) : config;

@@ -4,6 +4,7 @@ import { createLink, type Credentials, type Link } from "@/offline/connection";
 import { createLibrary, type Library } from "@/offline/packages";
 import { createSyncEngine, type SyncEngine } from "@/offline/sync";
 import { systemClock as clock } from "@/offline/systemClock";
+import { keepAppOffline } from "@/platform/appShell";
 import { random, sha256 } from "@/platform/crypto";
 import { cellular, connection, wakeups } from "./device";
 import { keepProfile, type KeptProfile } from "./profile";
@@ -54,6 +55,8 @@ export function startSession({ credentials, deviceId, profile: knownProfile, sto
   void sync.start();
   void library.start();
   refreshProfile();
+  // Not before a session, so that Sign-in has a weak link to itself.
+  void keepAppOffline().catch(String);
 
   return {
     ...storage,

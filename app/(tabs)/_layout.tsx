@@ -1,0 +1,16 @@
+import { Tabs } from "expo-router/js-tabs";
+import type { ReactElement } from "react";
+import { TabBar } from "@/components/navigation/TabBar";
+import { WhileFocused } from "@/components/shell/WhileFocused";
+import { useProfile } from "@/hooks/useProfile";
+
+export default function TabsLayout(): ReactElement {
+  const { profile } = useProfile();
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <WhileFocused>{children}</WhileFocused>}
+      tabBar={(props) => <TabBar {...props} admin={profile.role === "admin"} />}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import "@/i18n";
+import { Stack } from "expo-router";
+import type { ReactElement } from "react";
+import { AppFrame } from "@/components/shell/AppFrame";
+import { RouteGuard } from "@/components/shell/RouteGuard";
+import { SessionGate } from "@/components/shell/SessionGate";
+import { auth } from "@/data/auth";
+import { useMotion } from "@/hooks/layout/useMotion";
+import { theme } from "@/theme";
+
+export { CrashScreen as ErrorBoundary } from "@/components/shell/CrashScreen";
+
+auth.launch();
+
+export default function RootLayout(): ReactElement {
+  const motion = useMotion();
+  return (
+    <AppFrame>
+      <SessionGate>
+        <Stack
+          screenOptions={{
+            headerShown: false,
+            animation: motion ? "default" : "none",
+            contentStyle: { backgroundColor: theme.colors.page },
+          }}
+          screenLayout={({ route, children }) => <RouteGuard name={route.name}>{children}</RouteGuard>}
+        />
+      </SessionGate>
+    </AppFrame>
+  );
+}

@@ -1,0 +1,8 @@
+import { run } from "./lib/run";
+
+// JavaScript bundles only. They catch an import that the web accepts and a phone does not.
+for (const platform of ["android", "ios"]) {
+  // The Hermes compiler that npm ships for Linux runs on x64 only.
+  const bytecode = process.platform === "linux" && process.arch !== "x64" ? " --no-bytecode" : "";
+  run(`npx expo export --platform ${platform} --output-dir dist/${platform}${bytecode}`, { NODE_ENV: "production" });
+}

@@ -1,0 +1,37 @@
+import { QueryClientProvider } from "@tanstack/react-query";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { EmptyState } from "@/components/ui";
+import { auth } from "@/data/auth";
+import { useObservable } from "@/hooks/useObservable";
+import { SessionContext } from "@/hooks/useSession";
+
+export type SessionGateProps = { children: ReactNode };
+
+/** Each session mounts its screens anew, so nothing that one user had on screen is left for the next. */
+export function SessionGate({ children }: SessionGateProps): ReactElement | null {
+  const { t } = useTranslation();
+  const state = useObservable(auth.state);
+
+  switch (state.status) {
+    case "starting":
+      return null;
+    case "unreadable":
+      return (
+        <EmptyState
+          icon="lock-clock"
+          title={t("errors.unreadable")}
+          message={t("errors.unreadableHint")}
+          action={{ label: t("errors.tryAgain"), onPress: auth.restore }}
+        />
+      );
+    case "signedOut":
+      return <>{children}</>;
+    case "signedIn":
+      return (
+        <SessionContext key={state.session.token} value={state.session}>
+          <QueryClientProvider client={state.session.queries}>{children}</QueryClientProvider>
+        </SessionContext>
+      );
+  }
+}
