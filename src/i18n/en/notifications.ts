@@ -1,5 +1,29 @@
 export const notifications = {
   title: "Notifications",
+  inbox: "Inbox",
+  unread: "Unread",
+  markAllRead: "Mark all as read",
+  emptyTitle: "Nothing here yet",
+  emptyText: "New programs in your areas, deadlines, events and forum replies arrive here.",
+  offline: {
+    title: "Notifications need a connection",
+    text: "Reminders already set on this device still appear.",
+  },
+  preferences: "Notify me about",
+  categories: {
+    newPrograms: "New programs",
+    deadlines: "Deadlines",
+    events: "Events",
+    replies: "Forum replies",
+  },
+  permission: {
+    unasked: "Get reminders of deadlines and events on this device, also when you are offline.",
+    ask: "Allow reminders",
+    denied: "Notifications are turned off in this device's settings. Your inbox still fills.",
+    deniedInBrowser:
+      "Notifications are blocked in this browser. Your inbox still fills. To get reminders, open the site settings beside the address and allow them.",
+    openSettings: "Open settings",
+  },
   device: {
     channel: "Deadlines and events",
     deadlines: "Due in {{hours}} hours",
