@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { sha256Schema } from "./fields";
+import { sha256Schema, timestampSchema } from "./fields";
 
 /** `path` ends in the file's true extension; `name` is the uploader's, for display only. */
 export const mediaFileSchema = z.object({
@@ -12,3 +12,9 @@ export const mediaFileSchema = z.object({
   blocks: z.array(sha256Schema),
 });
 export type MediaFile = z.infer<typeof mediaFileSchema>;
+
+export const mediaPathSchema = z.string().regex(/^[\w./-]{1,200}$/, "This is not the path of an uploaded file.");
+
+/** `url` has no origin, and needs no bearer header. */
+export const mediaLinkSchema = z.object({ url: z.string(), expiresAt: timestampSchema });
+export type MediaLink = z.infer<typeof mediaLinkSchema>;

@@ -1,0 +1,61 @@
+import {
+  profileChangeSchema,
+  profileSchema,
+  signedInSchema,
+  signInCodeSchema,
+  signInStartSchema,
+} from "@/domain/schemas/accounts";
+import { noContent, type Routes } from "../http/routes";
+import { catchUpReminders } from "../notifications/announcements";
+import { redeemCode, sendCode } from "./codes";
+import { changeProfile, readProfile } from "./profiles";
+import { ensureUser, startSession } from "./sessions";
+
+export const accountRoutes: Routes = (app, school) => {
+  app.post(
+    "/auth/start",
+    {
+      config: { access: "public" },
+      schema: { summary: "Send a sign-in code", body: signInStartSchema, response: noContent },
+    },
+    async (request, reply) => {
+      await sendCode(school, request.body.email, request.ip);
+      return reply.code(204).send();
+    },
+  );
+
+  app.post(
+    "/auth/code",
+    {
+      config: { access: "public" },
+      schema: { summary: "Sign in with a code", body: signInCodeSchema, response: { 200: signedInSchema } },
+    },
+    async ({ body }) => {
+      await redeemCode(school, body.email, body.code);
+      return startSession(school, await ensureUser(school, body.email), body.deviceId);
+    },
+  );
+
+  app.post(
+    "/auth/sign-out",
+    { schema: { summary: "End this session", response: noContent } },
+    async ({ caller }, reply) => {
+      await school.db.deleteFrom("sessions").where("tokenHash", "=", caller.tokenHash).execute();
+      return reply.code(204).send();
+    },
+  );
+
+  app.get("/me", { schema: { summary: "Read one's profile", response: { 200: profileSchema } } }, ({ caller }) =>
+    readProfile(school.db, caller.userId),
+  );
+
+  app.patch(
+    "/me",
+    { schema: { summary: "Change one's profile", body: profileChangeSchema, response: { 200: profileSchema } } },
+    async ({ caller, body }) => {
+      const profile = await changeProfile(school.db, caller.userId, body);
+      if (body.areaIds) await catchUpReminders(school.db, caller.userId, school.now());
+      return profile;
+    },
+  );
+};

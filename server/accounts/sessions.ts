@@ -1,0 +1,88 @@
+import { hash, randomBytes, randomUUID } from "node:crypto";
+import type { Profile, SignedIn } from "@/domain/schemas/accounts";
+import { prepared } from "../db/prepared";
+import type { Db } from "../db/tables";
+import { ApiError } from "../http/errors";
+import type { School } from "../school";
+import { readProfile } from "./profiles";
+
+export type Caller = Pick<Profile, "role" | "isModerator"> & { userId: string; deviceId: string; tokenHash: string };
+
+const DAY_MS = 86_400_000;
+/** A session ends after this long without use. */
+export const SESSION_MS = 90 * DAY_MS;
+
+const findSession = prepared((db, { tokenHash }: { tokenHash: string }) =>
+  db
+    .selectFrom("sessions")
+    .leftJoin("users", "users.id", "sessions.userId")
+    .select(["userId", "deviceId", "expiresAt", "role", "isModerator"])
+    .where("tokenHash", "=", tokenHash),
+);
+
+export const signInNeeded = (): ApiError => new ApiError(401, "unauthorized", "Sign in to go on.");
+
+export function bearerToken(authorization: string | undefined): string | undefined {
+  return /^bearer +(\S+)$/i.exec(authorization ?? "")?.[1];
+}
+
+/** Asks the database every time, so that a sign-out, a deletion or a lost role holds at once on every instance. */
+export async function authenticate(school: School, token: string | undefined): Promise<Caller> {
+  if (!token) throw signInNeeded();
+  return resumeSession(school, hash("sha256", token));
+}
+
+export async function resumeSession(school: School, tokenHash: string): Promise<Caller> {
+  const [session] = await findSession(school.db, { tokenHash });
+  if (!session) throw signInNeeded();
+  const { userId, deviceId, role, expiresAt } = session;
+  if (!userId || !deviceId || !role) throw new ApiError(401, "account_deleted", "This account was deleted.");
+
+  const now = school.now();
+  if (expiresAt <= now) throw signInNeeded();
+  if (expiresAt < now + SESSION_MS - DAY_MS) {
+    await school.db
+      .updateTable("sessions")
+      .set({ expiresAt: now + SESSION_MS })
+      .where("tokenHash", "=", tokenHash)
+      .execute();
+  }
+  return { userId, deviceId, role, isModerator: session.isModerator === 1, tokenHash };
+}
+
+/** For someone who has proved who they are. No `deviceId` means a new device. */
+export async function startSession(school: School, userId: string, deviceId: string = randomUUID()): Promise<SignedIn> {
+  const token = randomBytes(32).toString("base64url");
+  const profile = await school.db.transaction().execute(async (trx) => {
+    const now = school.now();
+    await trx
+      .insertInto("devices")
+      .values({ userId, deviceId, firstSignedInAt: now })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    await trx
+      .insertInto("sessions")
+      .values({ tokenHash: hash("sha256", token), userId, deviceId, expiresAt: now + SESSION_MS })
+      .execute();
+    return readProfile(trx, userId);
+  });
+  return { token, profile };
+}
+
+const LISTED_ADMIN = { role: "admin", isModerator: 1 } as const;
+
+/** The id of the account with this address, which is created if there is none. */
+export async function ensureUser(school: School, email: string): Promise<string> {
+  const standing = { email, ...(school.settings.ADMIN_EMAILS.includes(email) && LISTED_ADMIN) };
+  const { id } = await school.db
+    .insertInto("users")
+    .values({ id: randomUUID(), createdAt: school.now(), ...standing })
+    .onConflict((conflict) => conflict.column("email").doUpdateSet(standing))
+    .returning("id")
+    .executeTakeFirstOrThrow();
+  return id;
+}
+
+export async function promoteListedAdmins(db: Db, emails: string[]): Promise<void> {
+  if (emails.length > 0) await db.updateTable("users").set(LISTED_ADMIN).where("email", "in", emails).execute();
+}

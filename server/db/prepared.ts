@@ -1,0 +1,24 @@
+import type { Compilable, CompiledQuery } from "kysely";
+import type { Db } from "./tables";
+
+class Placeholder {
+  constructor(readonly name: string) {}
+}
+
+const placeholders = new Proxy({}, { get: (_target, name: string) => new Placeholder(name) });
+
+/**
+ * A query for a hot path, built and compiled once per database instead of once per request.
+ * `build` gets placeholders, so it may pass its values on but never look at them.
+ */
+export function prepared<Values extends Record<string, string | number>, Result>(
+  build: (db: Db, values: Values) => Compilable<Result>,
+): (db: Db, values: Values) => Promise<Result[]> {
+  const compiled = new WeakMap<Db, CompiledQuery<Result>>();
+  return async (db, values) => {
+    let query = compiled.get(db);
+    if (!query) compiled.set(db, (query = build(db, placeholders as Values).compile()));
+    const parameters = query.parameters.map((value) => (value instanceof Placeholder ? values[value.name] : value));
+    return (await db.executeQuery<Result>({ ...query, parameters })).rows;
+  };
+}

@@ -1,0 +1,65 @@
+import { randomBytes } from "node:crypto";
+import { mkdir } from "node:fs/promises";
+import { join } from "node:path";
+import { createMailer, type Mailer } from "./accounts/mailer";
+import { promoteListedAdmins } from "./accounts/sessions";
+import { openDatabase } from "./db/connection";
+import { migrate } from "./db/migrations";
+import type { Db } from "./db/tables";
+import type { Settings } from "./settings";
+
+/** What every part of the server works with. */
+export type School = {
+  settings: Settings;
+  /** SQLite has one connection, so inside a transaction use only that transaction: this handle would wait forever. */
+  db: Db;
+  mediaDir: string;
+  mailer: Mailer;
+  /** Signs addresses and hashes codes. It lives in the database, so all instances share it. */
+  secret: string;
+  /** Without `PUBLIC_URL`, this is known once the server listens. */
+  publicUrl: string;
+  /** Epoch milliseconds. The server reads no other clock. */
+  now(): number;
+};
+
+export type SchoolPorts = {
+  now?: () => number;
+  /** Writes a line to the operator's terminal. */
+  print?: (line: string) => void;
+  onStatement?: (sql: string) => void;
+};
+
+export const MEDIA_FOLDER = "media";
+
+export async function openSchool(settings: Settings, ports: SchoolPorts = {}): Promise<School> {
+  const mediaDir = join(settings.DATA_DIR, MEDIA_FOLDER);
+  await mkdir(mediaDir, { recursive: true, mode: 0o700 });
+  const db = await openDatabase(settings, ports.onStatement);
+  try {
+    await migrate(db);
+    await promoteListedAdmins(db, settings.ADMIN_EMAILS);
+    return {
+      settings,
+      db,
+      mediaDir,
+      mailer: await createMailer(settings, ports.print ?? console.log),
+      secret: await loadSecret(db),
+      publicUrl: settings.PUBLIC_URL ?? "",
+      now: ports.now ?? Date.now,
+    };
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+}
+
+async function loadSecret(db: Db): Promise<string> {
+  const { value } = await db
+    .insertInto("facts")
+    .values({ name: "secret", value: randomBytes(32).toString("hex") })
+    .onConflict((conflict) => conflict.column("name").doUpdateSet({ name: "secret" }))
+    .returning("value")
+    .executeTakeFirstOrThrow();
+  return value;
+}

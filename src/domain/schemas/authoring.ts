@@ -1,0 +1,93 @@
+import { z } from "zod";
+import { limits } from "../limits";
+import { assignmentSchema, lessonTypeSchema, packageSchema, programStatusSchema, questionKindSchema } from "./catalog";
+import { idSchema, levelSchema, paragraphs, singleLine, timestampSchema } from "./fields";
+import { mediaPathSchema } from "./media";
+
+export const DEFAULT_QUIZ_SETTINGS = { passPercent: 70, maxAttempts: 3 } as const;
+
+const titleSchema = singleLine(limits.titleChars);
+const areaIdsSchema = z.array(idSchema).max(100);
+
+export const areaInputSchema = z.object({ name: singleLine(limits.areaNameChars) });
+
+export const programInputSchema = z.object({
+  title: titleSchema,
+  description: paragraphs(limits.descriptionChars),
+  outcomes: z.array(singleLine(limits.outcomeChars)).max(limits.outcomes).optional(),
+  areaIds: areaIdsSchema,
+  level: levelSchema,
+  hours: z.number().min(0).max(10_000),
+});
+export type ProgramInput = z.infer<typeof programInputSchema>;
+
+export const programChangeSchema = programInputSchema
+  .extend({ status: programStatusSchema, moduleOrder: z.array(idSchema).max(limits.programModules) })
+  .partial();
+export type ProgramChange = z.infer<typeof programChangeSchema>;
+
+export const moduleInputSchema = z.object({ title: titleSchema });
+export const moduleChangeSchema = moduleInputSchema
+  .extend({ lessonOrder: z.array(idSchema).max(limits.packageLessons) })
+  .partial();
+export type ModuleChange = z.infer<typeof moduleChangeSchema>;
+
+export const questionInputSchema = z
+  .object({
+    kind: questionKindSchema,
+    text: paragraphs(limits.questionChars).min(1, "This is required."),
+    options: z.array(singleLine(limits.optionChars)).min(2).max(limits.questionOptions),
+    correct: z.array(z.int().min(0)).max(limits.questionOptions),
+    points: z.int().min(1).max(1_000),
+  })
+  .superRefine(({ kind, options, correct }, context) => {
+    const refuse = (field: string, code: string, message: string): void =>
+      context.addIssue({ code: "custom", path: [field], message, params: { code } });
+    if (kind === "trueFalse" && options.length !== 2)
+      refuse("options", "twoOptions", "A true/false question has two options.");
+    if (correct.length === 0) refuse("correct", "noCorrectOption", "Mark the correct option.");
+    if (kind !== "multi" && new Set(correct).size > 1)
+      refuse("correct", "oneCorrectOption", "Mark only one option as correct.");
+    if (correct.some((index) => index >= options.length))
+      refuse("correct", "unknownOption", "Names an option that does not exist. They count from 0.");
+  });
+export type QuestionInput = z.infer<typeof questionInputSchema>;
+
+export const quizSettingsInputSchema = z
+  .object({ passPercent: z.int().min(0).max(100), maxAttempts: z.int().min(1).max(limits.quizAttempts) })
+  .partial();
+
+/** A video or a simulation needs `mediaPath`, and a quiz `questions`. A field of another type is refused unless empty. */
+export const lessonInputSchema = z.object({
+  type: lessonTypeSchema,
+  title: titleSchema,
+  mediaPath: mediaPathSchema.optional(),
+  body: paragraphs(limits.lessonBodyChars).optional(),
+  attachmentPaths: z.array(mediaPathSchema).max(limits.lessonAttachments).optional(),
+  questions: z.array(questionInputSchema).max(limits.quizQuestions).optional(),
+  quizSettings: quizSettingsInputSchema.optional(),
+});
+export type LessonInput = z.infer<typeof lessonInputSchema>;
+
+/** `type` may be repeated but not changed: progress made on one type means nothing for another. */
+export const lessonChangeSchema = lessonInputSchema.partial();
+export type LessonChange = z.infer<typeof lessonChangeSchema>;
+
+export const assignmentInputSchema = z.object({ title: titleSchema, dueAt: timestampSchema });
+export type AssignmentInput = z.infer<typeof assignmentInputSchema>;
+
+export const eventInputSchema = z.object({
+  title: titleSchema,
+  startsAt: timestampSchema,
+  areaIds: areaIdsSchema,
+  programId: idSchema.nullish(),
+});
+export type EventInput = z.infer<typeof eventInputSchema>;
+
+/** `GET /admin/programs/:id`: the package, answer keys included, and the deadlines. */
+export const authoredProgramSchema = packageSchema.extend({ assignments: z.array(assignmentSchema) });
+export type AuthoredProgram = z.infer<typeof authoredProgramSchema>;
+
+/** What deleting a lesson or a module would do: how many enrollments it would complete. */
+export const removalEffectSchema = z.object({ completes: z.number() });
+export type RemovalEffect = z.infer<typeof removalEffectSchema>;
