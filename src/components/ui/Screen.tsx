@@ -1,7 +1,7 @@
-import { router, useFocusEffect, type Href } from "expo-router";
+import { router, useFocusEffect, useIsFocused, type Href } from "expo-router";
 import { useCallback, type ReactElement, type ReactNode, type Ref } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { Platform, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { setDocumentTitle } from "@/platform/documentTitle";
 import { theme } from "@/theme";
@@ -42,14 +42,20 @@ export function Screen(props: ScreenProps): ReactElement {
   useFocusEffect(useCallback(() => setDocumentTitle(t("common.documentTitle", { title })), [t, title]));
 
   const width = [styles.column, { maxWidth: narrow ? theme.sizes.narrowPage : theme.sizes.widePage }];
-  const edges = { paddingLeft: insets.left, paddingRight: insets.right };
+  const edges = {
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: back || footer ? insets.bottom : 0,
+  };
+  // A browser would otherwise let the keyboard reach the tabs that lie behind the current one.
+  const covered = !useIsFocused() && Platform.OS === "web";
   const content = [width, styles.content, !back && styles.belowStatusBar];
   const heading = (!back || titleBelow) && (
     <PageTitle title={title} overline={overline} modest={!!back} actions={!back && actions} />
   );
 
   return (
-    <View role="main" style={[styles.screen, edges, !!(back || footer) && { paddingBottom: insets.bottom }]}>
+    <View role="main" style={[styles.screen, edges, covered && styles.covered]}>
       <KeyboardFrame>
         {!!back && (
           <View style={width}>
@@ -81,6 +87,7 @@ export function Screen(props: ScreenProps): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: theme.colors.page },
+  covered: { display: "none" },
   column: { width: "100%", alignSelf: "center" },
   content: { paddingHorizontal: theme.spacing.lg, paddingTop: theme.spacing.xs, gap: theme.spacing.lg },
   belowStatusBar: { paddingTop: theme.spacing.lg },

@@ -1,1 +1,19 @@
-export const catalog = {} as const;
+export const catalog = {
+  title: "Catalog",
+  search: "Search programs",
+  filters: { area: "Area", level: "Level", format: "Format" },
+  any: { area: "All areas", level: "All levels", format: "All formats" },
+  count_one: "{{count}} program",
+  count_other: "{{count}} programs",
+  countSoFar: "More than {{shown}} programs",
+  reset: "Reset",
+  hours_one: "{{count}} hour",
+  hours_other: "{{count}} hours",
+  modules_one: "{{count}} module",
+  modules_other: "{{count}} modules",
+  noMatch: "No programs match",
+  noMatchHint: "Try fewer words, or reset the filters.",
+  empty: "No programs yet",
+  emptyHint: "They appear here as soon as the school publishes them.",
+  unfiltered: "Search and filters need a connection. This is the saved catalog.",
+} as const;

@@ -1,1 +1,29 @@
-export const onboarding = {} as const;
+export const onboarding = {
+  steps: { about: "About you", aims: "Level and goals" },
+  editTitle: "Goals and interests",
+  step: "Step {{step}} of {{steps}}",
+  next: "Continue",
+  name: "Display name",
+  nameHint: "As it should appear on your certificates.",
+  areas: "Areas of interest",
+  areasRequired: "Pick at least one area.",
+  level: "Your level",
+  levelHints: {
+    beginner: "New to these subjects",
+    intermediate: "I work with them regularly",
+    advanced: "I lead or advise on them",
+  },
+  goals: "Goals",
+  goalsHint: "Optional, up to {{max}}. Tap one on Home to find programs for it.",
+  goal: "Goal {{number}}",
+  goalExample: "Run my first open tender",
+  addGoal: "Add a goal",
+  removeGoal: "Remove goal {{number}}",
+  signOut: "Sign out",
+  discard: {
+    title: "Discard your changes?",
+    message: "They have not been saved.",
+    confirm: "Discard",
+    cancel: "Keep editing",
+  },
+} as const;

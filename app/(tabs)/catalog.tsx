@@ -1,0 +1,42 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { CatalogSearch } from "@/components/catalog/CatalogSearch";
+import { ProgramCard } from "@/components/catalog/ProgramCard";
+import { ResultCount } from "@/components/catalog/ResultCount";
+import { AlertPill, EmptyState, PagedList, Screen, SlabGap } from "@/components/ui";
+import { useAreas } from "@/hooks/catalog/useAreas";
+import { useCatalog } from "@/hooks/catalog/useCatalog";
+import { useCatalogFilters } from "@/hooks/catalog/useCatalogFilters";
+
+export default function CatalogScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { filters, change, reset } = useCatalogFilters();
+  const { programs, narrowed, unfiltered } = useCatalog(filters);
+  const { data: areas } = useAreas();
+
+  const header = (
+    <>
+      <CatalogSearch filters={filters} areas={areas} onChange={change} />
+      <SlabGap />
+      {unfiltered && <AlertPill tone="warning" message={t("catalog.unfiltered")} />}
+      <ResultCount count={programs.data?.length} more={programs.hasNextPage} onReset={narrowed ? reset : undefined} />
+    </>
+  );
+  const empty = narrowed ? (
+    <EmptyState icon="search-off" title={t("catalog.noMatch")} message={t("catalog.noMatchHint")} />
+  ) : (
+    <EmptyState icon="school" title={t("catalog.empty")} message={t("catalog.emptyHint")} />
+  );
+
+  return (
+    <Screen body="list" title={t("catalog.title")}>
+      <PagedList
+        grid
+        query={programs}
+        header={header}
+        empty={empty}
+        renderItem={(program) => <ProgramCard program={program} areas={areas} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { CodeForm } from "@/components/signIn/CodeForm";
+import { EmailForm } from "@/components/signIn/EmailForm";
+import { Welcome } from "@/components/signIn/Welcome";
+import { Column, Screen } from "@/components/ui";
+import { useCodeSignIn } from "@/hooks/signIn/useCodeSignIn";
+
+export default function SignInScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { sentTo, sendCode, submitCode, startOver } = useCodeSignIn();
+  const [lastAddress, setLastAddress] = useState("");
+  return (
+    <Screen narrow title={t("signIn.title")}>
+      <Welcome />
+      {sentTo ? (
+        <CodeForm
+          email={sentTo}
+          onSubmit={submitCode}
+          onResend={() => sendCode(sentTo)}
+          onChangeAddress={() => {
+            setLastAddress(sentTo);
+            startOver();
+          }}
+        />
+      ) : (
+        <Column>
+          <EmailForm initial={lastAddress} onSubmit={sendCode} />
+        </Column>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { Card, Column, Text } from "@/components/ui";
+import type { Area, Program } from "@/domain/schemas/catalog";
+import { nameAreas } from "@/hooks/catalog/useAreas";
+import { joinFacts } from "@/i18n/format";
+import { ProgramFacts } from "./ProgramFacts";
+
+export type ProgramCardProps = { program: Program; areas: Area[] | undefined };
+
+export function ProgramCard({ program, areas }: ProgramCardProps): ReactElement {
+  const subject = joinFacts(...nameAreas(areas, program.areaIds));
+  return (
+    <Card testID="program-card" style={styles.card} onPress={() => router.push(`/program/${program.id}`)}>
+      <Column gap="xs">
+        {!!subject && (
+          <Text variant="label" ink="success">
+            {subject}
+          </Text>
+        )}
+        <Text variant="section">{program.title}</Text>
+      </Column>
+      <ProgramFacts program={program} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { flexGrow: 1, justifyContent: "space-between" } });
