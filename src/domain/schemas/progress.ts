@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { limits } from "../limits";
+import { lessonSchema } from "./catalog";
 import { idSchema, sha256Schema, timestampSchema, verbatimText } from "./fields";
 
 export const lessonStateSchema = z.enum(["notStarted", "inProgress", "completed"]);
@@ -7,8 +8,11 @@ export type LessonState = z.infer<typeof lessonStateSchema>;
 
 const secondsSchema = z.number().min(0).max(2_147_483_647);
 
+const spanSchema = z.tuple([secondsSchema, secondsSchema]).refine(([from, to]) => from <= to, "Ends before it starts.");
+export type Span = z.infer<typeof spanSchema>;
+
 /** The played spans of each video file that the lesson has had. */
-export const watchedSchema = z.record(sha256Schema, z.array(z.tuple([secondsSchema, secondsSchema])));
+export const watchedSchema = z.record(sha256Schema, z.array(spanSchema));
 export type Watched = z.infer<typeof watchedSchema>;
 
 /** `seen` is a version vector: an edit raises its device's counter. */
@@ -56,3 +60,70 @@ export const enrollmentSchema = z.object({
   completedAt: timestampSchema.optional(),
 });
 export type Enrollment = z.infer<typeof enrollmentSchema>;
+
+export const progressItemSchema = z.object({
+  lessonId: idSchema,
+  state: lessonStateSchema,
+  positionSec: secondsSchema,
+  timeSpentSec: secondsSchema,
+  updatedAt: timestampSchema,
+  watched: watchedSchema.optional(),
+  reflections: z.array(reflectionSchema).optional(),
+});
+export type ProgressItem = z.infer<typeof progressItemSchema>;
+
+/** It has no score: the server works that out from the answers. */
+export const attemptItemSchema = z.object({
+  id: z.guid(),
+  lessonId: idSchema,
+  lessonVersion: z.int32().min(1),
+  answers: z.array(z.array(z.int32().min(0)).max(100)).max(1_000),
+  at: timestampSchema,
+});
+export type AttemptItem = z.infer<typeof attemptItemSchema>;
+
+/** The body of `PUT /progress`. */
+export const uploadSchema = z.object({ progress: z.array(progressItemSchema), attempts: z.array(attemptItemSchema) });
+export type Upload = z.infer<typeof uploadSchema>;
+
+export const refusalCodeSchema = z.enum([
+  "invalid",
+  "unknown_lesson",
+  "unknown_version",
+  "not_enrolled",
+  "quiz_locked",
+  "too_large",
+]);
+export type RefusalCode = z.infer<typeof refusalCodeSchema>;
+
+/** `id` is the lesson's for progress and the attempt's for an attempt. */
+export const verdictSchema = z.object({
+  kind: z.enum(["progress", "attempt"]),
+  id: z.string(),
+  status: z.enum(["stored", "refused"]),
+  code: refusalCodeSchema.optional(),
+  message: z.string().optional(),
+});
+export type Verdict = z.infer<typeof verdictSchema>;
+
+const learningSchema = z.object({
+  progress: z.array(lessonProgressSchema),
+  attempts: z.array(quizAttemptSchema),
+  enrollments: z.array(enrollmentSchema),
+});
+
+/** The reply to `PUT /progress`: a verdict per item, in the order sent, and the merged rows that they touched. */
+export const receiptSchema = learningSchema.extend({ results: z.array(verdictSchema) });
+export type Receipt = z.infer<typeof receiptSchema>;
+
+/** A program's current lessons, in the order in which they are taken. */
+export const outlineSchema = z.object({
+  programId: idSchema,
+  title: z.string(),
+  lessons: z.array(lessonSchema.pick({ id: true, type: true, title: true })),
+});
+export type Outline = z.infer<typeof outlineSchema>;
+
+/** The reply to `GET /progress`: all of the caller's rows, and an outline for each enrollment. */
+export const snapshotSchema = learningSchema.extend({ outlines: z.array(outlineSchema) });
+export type Snapshot = z.infer<typeof snapshotSchema>;

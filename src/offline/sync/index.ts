@@ -1,0 +1,13 @@
+export { courseOf, coursesOf, type Course, type CourseLesson, type CourseQuiz } from "./courseViews";
+export { createSyncEngine } from "./engine";
+export { SyncError, type SyncErrorCode } from "./errors";
+export {
+  lessonStateOf,
+  lessonViewOf,
+  resumePointOf,
+  standingOf,
+  type LessonView,
+  type QuizStanding,
+} from "./lessonViews";
+export { countWaiting, refusedItemsOf, type RefusedItem } from "./queueViews";
+export type { ItemRef, LessonRef, LocalAttempt, QuizDraft, SyncEngine, SyncPorts, SyncState } from "./types";

@@ -1,0 +1,140 @@
+import { applyCompletionRule, videoOf, type VideoFile } from "@/domain/learning/completion";
+import { mergeWork, NO_WORK, sameWork, type Work } from "@/domain/learning/merge";
+import { vectorOfEdit } from "@/domain/learning/reflections";
+import { scoreAnswers } from "@/domain/learning/scoring";
+import { limits } from "@/domain/limits";
+import type { PackagedLesson } from "@/domain/schemas/catalog";
+import type { Span } from "@/domain/schemas/progress";
+import { countChars } from "@/domain/text";
+import type { Observable } from "../observable";
+import { SyncError } from "./errors";
+import type { Ledger } from "./ledger";
+import { standingOf } from "./lessonViews";
+import type {
+  LearningCalls,
+  LessonRef,
+  LocalAttempt,
+  LocalProgress,
+  QueueFields,
+  QuizDraft,
+  SyncPorts,
+  SyncState,
+} from "./types";
+
+/** The server refuses NUL and half of a surrogate pair, and a paste can bring either. */
+const UNSTORABLE = /[\0\ud800-\udfff]/gu;
+/** The end of the year 9999, after which a date has no ISO form that the server takes. */
+const LAST_DATE_MS = 253_402_300_799_999;
+
+function seconds(value: number): number {
+  return Number.isFinite(value) ? Math.max(0, Math.round(value * 1000) / 1000) : 0;
+}
+
+function queued<Item extends QueueFields>(item: Item): Item {
+  return { ...item, pendingSync: true, refused: undefined };
+}
+
+export function createLearningCalls(
+  { deviceId, clock, random }: SyncPorts,
+  ledger: Ledger,
+  state: Observable<SyncState>,
+): LearningCalls {
+  const now = (): string => new Date(Math.min(Math.max(clock.now(), 0), LAST_DATE_MS)).toISOString();
+
+  function record(
+    lesson: LessonRef,
+    add: (held: Work) => Partial<Work>,
+    playback?: { video: VideoFile; resumeSec: number },
+  ): Promise<void> {
+    return ledger.update("progress", lesson.id, (stored) => {
+      const row: LocalProgress = stored ?? {
+        lessonId: lesson.id,
+        programId: lesson.programId,
+        work: NO_WORK,
+        edits: 0,
+        pendingSync: false,
+      };
+      const merged = mergeWork(row.work, { ...NO_WORK, state: "inProgress", ...add(row.work) });
+      const work = applyCompletionRule(merged, lesson.type, playback ? [playback.video] : []);
+      const resume = playback ? { sec: playback.resumeSec, mergedSec: work.positionSec } : row.resume;
+      if (sameWork(work, row.work)) return { ...row, resume };
+      return queued({ ...row, resume, work: { ...work, updatedAt: now() }, edits: row.edits + 1 });
+    });
+  }
+
+  function newDraft({ id, programId, version, questions, quizSettings }: PackagedLesson): QuizDraft {
+    if (!questions || !quizSettings) throw new TypeError(`Lesson ${id} is not a quiz.`);
+    const answers = questions.map((): number[] => []);
+    return {
+      attemptId: random.uuid(),
+      lessonId: id,
+      programId,
+      lessonVersion: version,
+      questions,
+      quizSettings,
+      answers,
+    };
+  }
+
+  return {
+    addTimeSpent: (lesson, added) =>
+      record(lesson, (held) => ({ timeSpentSec: held.timeSpentSec + Math.floor(seconds(added)) })),
+
+    async savePlayback(lesson, { positionSec, played }) {
+      const video = videoOf(lesson);
+      if (!video) throw new TypeError(`Lesson ${lesson.id} has no video.`);
+      const resumeSec = seconds(positionSec);
+      const watched = { [video.sha256]: played.map(([from, to]): Span => [seconds(from), seconds(to)]) };
+      await record(lesson, () => ({ positionSec: Math.floor(resumeSec), watched }), { video, resumeSec });
+    },
+
+    completeSimulation: (lesson) => record(lesson, () => (lesson.type === "simulation" ? { state: "completed" } : {})),
+
+    async saveReflection(lesson, typed, typedInto) {
+      if (countChars(typed) > limits.reflectionChars) throw new SyncError("reflection_too_long");
+      let seen = typedInto;
+      await record(lesson, (held) => {
+        seen = vectorOfEdit(held.reflections, typedInto, deviceId);
+        return { reflections: [{ text: typed.replace(UNSTORABLE, "\ufffd"), seen }] };
+      });
+      return seen;
+    },
+
+    async startAttempt(lesson) {
+      // Counting attempts in tables that were never read would unlock the quiz.
+      if (!state.get().loaded || state.get().storageFailure === "read") await ledger.load();
+      let draft = newDraft(lesson);
+      const begun = await ledger.read("drafts", lesson.id);
+      const submitted = begun && (await ledger.read("attempts", begun.attemptId));
+      if (standingOf(state.get(), lesson).locked) throw new SyncError("quiz_locked");
+      await ledger.update("drafts", lesson.id, (stored) => {
+        if (stored && stored.attemptId !== submitted?.id) draft = stored;
+        return draft;
+      });
+      return draft;
+    },
+
+    saveAnswer: (draft, question, options) =>
+      ledger.update("drafts", draft.lessonId, (stored) => {
+        if (stored?.attemptId !== draft.attemptId) return stored;
+        return { ...stored, answers: stored.answers.map((chosen, index) => (index === question ? options : chosen)) };
+      }),
+
+    async submitAttempt(draft) {
+      const { attemptId: id, lessonId, programId, lessonVersion, answers } = draft;
+      const given = { id, lessonId, programId, lessonVersion, answers, at: now() };
+      let attempt: LocalAttempt = { ...given, ...scoreAnswers(draft, answers), overLimit: false, pendingSync: true };
+      await ledger.update("attempts", id, (stored) => (attempt = stored ?? attempt));
+      // The attempt is safe. A draft that outlives it is recognised by its id, and the failure shows in `state`.
+      await ledger
+        .update("drafts", lessonId, (stored) => (stored?.attemptId === id ? undefined : stored))
+        .catch(String);
+      return attempt;
+    },
+
+    sendAgain: ({ kind, id }) =>
+      kind === "progress"
+        ? ledger.update("progress", id, (row) => (row?.refused ? queued(row) : row))
+        : ledger.update("attempts", id, (attempt) => (attempt?.refused ? queued(attempt) : attempt)),
+  };
+}

@@ -1,0 +1,101 @@
+import type { Work } from "@/domain/learning/merge";
+import type { Seen } from "@/domain/learning/reflections";
+import type { Quiz } from "@/domain/learning/scoring";
+import type { PackagedLesson } from "@/domain/schemas/catalog";
+import type { Enrollment, Outline, QuizAttempt, RefusalCode, Span } from "@/domain/schemas/progress";
+import type { Link } from "../connection";
+import type { Observable } from "../observable";
+import type { Clock, KeyValueStore, Randomness } from "../ports";
+
+/** An item waits (`pendingSync`), or is set aside (`refused`), or is on the server (neither). */
+export type QueueFields = { pendingSync: boolean; refused?: RefusalCode };
+
+export type LocalProgress = QueueFields & {
+  lessonId: string;
+  programId: string;
+  work: Work;
+  /** Raised by every change made here, so that a late receipt cannot clear a newer one. */
+  edits: number;
+  /** Where this device stopped, and the merged position at that moment. */
+  resume?: { sec: number; mergedSec: number };
+};
+
+export type LocalAttempt = QueueFields & Omit<QuizAttempt, "userId">;
+
+/** An attempt under way. It holds its questions, so it ends on the version it began with, whatever is updated. */
+export type QuizDraft = Quiz & {
+  attemptId: string;
+  lessonId: string;
+  programId: string;
+  lessonVersion: number;
+  /** One list of chosen options per question, empty while unanswered. */
+  answers: number[][];
+};
+
+export type SavedCourse = { enrollment: Enrollment; outline: Outline };
+
+/** What is stored, each value under the key `sync/<table>/<id>`. */
+export type Tables = {
+  /** By lesson id. */
+  progress: LocalProgress;
+  /** By attempt id. */
+  attempts: LocalAttempt;
+  /** By lesson id. */
+  drafts: QuizDraft;
+  /** By program id. */
+  courses: SavedCourse;
+  /** One value, under "last". */
+  marks: { etag?: string; syncedAt?: number };
+};
+
+export type Records = { [Table in keyof Tables]: ReadonlyMap<string, Tables[Table]> };
+
+/** Only what the store has accepted. A table's map is replaced when, and only when, it changes. */
+export type SyncState = Records & {
+  /** The store has been read. Until then, empty tables mean nothing. */
+  loaded: boolean;
+  /** Stays until a later read, or write, succeeds. */
+  storageFailure: "read" | "write" | undefined;
+  syncing: boolean;
+  /** The last exchange with the server failed, and another is scheduled. */
+  retrying: boolean;
+};
+
+export type LessonRef = Pick<PackagedLesson, "id" | "programId" | "type">;
+export type ItemRef = { kind: "progress" | "attempt"; id: string };
+
+/**
+ * Each call resolves once the change is stored on the device and in `state`; the upload follows by itself.
+ * It rejects with `SyncError` if nothing was stored. The calls apply the completion rules.
+ */
+export type LearningCalls = {
+  /** Adds whole seconds. Zero only marks the lesson as started. */
+  addTimeSpent(lesson: LessonRef, seconds: number): Promise<void>;
+  /** `played` are spans really played; sending one again is harmless. Pass the version that is playing. */
+  savePlayback(lesson: PackagedLesson, playback: { positionSec: number; played: Span[] }): Promise<void>;
+  completeSimulation(lesson: LessonRef): Promise<void>;
+  /** Replaces only the text that has `typedInto`, and returns the vector to pass next. "" discards that text. */
+  saveReflection(lesson: LessonRef, text: string, typedInto: Seen): Promise<Seen>;
+  /** Returns the attempt under way, or begins one. Rejects with `quiz_locked` when none is left. */
+  startAttempt(lesson: PackagedLesson): Promise<QuizDraft>;
+  saveAnswer(draft: QuizDraft, question: number, options: number[]): Promise<void>;
+  /** Scores `draft.answers`. A second call returns the first call's attempt. */
+  submitAttempt(draft: QuizDraft): Promise<LocalAttempt>;
+  /** Puts a refused item back in the queue. */
+  sendAgain(item: ItemRef): Promise<void>;
+};
+
+export type SyncEngine = LearningCalls & {
+  state: Observable<SyncState>;
+  /** Resolves once the store has been read, or has failed to be. Syncing begins behind it. */
+  start(): Promise<void>;
+  /** Ends all traffic and timers. Learning calls still store, so a closing screen loses nothing. */
+  stop(): Promise<void>;
+  /** Uploads what waits, then reads the server's rows. Call it on foreground. Never rejects: see `state`. */
+  syncNow(): Promise<void>;
+  /** These two need a connection and reject as `Link` does. When they resolve, `state` shows the change. */
+  enroll(programId: string): Promise<void>;
+  unenroll(enrollmentId: string): Promise<void>;
+};
+
+export type SyncPorts = { deviceId: string; link: Link; store: KeyValueStore; clock: Clock; random: Randomness };
