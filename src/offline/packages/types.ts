@@ -80,8 +80,8 @@ export type Library = {
   start(): void;
   /** Resolves when nothing more will be written. */
   stop(): Promise<void>;
-  /** For when the app comes to the foreground. Reconnects are noticed without it. Never rejects. */
-  refresh(): Promise<void>;
+  /** Checks the files again, and one package or all for updates. Reconnects are noticed without it. Never rejects. */
+  refresh(programId?: string): Promise<void>;
 
   /** The outline of a program that was asked for, without assignments. Needs no connection. */
   savedProgram(programId: string): Promise<ProgramDetail | null>;

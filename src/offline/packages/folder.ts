@@ -1,0 +1,27 @@
+import type { FileStore } from "../fileStore";
+import type { Hasher } from "../ports";
+
+/** The only folder of the file store that downloads write to or sweep. */
+export const FOLDER = "packages";
+
+export function pathOf(name: string): string {
+  return `${FOLDER}/${name}`;
+}
+
+export type JsonFile = { name: string; bytes: Uint8Array };
+
+/** JSON is named by its hash like media, so a new version never overwrites the one in use. */
+export async function toJsonFile(value: unknown, hash: Hasher): Promise<JsonFile> {
+  const bytes = new TextEncoder().encode(JSON.stringify(value));
+  return { name: `${await hash(bytes)}.json`, bytes };
+}
+
+/** Null if the file is gone, or no longer holds what its name says. */
+export async function readJsonFile<Value>(
+  { files, hash }: { files: FileStore; hash: Hasher },
+  path: string,
+): Promise<Value | null> {
+  const text = await files.readText(path);
+  if (text === null || path !== pathOf(`${await hash(new TextEncoder().encode(text))}.json`)) return null;
+  return JSON.parse(text) as Value;
+}

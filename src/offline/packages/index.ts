@@ -1,0 +1,3 @@
+export { createLibrary } from "./library";
+export { exceedsLimits } from "./manifest";
+export type * from "./types";

@@ -1,0 +1,70 @@
+import { BLOCK_BYTES, limits } from "@/domain/limits";
+import type { Package, PackagedLesson, ProgramDetail } from "@/domain/schemas/catalog";
+import type { MediaFile } from "@/domain/schemas/media";
+
+/** Media files by the name that they have on the device. */
+export type NamedFiles = Map<string, MediaFile>;
+export type ManifestLesson = { lesson: PackagedLesson; files: NamedFiles };
+
+/** A package as the server described it. `name` is the file that holds this description. */
+export type Manifest = { name: string; content: Package; lessons: ManifestLesson[] };
+
+export class TooLargeError extends Error {
+  override name = "TooLargeError";
+}
+
+/** The extension is the server's, read from the bytes. The uploader's name never reaches the disk. */
+export function storedName(file: MediaFile): string {
+  const name = file.sha256 + (/\.[a-z0-9]+$/i.exec(file.path)?.[0] ?? "");
+  if (!/^[0-9a-f]{64}(\.|$)/.test(name)) throw new Error("The manifest names a file by something other than its hash.");
+  return name;
+}
+
+export function partialName(name: string): string {
+  return `${name}.part`;
+}
+
+export function isLarge(file: MediaFile): boolean {
+  return file.sizeBytes > BLOCK_BYTES;
+}
+
+export function indexManifest(name: string, content: Package): Manifest {
+  const lessons = content.lessons.map((lesson) => ({
+    lesson,
+    files: new Map(lesson.files.map((file) => [storedName(file), file])),
+  }));
+  return { name, content, lessons };
+}
+
+/** A file that several of the lessons use counts once. */
+export function filesOf(lessons: ManifestLesson[]): NamedFiles {
+  const all: NamedFiles = new Map();
+  for (const { files } of lessons) for (const [name, file] of files) all.set(name, file);
+  return all;
+}
+
+export function sumBytes(
+  files: NamedFiles,
+  bytesOf: (name: string, file: MediaFile) => number = (_, file) => file.sizeBytes,
+): number {
+  let sum = 0;
+  for (const [name, file] of files) sum += bytesOf(name, file);
+  return sum;
+}
+
+export function exceedsLimits(lessonCount: number, sizeBytes: number): boolean {
+  return lessonCount > limits.packageLessons || sizeBytes > limits.packageBytes;
+}
+
+export function outlineOf({ content, lessons }: Manifest): ProgramDetail {
+  const outlines = new Map(content.lessons.map(({ files, questions, ...outline }) => [outline.id, outline]));
+  return {
+    ...content.program,
+    modules: content.modules.map((module) => ({
+      ...module,
+      lessons: module.lessonOrder.flatMap((id) => outlines.get(id) ?? []),
+    })),
+    assignments: [],
+    sizeBytes: sumBytes(filesOf(lessons)),
+  };
+}

@@ -1,0 +1,28 @@
+import type { Clock } from "../ports";
+
+/** Resolves early when the signal aborts. */
+export function sleep(clock: Clock, ms: number, signal: AbortSignal): Promise<void> {
+  return new Promise((resolve) => {
+    function wake(): void {
+      cancel();
+      signal.removeEventListener("abort", wake);
+      resolve();
+    }
+    const cancel = clock.after(ms, wake);
+    signal.addEventListener("abort", wake);
+    if (signal.aborted) wake();
+  });
+}
+
+/** Returns a function that has `ring` called after `ms`, once however often it is called meanwhile. */
+export function alarm(clock: Clock, lifetime: AbortSignal, ms: number, ring: () => void): () => void {
+  let set = false;
+  return () => {
+    if (set) return;
+    set = true;
+    void sleep(clock, ms, lifetime).then(() => {
+      set = false;
+      if (!lifetime.aborted) ring();
+    });
+  };
+}
