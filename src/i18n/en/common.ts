@@ -10,6 +10,7 @@ export const common = {
   done: "Done",
   edit: "Edit",
   loading: "Loading",
+  open: "Open",
   save: "Save",
   choose: "Choose",
   tryAgain: "Try again",
