@@ -1,3 +1,67 @@
-import type { Routes } from "../http/routes";
+import { certificateSchema, type Certificate } from "@/domain/schemas/certificates";
+import { pageOf } from "@/domain/schemas/fields";
+import { ApiError, found } from "../http/errors";
+import { pageQuery, readCursor, timeAndId, toPage } from "../http/paging";
+import { idParams, type Routes } from "../http/routes";
+import type { School } from "../school";
+import { issueCertificates, toCertificate } from "./issue";
 
-export const certificateRoutes: Routes = () => {};
+function issueManually(school: School, enrollmentId: string): Promise<Certificate> {
+  return school.db.transaction().execute(async (trx) => {
+    const enrollment = trx.selectFrom("enrollments").where("enrollments.id", "=", enrollmentId);
+    // Locks the learner, so that the account is not deleted halfway through.
+    await trx
+      .updateTable("users")
+      .set((user) => ({ level: user.ref("level") }))
+      .where("id", "=", enrollment.select("userId"))
+      .execute();
+    const { status, ...recipient } = found(
+      await enrollment.select(["userId", "programId", "status"]).executeTakeFirst(),
+      "enrollment",
+    );
+    if (status === "withdrawn") throw new ApiError(409, "not_enrolled", "This learner has left the program.");
+
+    await issueCertificates(trx, [recipient], school.now());
+    const issued = trx
+      .selectFrom("certificates")
+      .selectAll()
+      .where((row) => row.and(recipient));
+    return toCertificate(await issued.executeTakeFirstOrThrow());
+  });
+}
+
+export const certificateRoutes: Routes = (app, school) => {
+  app.get(
+    "/certificates",
+    {
+      schema: {
+        summary: "List one's certificates, newest first",
+        querystring: pageQuery,
+        response: { 200: pageOf(certificateSchema) },
+      },
+    },
+    async ({ caller, query }) => {
+      const after = readCursor(query.cursor, timeAndId);
+      let own = school.db.selectFrom("certificates").selectAll().where("userId", "=", caller.userId);
+      if (after) own = own.where((row) => row(row.refTuple("issuedAt", "id"), "<", row.tuple(...after)));
+      const rows = await own
+        .orderBy("issuedAt", "desc")
+        .orderBy("id", "desc")
+        .limit(query.limit + 1)
+        .execute();
+      return toPage(rows, query.limit, (row) => [row.issuedAt, row.id], toCertificate);
+    },
+  );
+
+  app.post(
+    "/admin/enrollments/:id/certificate",
+    {
+      schema: {
+        summary: "Issue a certificate by hand, or get the one already issued",
+        params: idParams,
+        response: { 200: certificateSchema },
+      },
+    },
+    ({ params }) => issueManually(school, params.id),
+  );
+};

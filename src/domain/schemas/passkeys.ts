@@ -45,6 +45,7 @@ export const newPasskeySchema = z.object({
     response: z.object({ clientDataJSON: base64UrlSchema, attestationObject: base64UrlSchema }),
   }),
 });
+export type NewPasskey = z.infer<typeof newPasskeySchema>;
 
 export const passkeySignInSchema = z.object({
   credential: credentialSchema.extend({
@@ -56,3 +57,4 @@ export const passkeySignInSchema = z.object({
   }),
   deviceId: idSchema.optional(),
 });
+export type PasskeySignIn = z.infer<typeof passkeySignInSchema>;
