@@ -19,7 +19,7 @@ const SOURCES = [
   "assets",
   "scripts/lib",
   "app.config.ts",
-  "metro.config.js",
+  "metro.config.cjs",
   "package-lock.json",
 ];
 

@@ -6,4 +6,4 @@ const config = getDefaultConfig(__dirname);
 config.cacheVersion = process.env.EXPO_PUBLIC_SERVER_URL ?? "";
 
 // Storybook replaces the app only when asked for, so it is never part of a release.
-module.exports = process.env.STORYBOOK ? require("./.rnstorybook/metro")(config) : config;
+module.exports = process.env.STORYBOOK ? require("./.rnstorybook/metro.cjs")(config) : config;
