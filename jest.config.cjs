@@ -8,12 +8,12 @@ function project(platform) {
     ...rest,
     roots: ["<rootDir>/app", "<rootDir>/src", "<rootDir>/tests/phone"],
     testMatch: ["<rootDir>/tests/phone/**/*.test.{ts,tsx}"],
-    resolver: "<rootDir>/tests/phone/support/resolver.js",
+    resolver: "<rootDir>/tests/phone/support/resolver.cjs",
     transform: {
       ...preset.transform,
       "\\.[jt]sx?$": [
         "babel-jest",
-        { ...preset.transform["\\.[jt]sx?$"][1], configFile: "./tests/phone/support/babel.config.js" },
+        { ...preset.transform["\\.[jt]sx?$"][1], configFile: "./tests/phone/support/babel.config.cjs" },
       ],
     },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
