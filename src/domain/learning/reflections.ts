@@ -56,11 +56,12 @@ export function shownReflections(held: readonly Reflection[]): Reflection[] {
   return [...new Set(held.map(({ text }) => text))].filter((text) => text !== "").map((text) => copiesOf(text, held));
 }
 
-/** What typing into an empty box replaces. */
-export function blankReflection(held: readonly Reflection[]): Reflection {
-  return copiesOf("", held);
+/** All held copies of `text` as one, so that an edit replaces them together. */
+export function copiesOf(text: string, held: readonly Reflection[]): Reflection {
+  return { text, seen: join(held.filter((other) => other.text === text).map(({ seen }) => seen)) };
 }
 
-function copiesOf(text: string, held: readonly Reflection[]): Reflection {
-  return { text, seen: join(held.filter((other) => other.text === text).map(({ seen }) => seen)) };
+/** The server refuses NUL and half of a surrogate pair, and a paste can bring either. */
+export function storableText(text: string): string {
+  return text.replace(/[\0\ud800-\udfff]/gu, "\ufffd");
 }

@@ -1,1 +1,43 @@
-export const sync = {} as const;
+export const sync = {
+  status: {
+    checking: "Checking your progress",
+    unreadable: "Some progress could not be checked",
+    offline_one: "1 item waiting for a connection",
+    offline_other: "{{count}} items waiting for a connection",
+    retrying_one: "1 item waiting. Sending it again shortly",
+    retrying_other: "{{count}} items waiting. Sending them again shortly",
+    sending_one: "Sending 1 item",
+    sending_other: "Sending {{count}} items",
+    refused_one: "1 item was refused",
+    refused_other: "{{count}} items were refused",
+    saved: "All progress saved",
+  },
+  lastSync: "Last synced {{time}}",
+  neverSynced: "Not synced yet",
+  syncNow: "Sync now",
+  pendingMark: "Waiting to sync",
+  sendAgain: "Send again",
+  showMore: "Show more ({{count}})",
+  refused: {
+    progress: "Progress in {{lesson}}",
+    attempt: "Attempt at {{lesson}}",
+    unlistedLesson: "a lesson that is no longer listed",
+  },
+  reasons: {
+    invalid: "The school's server could not read it. Update the app, then send it again.",
+    unknown_lesson: "The school's server does not know this lesson.",
+    unknown_version: "The school's server does not know this version of the quiz.",
+    not_enrolled: "You are not enrolled in this program. Enroll, then send it again.",
+    quiz_locked: "You had already used every attempt. If the school allows more, send it again.",
+    too_large: "It is too large. Discard the versions of your reflection that you no longer need.",
+  },
+  storage: {
+    read: "Some of the progress on this device could not be read. Nothing has been removed.",
+    write: "This device could not save your progress. Free some space, then try again.",
+  },
+  errors: {
+    storage_failed: "This device could not save or read your progress. Free some space, then try again.",
+    quiz_locked: "You have used every attempt at this quiz.",
+    reflection_too_long: "Not saved: a reflection may have at most 10,000 characters.",
+  },
+} as const;

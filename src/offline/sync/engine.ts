@@ -70,8 +70,7 @@ export function createSyncEngine(ports: SyncPorts): SyncEngine {
   /** Every way into the queue passes through `state`: a write here, one in another tab, a round's leftovers. */
   function noticeWork(): void {
     const current = state.get();
-    if (cancelTimer || current.syncing) return;
-    if (current.storageFailure === "read" || countWaiting(current) > 0) runAfter(UPLOAD_DELAY_MS);
+    if (!cancelTimer && !current.syncing && countWaiting(current) > 0) runAfter(UPLOAD_DELAY_MS);
   }
 
   async function readBack(): Promise<void> {
@@ -86,7 +85,7 @@ export function createSyncEngine(ports: SyncPorts): SyncEngine {
       unsubscribers = [
         state.subscribe(noticeWork),
         // A failed read shows in `state`, and the next round reads everything again.
-        store.watch((key) => void ledger.refresh(key).catch(String)),
+        store.watch((key) => void ledger.refresh(key).catch(() => runAfter(UPLOAD_DELAY_MS))),
         link.reachable.subscribe(() => {
           if (link.reachable.get()) void requestFullRound();
         }),

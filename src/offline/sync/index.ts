@@ -9,5 +9,6 @@ export {
   type LessonView,
   type QuizStanding,
 } from "./lessonViews";
-export { countWaiting, refusedItemsOf, type RefusedItem } from "./queueViews";
+export { countWaiting, queueStatusOf, refusedItemsOf, type QueueStatus, type RefusedItem } from "./queueViews";
+export { createReflectionEditor, type ReflectionEditor, type ReflectionView } from "./reflectionEditor";
 export type { ItemRef, LessonRef, LocalAttempt, QuizDraft, SyncEngine, SyncPorts, SyncState } from "./types";

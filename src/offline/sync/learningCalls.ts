@@ -1,6 +1,6 @@
 import { applyCompletionRule, videoOf, type VideoFile } from "@/domain/learning/completion";
 import { mergeWork, NO_WORK, sameWork, type Work } from "@/domain/learning/merge";
-import { vectorOfEdit } from "@/domain/learning/reflections";
+import { storableText, vectorOfEdit } from "@/domain/learning/reflections";
 import { scoreAnswers } from "@/domain/learning/scoring";
 import { limits } from "@/domain/limits";
 import type { PackagedLesson } from "@/domain/schemas/catalog";
@@ -20,11 +20,7 @@ import type {
   SyncPorts,
   SyncState,
 } from "./types";
-
-/** The server refuses NUL and half of a surrogate pair, and a paste can bring either. */
-const UNSTORABLE = /[\0\ud800-\udfff]/gu;
-/** The end of the year 9999, after which a date has no ISO form that the server takes. */
-const LAST_DATE_MS = 253_402_300_799_999;
+import { wallTime } from "./wallTime";
 
 function seconds(value: number): number {
   return Number.isFinite(value) ? Math.max(0, Math.round(value * 1000) / 1000) : 0;
@@ -39,8 +35,6 @@ export function createLearningCalls(
   ledger: Ledger,
   state: Observable<SyncState>,
 ): LearningCalls {
-  const now = (): string => new Date(Math.min(Math.max(clock.now(), 0), LAST_DATE_MS)).toISOString();
-
   function record(
     lesson: LessonRef,
     add: (held: Work) => Partial<Work>,
@@ -58,7 +52,7 @@ export function createLearningCalls(
       const work = applyCompletionRule(merged, lesson.type, playback ? [playback.video] : []);
       const resume = playback ? { sec: playback.resumeSec, mergedSec: work.positionSec } : row.resume;
       if (sameWork(work, row.work)) return { ...row, resume };
-      return queued({ ...row, resume, work: { ...work, updatedAt: now() }, edits: row.edits + 1 });
+      return queued({ ...row, resume, work: { ...work, updatedAt: wallTime(clock) }, edits: row.edits + 1 });
     });
   }
 
@@ -95,7 +89,7 @@ export function createLearningCalls(
       let seen = typedInto;
       await record(lesson, (held) => {
         seen = vectorOfEdit(held.reflections, typedInto, deviceId);
-        return { reflections: [{ text: typed.replace(UNSTORABLE, "\ufffd"), seen }] };
+        return { reflections: [{ text: storableText(typed), seen }] };
       });
       return seen;
     },
@@ -122,7 +116,7 @@ export function createLearningCalls(
 
     async submitAttempt(draft) {
       const { attemptId: id, lessonId, programId, lessonVersion, answers } = draft;
-      const given = { id, lessonId, programId, lessonVersion, answers, at: now() };
+      const given = { id, lessonId, programId, lessonVersion, answers, at: wallTime(clock) };
       let attempt: LocalAttempt = { ...given, ...scoreAnswers(draft, answers), overLimit: false, pendingSync: true };
       await ledger.update("attempts", id, (stored) => (attempt = stored ?? attempt));
       // The attempt is safe. A draft that outlives it is recognised by its id, and the failure shows in `state`.

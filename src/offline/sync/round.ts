@@ -5,6 +5,7 @@ import { createBatcher, uploadOf, type Outgoing } from "./batcher";
 import { takeReceipt, takeSnapshot } from "./intake";
 import type { Ledger } from "./ledger";
 import type { SyncPorts, SyncState } from "./types";
+import { wallTime } from "./wallTime";
 
 /** `failure` is the first thing that went wrong. `read` says that the server's rows are now on the device. */
 export type Outcome = { failure?: unknown; read: boolean };
@@ -69,7 +70,7 @@ export function createRound(
 
     // A refusal means that the server knows something that this device does not.
     if (full || surprised) await read();
-    if (failures.length === 0) await ledger.update("marks", "last", (mark) => ({ ...mark, syncedAt: clock.now() }));
+    if (failures.length === 0) await ledger.update("marks", "last", (mark) => ({ ...mark, syncedAt: wallTime(clock) }));
     return full;
   }
 

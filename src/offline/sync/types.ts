@@ -45,7 +45,7 @@ export type Tables = {
   /** By program id. */
   courses: SavedCourse;
   /** One value, under "last". */
-  marks: { etag?: string; syncedAt?: number };
+  marks: { etag?: string; syncedAt?: string };
 };
 
 export type Records = { [Table in keyof Tables]: ReadonlyMap<string, Tables[Table]> };

@@ -1,0 +1,46 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { AlertPill, Button, Card, Column, Row, Text, Thumbnail, type IconName } from "@/components/ui";
+import { useSyncState } from "@/hooks/sync/useSyncState";
+import { useReachable } from "@/hooks/useReachable";
+import { useSession } from "@/hooks/useSession";
+import { formatDateTime } from "@/i18n/format";
+import { queueStatusOf, type QueueStatus } from "@/offline/sync";
+import { RefusedItems } from "./RefusedItems";
+
+const ICONS: Record<QueueStatus["headline"], IconName> = {
+  checking: "cloud-queue",
+  unreadable: "sync-problem",
+  offline: "cloud-off",
+  retrying: "sync-problem",
+  sending: "cloud-upload",
+  refused: "sync-problem",
+  saved: "cloud-done",
+};
+
+/** The queue in plain words, with what was refused and why. */
+export function SyncStatusCard(): ReactElement {
+  const { t } = useTranslation();
+  const { sync } = useSession();
+  const state = useSyncState((whole) => whole);
+  const { headline, count, refused, syncedAt } = queueStatusOf(state, useReachable());
+
+  return (
+    <Card testID="sync-status">
+      <Row gap="md">
+        <Thumbnail icon={ICONS[headline]} tone={headline === "saved" ? "success" : undefined} />
+        <Column gap="xxs" grow>
+          <Text variant="strong" role="status" aria-live="polite">
+            {t(`sync.status.${headline}`, { count })}
+          </Text>
+          <Text variant="detail" ink="secondary">
+            {syncedAt ? t("sync.lastSync", { time: formatDateTime(syncedAt) }) : t("sync.neverSynced")}
+          </Text>
+        </Column>
+      </Row>
+      {state.storageFailure && <AlertPill tone="danger" message={t(`sync.storage.${state.storageFailure}`)} />}
+      <RefusedItems items={refused} />
+      <Button variant="quiet" icon="sync" label={t("sync.syncNow")} busy={state.syncing} onPress={sync.syncNow} />
+    </Card>
+  );
+}

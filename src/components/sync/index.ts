@@ -1,0 +1,2 @@
+export * from "./PendingMark";
+export * from "./SyncStatusCard";
