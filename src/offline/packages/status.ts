@@ -66,6 +66,7 @@ export function describePackage(context: Context, request: PackageRequest, befor
     programId,
     title,
     status: PRECEDENCE.find((status) => statuses.has(status)) ?? "done",
+    established: request.keptBytes !== undefined,
     doneBytes: Math.max(0, bytesHeld(asked) - keptBytes),
     totalBytes: Math.max(0, sumBytes(filesOf(asked)) - keptBytes),
     updateBytes: offered.size > 0 ? sumBytes(filesOf([...offered])) - bytesHeld([...offered]) : null,

@@ -39,6 +39,8 @@ export type PackageDownload = {
   programId: string;
   title: string;
   status: DownloadStatus;
+  /** The first download is over, so `cancel` deletes nothing that opens. */
+  established: boolean;
   /** Of the download or update under way. Both are 0 until the manifest has arrived. */
   doneBytes: number;
   totalBytes: number;

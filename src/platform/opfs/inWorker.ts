@@ -6,6 +6,8 @@ let worker: Worker | undefined;
 let calls = 0;
 
 function startWorker(): Worker {
+  // The first write is the moment to ask that the browser not evict these files. It may say no.
+  navigator.storage.persist().catch(String);
   // Metro recognises exactly this form, and bundles the worker apart.
   const started = new Worker(new URL("./worker", window.location.href));
   started.onmessage = ({ data }: MessageEvent<Outcome>) => waiting.get(data.id)?.(data);

@@ -1,0 +1,26 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ProgressBar, Text } from "@/components/ui";
+import type { PackageDownload } from "@/offline/packages";
+import { statusLooks } from "./statusLooks";
+import { bytesDone, hintFor } from "./wording";
+
+export type PackageProgressProps = { item: PackageDownload };
+
+/** The bytes of a download that is under way, and what to do about one that is not moving. */
+export function PackageProgress({ item }: PackageProgressProps): ReactElement {
+  const { t } = useTranslation();
+  const hint = hintFor(t, item.status);
+  return (
+    <>
+      {statusLooks[item.status].underWay && item.totalBytes > 0 && (
+        <ProgressBar label={bytesDone(t, item)} percent={(item.doneBytes / item.totalBytes) * 100} />
+      )}
+      {!!hint && (
+        <Text variant="detail" ink="secondary">
+          {hint}
+        </Text>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Badge, Button, Column, ListRow, Row, SwipeToDelete } from "@/components/ui";
+import { usePackageActions } from "@/hooks/downloads/usePackageActions";
+import { formatBytes, joinFacts } from "@/i18n/format";
+import type { PackageDownload } from "@/offline/packages";
+import { PackageButtons } from "./PackageButtons";
+import { PackageProgress } from "./PackageProgress";
+import { statusLooks } from "./statusLooks";
+import { lessonsSaved, packageHeadline, updateLine } from "./wording";
+
+export type PackageRowProps = { item: PackageDownload; onDelete: () => void };
+
+export function PackageRow({ item, onDelete }: PackageRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { programId, title, status, updateBytes } = item;
+  const actions = usePackageActions({ id: programId, title }, item);
+  const { icon, tone } = statusLooks[status];
+  const deleteLabel = t("downloads.remove.named", { title });
+
+  return (
+    <Column gap="sm" role="group" aria-label={title} testID="package-row">
+      <SwipeToDelete onDelete={onDelete}>
+        <ListRow
+          icon={icon}
+          title={title}
+          detail={joinFacts(formatBytes(item.diskBytes), lessonsSaved(t, item))}
+          onPress={() => router.push(`/program/${programId}`)}
+          trailing={<Button iconOnly icon="delete-outline" label={deleteLabel} onPress={onDelete} />}
+        >
+          <Row wrap gap="xs">
+            {status !== "updateAvailable" && (
+              <Badge label={packageHeadline(t, item)} tone={status === "done" ? "success" : tone} />
+            )}
+            {updateBytes !== null && <Badge label={updateLine(t, updateBytes)} tone="accent" />}
+          </Row>
+        </ListRow>
+      </SwipeToDelete>
+      <PackageProgress item={item} />
+      <PackageButtons actions={actions} item={item} />
+    </Column>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { AlertPill, Card, Column, HeroCard, Skeleton, SwitchRow } from "@/components/ui";
+import { useDownloads } from "@/hooks/downloads/useDownloads";
+import { useLibraryCommand } from "@/hooks/downloads/useLibraryCommand";
+import { formatBytes } from "@/i18n/format";
+
+/** The space that downloads take and that is left, and the Wi-Fi switch. */
+export function StorageCard(): ReactElement | null {
+  const { t } = useTranslation();
+  const { phase, diskBytes, freeBytes, wifiOnly } = useDownloads();
+  const { run, error } = useLibraryCommand();
+  if (phase !== "ready") return phase === "loading" ? <Skeleton count={1} /> : null;
+
+  return (
+    <Column>
+      <HeroCard
+        overline={t("downloads.storage.overline")}
+        title={formatBytes(diskBytes)}
+        detail={freeBytes === null ? undefined : t("downloads.storage.free", { size: formatBytes(freeBytes) })}
+      />
+      <Card>
+        <SwitchRow
+          label={t("downloads.storage.wifiOnly")}
+          hint={t("downloads.storage.wifiOnlyHint")}
+          value={wifiOnly}
+          onChange={(value) => void run((library) => library.setWifiOnly(value))}
+        />
+        {!!error && <AlertPill tone="danger" message={error} />}
+      </Card>
+    </Column>
+  );
+}
