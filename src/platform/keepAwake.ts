@@ -1,17 +1,24 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { AppState } from "react-native";
 
-/** Keeps the screen on until the returned function is called. Where the system refuses, nothing happens. */
+let calls: Promise<unknown> = Promise.resolve();
+
+/** In order, so that the end of one download cannot undo the start of the next. The system may refuse. */
+function inOrder(call: (tag: string) => Promise<void>, tag: string): void {
+  calls = calls.then(() => call(tag)).catch(String);
+}
+
+/** Keeps the screen on until the returned function is called. */
 export function keepAwake(tag: string): () => void {
-  const ask = (): Promise<unknown> => activateKeepAwakeAsync(tag).catch(String);
-  const letGo = (): Promise<unknown> => deactivateKeepAwake(tag).catch(String);
-  let asked = ask();
+  inOrder(activateKeepAwakeAsync, tag);
   // A browser drops the lock whenever its tab is hidden.
   const watcher = AppState.addEventListener("change", (state) => {
-    if (state === "active") asked = asked.then(letGo).then(ask);
+    if (state !== "active") return;
+    inOrder(deactivateKeepAwake, tag);
+    inOrder(activateKeepAwakeAsync, tag);
   });
   return () => {
     watcher.remove();
-    void asked.then(letGo);
+    inOrder(deactivateKeepAwake, tag);
   };
 }
