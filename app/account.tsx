@@ -1,0 +1,39 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { DeleteAccount } from "@/components/account/DeleteAccount";
+import { IdentityCard } from "@/components/account/IdentityCard";
+import { PasskeySection } from "@/components/account/PasskeySection";
+import { SignOut } from "@/components/account/SignOut";
+import { Column, ListRow, Screen, Section, TwoColumns } from "@/components/ui";
+
+export default function AccountScreen(): ReactElement {
+  const { t } = useTranslation();
+  const identity = (
+    <>
+      <IdentityCard />
+      <PasskeySection />
+    </>
+  );
+  const device = (
+    <>
+      <Section title={t("account.device")}>
+        <ListRow
+          icon="download-for-offline"
+          title={t("account.downloads")}
+          detail={t("account.downloadsHint")}
+          onPress={() => router.push("/downloads")}
+        />
+      </Section>
+      <Column>
+        <SignOut />
+        <DeleteAccount />
+      </Column>
+    </>
+  );
+  return (
+    <Screen title={t("account.title")} back="/">
+      <TwoColumns gap="xl" first={identity} second={device} />
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { AlertPill, Badge, Button, Card, Column, Row, Text, Thumbnail } from "@/components/ui";
+import { useOpenCertificate, type ListedCertificate } from "@/hooks/certificates/useCertificates";
+import { useErrorText } from "@/hooks/useErrorText";
+import { formatDate } from "@/i18n/format";
+
+export type CertificateCardProps = ListedCertificate;
+
+export function CertificateCard({ certificate, stored }: CertificateCardProps): ReactElement {
+  const { t } = useTranslation();
+  const errorText = useErrorText();
+  const open = useOpenCertificate();
+  const label = t(stored ? "account.certificates.open" : "account.certificates.download");
+  return (
+    <Card testID="certificate">
+      <Row gap="md" top>
+        <Thumbnail icon="workspace-premium" tone="accent" />
+        <Column gap="xxs" grow>
+          <Text variant="strong" heading={3}>
+            {certificate.programTitle}
+          </Text>
+          <Text variant="detail" ink="secondary">
+            {t("account.certificates.issued", { date: formatDate(certificate.issuedAt) })}
+          </Text>
+          <Text variant="caption" ink="secondary" selectable>
+            {t("account.certificates.serial", { serial: certificate.serial })}
+          </Text>
+        </Column>
+      </Row>
+      <Row spread wrap>
+        <Button
+          compact
+          variant={stored ? "quiet" : "primary"}
+          icon={stored ? "open-in-new" : "file-download"}
+          label={label}
+          aria-label={t("common.labelled", { label, value: certificate.programTitle })}
+          busy={open.isPending}
+          onPress={() => open.mutate({ certificate, stored })}
+        />
+        {stored && <Badge tone="success" icon="check" label={t("account.certificates.stored")} />}
+      </Row>
+      {open.isError && <AlertPill tone="danger" message={errorText(open.error)} />}
+      {open.data === "notKept" && <AlertPill tone="warning" message={t("account.certificates.notKept")} />}
+    </Card>
+  );
+}

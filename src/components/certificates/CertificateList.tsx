@@ -1,0 +1,38 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Button, Card, ListRow, QueryView, Section, Skeleton } from "@/components/ui";
+import { useCertificates } from "@/hooks/certificates/useCertificates";
+import { CertificateCard } from "./CertificateCard";
+
+export function CertificateList(): ReactElement {
+  const { t } = useTranslation();
+  const { listed, query } = useCertificates();
+  return (
+    <Section title={t("account.certificates.title")} count={(!query.hasNextPage && listed.length) || undefined}>
+      {listed.map((item) => (
+        <CertificateCard key={item.certificate.id} {...item} />
+      ))}
+      {listed.length === 0 && (
+        <QueryView query={query} skeleton={<Skeleton count={1} />}>
+          {() => (
+            <Card>
+              <ListRow
+                icon="workspace-premium"
+                title={t("account.certificates.none")}
+                detail={t("account.certificates.noneHint")}
+              />
+            </Card>
+          )}
+        </QueryView>
+      )}
+      {query.hasNextPage && (
+        <Button
+          variant="quiet"
+          label={t("account.certificates.more")}
+          busy={query.isFetchingNextPage}
+          onPress={() => void query.fetchNextPage()}
+        />
+      )}
+    </Section>
+  );
+}
