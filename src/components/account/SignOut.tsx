@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AlertPill, Button, ConfirmSheet } from "@/components/ui";
-import { useSignOut, useUnsentCount } from "@/hooks/account/useLeaving";
+import { useSignOut } from "@/hooks/account/useLeaving";
+import { useUnsentCount } from "@/hooks/sync/useUnsentCount";
 import { useErrorText } from "@/hooks/useErrorText";
 
 export function SignOut(): ReactElement {
@@ -23,14 +24,14 @@ export function SignOut(): ReactElement {
         icon="logout"
         label={t("account.signOut.action")}
         busy={signOut.isPending}
-        onPress={unsent > 0 ? () => setAsking(true) : confirm}
+        onPress={unsent === 0 ? confirm : () => setAsking(true)}
       />
       {signOut.isError && <AlertPill tone="danger" message={errorText(signOut.error)} />}
       <ConfirmSheet
         visible={asking}
         title={t("account.signOut.title")}
-        message={unsent > 0 ? t("account.signOut.unsent", { count: unsent }) : t("account.signOut.allSent")}
-        confirmLabel={t(unsent > 0 ? "account.signOut.anyway" : "account.signOut.action")}
+        message={unsent === undefined ? t("account.signOut.unknown") : t("account.signOut.unsent", { count: unsent })}
+        confirmLabel={t(unsent === 0 ? "account.signOut.action" : "account.signOut.anyway")}
         cancelLabel={t("account.signOut.stay")}
         onConfirm={confirm}
         onClose={() => setAsking(false)}

@@ -39,7 +39,8 @@ export const account = {
       "{{count}} item of your work has not reached the school yet. It stays on this device, and waits until you sign in here again.",
     unsent_other:
       "{{count}} items of your work have not reached the school yet. They stay on this device, and wait until you sign in here again.",
-    allSent: "All your work has now reached the school.",
+    unknown: "Some of your work may not have reached the school yet. It stays on this device.",
+    unsent_zero: "All your work has now reached the school.",
     anyway: "Sign out anyway",
     stay: "Stay signed in",
   },
