@@ -86,6 +86,7 @@ module.exports = defineConfig([
     rules: { "@typescript-eslint/no-explicit-any": "error", "@typescript-eslint/ban-ts-comment": "error" },
   },
   { files: ["app/**"], rules: { "max-lines": ["error", 120] } },
+  { files: [".rnstorybook/**"], rules: { "import/no-unresolved": ["error", { ignore: ["storybook.requires$"] }] } },
   // Playwright's fixtures call a function named `use`.
   { files: ["e2e/**"], rules: { "react-hooks/rules-of-hooks": "off" } },
   {

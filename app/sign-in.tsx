@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { PasskeySignInButton } from "@/components/account/PasskeySignInButton";
 import { CodeForm } from "@/components/signIn/CodeForm";
 import { EmailForm } from "@/components/signIn/EmailForm";
 import { Welcome } from "@/components/signIn/Welcome";
@@ -26,6 +27,7 @@ export default function SignInScreen(): ReactElement {
       ) : (
         <Column>
           <EmailForm initial={lastAddress} onSubmit={sendCode} />
+          <PasskeySignInButton />
         </Column>
       )}
     </Screen>

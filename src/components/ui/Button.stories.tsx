@@ -2,7 +2,11 @@ import type { Meta, StoryObj } from "@storybook/react-native";
 import { action } from "storybook/actions";
 import { Button } from "./Button";
 
-export default { title: "Kit/Button", component: Button, args: { label: "Enroll", onPress: action("onPress") } } satisfies Meta<typeof Button>;
+export default {
+  title: "Kit/Button",
+  component: Button,
+  args: { label: "Enroll", onPress: action("onPress") },
+} satisfies Meta<typeof Button>;
 
 export const Primary: StoryObj<typeof Button> = {};
 export const Accent: StoryObj<typeof Button> = { args: { variant: "accent" } };

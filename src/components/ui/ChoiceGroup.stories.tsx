@@ -2,7 +2,20 @@ import type { Meta, StoryObj } from "@storybook/react-native";
 import { action } from "storybook/actions";
 import { ChoiceGroup } from "./ChoiceGroup";
 
-export default { title: "Kit/ChoiceGroup", component: ChoiceGroup, args: { label: "Your level", options: [{ value: "beginner", label: "Beginner" }, { value: "intermediate", label: "Intermediate" }, { value: "advanced", label: "Advanced" }], value: "beginner", onChange: action("onChange") } } satisfies Meta<typeof ChoiceGroup>;
+export default {
+  title: "Kit/ChoiceGroup",
+  component: ChoiceGroup,
+  args: {
+    label: "Your level",
+    options: [
+      { value: "beginner", label: "Beginner" },
+      { value: "intermediate", label: "Intermediate" },
+      { value: "advanced", label: "Advanced" },
+    ],
+    value: "beginner",
+    onChange: action("onChange"),
+  },
+} satisfies Meta<typeof ChoiceGroup>;
 
 export const Radio: StoryObj<typeof ChoiceGroup> = {};
 export const Checkbox: StoryObj<typeof ChoiceGroup> = { args: { multiple: true, value: ["beginner", "advanced"] } };

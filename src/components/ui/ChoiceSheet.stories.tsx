@@ -3,6 +3,20 @@ import { action } from "storybook/actions";
 import { ChoiceSheet } from "./ChoiceSheet";
 import { Opener } from "./storyParts";
 
-export default { title: "Kit/ChoiceSheet", component: ChoiceSheet, args: { title: "Level", options: [{ value: "beginner", label: "Beginner" }, { value: "intermediate", label: "Intermediate" }, { value: "advanced", label: "Advanced" }], value: "beginner", onChange: action("onChange") }, render: (args) => <Opener>{(state) => <ChoiceSheet {...args} {...state} />}</Opener> } satisfies Meta<typeof ChoiceSheet>;
+export default {
+  title: "Kit/ChoiceSheet",
+  component: ChoiceSheet,
+  args: {
+    title: "Level",
+    options: [
+      { value: "beginner", label: "Beginner" },
+      { value: "intermediate", label: "Intermediate" },
+      { value: "advanced", label: "Advanced" },
+    ],
+    value: "beginner",
+    onChange: action("onChange"),
+  },
+  render: (args) => <Opener>{(state) => <ChoiceSheet {...args} {...state} />}</Opener>,
+} satisfies Meta<typeof ChoiceSheet>;
 
 export const Default: StoryObj<typeof ChoiceSheet> = {};

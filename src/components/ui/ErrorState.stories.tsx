@@ -3,7 +3,9 @@ import { action } from "storybook/actions";
 import { NoAnswerError, ServerError } from "@/offline/connection";
 import { ErrorState } from "./ErrorState";
 
-export default { title: "Kit/ErrorState", component: ErrorState, args: { onRetry: action("onRetry") } } satisfies Meta<typeof ErrorState>;
+export default { title: "Kit/ErrorState", component: ErrorState, args: { onRetry: action("onRetry") } } satisfies Meta<
+  typeof ErrorState
+>;
 
 export const Offline: StoryObj<typeof ErrorState> = { args: { error: new NoAnswerError() } };
 export const NotAllowed: StoryObj<typeof ErrorState> = { args: { error: new ServerError(403, "forbidden", "") } };

@@ -1,7 +1,9 @@
 import type { Meta, StoryObj } from "@storybook/react-native";
 import { Text } from "./Text";
 
-export default { title: "Kit/Text", component: Text, args: { children: "Fair and open competition" } } satisfies Meta<typeof Text>;
+export default { title: "Kit/Text", component: Text, args: { children: "Fair and open competition" } } satisfies Meta<
+  typeof Text
+>;
 
 export const PageTitle: StoryObj<typeof Text> = { args: { variant: "pageTitle" } };
 export const Section: StoryObj<typeof Text> = { args: { variant: "section" } };

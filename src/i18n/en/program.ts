@@ -1,1 +1,17 @@
-export const program = {} as const;
+export const program = {
+  title: "Program",
+  enroll: "Enroll",
+  unenroll: "Unenroll",
+  start: "Start",
+  continue: "Continue",
+  seeCertificate: "See certificate",
+  status: { none: "Not enrolled", active: "Enrolled", completed: "Completed" },
+  closed: "This program takes no new learners.",
+  withdrawn: "The school has withdrawn this program. You keep your access.",
+  outcomes: "What you will learn",
+  deadlines: "Deadlines",
+  moreLessons: "Show more lessons",
+  lessonStates: { inProgress: "In progress", completed: "Completed" },
+  forum: "Discussion",
+  forumHint: "Ask and share in this program's forum",
+} as const;

@@ -1,1 +1,22 @@
-export const progress = {} as const;
+export const progress = {
+  title: "Progress",
+  empty: "No progress yet",
+  emptyHint: "Enroll in a program, and your lessons, quiz scores and certificates appear here.",
+  soFar: "So far",
+  lessonsDone_one: "{{count}} lesson completed",
+  lessonsDone_other: "{{count}} lessons completed",
+  lessons_one: "{{done}} of {{count}} lesson",
+  lessons_other: "{{done}} of {{count}} lessons",
+  programsDone_one: "{{done}} of {{count}} program finished",
+  programsDone_other: "{{done}} of {{count}} programs finished",
+  programs: "Your programs",
+  timeSpent: "Time spent",
+  notTaken: "Not taken",
+  passed: "Passed",
+  notPassed: "Not passed",
+  open: "Open program",
+  certificateFollows: "All done. Your certificate follows when you reconnect.",
+  byFormat: "Lessons by format",
+  chart: "Bar chart of completed lessons by format. {{figures}}",
+  share: "{{done}} of {{total}}",
+} as const;

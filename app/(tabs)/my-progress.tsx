@@ -1,0 +1,44 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { CertificateList } from "@/components/certificates/CertificateList";
+import { CourseCard } from "@/components/progress/CourseCard";
+import { FormatCard } from "@/components/progress/FormatCard";
+import { NoProgress } from "@/components/progress/NoProgress";
+import { Totals } from "@/components/progress/Totals";
+import { QueryView, Screen, Section, TwoColumns } from "@/components/ui";
+import { useCourses } from "@/hooks/sync/useCourses";
+
+export default function ProgressScreen(): ReactElement {
+  const { t } = useTranslation();
+  const query = useCourses();
+  return (
+    <Screen title={t("progress.title")}>
+      <QueryView query={query}>
+        {(courses) =>
+          courses.length === 0 ? (
+            <NoProgress />
+          ) : (
+            <TwoColumns
+              first={
+                <>
+                  <Totals courses={courses} />
+                  <Section title={t("progress.programs")} count={courses.length}>
+                    {courses.map((course) => (
+                      <CourseCard key={course.programId} course={course} />
+                    ))}
+                  </Section>
+                </>
+              }
+              second={
+                <>
+                  <CertificateList />
+                  <FormatCard courses={courses} />
+                </>
+              }
+            />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { AlertPill, Badge, Button, Card, Column, Row, Text, ValueRow } from "@/components/ui";
+import { formatDuration, formatPercent } from "@/i18n/format";
+import type { Course } from "@/offline/sync";
+import { CourseBar } from "./CourseBar";
+
+export type CourseCardProps = { course: Course };
+
+export function CourseCard({ course }: CourseCardProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card testID="course-card">
+      {course.enrollment.status === "completed" && (
+        <Row>
+          <Badge tone="primary" icon="check" label={t("program.status.completed")} />
+        </Row>
+      )}
+      <Text variant="section" heading={3}>
+        {course.title}
+      </Text>
+      <CourseBar course={course} />
+      <Column gap="sm">
+        <ValueRow label={t("progress.timeSpent")} value={formatDuration(course.timeSpentSec)} />
+        {course.quizzes.map(({ lessonId, title, bestPercent, passed }) =>
+          bestPercent === undefined ? (
+            <ValueRow key={lessonId} label={title} value={t("progress.notTaken")} />
+          ) : (
+            <ValueRow key={lessonId} label={title} value={formatPercent(bestPercent)}>
+              <Badge
+                tone={passed ? "success" : "warning"}
+                label={t(passed ? "progress.passed" : "progress.notPassed")}
+              />
+            </ValueRow>
+          ),
+        )}
+      </Column>
+      {course.awaitingCertificate && <AlertPill tone="success" message={t("progress.certificateFollows")} />}
+      <Button
+        variant="quiet"
+        label={t("progress.open")}
+        aria-label={t("common.labelled", { label: t("progress.open"), value: course.title })}
+        onPress={() => router.push(`/program/${course.programId}`)}
+      />
+    </Card>
+  );
+}
