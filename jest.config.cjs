@@ -6,7 +6,7 @@ function project(platform) {
   const { watchPlugins: _, ...rest } = preset;
   return {
     ...rest,
-    roots: ["<rootDir>/app", "<rootDir>/src", "<rootDir>/tests/phone"],
+    roots: ["<rootDir>/src", "<rootDir>/tests"],
     testMatch: ["<rootDir>/tests/phone/**/*.test.{ts,tsx}"],
     resolver: "<rootDir>/tests/phone/support/resolver.cjs",
     transform: {

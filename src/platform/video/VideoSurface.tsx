@@ -9,7 +9,7 @@ const UPDATE_EVERY_SEC = 0.5;
 export type VideoSurfaceProps = {
   address: VideoAddress;
   /** Read when the video is ready to play. */
-  startSec: number;
+  startSec(): number;
   /** While true, another screen covers this one. */
   covered: boolean;
   /** `stopped` marks a pause, the end, leaving and going to the background. */
@@ -43,7 +43,8 @@ export function VideoSurface(props: VideoSurfaceProps): ReactElement {
       current().onWaiting(status === "loading");
       if (status !== "readyToPlay" || resumed) return;
       resumed = true;
-      if (current().startSec > 0) player.currentTime = current().startSec;
+      const startSec = current().startSec();
+      if (startSec > 0) player.currentTime = startSec;
       read();
     }
 

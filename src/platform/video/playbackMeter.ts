@@ -1,9 +1,10 @@
+import type { Span } from "@/domain/schemas/progress";
 import { playedBetween, type PlayerSample } from "./playedBetween";
-import type { CreatePlaybackMeter, PlayedSpan } from "./types";
+import type { CreatePlaybackMeter } from "./types";
 
 /** The phone's players report no seeks, so what was played is worked out from one reading to the next. */
 export const createPlaybackMeter: CreatePlaybackMeter = (player) => {
-  let played: PlayedSpan[] = [];
+  let played: Span[] = [];
   let before: PlayerSample | undefined;
 
   return () => {

@@ -1,10 +1,15 @@
 import type { VideoPlayer, VideoView } from "expo-video";
-
-export type PlayedSpan = [fromSec: number, toSec: number];
+import type { Span } from "@/domain/schemas/progress";
+import type { Link } from "@/offline/connection";
 
 export type VideoAddress = { uri: string; headers?: Record<string, string> };
 
 /** `played` holds everything played since the video was shown. Its spans may overlap. */
-export type Playback = { positionSec: number; played: PlayedSpan[] };
+export type Playback = { positionSec: number; played: Span[] };
 
 export type CreatePlaybackMeter = (player: VideoPlayer, view: VideoView) => () => Playback;
+
+export type StreamAddress = (
+  server: { serverUrl: string; token: string; link: Link },
+  path: string,
+) => Promise<VideoAddress>;

@@ -1,0 +1,34 @@
+import { useMemo, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { AlertPill } from "@/components/ui";
+import { serverFiles } from "@/data/lessonFiles";
+import type { PackagedLesson } from "@/domain/schemas/catalog";
+import { useSession } from "@/hooks/useSession";
+import { CaseStudy } from "./CaseStudy";
+import { Lecture } from "./Lecture";
+import { QuizPreview } from "./QuizPreview";
+import { Simulation } from "./Simulation";
+
+export type LessonPreviewProps = { lesson: PackagedLesson };
+
+/** A lesson as learners get it, from the server, with nothing recorded. It goes inside a scrolling screen. */
+export function LessonPreview({ lesson }: LessonPreviewProps): ReactElement {
+  const { t } = useTranslation();
+  const session = useSession();
+  const files = useMemo(() => serverFiles(session), [session]);
+  const [arrived, setArrived] = useState(false);
+  const [run, setRun] = useState(0);
+  const { type, questions, quizSettings } = lesson;
+
+  if (type === "video") return <Lecture lesson={lesson} files={files} />;
+  if (type === "quiz" && questions && quizSettings) {
+    return <QuizPreview key={run} quiz={{ questions, quizSettings }} onRestart={() => setRun(run + 1)} />;
+  }
+  if (type !== "simulation") return <CaseStudy lesson={lesson} files={files} />;
+  return (
+    <>
+      <AlertPill tone={arrived ? "success" : "info"} message={t(arrived ? "lesson.preview.arrived" : "lesson.preview.waiting")} />
+      <Simulation lesson={lesson} files={files} onComplete={() => setArrived(true)} />
+    </>
+  );
+}
