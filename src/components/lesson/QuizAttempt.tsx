@@ -18,7 +18,7 @@ export function QuizAttempt({ lesson, standing, onSubmitted }: QuizAttemptProps)
   const terms = t("lesson.quiz.terms", {
     number: attemptsUsed + 1,
     total: attemptsUsed + attemptsLeft,
-    percent: (draft ?? lesson).quizSettings?.passPercent,
+    percent: (draft ?? lesson).quizSettings?.passPercent ?? 0,
   });
   const buttons = <QuizButtons steps={steps} onSubmit={submit} />;
 

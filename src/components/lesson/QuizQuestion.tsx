@@ -13,7 +13,7 @@ export function QuizQuestion({ steps }: QuizQuestionProps): ReactElement | null 
   const { questions, answers, page, unanswered, answer } = steps;
   const question = questions[page];
   const step = t("lesson.quiz.step", { number: page + 1, total: questions.length });
-  const spoken = t("common.labelled", { label: step, value: question?.text });
+  const spoken = t("common.labelled", { label: step, value: question?.text ?? "" });
   useEffect(() => announce(spoken), [spoken]);
   if (!question) return null;
 

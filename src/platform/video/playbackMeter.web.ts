@@ -7,7 +7,7 @@ export const createPlaybackMeter: CreatePlaybackMeter = (_player, view) => {
     const { currentTime, played } = video;
     return {
       positionSec: currentTime,
-      played: Array.from(played as ArrayLike<unknown>, (_, index) => [played.start(index), played.end(index)]),
+      played: Array.from({ length: played.length }, (_, index) => [played.start(index), played.end(index)]),
     };
   };
 };
