@@ -4,7 +4,11 @@ import { serverFiles, storedFiles, type LessonContent } from "./lessonFiles";
 import type { Session } from "./session";
 
 /** Going from one lesson to the next then costs a 304, however large the program is. */
-async function currentPackage({ link, queries }: Session, programId: string, signal: AbortSignal): Promise<Package | undefined> {
+async function currentPackage(
+  { link, queries }: Session,
+  programId: string,
+  signal: AbortSignal,
+): Promise<Package | undefined> {
   const key = ["tagged package", programId];
   const held = queries.getQueryData<Tagged<Package>>(key);
   const changed = await link.jsonIfChanged<Package>(`/programs/${programId}/package`, held?.etag, { signal });

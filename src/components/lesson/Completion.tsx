@@ -2,9 +2,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AlertPill, Button, Text } from "@/components/ui";
 import { useLessonPlace } from "@/hooks/lesson/useLessonPlace";
-import { useObservable } from "@/hooks/useObservable";
-import { useSession } from "@/hooks/useSession";
-import { lessonStateOf } from "@/offline/sync";
+import { useLessonProgress } from "@/hooks/sync/useLessonProgress";
 
 export type CompletionProps = {
   /** What the rule of the lesson's type still asks for. */
@@ -17,7 +15,7 @@ export type CompletionProps = {
 export function Completion({ missing, justFinished }: CompletionProps): ReactElement {
   const { t } = useTranslation();
   const { lessonId, next, goOn } = useLessonPlace();
-  const completed = useObservable(useSession().sync.state, (state) => lessonStateOf(state, lessonId) === "completed");
+  const completed = useLessonProgress(lessonId).state === "completed";
   const [revisited] = useState(completed && !justFinished);
   const [asked, setAsked] = useState(false);
 

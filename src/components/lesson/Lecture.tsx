@@ -62,5 +62,10 @@ export function Lecture({ lesson, files, startSec = 0, onPlayback }: LectureProp
 }
 
 const styles = StyleSheet.create({
-  stage: { aspectRatio: 16 / 9, borderRadius: theme.radius.control, overflow: "hidden", backgroundColor: theme.colors.text },
+  stage: {
+    aspectRatio: 16 / 9,
+    borderRadius: theme.radius.control,
+    overflow: "hidden",
+    backgroundColor: theme.colors.text,
+  },
 });

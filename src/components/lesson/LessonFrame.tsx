@@ -34,7 +34,7 @@ export function LessonFrame({ lesson, footer, saveAgain, page, children }: Lesso
     named && t(`common.lessonTypes.${named.type}`),
   );
   const failure = saveAgain && (
-    <AlertPill tone="danger" message={t("lesson.saveFailed")}>
+    <AlertPill tone="danger" message={t("sync.storage.write")}>
       <Button compact variant="quiet" label={t("lesson.saveAgain")} onPress={saveAgain} />
     </AlertPill>
   );

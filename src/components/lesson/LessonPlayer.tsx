@@ -1,10 +1,10 @@
 import { useCallback, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AlertPill, EmptyState, Skeleton } from "@/components/ui";
+import { AlertPill, EmptyState, ErrorState, Skeleton } from "@/components/ui";
 import { openLesson } from "@/data/openLesson";
 import { useLessonPlace } from "@/hooks/lesson/useLessonPlace";
 import { useLoaded } from "@/hooks/lesson/useLoaded";
-import { useObservable } from "@/hooks/useObservable";
+import { useStoredLearning } from "@/hooks/sync/useStoredLearning";
 import { useProfile } from "@/hooks/useProfile";
 import { useSession } from "@/hooks/useSession";
 import { LessonFrame } from "./LessonFrame";
@@ -17,13 +17,17 @@ export function LessonPlayer(): ReactElement {
   const session = useSession();
   const { profile } = useProfile();
   const { programId, lessonId, course } = useLessonPlace();
-  const progressRead = useObservable(session.sync.state, ({ loaded, storageFailure }) => loaded || !!storageFailure);
-  const { value: content, error, reload } = useLoaded(
+  const learning = useStoredLearning();
+  const {
+    value: content,
+    error,
+    reload,
+  } = useLoaded(
     useCallback((signal) => openLesson(session, { programId, lessonId }, signal), [session, programId, lessonId]),
   );
 
-  if (content && progressRead) {
-    if (course || profile.role !== "admin") return <RecordedLesson {...content} />;
+  if (content && learning.loaded) {
+    if (course !== null || profile.role !== "admin") return <RecordedLesson {...content} />;
     return (
       <LessonFrame lesson={content.lesson}>
         <AlertPill message={t("lesson.preview.notEnrolled")} />
@@ -36,6 +40,8 @@ export function LessonPlayer(): ReactElement {
     <LessonFrame>
       {error ? (
         <LessonProblem error={error} onRetry={reload} />
+      ) : learning.error ? (
+        <ErrorState error={learning.error} onRetry={learning.retry} />
       ) : content === null ? (
         <EmptyState icon="search-off" title={t("lesson.problem.gone.title")} message={t("lesson.problem.gone.text")} />
       ) : (

@@ -27,7 +27,10 @@ export function LessonPreview({ lesson }: LessonPreviewProps): ReactElement {
   if (type !== "simulation") return <CaseStudy lesson={lesson} files={files} />;
   return (
     <>
-      <AlertPill tone={arrived ? "success" : "info"} message={t(arrived ? "lesson.preview.arrived" : "lesson.preview.waiting")} />
+      <AlertPill
+        tone={arrived ? "success" : "info"}
+        message={t(arrived ? "lesson.preview.arrived" : "lesson.preview.waiting")}
+      />
       <Simulation lesson={lesson} files={files} onComplete={() => setArrived(true)} />
     </>
   );

@@ -1,10 +1,9 @@
-import { useEffect, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui";
 import type { LessonContent } from "@/data/lessonFiles";
-import { useObservable } from "@/hooks/useObservable";
-import { useSession } from "@/hooks/useSession";
-import { lessonViewOf, standingOf } from "@/offline/sync";
+import { useLessonProgress } from "@/hooks/sync/useLessonProgress";
+import { useQuizStanding } from "@/hooks/sync/useQuizStanding";
 import { Completion } from "./Completion";
 import { LessonFrame } from "./LessonFrame";
 import { QuizAttempt } from "./QuizAttempt";
@@ -12,15 +11,11 @@ import { QuizResult } from "./QuizResult";
 
 export function QuizLesson({ lesson }: LessonContent): ReactElement {
   const { t } = useTranslation();
-  const { sync } = useSession();
-  const state = useObservable(sync.state);
-  const standing = standingOf(state, lesson);
+  const standing = useQuizStanding(lesson);
+  const { attempts } = useLessonProgress(lesson.id);
   const { passed, locked, draft, attemptsUsed, attemptsLeft } = standing;
   const [passedBefore] = useState(passed);
   const [retrying, setRetrying] = useState(false);
-
-  // Another device may have used attempts.
-  useEffect(() => void sync.syncNow(), [sync]);
 
   if (!locked && (draft || retrying || attemptsUsed === 0)) {
     return <QuizAttempt lesson={lesson} standing={standing} onSubmitted={() => setRetrying(false)} />;
@@ -29,15 +24,18 @@ export function QuizLesson({ lesson }: LessonContent): ReactElement {
   // The buttons stay out of the footer, where the second tap of a double tap on "Submit" would land.
   return (
     <LessonFrame lesson={lesson}>
-      <QuizResult
-        scores={lessonViewOf(state, lesson.id).attempts}
-        passPercent={lesson.quizSettings?.passPercent}
-        attemptsLeft={attemptsLeft}
-      />
+      <QuizResult scores={attempts} passPercent={lesson.quizSettings?.passPercent} attemptsLeft={attemptsLeft} />
       {!locked && (
-        <Button variant={passed ? "quiet" : "primary"} label={t("lesson.quiz.retry")} onPress={() => setRetrying(true)} />
+        <Button
+          variant={passed ? "quiet" : "primary"}
+          label={t("lesson.quiz.retry")}
+          onPress={() => setRetrying(true)}
+        />
       )}
-      <Completion missing={t(locked ? "lesson.missing.attempts" : "lesson.missing.quiz")} justFinished={!passedBefore} />
+      <Completion
+        missing={t(locked ? "lesson.missing.attempts" : "lesson.missing.quiz")}
+        justFinished={!passedBefore}
+      />
     </LessonFrame>
   );
 }

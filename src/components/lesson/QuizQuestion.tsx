@@ -18,7 +18,11 @@ export function QuizQuestion({ steps }: QuizQuestionProps): ReactElement | null 
   if (!question) return null;
 
   const chosen = answers[page] ?? [];
-  const group = { label: question.text, hideLabel: true, options: question.options.map((label, value) => ({ label, value })) };
+  const group = {
+    label: question.text,
+    hideLabel: true,
+    options: question.options.map((label, value) => ({ label, value })),
+  };
 
   return (
     <>

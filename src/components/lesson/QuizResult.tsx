@@ -20,7 +20,8 @@ export function QuizResult({ scores, passPercent = 0, attemptsLeft }: QuizResult
   const locked = attemptsLeft === 0;
   const verdict = t(passed ? "lesson.quiz.passed" : "lesson.quiz.failed");
   const lastScore = formatPercent(scores.at(-1)?.scorePercent ?? 0);
-  const summary = locked || (passed && scores.length > 1)
+  const summary =
+    locked || (passed && scores.length > 1)
       ? t("lesson.quiz.bestScore", { score: formatPercent(bestPercent) })
       : t("lesson.quiz.yourScore", { score: lastScore });
   const spoken = t("common.labelled", { label: verdict, value: summary });

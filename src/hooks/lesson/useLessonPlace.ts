@@ -1,11 +1,12 @@
 import { router, useLocalSearchParams } from "expo-router";
 import type { Course, CourseLesson } from "@/offline/sync";
-import { useCourse } from "../sync/useCourse";
+import { useCourse } from "../sync/useCourses";
 
 export type LessonPlace = {
   programId: string;
   lessonId: string;
-  course: Course | undefined;
+  /** Null when the user is not enrolled, and undefined until that is known. */
+  course: Course | null | undefined;
   /** -1 until the program's outline is known, and for a lesson that was removed from it. */
   index: number;
   next: CourseLesson | undefined;
@@ -18,7 +19,7 @@ export type LessonPlace = {
 /** Where the open lesson stands in its program. */
 export function useLessonPlace(): LessonPlace {
   const { programId, lessonId } = useLocalSearchParams<{ programId: string; lessonId: string }>();
-  const course = useCourse(programId);
+  const course = useCourse(programId).data;
   const index = course?.lessons.findIndex(({ id }) => id === lessonId) ?? -1;
   const next = index === -1 ? course?.nextLesson : course?.lessons[index + 1];
   const goTo = (id: string): void => router.replace(`/lesson/${programId}/${id}`);

@@ -7,7 +7,7 @@ import type { Span } from "@/domain/schemas/progress";
 import { lessonViewOf, resumePointOf } from "@/offline/sync";
 import { systemClock } from "@/offline/systemClock";
 import type { Playback } from "@/platform/video/types";
-import { useObservable } from "../useObservable";
+import { useSyncState } from "../sync/useSyncState";
 import { useSession } from "../useSession";
 import { useSaver, type Saver } from "./useSaver";
 
@@ -23,7 +23,7 @@ export type Watching = Pick<Saver, "saveAgain"> & {
 export function useWatching(lesson: PackagedLesson): Watching {
   const { sync } = useSession();
   const { save, saveAgain } = useSaver();
-  const row = useObservable(sync.state, ({ progress }) => progress.get(lesson.id));
+  const row = useSyncState(({ progress }) => progress.get(lesson.id));
   const [unsavedPercent, setUnsavedPercent] = useState(0);
   const lastSave = useRef({ atMs: -Infinity, positionSec: -1 });
   const video = mainFileOf(lesson);
