@@ -1,74 +1,33 @@
 import { useVideoPlayer, VideoView } from "expo-video";
-import { useEffect, useEffectEvent, useLayoutEffect, useRef, type ReactElement } from "react";
-import { AppState, StyleSheet } from "react-native";
-import { createPlaybackMeter } from "./playbackMeter";
-import type { Playback, VideoAddress } from "./types";
+import { useEffect, useLayoutEffect, useRef, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { followPlayer, type PlayerListener } from "./followPlayer";
+import type { VideoAddress } from "./types";
 
-const UPDATE_EVERY_SEC = 0.5;
-
-export type VideoSurfaceProps = {
+export type VideoSurfaceProps = PlayerListener & {
   address: VideoAddress;
-  /** Read when the video is ready to play. */
-  startSec(): number;
   /** While true, another screen covers this one. */
   covered: boolean;
-  /** `stopped` marks a pause, the end, leaving and going to the background. */
-  onPlayback(playback: Playback, stopped: boolean): void;
-  onWaiting(waiting: boolean): void;
-  onError(): void;
 };
 
-export function VideoSurface(props: VideoSurfaceProps): ReactElement {
-  const player = useVideoPlayer(props.address);
+export function VideoSurface({ address, covered, ...listener }: VideoSurfaceProps): ReactElement {
+  const player = useVideoPlayer(address);
   const view = useRef<VideoView>(null);
-  const current = useEffectEvent(() => props);
+  const latest = useRef(listener);
 
-  // A layout effect, so that the last reading is taken before the player is released.
   useLayoutEffect(() => {
-    if (!view.current) return;
-    const read = createPlaybackMeter(player, view.current);
-    let resumed = false;
-    let moved = false;
+    latest.current = listener;
+  });
 
-    function report(stopped: boolean): void {
-      if (!resumed) return;
-      const playback = read();
-      // A phone seeks a moment later, and its position until then must not replace the saved one.
-      moved ||= playback.positionSec > 0;
-      if (moved) current().onPlayback(playback, stopped);
-    }
-
-    function followStatus(status: typeof player.status): void {
-      if (status === "error") return current().onError();
-      current().onWaiting(status === "loading");
-      if (status !== "readyToPlay" || resumed) return;
-      resumed = true;
-      const startSec = current().startSec();
-      if (startSec > 0) player.currentTime = startSec;
-      read();
-    }
-
-    const subscriptions = [
-      player.addListener("statusChange", ({ status }) => followStatus(status)),
-      player.addListener("timeUpdate", () => report(false)),
-      player.addListener("playbackRateChange", () => report(false)),
-      player.addListener("playingChange", ({ isPlaying }) => report(!isPlaying)),
-      player.addListener("playToEnd", () => report(true)),
-      AppState.addEventListener("change", (state) => report(state !== "active")),
-    ];
-    player.timeUpdateEventInterval = UPDATE_EVERY_SEC;
-    if (player.status !== "idle") followStatus(player.status);
-
-    return () => {
-      report(true);
-      for (const subscription of subscriptions) subscription.remove();
-      player.timeUpdateEventInterval = 0;
-    };
-  }, [player]);
+  // A layout effect ends before the player is released, so the last reading can still be taken.
+  useLayoutEffect(
+    () => (view.current ? followPlayer(player, view.current, () => latest.current) : undefined),
+    [player],
+  );
 
   useEffect(() => {
-    if (props.covered) player.pause();
-  }, [player, props.covered]);
+    if (covered) player.pause();
+  }, [player, covered]);
 
   return (
     <VideoView

@@ -39,7 +39,7 @@ export function createPhone() {
     connect(network) {
       phone.network = network;
       for (const call of phone.calls) call.destroy();
-      require("react-native").DeviceEventEmitter.emit("netInfo.networkStatusDidChange", phone.netInfo());
+      jest.requireActual("react-native").DeviceEventEmitter.emit("netInfo.networkStatusDidChange", phone.netInfo());
     },
 
     skippedMs: 0,

@@ -1,0 +1,57 @@
+import type { VideoPlayer, VideoPlayerStatus, VideoView } from "expo-video";
+import { AppState } from "react-native";
+import { createPlaybackMeter } from "./playbackMeter";
+import type { Playback } from "./types";
+
+const UPDATE_EVERY_SEC = 0.5;
+
+export type PlayerListener = {
+  /** Asked when the video is ready to play. */
+  startSec(): number;
+  /** `stopped` marks a pause, the end, leaving and going to the background. */
+  onPlayback(playback: Playback, stopped: boolean): void;
+  onWaiting(waiting: boolean): void;
+  onError(): void;
+};
+
+/** Resumes the player and reports what it plays. Call the returned function before the player is released. */
+export function followPlayer(player: VideoPlayer, view: VideoView, listener: () => PlayerListener): () => void {
+  const read = createPlaybackMeter(player, view);
+  let resumed = false;
+  let moved = false;
+
+  function report(stopped: boolean): void {
+    if (!resumed) return;
+    const playback = read();
+    // A phone seeks a moment later, and its position until then must not replace the saved one.
+    moved ||= playback.positionSec > 0;
+    if (moved) listener().onPlayback(playback, stopped);
+  }
+
+  function followStatus(status: VideoPlayerStatus): void {
+    if (status === "error") return listener().onError();
+    listener().onWaiting(status === "loading");
+    if (status !== "readyToPlay" || resumed) return;
+    resumed = true;
+    const startSec = listener().startSec();
+    if (startSec > 0) player.currentTime = startSec;
+    read();
+  }
+
+  const subscriptions = [
+    player.addListener("statusChange", ({ status }) => followStatus(status)),
+    player.addListener("timeUpdate", () => report(false)),
+    player.addListener("playbackRateChange", () => report(false)),
+    player.addListener("playingChange", ({ isPlaying }) => report(!isPlaying)),
+    player.addListener("playToEnd", () => report(true)),
+    AppState.addEventListener("change", (state) => report(state !== "active")),
+  ];
+  player.timeUpdateEventInterval = UPDATE_EVERY_SEC;
+  followStatus(player.status === "idle" ? "loading" : player.status);
+
+  return () => {
+    report(true);
+    for (const subscription of subscriptions) subscription.remove();
+    player.timeUpdateEventInterval = 0;
+  };
+}
