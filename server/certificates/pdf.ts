@@ -26,20 +26,31 @@ const color = {
 const PANEL = { x: 24, y: 24, width: 248, height: 547 };
 const COLUMN = { x: 312, width: 482 };
 const CARD = { y: 471, height: 100 };
-/** Inter would turn "3x4" and "->" into symbols. */
-const AS_TYPED = { calt: false, liga: false } as unknown as PDFKit.Mixins.OpenTypeFeatures[];
 
 type Block = { text: string; typeface: Typeface; size: number; color: string; tag?: "H1" | "P" };
 type Page = PDFKit.PDFDocument;
 
+/**
+ * Without these, "3x4" and "->" become symbols, and a letter split into parts is copied out as another.
+ * `ccmp` is needed only to take the dot off an i under an accent.
+ */
+function asTyped(text: string): PDFKit.Mixins.TextOptions {
+  const features = { calt: false, liga: false, ccmp: /\p{Soft_Dotted}\p{M}/u.test(text) };
+  // fontkit takes this object; pdfkit's types know only the list that switches features on.
+  return { features: features as unknown as PDFKit.Mixins.OpenTypeFeatures[] };
+}
+
 function measure(page: Page, block: Block, width: number): number {
-  return page.font(block.typeface.name).fontSize(block.size).heightOfString(block.text, { width, features: AS_TYPED });
+  return page
+    .font(block.typeface.name)
+    .fontSize(block.size)
+    .heightOfString(block.text, { width, ...asTyped(block.text) });
 }
 
 function write(page: Page, block: Block, x: number, y: number, width: number): void {
   page.font(block.typeface.name).fontSize(block.size).fillColor(block.color);
   page.addStructure(
-    page.struct(block.tag ?? "P", {}, [() => void page.text(block.text, x, y, { width, features: AS_TYPED })]),
+    page.struct(block.tag ?? "P", {}, [() => void page.text(block.text, x, y, { width, ...asTyped(block.text) })]),
   );
 }
 
@@ -48,7 +59,7 @@ function fitted(page: Page, block: Block, height: number): Block {
   const tooTall = measure(page, block, COLUMN.width) > height;
   const splitsWord = block.text
     .split(/[ -]/)
-    .some((word) => page.widthOfString(`${word} `, { features: AS_TYPED }) > COLUMN.width);
+    .some((word) => page.widthOfString(`${word} `, asTyped(block.text)) > COLUMN.width);
   return tooTall || (splitsWord && block.size > 16)
     ? fitted(page, { ...block, size: block.size * 0.92 }, height)
     : block;
