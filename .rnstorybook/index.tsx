@@ -1,3 +1,5 @@
+// Loaded before the first render: an element made during one refers to React's tree, which Storybook would walk.
+import "./storybook.requires";
 import { registerRootComponent } from "expo";
 import { ExpoRoot } from "expo-router";
 
