@@ -1,7 +1,6 @@
 import { Tabs } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
 import { TabBar } from "@/components/navigation/TabBar";
-import { WhileFocused } from "@/components/shell/WhileFocused";
 import { useProfile } from "@/hooks/useProfile";
 
 export default function TabsLayout(): ReactElement {
@@ -9,7 +8,6 @@ export default function TabsLayout(): ReactElement {
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <WhileFocused>{children}</WhileFocused>}
       tabBar={(props) => <TabBar {...props} admin={profile.role === "admin"} />}
     />
   );

@@ -2,7 +2,7 @@ import type { QueryClient } from "@tanstack/react-query";
 import type { Profile } from "@/domain/schemas/accounts";
 import { createLink, type Credentials, type Link } from "@/offline/connection";
 import { createLibrary, type Library } from "@/offline/packages";
-import { createSyncEngine, type SyncEngine } from "@/offline/sync";
+import { createSyncEngine, lessonStateOf, type SyncEngine } from "@/offline/sync";
 import { systemClock as clock } from "@/offline/systemClock";
 import { keepAppOffline } from "@/platform/appShell";
 import { random, sha256 } from "@/platform/crypto";
@@ -32,7 +32,7 @@ export function startSession({ credentials, deviceId, profile: knownProfile, sto
   const link = createLink(connection, credentials);
   const profile = keepProfile(knownProfile, link, store);
   const queries = createQueryClient();
-  const sync = createSyncEngine({ userId, deviceId, link, store, clock, random });
+  const sync = createSyncEngine({ deviceId, link, store, clock, random });
   const library = createLibrary({
     link,
     store,
@@ -41,7 +41,7 @@ export function startSession({ credentials, deviceId, profile: knownProfile, sto
     clock,
     random,
     cellular,
-    isLessonCompleted: (lessonId) => sync.state.get().progress[lessonId]?.state === "completed",
+    isLessonCompleted: (lessonId) => lessonStateOf(sync.state.get(), lessonId) === "completed",
   });
 
   const refreshProfile = (): void => void profile.refresh().catch(String);

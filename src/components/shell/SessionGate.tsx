@@ -1,6 +1,7 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { DownloadEffects } from "@/components/downloads/DownloadEffects";
 import { EmptyState } from "@/components/ui";
 import { auth } from "@/data/auth";
 import { useObservable } from "@/hooks/useObservable";
@@ -30,7 +31,10 @@ export function SessionGate({ children }: SessionGateProps): ReactElement | null
     case "signedIn":
       return (
         <SessionContext key={state.session.token} value={state.session}>
-          <QueryClientProvider client={state.session.queries}>{children}</QueryClientProvider>
+          <QueryClientProvider client={state.session.queries}>
+            <DownloadEffects />
+            {children}
+          </QueryClientProvider>
         </SessionContext>
       );
   }
