@@ -1,5 +1,63 @@
+import { belongsTo, primaryKey, refersTo, required, type Flag } from "../db/columns";
 import type { Db } from "../db/tables";
 
-export type ForumTables = Record<never, never>;
+/** Forums have no table: a thread's `forumId` is a program's id, or that of the general forum. */
+export type ForumTables = {
+  threads: {
+    id: string;
+    forumId: string;
+    authorId: string | null;
+    title: string;
+    locked: Flag;
+    lastPostAt: number;
+    postCount: number;
+    /** The position last given to a post. Unlike `postCount`, it never falls. */
+    lastPosition: number;
+  };
+  posts: {
+    id: string;
+    threadId: string;
+    position: number;
+    authorId: string | null;
+    attachmentPath: string | null;
+    lessonId: string | null;
+    hidden: Flag;
+    createdAt: number;
+    editedAt: number | null;
+    body: string;
+  };
+};
 
-export async function createForumTables(_db: Db): Promise<void> {}
+export async function createForumTables({ schema }: Db): Promise<void> {
+  const statements = [
+    schema
+      .createTable("threads")
+      .addColumn("id", "text", primaryKey)
+      .addColumn("forumId", "text", required)
+      .addColumn("authorId", "text", refersTo("users"))
+      .addColumn("title", "text", required)
+      .addColumn("locked", "integer", required)
+      .addColumn("lastPostAt", "bigint", required)
+      .addColumn("postCount", "integer", required)
+      .addColumn("lastPosition", "integer", required),
+    schema.createIndex("threadsByActivity").on("threads").columns(["forumId", "lastPostAt", "id"]),
+    schema.createIndex("threadsByAuthor").on("threads").column("authorId"),
+    schema
+      .createTable("posts")
+      .addColumn("id", "text", primaryKey)
+      .addColumn("threadId", "text", belongsTo("threads"))
+      .addColumn("position", "integer", required)
+      .addColumn("authorId", "text", refersTo("users"))
+      .addColumn("attachmentPath", "text", (column) => column.references("mediaFiles.path"))
+      .addColumn("lessonId", "text", refersTo("lessons"))
+      .addColumn("hidden", "integer", required)
+      .addColumn("createdAt", "bigint", required)
+      .addColumn("editedAt", "bigint")
+      .addColumn("body", "text", required)
+      .addUniqueConstraint("postsInOrder", ["threadId", "position"]),
+    schema.createIndex("postsByParticipant").on("posts").columns(["threadId", "authorId"]),
+    schema.createIndex("postsByAuthor").on("posts").column("authorId"),
+    schema.createIndex("postsByAttachment").on("posts").column("attachmentPath"),
+  ];
+  for (const statement of statements) await statement.execute();
+}

@@ -13,10 +13,6 @@ export function mayModerate(user: Pick<Profile, "role" | "isModerator">): boolea
   return user.role === "admin" && user.isModerator;
 }
 
-export function isWithinEditWindow(createdAt: number, now: number): boolean {
-  return now - createdAt <= EDIT_WINDOW_MS;
-}
-
 /** The event that tells of a post as it now stands. */
 export function postEvent(type: "post.created" | "post.updated", post: Post): ThreadEvent {
   const told = type === "post.updated" && post.hidden ? "post.hidden" : type;

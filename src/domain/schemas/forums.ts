@@ -7,7 +7,7 @@ export const forumSchema = z.object({
   id: idSchema,
   programId: idSchema.optional(),
   title: z.string(),
-  threadCount: z.number(),
+  lastPostAt: timestampSchema.optional(),
 });
 export type Forum = z.infer<typeof forumSchema>;
 
@@ -37,6 +37,8 @@ export const postSchema = z.object({
   lessonId: idSchema.optional(),
   lesson: z.object({ programId: idSchema, title: z.string() }).optional(),
   hidden: z.boolean(),
+  /** Whether its author could still edit it when this was sent, by the server's clock. */
+  editable: z.boolean(),
   createdAt: timestampSchema,
   editedAt: timestampSchema.optional(),
 });

@@ -19,6 +19,3 @@ export const notificationSchema = z.object({
 export type InboxItem = z.infer<typeof notificationSchema>;
 
 export const notificationChangeSchema = z.object({ read: z.boolean() });
-
-export const unreadSchema = z.object({ count: z.number() });
-export type Unread = z.infer<typeof unreadSchema>;

@@ -1,0 +1,49 @@
+import { setImmediate as yieldToRequests } from "node:timers/promises";
+import type { FastifyBaseLogger } from "fastify";
+import type { School } from "../school";
+import { sendBatch, unfinishedAnnouncements } from "./announcements";
+import { queueReminders } from "./reminders";
+
+const IDLE_MS = 2_000;
+const BUSY_MS = 5;
+
+/** All of its state is in the database, so every instance runs one and any may be killed at any moment. */
+export type Scheduler = {
+  start(): void;
+  /** Resolves once the batch in hand is done. */
+  stop(): Promise<void>;
+};
+
+/** One batch of each announcement, so that a large one delays no reminder. Resolves to whether work is left. */
+export async function sendRound({ db, now }: School): Promise<boolean> {
+  await queueReminders(db, now());
+  let more = false;
+  for (const announcement of await unfinishedAnnouncements(db)) {
+    if (await sendBatch(db, announcement, now())) more = true;
+    // SQLite answers without ever leaving the thread.
+    await yieldToRequests();
+  }
+  return more;
+}
+
+export function createScheduler(school: School, log: FastifyBaseLogger): Scheduler {
+  let timer: NodeJS.Timeout | undefined;
+  let round: Promise<void> | undefined;
+
+  function runAfter(ms: number): void {
+    const own = (timer = setTimeout(() => {
+      round = sendRound(school)
+        .catch((err: unknown) => log.error({ err }, "notifications could not be sent"))
+        .then((more) => void (timer === own && runAfter(more ? BUSY_MS : IDLE_MS)));
+    }, ms));
+  }
+
+  return {
+    start: () => void (timer ?? runAfter(0)),
+    async stop() {
+      clearTimeout(timer);
+      timer = undefined;
+      await round;
+    },
+  };
+}
