@@ -1,0 +1,41 @@
+import { expect, test } from "vitest";
+import { createMemoryDisk } from "../../tests/support/memoryStore";
+import { aheadOfSavedReplies, createSavedReplies } from "./savedReplies";
+
+const HALF_MILLION = "x".repeat(499_000);
+
+test("saved replies do not grow past their cap, and the stalest goes first", async () => {
+  const replies = createSavedReplies(createMemoryDisk().open(), "owner");
+  for (const path of ["/a", "/b", "/c", "/d", "/a", "/e"]) await replies.write(path, HALF_MILLION);
+  const kept = await Promise.all(["/a", "/b", "/c", "/d", "/e"].map(async (path) => !!(await replies.read(path))));
+  expect(kept).toEqual([true, false, true, true, true]);
+});
+
+test("a reply too large to keep does not leave its older copy standing", async () => {
+  const replies = createSavedReplies(createMemoryDisk().open(), "owner");
+  await replies.write("/programs", "old");
+  await replies.write("/programs", HALF_MILLION.repeat(2));
+  expect(await replies.read("/programs")).toBeUndefined();
+});
+
+test("one user does not read another's saved replies", async () => {
+  const store = createMemoryDisk().open();
+  await createSavedReplies(store, "first").write("/certificates", ["a serial"]);
+  expect(await createSavedReplies(store, "second").read("/certificates")).toBeUndefined();
+});
+
+test("a store filled by saved replies does not refuse a learner's work", async () => {
+  const disk = createMemoryDisk();
+  const store = disk.open();
+  await createSavedReplies(store, "owner").write("/programs", HALF_MILLION);
+  store.fault = ({ op }) => (op === "set" && [...disk.data.values()].join("").length > 1_000 ? "fail" : undefined);
+
+  await aheadOfSavedReplies(store).set("work", "done");
+  expect([...disk.data]).toEqual([["work", "done"]]);
+});
+
+test("a write that fails even with room made is not reported as saved", async () => {
+  const store = createMemoryDisk().open();
+  store.fault = ({ op }) => (op === "set" ? "fail" : undefined);
+  await expect(aheadOfSavedReplies(store).set("work", "done")).rejects.toThrow("failed to set");
+});
