@@ -81,5 +81,5 @@ const styles = StyleSheet.create({
     maxWidth: "100%",
   },
   round: { width: theme.sizes.target, height: theme.sizes.target, borderRadius: theme.radius.round },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: theme.opacity.disabled },
 });

@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
   trackOn: { alignItems: "flex-end", backgroundColor: theme.colors.primary },
   knob: { width: KNOB, height: KNOB, borderRadius: theme.radius.round, backgroundColor: theme.colors.page },
   knobOn: { backgroundColor: theme.colors.accent },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: theme.opacity.disabled },
 });

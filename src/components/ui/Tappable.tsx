@@ -34,5 +34,5 @@ export function Tappable({ role = "button", style, onPress, ...rest }: TappableP
 
 const styles = StyleSheet.create({
   target: { minHeight: theme.sizes.target, minWidth: theme.sizes.target },
-  pressed: { opacity: 0.7 },
+  pressed: { opacity: theme.opacity.pressed },
 });

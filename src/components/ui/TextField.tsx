@@ -1,6 +1,6 @@
 import { useId, useState, type ReactElement, type ReactNode, type Ref } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 import { countChars } from "@/domain/text";
 import { theme } from "@/theme";
 import { Field } from "./Field";
@@ -14,6 +14,8 @@ export type TextFieldProps = Omit<TextInputProps, "style" | "value" | "maxLength
   value: string;
   /** Keeps the label for screen readers only, where an icon or a heading already says it. */
   hideLabel?: boolean;
+  /** With `multiline`: one line high at first, for a footer. */
+  compact?: boolean;
   hint?: string;
   error?: string;
   /** Shows a counter. Longer text is never cut off; the form's schema refuses it. */
@@ -26,7 +28,7 @@ export type TextFieldProps = Omit<TextInputProps, "style" | "value" | "maxLength
 
 /** With `multiline` it is a text area. */
 export function TextField(props: TextFieldProps): ReactElement {
-  const { label, hideLabel, hint, error, maxChars, icon, trailing, onFocus, onBlur, ...input } = props;
+  const { label, hideLabel, compact, hint, error, maxChars, icon, trailing, onFocus, onBlur, ...input } = props;
   const { t } = useTranslation();
   const [focused, setFocused] = useState(false);
   const box = useFieldBox({ focused, invalid: !!error });
@@ -36,12 +38,17 @@ export function TextField(props: TextFieldProps): ReactElement {
 
   return (
     <Field label={hideLabel ? undefined : label} hint={hint} error={error} counter={counter} noteId={noteId}>
-      <View style={box}>
+      <View style={[box, input["aria-disabled"] && styles.disabled]}>
         {icon && <Icon name={icon} ink="faint" />}
         <TextInput
           aria-label={label}
           placeholderTextColor={theme.colors.textFaint}
-          style={[styles.input, input.multiline && styles.area]}
+          style={[
+            styles.input,
+            input.multiline && styles.area,
+            input.multiline && (compact ? styles.growing : styles.tall),
+          ]}
+          {...(compact && Platform.OS === "web" && { rows: 1 })}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);
@@ -73,6 +80,10 @@ const styles = StyleSheet.create({
     outlineStyle: "solid",
     outlineWidth: 0,
   },
-  area: { lineHeight, minHeight: AREA_HEIGHT, paddingVertical: theme.spacing.md, textAlignVertical: "top" },
+  area: { lineHeight, paddingVertical: theme.spacing.md, textAlignVertical: "top" },
+  tall: { minHeight: AREA_HEIGHT },
+  // A phone's field grows with its text by itself.
+  growing: { maxHeight: AREA_HEIGHT, ...(Platform.OS === "web" && { fieldSizing: "content" }) },
+  disabled: { opacity: theme.opacity.disabled },
   trailing: { marginRight: -theme.spacing.sm },
 });

@@ -1,10 +1,8 @@
 import type { UseInfiniteQueryResult } from "@tanstack/react-query";
-import { useEffect, useState } from "react";
 import type { Program } from "@/domain/schemas/catalog";
 import { NoAnswerError } from "@/offline/connection";
+import { useSettled } from "../forms/useSettled";
 import { useServerList } from "../useServerList";
-
-const TYPING_PAUSE_MS = 200;
 
 export type CatalogFilters = { q?: string; match?: string; area?: string; level?: string; format?: string };
 
@@ -14,15 +12,6 @@ export type Catalog = {
   /** The search could not reach the server, so `programs` is the whole saved catalog. */
   unfiltered: boolean;
 };
-
-function useSettled(text: string): string {
-  const [settled, setSettled] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(text), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return text === "" ? text : settled;
-}
 
 export function useCatalog({ q = "", match, area, level, format }: CatalogFilters): Catalog {
   const words = useSettled(q.trim());
