@@ -4,12 +4,15 @@ import { API_VERSION, API_VERSION_HEADER } from "@/domain/wire";
 import { accountRoutes } from "./accounts/routes";
 import { authenticate, bearerToken } from "./accounts/sessions";
 import { administrationRoutes } from "./administration/routes";
+import { calendarAuthoringRoutes } from "./authoring/calendarRoutes";
+import { programAuthoringRoutes } from "./authoring/programRoutes";
 import { catalogRoutes } from "./catalog/routes";
 import { certificateRoutes } from "./certificates/routes";
 import { deletionRoutes } from "./deletion/routes";
 import { forumRoutes } from "./forums/routes";
 import { forbidden, notFound, sendError } from "./http/errors";
 import { noContent, type App, type Routes } from "./http/routes";
+import { mediaRoutes } from "./media/routes";
 import { notificationRoutes } from "./notifications/routes";
 import { passkeyRoutes } from "./passkeys/routes";
 import { progressRoutes } from "./progress/routes";
@@ -20,6 +23,9 @@ const areas: Routes[] = [
   passkeyRoutes,
   deletionRoutes,
   catalogRoutes,
+  mediaRoutes,
+  programAuthoringRoutes,
+  calendarAuthoringRoutes,
   progressRoutes,
   certificateRoutes,
   forumRoutes,

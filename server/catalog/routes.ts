@@ -1,11 +1,116 @@
-import { areaSchema } from "@/domain/schemas/catalog";
-import { pageOf } from "@/domain/schemas/fields";
-import type { Routes } from "../http/routes";
+import { LRUCache } from "lru-cache";
+import { z } from "zod";
+import { MB } from "@/domain/limits";
+import { agendaSchema, areaSchema, packageSchema, programDetailSchema, programSchema } from "@/domain/schemas/catalog";
+import { idSchema, pageOf } from "@/domain/schemas/fields";
+import { enrollmentSchema } from "@/domain/schemas/progress";
+import { cachedReplyBytes, sendCached, toCachedReply, type CachedReply } from "../http/cachedReply";
+import { idParams, type Routes } from "../http/routes";
+import { studiedProgram, visibleProgram } from "./access";
+import { readAgenda } from "./agenda";
 import { listAreas } from "./areas";
+import { enroll, unenroll } from "./enrollments";
+import { readPackage, readProgramDetail } from "./packages";
+import { watchCatalog } from "./published";
+import { recommend } from "./recommendations";
+import { catalogQuery, searchCatalog } from "./search";
 
 export const catalogRoutes: Routes = (app, school) => {
+  const { db } = school;
+  const currentCatalog = watchCatalog(db);
+  // Every key holds a revision or an edition, so nothing here is ever stale, whichever instance made the edit.
+  const replies = new LRUCache<string, CachedReply, () => unknown>({
+    maxSize: 128 * MB,
+    sizeCalculation: cachedReplyBytes,
+    ignoreFetchAbort: true,
+    fetchMethod: async (_key, _stale, { context: build }) => toCachedReply(await build()),
+  });
+  const cached = (key: string, build: () => unknown): CachedReply | Promise<CachedReply> =>
+    replies.get(key) ?? replies.forceFetch(key, { context: build });
+
   app.get("/areas", { schema: { summary: "List the areas", response: { 200: pageOf(areaSchema) } } }, async () => ({
-    items: await listAreas(school.db),
+    items: await listAreas(db),
     next: null,
   }));
+
+  app.get(
+    "/programs",
+    {
+      schema: {
+        summary: "Search the published programs",
+        querystring: catalogQuery,
+        response: { 200: pageOf(programSchema) },
+      },
+    },
+    async (request, reply) => {
+      const catalog = await currentCatalog();
+      const key = `search ${catalog.edition} ${JSON.stringify(request.query)}`;
+      return sendCached(request, reply, await cached(key, () => searchCatalog(catalog, request.query)));
+    },
+  );
+
+  app.get(
+    "/programs/:id",
+    {
+      schema: {
+        summary: "Read a program's outline and deadlines",
+        params: idParams,
+        response: { 200: programDetailSchema },
+      },
+    },
+    async (request, reply) => {
+      const { id, revision } = await visibleProgram(db, request.caller, request.params.id);
+      return sendCached(request, reply, await cached(`detail ${id} ${revision}`, () => readProgramDetail(db, id)));
+    },
+  );
+
+  app.get(
+    "/programs/:id/package",
+    {
+      schema: {
+        summary: "Read a program's manifest, with an ETag",
+        params: idParams,
+        response: { 200: packageSchema },
+      },
+    },
+    async (request, reply) => {
+      const { id, revision } = await studiedProgram(db, request.caller, request.params.id);
+      return sendCached(request, reply, await cached(`package ${id} ${revision}`, () => readPackage(db, id)));
+    },
+  );
+
+  app.get(
+    "/recommendations",
+    {
+      schema: { summary: "List the ten programs that suit the caller best", response: { 200: pageOf(programSchema) } },
+    },
+    async ({ caller }) => ({
+      items: await recommend(db, await currentCatalog(), caller.userId, school.now()),
+      next: null,
+    }),
+  );
+
+  app.get(
+    "/agenda",
+    { schema: { summary: "List the caller's coming deadlines and events", response: { 200: agendaSchema } } },
+    ({ caller }) => readAgenda(db, caller.userId, school.now()),
+  );
+
+  app.post(
+    "/enrollments",
+    {
+      schema: {
+        summary: "Enroll in a program",
+        body: z.object({ programId: idSchema }),
+        response: { 200: enrollmentSchema },
+      },
+    },
+    ({ caller, body }) => enroll(school, caller, body.programId),
+  );
+
+  app.delete(
+    "/enrollments/:id",
+    { schema: { summary: "Unenroll, at 0 % only", params: idParams, response: { 200: enrollmentSchema } } },
+    ({ caller, params }) => unenroll(school, caller, params.id),
+  );
 };

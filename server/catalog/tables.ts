@@ -27,6 +27,7 @@ export async function createCatalogTables(db: Db): Promise<void> {
       .addColumn("createdAt", "bigint", required)
       .addColumn("revision", "integer", required)
       .addColumn("title", "text", required)
+      .addColumn("foldedTitle", "text", required)
       .addColumn("areaIds", "text", required)
       .addColumn("moduleOrder", "text", required)
       .addColumn("outcomes", "text", required)

@@ -51,6 +51,7 @@ type CoreTables = {
     /** Rises with every edit of the program or its parts. Cached replies are keyed by it. */
     revision: number;
     title: string;
+    foldedTitle: string;
     areaIds: Json;
     moduleOrder: Json;
     outcomes: Json;

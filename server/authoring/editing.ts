@@ -1,0 +1,108 @@
+import { inOrder } from "../catalog/packages";
+import { markCatalogChanged } from "../catalog/published";
+import type { Db, OutlineLesson, Row } from "../db/tables";
+import { ApiError, found } from "../http/errors";
+import { recomputeEnrollments } from "../progress/recompute";
+import type { School } from "../school";
+
+export type Edit<Result> = (trx: Db, before: Row<"programs">) => Promise<Result>;
+
+async function readOutline(trx: Db, programId: string, moduleOrder: string[]): Promise<OutlineLesson[]> {
+  const modules = await trx
+    .selectFrom("modules")
+    .select(["id", "lessonOrder"])
+    .where("programId", "=", programId)
+    .execute();
+  const lessons = await trx
+    .selectFrom("lessons")
+    .innerJoin("lessonVersions", (join) =>
+      join.onRef("lessonId", "=", "id").onRef("lessonVersions.version", "=", "lessons.version"),
+    )
+    .select(["id", "type", "title"])
+    .where("programId", "=", programId)
+    .where("deletedAt", "is", null)
+    .execute();
+  return inOrder(
+    inOrder(moduleOrder, modules).flatMap((module): string[] => JSON.parse(module.lessonOrder)),
+    lessons,
+  );
+}
+
+/**
+ * Every change to a program or its parts goes through here. Raising the revision first locks the program, so edits
+ * take turns, and retires its cached replies. What follows from the change is settled in the same transaction.
+ */
+export function editProgram<Result>(school: School, programId: string, edit: Edit<Result>): Promise<Result> {
+  return school.db.transaction().execute(async (trx) => {
+    const program = trx.updateTable("programs").where("id", "=", programId);
+    const before = found(
+      await program
+        .set((row) => ({ revision: row("revision", "+", 1) }))
+        .returningAll()
+        .executeTakeFirst(),
+      "program",
+    );
+    const result = await edit(trx, before);
+
+    const after = await trx
+      .selectFrom("programs")
+      .select(["status", "moduleOrder"])
+      .where("id", "=", programId)
+      .executeTakeFirstOrThrow();
+    const outline = await readOutline(trx, programId, JSON.parse(after.moduleOrder));
+    const lessonsChanged = outline.length !== JSON.parse(before.outline).length;
+    if (outline.length === 0 && after.status === "published") {
+      const remedy = lessonsChanged
+        ? "Add another before you delete this one, or set the program back to draft."
+        : "Add one first.";
+      throw new ApiError(409, "needs_lesson", `A published program needs at least one lesson. ${remedy}`);
+    }
+    await program.set({ outline: JSON.stringify(outline) }).execute();
+    if (lessonsChanged) await recomputeEnrollments(trx, school, { programId });
+    if (before.status === "published" || after.status === "published") await markCatalogChanged(trx);
+    return result;
+  });
+}
+
+export async function readPart<Table extends "modules" | "lessons">(
+  db: Db,
+  table: Table,
+  id: string,
+): Promise<Row<Table>> {
+  const row = await db
+    .selectFrom(table as "modules")
+    .selectAll()
+    .where("id", "=", id)
+    .where("deletedAt", "is", null)
+    .executeTakeFirst();
+  return found(row as Row<Table> | undefined, table === "modules" ? "module" : "lesson");
+}
+
+/** Edits a module or a lesson, as it stands once its program is locked. */
+export async function editPart<Table extends "modules" | "lessons", Result>(
+  school: School,
+  table: Table,
+  id: string,
+  edit: (trx: Db, part: Row<Table>, program: Row<"programs">) => Promise<Result>,
+): Promise<Result> {
+  const { programId } = await readPart<"modules" | "lessons">(school.db, table, id);
+  return editProgram(school, programId, async (trx, program) => edit(trx, await readPart(trx, table, id), program));
+}
+
+/** A new order must name exactly what is there now, or it would drop what another administrator has just added. */
+export function reordered(stored: string, order: string[] | undefined): string {
+  if (!order) return stored;
+  const current: string[] = JSON.parse(stored);
+  const named = new Set(order);
+  if (order.length === current.length && current.every((id) => named.has(id))) return JSON.stringify(order);
+  throw new ApiError(
+    409,
+    "stale_order",
+    "The order must name each item once. The list may have changed: reload it and try again.",
+  );
+}
+
+export const appended = (stored: string, id: string): string => JSON.stringify([...JSON.parse(stored), id]);
+
+export const without = (stored: string, id: string): string =>
+  JSON.stringify(JSON.parse(stored).filter((other: string) => other !== id));

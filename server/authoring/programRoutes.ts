@@ -1,0 +1,166 @@
+import { z } from "zod";
+import {
+  areaInputSchema,
+  authoredProgramSchema,
+  lessonChangeSchema,
+  lessonInputSchema,
+  moduleChangeSchema,
+  moduleInputSchema,
+  programChangeSchema,
+  programInputSchema,
+  removalEffectSchema,
+} from "@/domain/schemas/authoring";
+import { areaSchema, moduleSchema, packagedLessonSchema, programSchema } from "@/domain/schemas/catalog";
+import { pageOf } from "@/domain/schemas/fields";
+import { addArea } from "../catalog/areas";
+import { readAssignments, readPackage } from "../catalog/packages";
+import { pageQuery } from "../http/paging";
+import { idParams, type Routes } from "../http/routes";
+import { countCompletedByRemoval } from "../progress/recompute";
+import { readPart } from "./editing";
+import { addLesson, changeLesson, deleteLesson } from "./lessons";
+import { addModule, changeModule, deleteModule } from "./modules";
+import { changeProgram, createProgram, listPrograms } from "./programs";
+
+export const programAuthoringRoutes: Routes = (app, school) => {
+  const { db } = school;
+
+  app.post(
+    "/admin/areas",
+    { schema: { summary: "Add an area", body: areaInputSchema, response: { 200: areaSchema } } },
+    ({ body }) => addArea(db, body.name),
+  );
+
+  app.get(
+    "/admin/programs",
+    {
+      schema: {
+        summary: "List programs of every status",
+        querystring: pageQuery.extend({ q: z.string().max(500).optional() }),
+        response: { 200: pageOf(programSchema) },
+      },
+    },
+    ({ query }) => listPrograms(db, query),
+  );
+
+  app.post(
+    "/admin/programs",
+    { schema: { summary: "Create a draft program", body: programInputSchema, response: { 200: programSchema } } },
+    ({ body }) => createProgram(school, body),
+  );
+
+  app.get(
+    "/admin/programs/:id",
+    {
+      schema: {
+        summary: "Read a program with its answer keys",
+        params: idParams,
+        response: { 200: authoredProgramSchema },
+      },
+    },
+    async ({ params }) => ({
+      ...(await readPackage(db, params.id)),
+      assignments: await readAssignments(db, params.id),
+    }),
+  );
+
+  app.patch(
+    "/admin/programs/:id",
+    {
+      schema: {
+        summary: "Edit, order, publish or withdraw a program",
+        params: idParams,
+        body: programChangeSchema,
+        response: { 200: programSchema },
+      },
+    },
+    ({ params, body }) => changeProgram(school, params.id, body),
+  );
+
+  app.post(
+    "/admin/programs/:id/modules",
+    { schema: { summary: "Add a module", params: idParams, body: moduleInputSchema, response: { 200: moduleSchema } } },
+    ({ params, body }) => addModule(school, params.id, body.title),
+  );
+
+  app.patch(
+    "/admin/modules/:id",
+    {
+      schema: {
+        summary: "Rename a module or order its lessons",
+        params: idParams,
+        body: moduleChangeSchema,
+        response: { 200: moduleSchema },
+      },
+    },
+    ({ params, body }) => changeModule(school, params.id, body),
+  );
+
+  app.get(
+    "/admin/modules/:id/removal",
+    {
+      schema: {
+        summary: "Count the enrollments that deleting a module would complete",
+        params: idParams,
+        response: { 200: removalEffectSchema },
+      },
+    },
+    async ({ params }) => {
+      const { programId, lessonOrder } = await readPart(db, "modules", params.id);
+      return { completes: await countCompletedByRemoval(db, programId, JSON.parse(lessonOrder)) };
+    },
+  );
+
+  app.delete(
+    "/admin/modules/:id",
+    { schema: { summary: "Delete a module with its lessons", params: idParams, response: { 200: moduleSchema } } },
+    ({ params }) => deleteModule(school, params.id),
+  );
+
+  app.post(
+    "/admin/modules/:id/lessons",
+    {
+      schema: {
+        summary: "Add a lesson",
+        params: idParams,
+        body: lessonInputSchema,
+        response: { 200: packagedLessonSchema },
+      },
+    },
+    ({ params, body }) => addLesson(school, params.id, body),
+  );
+
+  app.patch(
+    "/admin/lessons/:id",
+    {
+      schema: {
+        summary: "Edit a lesson",
+        params: idParams,
+        body: lessonChangeSchema,
+        response: { 200: packagedLessonSchema },
+      },
+    },
+    ({ params, body }) => changeLesson(school, params.id, body),
+  );
+
+  app.get(
+    "/admin/lessons/:id/removal",
+    {
+      schema: {
+        summary: "Count the enrollments that deleting a lesson would complete",
+        params: idParams,
+        response: { 200: removalEffectSchema },
+      },
+    },
+    async ({ params }) => {
+      const { programId } = await readPart(db, "lessons", params.id);
+      return { completes: await countCompletedByRemoval(db, programId, [params.id]) };
+    },
+  );
+
+  app.delete(
+    "/admin/lessons/:id",
+    { schema: { summary: "Delete a lesson", params: idParams, response: { 200: packagedLessonSchema } } },
+    ({ params }) => deleteLesson(school, params.id),
+  );
+};

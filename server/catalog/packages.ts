@@ -1,0 +1,108 @@
+import type { Assignment, Lesson, Package, PackagedLesson, ProgramDetail } from "@/domain/schemas/catalog";
+import type { MediaFile } from "@/domain/schemas/media";
+import type { Db, Row } from "../db/tables";
+import { found } from "../http/errors";
+import { toMediaFile } from "../media/ingest";
+import { programColumns, toAssignment, toModule, toProgram } from "./rows";
+
+export type LessonRow = Pick<Row<"lessons">, "id" | "moduleId" | "programId" | "type"> &
+  Omit<Row<"lessonVersions">, "lessonId">;
+
+/** Equal files are downloaded and stored once, so they count once. */
+function bytesOf(files: MediaFile[]): number {
+  const sizes = new Map(files.map((file) => [file.sha256, file.sizeBytes]));
+  return [...sizes.values()].reduce((sum, size) => sum + size, 0);
+}
+
+export function toPackagedLesson(row: LessonRow, filesByPath: Map<string, MediaFile>): PackagedLesson {
+  const { id, moduleId, programId, type, title, version, mediaPath, passPercent, maxAttempts } = row;
+  const attachmentPaths: string[] | undefined = row.attachmentPaths ? JSON.parse(row.attachmentPaths) : undefined;
+  const files = (mediaPath ? [mediaPath] : (attachmentPaths ?? [])).flatMap((path) => filesByPath.get(path) ?? []);
+  return {
+    id,
+    moduleId,
+    programId,
+    type,
+    title,
+    version,
+    sizeBytes: bytesOf(files),
+    mediaPath: mediaPath ?? undefined,
+    durationSec: files[0]?.durationSec,
+    body: row.body ?? undefined,
+    attachmentPaths,
+    quizSettings: passPercent === null || maxAttempts === null ? undefined : { passPercent, maxAttempts },
+    questions: row.questions ? JSON.parse(row.questions) : undefined,
+    files,
+  };
+}
+
+/** The current versions of the lessons, of one program or with one id, that are not deleted. */
+export async function readLessons(db: Db, column: "id" | "programId", value: string): Promise<PackagedLesson[]> {
+  const lessons = db.selectFrom("lessons").where(`lessons.${column}`, "=", value).where("deletedAt", "is", null);
+  const rows = await lessons
+    .innerJoin("lessonVersions", (join) =>
+      join.onRef("lessonId", "=", "id").onRef("lessonVersions.version", "=", "lessons.version"),
+    )
+    .select(["id", "moduleId", "programId", "type"])
+    .selectAll("lessonVersions")
+    .execute();
+  const paths = lessons.innerJoin("lessonFiles", "lessonId", "id").where("inUse", "=", 1).select("path");
+  const files = await db.selectFrom("mediaFiles").selectAll().where("path", "in", paths).execute();
+  const filesByPath = new Map(files.map((file) => [file.path, toMediaFile(file)]));
+  return rows.map((row) => toPackagedLesson(row, filesByPath));
+}
+
+export function inOrder<Item extends { id: string }>(order: string[], items: Item[]): Item[] {
+  const byId = new Map(items.map((item) => [item.id, item]));
+  return order.flatMap((id) => byId.get(id) ?? []);
+}
+
+/** Read from one snapshot, so an edit in progress never shows by halves. */
+export function readPackage(db: Db, programId: string): Promise<Package> {
+  return db
+    .transaction()
+    .setIsolationLevel("repeatable read")
+    .execute(async (trx) => {
+      const row = await trx
+        .selectFrom("programs")
+        .select(programColumns)
+        .where("id", "=", programId)
+        .executeTakeFirst();
+      const program = toProgram(found(row, "program"));
+      const moduleRows = await trx.selectFrom("modules").selectAll().where("programId", "=", programId).execute();
+      const modules = inOrder(program.moduleOrder, moduleRows).map(toModule);
+      const lessonOrder = modules.flatMap((module) => module.lessonOrder);
+      return { program, modules, lessons: inOrder(lessonOrder, await readLessons(trx, "programId", programId)) };
+    });
+}
+
+export async function readAssignments(db: Db, programId: string): Promise<Assignment[]> {
+  const rows = await db
+    .selectFrom("assignments")
+    .selectAll()
+    .where("programId", "=", programId)
+    .orderBy("dueAt")
+    .orderBy("id")
+    .execute();
+  return rows.map(toAssignment);
+}
+
+/** Named field by field: whatever is added to a lesson later stays with enrolled learners until it is listed here. */
+function toOutlineLesson(lesson: PackagedLesson): Lesson {
+  const { id, moduleId, programId, type, title, version, sizeBytes, mediaPath, durationSec, quizSettings } = lesson;
+  return { id, moduleId, programId, type, title, version, sizeBytes, mediaPath, durationSec, quizSettings };
+}
+
+export async function readProgramDetail(db: Db, programId: string): Promise<ProgramDetail> {
+  const { program, modules, lessons } = await readPackage(db, programId);
+  const outlines = new Map(lessons.map((lesson) => [lesson.id, toOutlineLesson(lesson)]));
+  return {
+    ...program,
+    modules: modules.map((module) => ({
+      ...module,
+      lessons: module.lessonOrder.flatMap((id) => outlines.get(id) ?? []),
+    })),
+    assignments: await readAssignments(db, programId),
+    sizeBytes: bytesOf(lessons.flatMap((lesson) => lesson.files)),
+  };
+}
