@@ -1,14 +1,103 @@
-import type { Db } from "../db/tables";
+import { percentOf } from "@/domain/learning/completion";
+import { issueCertificates } from "../certificates/issue";
+import type { Db, Row } from "../db/tables";
 import type { School } from "../school";
+
+type Scope = { programIds: string[]; userId?: string };
+type Counted = Row<"enrollments"> & { done: number; total: number };
+
+/** Keeps a statement below either database's limit on parameters. */
+const ROWS_PER_STATEMENT = 2_000;
+
+/** The active enrollments in `scope`, each with its program's current lessons and those of them completed. */
+function countLessons(db: Db, { programIds, userId }: Scope, leavingOut: string[] = []): Promise<Counted[]> {
+  return db
+    .with("counted", (query) =>
+      query
+        .selectFrom("lessons")
+        .select(["id", "programId"])
+        .where("programId", "in", programIds)
+        .where("deletedAt", "is", null)
+        .$if(leavingOut.length > 0, (lessons) => lessons.where("id", "not in", leavingOut)),
+    )
+    .with("totals", (query) =>
+      query
+        .selectFrom("counted")
+        .select(({ fn }) => ["programId", fn.countAll<number>().as("total")])
+        .groupBy("programId"),
+    )
+    .selectFrom("enrollments")
+    .innerJoin("totals", "totals.programId", "enrollments.programId")
+    .selectAll("enrollments")
+    .select((outer) => [
+      "total",
+      outer
+        .selectFrom("lessonProgress")
+        .select(({ fn }) => fn.countAll<number>().as("done"))
+        .whereRef("lessonProgress.userId", "=", "enrollments.userId")
+        .whereRef("lessonProgress.programId", "=", "enrollments.programId")
+        .where("state", "=", "completed")
+        .where("lessonId", "in", (inner) => inner.selectFrom("counted").select("id"))
+        .$asScalar()
+        .$notNull()
+        .as("done"),
+    ])
+    .where("enrollments.programId", "in", programIds)
+    .where("status", "=", "active")
+    .$if(userId !== undefined, (query) => query.where("userId", "=", userId ?? ""))
+    .execute();
+}
+
+/**
+ * Updates the percent of the active enrollments in `scope`, completes those with nothing left, and issues their
+ * certificates. Returns the rows that changed. The caller must hold their locks from before its own changes are counted.
+ */
+export async function settleEnrollments(trx: Db, scope: Scope, now: number): Promise<Row<"enrollments">[]> {
+  const changed = (await countLessons(trx, scope)).flatMap(({ done, total, ...row }): Row<"enrollments">[] => {
+    const percent = percentOf(done, total);
+    if (percent === 100) return [{ ...row, percent, status: "completed", completedAt: now }];
+    return percent === row.percent ? [] : [{ ...row, percent }];
+  });
+  for (let start = 0; start < changed.length; start += ROWS_PER_STATEMENT) {
+    await trx
+      .insertInto("enrollments")
+      .values(changed.slice(start, start + ROWS_PER_STATEMENT))
+      .onConflict((conflict) =>
+        conflict.column("id").doUpdateSet(({ ref }) => ({
+          status: ref("excluded.status"),
+          percent: ref("excluded.percent"),
+          completedAt: ref("excluded.completedAt"),
+        })),
+      )
+      .execute();
+  }
+  await issueCertificates(
+    trx,
+    changed.filter(({ status }) => status === "completed"),
+    now,
+  );
+  return changed;
+}
 
 /** Brings the program's active enrollments, or one user's, in line with its current lessons. */
 export async function recomputeEnrollments(
-  _trx: Db,
-  _school: School,
-  _scope: { programId: string; userId?: string },
-): Promise<void> {}
+  trx: Db,
+  school: School,
+  { programId, userId }: { programId: string; userId?: string },
+): Promise<void> {
+  // An upload takes the same locks. Whichever of the two comes second counts what the first has committed.
+  await trx
+    .updateTable("enrollments")
+    .set(({ ref }) => ({ percent: ref("percent") }))
+    .where("programId", "=", programId)
+    .where("status", "!=", "completed")
+    .$if(userId !== undefined, (query) => query.where("userId", "=", userId ?? ""))
+    .execute();
+  await settleEnrollments(trx, { programIds: [programId], userId }, school.now());
+}
 
 /** How many active enrollments would complete if these lessons were removed from the program. */
-export async function countCompletedByRemoval(_db: Db, _programId: string, _lessonIds: string[]): Promise<number> {
-  return 0;
+export async function countCompletedByRemoval(db: Db, programId: string, lessonIds: string[]): Promise<number> {
+  const enrollments = await countLessons(db, { programIds: [programId] }, lessonIds);
+  return enrollments.filter(({ done, total }) => done === total).length;
 }
