@@ -5,7 +5,7 @@ export const budgetReports: DemoProgram = {
   description:
     "For new budget holders. Find out how much is really left, forecast the end of the year, and raise a problem while there is still time to solve it.",
   outcomes: ["Tell appropriations, commitments and payments apart", "Forecast the year’s outturn"],
-  areas: ["Budgeting"],
+  areaIds: ["budgeting"],
   level: "intermediate",
   hours: 0.5,
   modules: [

@@ -5,7 +5,7 @@ export const personalData: DemoProgram = {
   description:
     "The everyday rules for forms, lists and e-mail, following the EU’s General Data Protection Regulation (GDPR). No legal background is needed.",
   outcomes: ["Recognise personal data and its special categories", "Collect only what a task needs"],
-  areas: ["Data protection"],
+  areaIds: ["data-protection"],
   level: "beginner",
   hours: 0.5,
   modules: [
@@ -45,7 +45,7 @@ export const dataBreach: DemoProgram = {
   description:
     "For managers and data protection officers. Decide under time pressure what to contain, whom to tell and what to record, following Articles 33 and 34 of the GDPR.",
   outcomes: ["Assess the risk to the people affected", "Meet the 72-hour duty with incomplete facts"],
-  areas: ["Data protection", "Integrity"],
+  areaIds: ["data-protection", "integrity"],
   level: "advanced",
   hours: 0.5,
   modules: [

@@ -5,7 +5,7 @@ export const conflictsOfInterest: DemoProgram = {
   description:
     "Everyone has private interests. Learn to notice when one touches your work, whom to tell, and how to turn down a gift without giving offence.",
   outcomes: ["Tell actual, apparent and potential conflicts apart", "Declare an interest early and in writing"],
-  areas: ["Integrity"],
+  areaIds: ["integrity"],
   level: "beginner",
   hours: 0.5,
   modules: [

@@ -11,7 +11,7 @@ export const procurementEssentials: DemoProgram = {
     "Compare offers by their whole-life cost",
     "Recognise a split purchase in a file",
   ],
-  areas: ["Procurement"],
+  areaIds: ["procurement"],
   level: "beginner",
   hours: 1,
   modules: [
@@ -105,7 +105,7 @@ export const evaluatingTenders: DemoProgram = {
   description:
     "For members of evaluation panels. Work through a weighted score, handle a suspiciously low price, and leave a record that stands up to a challenge.",
   outcomes: ["Calculate a weighted price and quality score", "Tell a clarification from a change to a bid"],
-  areas: ["Procurement"],
+  areaIds: ["procurement"],
   level: "intermediate",
   hours: 0.5,
   modules: [

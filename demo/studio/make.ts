@@ -4,6 +4,7 @@ import { mkdtemp, readFile, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { chromium, type Page } from "@playwright/test";
+import { chromiumOptions } from "../../scripts/lib/chromium";
 import { slides } from "../lecture";
 import { baseStyle } from "./look";
 
@@ -39,7 +40,7 @@ async function makeLecture(page: Page, scratch: string): Promise<void> {
 
 async function main(): Promise<void> {
   const scratch = await mkdtemp(join(tmpdir(), "slides-"));
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+  const browser = await chromium.launch(chromiumOptions());
   try {
     const page = await browser.newPage({ viewport: { width: 1280, height: 720 } });
     await makeLecture(page, scratch);

@@ -1,0 +1,127 @@
+/** What an administrator's forms hold while they are typed, and how that becomes the input of a route. */
+import { z } from "zod";
+import {
+  DEFAULT_QUIZ_SETTINGS,
+  lessonInputSchema,
+  programInputSchema,
+  questionInputSchema,
+  quizSettingsInputSchema,
+  type LessonInput,
+  type QuestionInput,
+} from "./schemas/authoring";
+import type { LessonType, PackagedLesson, Program } from "./schemas/catalog";
+import { mediaFileSchema } from "./schemas/media";
+import { parseTypedNumber } from "./typedNumber";
+
+function typedNumber(rule: z.ZodType<number, number>, unit?: RegExp): z.ZodType<number, string> {
+  return z
+    .string()
+    .transform((text) => parseTypedNumber(text, unit))
+    .pipe(rule);
+}
+
+/** One item per line, without the bullets of a pasted list. A line's problem is reported for the whole field. */
+const outcomeLines = z.string().transform((text, context) => {
+  const lines = text.split(/[\r\n]+/).map((line) => line.replace(/^\s*(•|[-–*]\s)/, "").trim());
+  const parsed = programInputSchema.shape.outcomes.safeParse(lines.filter(Boolean));
+  for (const issue of parsed.error?.issues ?? []) context.addIssue({ ...issue, path: [] });
+  return parsed.data;
+});
+
+export const programDraftSchema = programInputSchema.extend({
+  outcomes: outcomeLines,
+  hours: typedNumber(programInputSchema.shape.hours, /h(ours?|rs?)?$/i),
+});
+
+export function draftOfProgram(program?: Program): z.input<typeof programDraftSchema> {
+  if (!program) return { title: "", description: "", outcomes: "", areaIds: [], level: "beginner", hours: "1" };
+  const { title, description, outcomes, areaIds, level, hours } = program;
+  return { title, description, outcomes: outcomes.join("\n"), areaIds, level, hours: String(hours) };
+}
+
+const questionFields = questionInputSchema.shape;
+
+export const questionDraftSchema = z
+  .object({
+    ...questionFields,
+    options: z.array(z.object({ text: questionFields.options.element })),
+    points: typedNumber(questionFields.points),
+  })
+  .transform((draft) => ({ ...draft, options: draft.options.map((option) => option.text) }))
+  .pipe(questionInputSchema);
+export type QuestionDraft = z.input<typeof questionDraftSchema>;
+
+export function draftOfQuestion(question?: QuestionInput): QuestionDraft {
+  const { kind = "single", text = "", options = ["", ""], correct = [], points = 1 } = question ?? {};
+  return { kind, text, options: options.map((option) => ({ text: option })), correct, points: String(points) };
+}
+
+/** The marks of the correct options, once the option at `removed` is gone. */
+export function marksWithout(correct: number[], removed: number): number[] {
+  return correct.filter((index) => index !== removed).map((index) => (index > removed ? index - 1 : index));
+}
+
+const lessonFields = lessonInputSchema.shape;
+const settingsFields = quizSettingsInputSchema.shape;
+
+const lessonDraftFields = z.object({
+  type: lessonFields.type,
+  title: lessonFields.title,
+  body: lessonFields.body.unwrap(),
+  files: z.array(mediaFileSchema),
+  questions: lessonFields.questions.unwrap(),
+  passPercent: typedNumber(settingsFields.passPercent.unwrap(), /%$/),
+  maxAttempts: typedNumber(settingsFields.maxAttempts.unwrap()),
+});
+export type LessonDraft = z.input<typeof lessonDraftFields>;
+export type CheckedLesson = z.output<typeof lessonDraftFields>;
+
+const ESSENTIAL_FIELD = { video: "files", simulation: "files", quiz: "questions", caseStudy: "body" } as const;
+
+export const lessonDraftSchema = lessonDraftFields.superRefine((draft, context) => {
+  const field = ESSENTIAL_FIELD[draft.type];
+  if (draft[field].length > 0) return;
+  context.addIssue({ code: "custom", path: [field], params: { code: `admin.lesson.missing.${field}` } });
+});
+
+export function draftOfLesson(type: LessonType, lesson?: PackagedLesson): LessonDraft {
+  const { title = "", body = "", files = [], questions = [], quizSettings = DEFAULT_QUIZ_SETTINGS } = lesson ?? {};
+  const { passPercent, maxAttempts } = quizSettings;
+  return { type, title, body, files, questions, passPercent: String(passPercent), maxAttempts: String(maxAttempts) };
+}
+
+export function toLessonInput(lesson: CheckedLesson): LessonInput {
+  const { type, title, body, files, questions, passPercent, maxAttempts } = lesson;
+  const paths = files.map((file) => file.path);
+  const ofType = {
+    video: { mediaPath: paths[0] },
+    simulation: { mediaPath: paths[0] },
+    caseStudy: { attachmentPaths: paths },
+    quiz: { questions, quizSettings: { passPercent, maxAttempts } },
+  };
+  return { type, title, body, ...ofType[type] };
+}
+
+/** The lesson as a learner would get it, were it saved now. */
+export function toPreview(lesson: CheckedLesson): PackagedLesson {
+  const { files, passPercent, maxAttempts } = lesson;
+  const id = "preview";
+  return {
+    ...toLessonInput(lesson),
+    id,
+    moduleId: id,
+    programId: id,
+    version: 0,
+    files,
+    sizeBytes: files.reduce((sum, file) => sum + file.sizeBytes, 0),
+    durationSec: files[0]?.durationSec,
+    quizSettings: { passPercent, maxAttempts },
+    questions: lesson.questions.map((question, index) => ({ ...question, id: String(index), lessonId: id })),
+  };
+}
+
+export function moved<Item>(items: Item[], from: number, to: number): Item[] {
+  const result = [...items];
+  result.splice(to, 0, ...result.splice(from, 1));
+  return result;
+}

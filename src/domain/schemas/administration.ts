@@ -1,0 +1,42 @@
+import { z } from "zod";
+import { profileSchema } from "./accounts";
+import { lessonTypeSchema } from "./catalog";
+import { certificateSchema } from "./certificates";
+import { idSchema } from "./fields";
+import { enrollmentSchema, lessonStateSchema, quizAttemptSchema } from "./progress";
+
+export const personSchema = profileSchema.pick({
+  id: true,
+  email: true,
+  displayName: true,
+  role: true,
+  isModerator: true,
+});
+export type Person = z.infer<typeof personSchema>;
+
+/** A moderator is an administrator with a flag, so making someone a learner also clears it. */
+export const roleChangeSchema = profileSchema.pick({ role: true, isModerator: true }).partial();
+export type RoleChange = z.infer<typeof roleChangeSchema>;
+
+export const enrolledLearnerSchema = enrollmentSchema.extend({ email: z.string(), displayName: z.string() });
+export type EnrolledLearner = z.infer<typeof enrolledLearnerSchema>;
+
+/** `reflections` has several texts when they were written apart, on two devices. */
+export const lessonResultSchema = z.object({
+  id: idSchema,
+  type: lessonTypeSchema,
+  title: z.string(),
+  state: lessonStateSchema,
+  timeSpentSec: z.number(),
+  reflections: z.array(z.string()),
+  attempts: z.array(quizAttemptSchema.pick({ id: true, scorePercent: true, passed: true, overLimit: true, at: true })),
+});
+export type LessonResult = z.infer<typeof lessonResultSchema>;
+
+/** `GET /admin/enrollments/:id`: one learner's work on the program's current lessons. */
+export const learnerRecordSchema = enrolledLearnerSchema.extend({
+  programTitle: z.string(),
+  lessons: z.array(lessonResultSchema),
+  certificate: certificateSchema.optional(),
+});
+export type LearnerRecord = z.infer<typeof learnerRecordSchema>;
