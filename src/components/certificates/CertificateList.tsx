@@ -4,9 +4,15 @@ import { Button, Card, ListRow, QueryView, Section, Skeleton } from "@/component
 import { useCertificates } from "@/hooks/certificates/useCertificates";
 import { CertificateCard } from "./CertificateCard";
 
-export function CertificateList(): ReactElement {
+export type CertificateListProps = {
+  /** For a learner without enrollments, who may still hold a certificate that was issued by hand. */
+  hideWhenEmpty?: boolean;
+};
+
+export function CertificateList({ hideWhenEmpty }: CertificateListProps): ReactElement | null {
   const { t } = useTranslation();
   const { listed, query } = useCertificates();
+  if (hideWhenEmpty && listed.length === 0) return null;
   return (
     <Section title={t("account.certificates.title")} count={(!query.hasNextPage && listed.length) || undefined}>
       {listed.map((item) => (
