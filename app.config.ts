@@ -31,7 +31,6 @@ const config: ExpoConfig = {
     "expo-font",
     "expo-secure-store",
     "expo-video",
-    "expo-notifications",
     "@react-native-community/datetimepicker",
     [
       "expo-image-picker",

@@ -3,6 +3,7 @@ import { createLink } from "@/offline/connection";
 import { createLocks } from "@/offline/locks";
 import { observable, type Observable } from "@/offline/observable";
 import { decodeStored, encodeStored } from "@/offline/storedValue";
+import { pushChannel } from "@/platform/pushChannel";
 import { secret } from "@/platform/secret";
 import { forgetOpenedFiles } from "@/platform/sharing";
 import { connection, deviceId, wakeups, watchDevice } from "./device";
@@ -36,7 +37,7 @@ async function readSecret(): Promise<Secret | undefined> {
 async function leave(): Promise<void> {
   const session = currentSession();
   state.set({ status: "signedOut" });
-  if (session) await Promise.allSettled([session.stop(), forgetOpenedFiles()]);
+  if (session) await Promise.allSettled([session.stop(), forgetOpenedFiles(), pushChannel.clear()]);
 }
 
 /** Ends the session of this token only, so that a late 401 leaves a newer one alone. */
