@@ -1,0 +1,126 @@
+import { randomUUID } from "node:crypto";
+import { readFile } from "node:fs/promises";
+import type { PackagedLesson } from "@/domain/schemas/catalog";
+import { createConnection, createLink, SILENCE_MS } from "@/offline/connection";
+import { observable } from "@/offline/observable";
+import { createLibrary, type DownloadStatus } from "@/offline/packages";
+import type { Clock } from "@/offline/ports";
+import { systemClock } from "@/offline/systemClock";
+import type { MemoryDisk } from "../support/memoryStore";
+import { createNodeFiles, nodeHash, sha256 } from "../support/nodeFiles";
+import { faultyFiles } from "./faultyFiles";
+
+const SPEED = 100;
+
+export type AppOptions = {
+  serverUrl: string;
+  token: string;
+  folder: string;
+  disk: MemoryDisk;
+  offline?: boolean;
+  cellular?: boolean;
+  completed?: string[];
+};
+
+/** Waits pass quickly and are noted. The 15 s of silence pass only on `fallSilent`, so a slow machine causes none. */
+function hastyClock() {
+  const waits: number[] = [];
+  const silences = new Set<() => void>();
+  let stopped = false;
+  const clock: Clock = {
+    ...systemClock,
+    after(ms, run) {
+      if (ms === SILENCE_MS) {
+        silences.add(run);
+        return () => void silences.delete(run);
+      }
+      waits.push(ms);
+      return systemClock.after(ms / SPEED, () => stopped || run());
+    },
+  };
+  return { clock, waits, fallSilent: () => [...silences].forEach((run) => run()), stopClock: () => (stopped = true) };
+}
+
+/** One run of the app: the real engine on a real folder, over real sockets. */
+export function launchApp(options: AppOptions) {
+  const { clock, waits, fallSilent, stopClock } = hastyClock();
+  const random = { uuid: randomUUID, fraction: Math.random };
+  const life = new AbortController();
+  const store = options.disk.open();
+  const files = faultyFiles(createNodeFiles(options.folder), () => store.kill());
+  const cellular = observable(options.cellular ?? false);
+  const rejections: string[] = [];
+
+  const connection = createConnection({
+    serverUrl: options.serverUrl,
+    clock,
+    random,
+    fetch: (url, init) =>
+      options.offline
+        ? Promise.reject(new TypeError("Airplane mode."))
+        : fetch(url, { ...init, signal: AbortSignal.any([life.signal, init.signal!]) }),
+  });
+  const link = createLink(connection, { token: options.token, onRejected: (code) => rejections.push(code) });
+  const isLessonCompleted = (id: string) => options.completed?.includes(id) ?? false;
+  const library = createLibrary({ link, store, files, hash: nodeHash, clock, random, cellular, isLessonCompleted });
+  library.start();
+
+  // A kill in the store or in the files ends the whole process at that instant.
+  const killStore = store.kill;
+  let quiet: Promise<void> | undefined;
+  store.kill = () => {
+    killStore();
+    stopClock();
+    life.abort();
+    quiet ??= files.kill();
+  };
+
+  /** Resolves once `holds` is true of the library's state. */
+  function until(holds: (state: ReturnType<typeof library.state.get>) => unknown): Promise<void> {
+    return new Promise((resolve) => {
+      const look = () => {
+        if (!holds(library.state.get())) return;
+        stops.forEach((stop) => stop());
+        resolve();
+      };
+      const stops = [library.state.subscribe(look), library.busy.subscribe(look)];
+      look();
+    });
+  }
+
+  const packageOf = (id: string) => library.state.get().packages.find((item) => item.programId === id);
+
+  return {
+    library,
+    store,
+    files,
+    cellular,
+    link,
+    rejections,
+    waits,
+    fallSilent,
+    until,
+    packageOf,
+    /** Waits until nothing more can be done, and gives the program's status then. */
+    async settled(id: string): Promise<DownloadStatus | undefined> {
+      await until(({ phase }) => phase !== "loading" && !library.busy.get());
+      return packageOf(id)?.status;
+    },
+    reaches: (id: string, status: DownloadStatus) => until(() => packageOf(id)?.status === status && !library.busy.get()),
+    /** The lesson as it opens, or null. Throws if one of its files is not what it says. */
+    async read(lessonId: string): Promise<PackagedLesson | null> {
+      const open = await library.openLesson(lessonId);
+      for (const file of open?.lesson.files ?? []) {
+        if (sha256(await readFile(new URL(open!.uriOf(file)))) !== file.sha256) throw new Error(`${file.name} is broken.`);
+      }
+      await open?.release();
+      return open?.lesson ?? null;
+    },
+    async kill(): Promise<void> {
+      store.kill();
+      await quiet;
+    },
+  };
+}
+
+export type App = ReturnType<typeof launchApp>;

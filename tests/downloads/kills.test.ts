@@ -1,0 +1,112 @@
+import { cp } from "node:fs/promises";
+import { describe, expect, it } from "vitest";
+import type { PackagedLesson } from "@/domain/schemas/catalog";
+import { quizLesson } from "../../server/testing";
+import { isWrite } from "../support/memoryStore";
+import type { App } from "./app";
+import { MiB, useWorld } from "./world";
+
+const world = useWorld();
+
+type Moment = "killBefore" | "killMidway" | "killAfter";
+
+type Story = {
+  /** Brings the device to where the story ends. Safe to repeat after a kill. */
+  act(app: App): Promise<unknown>;
+  /** By lesson, the versions that may open after a kill. Null stands for none. */
+  allowed: Map<string, (PackagedLesson | null)[]>;
+  endsWith: string[];
+};
+
+function killAtWrite(app: App, target: number, moment: Moment): void {
+  let writes = 0;
+  app.files.fault = (call) => (call.isWrite && ++writes === target ? moment : undefined);
+  // A key is written whole or not at all.
+  const keyMoment = moment === "killMidway" ? "killBefore" : moment;
+  app.store.fault = (call) => (isWrite(call) && ++writes === target ? keyMoment : undefined);
+}
+
+/** Tells the story from the device's present state, killed at its first write, then at its second, and so on. */
+async function killAtEveryWrite(moment: Moment, { act, allowed, endsWith }: Story): Promise<number> {
+  const start = world.device;
+  for (let target = 1; ; target++) {
+    const { folder, disk } = world.newDevice();
+    await cp(start.folder, folder, { recursive: true });
+    start.disk.data.forEach((value, key) => disk.data.set(key, value));
+
+    const doomed = world.launch();
+    killAtWrite(doomed, target, moment);
+    await Promise.race([act(doomed), doomed.store.killed]);
+    const survived = !doomed.store.dead;
+    await doomed.kill();
+
+    const offline = world.launch({ offline: true });
+    const opened = new Map<string, PackagedLesson | null>();
+    for (const [lessonId, versions] of allowed) {
+      opened.set(lessonId, await offline.read(lessonId));
+      expect(versions, `after write ${target}`).toContainEqual(opened.get(lessonId));
+    }
+    await offline.settled("");
+    for (const { lessons } of offline.library.state.get().packages) {
+      for (const [lessonId, { saved }] of Object.entries(lessons)) {
+        if (saved) expect(await offline.read(lessonId), `shown as saved after write ${target}`).not.toBeNull();
+      }
+    }
+    await offline.library.stop();
+    await offline.kill();
+
+    const app = world.launch();
+    await act(app);
+    await world.expectExactly(app, ...endsWith);
+    await app.kill();
+    if (survived) return target - 1;
+  }
+}
+
+async function twoPrograms() {
+  const shared = await world.video(40_000);
+  const kept = await world.program(shared);
+  const changed = await world.program(world.video(MiB + 30_000), quizLesson(), shared, world.video(40_000));
+  await (await world.appWith(kept.program)).kill();
+  const allowed: Story["allowed"] = new Map([[kept.lessons[0]!.id, [kept.lessons[0]!]]]);
+  return { kept, changed, allowed };
+}
+
+describe.each<Moment>(["killBefore", "killMidway", "killAfter"])("%s each write in turn", (moment) => {
+  it("of a download leaves each lesson whole or absent, and no stray file at the end", async () => {
+    const { kept, changed, allowed } = await twoPrograms();
+    for (const lesson of changed.lessons) allowed.set(lesson.id, [null, lesson]);
+    const act = (app: App) => app.library.download(changed.program).then(() => app.reaches(changed.id, "done"));
+    expect(await killAtEveryWrite(moment, { act, allowed, endsWith: [kept.id, changed.id] })).toBeGreaterThan(25);
+  });
+
+  it("of an update leaves each lesson wholly old or wholly new, and no stray file at the end", async () => {
+    const { kept, changed, allowed } = await twoPrograms();
+    await (await world.appWith(changed.program)).kill();
+    const [lecture, quiz, , removed] = changed.lessons;
+    const { admin } = world.school;
+    await world.replaceVideo(lecture!.id, 150_000);
+    await admin.patch(`/admin/lessons/${quiz!.id}`, { title: "Another title" });
+    await admin.delete(`/admin/lessons/${removed!.id}`);
+    await admin.post(`/admin/modules/${lecture!.moduleId}/lessons`, await world.video(40_000));
+    for (const lesson of (await world.manifest(changed.id)).lessons) {
+      allowed.set(lesson.id, [changed.lessons.find(({ id }) => id === lesson.id) ?? null, lesson]);
+    }
+    allowed.set(removed!.id, [removed!, null]);
+
+    async function act(app: App) {
+      await app.library.refresh();
+      await app.library.update(changed.id);
+      await app.reaches(changed.id, "done");
+    }
+    expect(await killAtEveryWrite(moment, { act, allowed, endsWith: [kept.id, changed.id] })).toBeGreaterThan(20);
+  });
+
+  it("of a delete harms no other program, and leaves no stray file at the end", async () => {
+    const { kept, changed, allowed } = await twoPrograms();
+    await (await world.appWith(changed.program)).kill();
+    for (const lesson of changed.lessons) allowed.set(lesson.id, [null, lesson]);
+    const act = (app: App) => app.library.remove(changed.id);
+    expect(await killAtEveryWrite(moment, { act, allowed, endsWith: [kept.id] })).toBeGreaterThan(10);
+  });
+});

@@ -1,0 +1,143 @@
+import { readFile } from "node:fs/promises";
+import { expect, it } from "vitest";
+import { quizLesson } from "../../server/testing";
+import { always, inTurn } from "../support/faultyProxy";
+import { sha256 } from "../support/nodeFiles";
+import { eventually, MiB, useWorld } from "./world";
+
+const world = useWorld();
+
+it("spends one 304 on an unchanged package, at launch, in the foreground and on reconnect", async () => {
+  const { program } = await world.program(world.video(50_000), quizLesson());
+  await (await world.appWith(program)).kill();
+  world.proxy.calls.length = 0;
+  const answers = () => world.proxy.calls.filter(({ path, ended }) => ended && path !== "/health").map((it) => it.status);
+
+  const app = world.launch();
+  await app.library.refresh();
+  expect(answers()).toEqual([304]);
+  await app.library.refresh();
+  expect(answers()).toEqual([304, 304]);
+  world.proxy.down = true;
+  await app.link.probe();
+  world.proxy.down = false;
+  await eventually(() => answers().length === 3);
+  expect(answers()).toEqual([304, 304, 304]);
+});
+
+it("offers changed and added lessons with their size, fetches nothing unasked, and then only what it lacks", async () => {
+  const { id, program, lessons } = await world.program(world.video(70_000), world.video(80_000), world.video(90_000));
+  const [replaced, renamed] = lessons;
+  const app = await world.appWith(program);
+  await world.replaceVideo(replaced!.id, 100_000);
+  await world.school.admin.patch(`/admin/lessons/${renamed!.id}`, { title: "Renamed" });
+  await world.school.admin.post(`/admin/modules/${replaced!.moduleId}/lessons`, await world.video(60_000));
+  world.proxy.calls.length = 0;
+
+  await app.library.refresh();
+  expect(await app.settled(id)).toBe("updateAvailable");
+  expect(app.packageOf(id)?.updateBytes).toBe(160_000);
+  expect(Object.values(app.packageOf(id)!.lessons).map(({ status, saved }) => [status, saved])).toEqual([
+    ["updateAvailable", true],
+    ["updateAvailable", true],
+    ["done", true],
+    ["updateAvailable", false],
+  ]);
+  expect(await app.read(renamed!.id)).toEqual(renamed);
+  expect(world.callsFor("/media/")).toEqual([]);
+
+  await app.library.update(id);
+  expect(app.packageOf(id)?.totalBytes).toBe(160_000);
+  expect(await app.settled(id)).toBe("done");
+  expect(world.sentFor("/media/")).toBe(160_000);
+  expect(world.callsFor("/package")).toHaveLength(1);
+  await world.expectExactly(app, id);
+});
+
+it("still offers the update after a restart without a connection", async () => {
+  const { id, program, lessons } = await world.program(world.video(50_000));
+  const first = await world.appWith(program);
+  await world.replaceVideo(lessons[0]!.id, 60_000);
+  await first.library.refresh();
+  await first.kill();
+
+  const app = world.launch({ offline: true });
+  expect(await app.settled(id)).toBe("updateAvailable");
+  expect(await app.read(lessons[0]!.id)).toEqual(lessons[0]);
+});
+
+it("drops a deleted lesson and its file", async () => {
+  const { id, program, lessons } = await world.program(world.video(50_000), quizLesson());
+  const app = await world.appWith(program);
+  await world.school.admin.delete(`/admin/lessons/${lessons[0]!.id}`);
+  await app.library.refresh();
+  expect(await app.settled(id)).toBe("done");
+  await world.expectExactly(app, id);
+});
+
+it.each(["noticed", "unnoticed"])("mixes no bytes of a same-sized video swapped in mid-download, %s", async (how) => {
+  const { id, program, lessons } = await world.program(world.video(2 * MiB));
+  world.proxy.fault = inTurn("/media/", { stallAt: 1_500_000 });
+  const app = world.launch();
+  await app.library.download(program);
+  await app.until(() => app.packageOf(id)?.doneBytes === 1_500_000);
+  await world.replaceVideo(lessons[0]!.id, 2 * MiB);
+
+  if (how === "unnoticed") {
+    app.fallSilent();
+    expect(await app.settled(id)).toBe("done");
+    expect(await app.read(lessons[0]!.id)).toEqual(lessons[0]);
+    await app.library.refresh();
+    await app.library.update(id);
+  } else {
+    await app.library.refresh();
+  }
+  expect(await app.settled(id)).toBe("done");
+  await world.expectExactly(app, id);
+});
+
+it.each(["an update", "a delete"])("keeps the files of an open lesson through %s until it closes", async (change) => {
+  const { id, program, lessons } = await world.program(world.video(50_000));
+  const app = await world.appWith(program);
+  const open = (await app.library.openLesson(lessons[0]!.id))!;
+  const file = open.lesson.files[0]!;
+
+  if (change === "an update") {
+    await world.replaceVideo(lessons[0]!.id, 60_000);
+    await app.library.refresh();
+    await app.library.update(id);
+    await app.reaches(id, "done");
+    expect((await app.read(lessons[0]!.id))?.version).toBe(open.lesson.version + 1);
+  } else {
+    await app.library.remove(id);
+  }
+  expect(sha256(await readFile(new URL(open.uriOf(file))))).toBe(file.sha256);
+
+  await open.release();
+  await world.expectExactly(app, ...(change === "an update" ? [id] : []));
+});
+
+it("keeps the old version when an update is cancelled, and offers it again", async () => {
+  const { id, program, lessons } = await world.program(world.video(50_000));
+  const app = await world.appWith(program);
+  await world.replaceVideo(lessons[0]!.id, MiB);
+  world.proxy.fault = always("/media/", { stallAt: 400_000 });
+  await app.library.refresh();
+  await app.library.update(id);
+  await app.until(() => app.packageOf(id)?.doneBytes === 400_000);
+  expect(await app.read(lessons[0]!.id)).toEqual(lessons[0]);
+
+  await app.library.cancel(id);
+  expect(app.packageOf(id)).toMatchObject({ status: "updateAvailable", updateBytes: MiB });
+  expect(await app.read(lessons[0]!.id)).toEqual(lessons[0]);
+  expect((await world.stored()).filter((name) => name.endsWith(".part"))).toEqual([]);
+});
+
+it("keeps a withdrawn program on the device and up to date", async () => {
+  const { id, program, lessons } = await world.program(world.video(50_000));
+  const app = await world.appWith(program);
+  await world.school.admin.patch(`/admin/programs/${id}`, { status: "archived" });
+  await app.library.refresh();
+  expect(await app.settled(id)).toBe("done");
+  expect(await app.read(lessons[0]!.id)).toEqual(lessons[0]);
+});
