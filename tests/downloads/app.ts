@@ -106,12 +106,14 @@ export function launchApp(options: AppOptions) {
       await until(({ phase }) => phase !== "loading" && !library.busy.get());
       return packageOf(id)?.status;
     },
-    reaches: (id: string, status: DownloadStatus) => until(() => packageOf(id)?.status === status && !library.busy.get()),
+    reaches: (id: string, status: DownloadStatus) =>
+      until(() => packageOf(id)?.status === status && !library.busy.get()),
     /** The lesson as it opens, or null. Throws if one of its files is not what it says. */
     async read(lessonId: string): Promise<PackagedLesson | null> {
       const open = await library.openLesson(lessonId);
       for (const file of open?.lesson.files ?? []) {
-        if (sha256(await readFile(new URL(open!.uriOf(file)))) !== file.sha256) throw new Error(`${file.name} is broken.`);
+        if (sha256(await readFile(new URL(open!.uriOf(file)))) !== file.sha256)
+          throw new Error(`${file.name} is broken.`);
       }
       await open?.release();
       return open?.lesson ?? null;

@@ -44,7 +44,12 @@ describe("a full disk", () => {
   it("is not reached: a download stops while progress can still be saved", async () => {
     const { id, program } = await world.program(world.video(6 * MiB));
     const app = world.launch();
-    app.files.freeBytes = async () => 7 * MB - (await stat(world.pathOf((await storedLike(".part"))[0] ?? "")).then((it) => it.size, () => 0));
+    app.files.freeBytes = async () =>
+      7 * MB -
+      (await stat(world.pathOf((await storedLike(".part"))[0] ?? "")).then(
+        (it) => it.size,
+        () => 0,
+      ));
     await app.library.download(program);
     expect(await app.settled(id)).toBe("diskFull");
     expect(app.packageOf(id)?.doneBytes).toBe(2 * MiB);
@@ -193,7 +198,15 @@ describe("the sweep", () => {
 });
 
 it("stores files whose names are Greek, Chinese, very long, odd or equal", async () => {
-  const names = ["Δημόσια διοίκηση.mp4", "公共管理.mp4", `${"α".repeat(196)}.mp4`, 'a#b?c%d"e.mp4', "../x.exe", "a.mp4", "a.mp4"];
+  const names = [
+    "Δημόσια διοίκηση.mp4",
+    "公共管理.mp4",
+    `${"α".repeat(196)}.mp4`,
+    'a#b?c%d"e.mp4',
+    "../x.exe",
+    "a.mp4",
+    "a.mp4",
+  ];
   const { id, program } = await world.program(...names.map((name) => world.video(30_000, name, name)));
   await world.expectExactly(await world.appWith(program), id);
   expect(await storedLike(".mp4")).toHaveLength(names.length);

@@ -11,7 +11,8 @@ it("spends one 304 on an unchanged package, at launch, in the foreground and on 
   const { program } = await world.program(world.video(50_000), quizLesson());
   await (await world.appWith(program)).kill();
   world.proxy.calls.length = 0;
-  const answers = () => world.proxy.calls.filter(({ path, ended }) => ended && path !== "/health").map((it) => it.status);
+  const answers = () =>
+    world.proxy.calls.filter(({ path, ended }) => ended && path !== "/health").map((it) => it.status);
 
   const app = world.launch();
   await app.library.refresh();

@@ -57,7 +57,9 @@ export function useWorld() {
       const lessons = (await Promise.all(programIds.map(world.manifest))).flatMap((manifest) => manifest.lessons);
       for (const lesson of lessons) expect(await app.read(lesson.id)).toEqual(lesson);
       const names = await world.stored();
-      const media = new Set(lessons.flatMap(({ files }) => files.map((it) => `${it.sha256}.${it.path.split(".").at(-1)}`)));
+      const media = new Set(
+        lessons.flatMap(({ files }) => files.map((it) => `${it.sha256}.${it.path.split(".").at(-1)}`)),
+      );
       expect(names.filter((name) => !name.endsWith(".json")).sort()).toEqual([...media].sort());
       expect(names.filter((name) => name.endsWith(".json"))).toHaveLength(lessons.length + programIds.length);
       const records = [...world.device.disk.data.keys()].filter((key) => /^downloads\/(request|lesson)\//.test(key));

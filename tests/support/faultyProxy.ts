@@ -89,7 +89,9 @@ export async function startFaultyProxy(serverUrl: string): Promise<FaultyProxy> 
         if (call.sent === cutAt) cut(reply);
         if (!replies.has(reply)) return;
         if (call.sent === endAt) return void reply.end();
-        const marks = [cutAt, endAt, stallAt].map((at) => (at !== undefined && at > call.sent ? at - call.sent : Infinity));
+        const marks = [cutAt, endAt, stallAt].map((at) =>
+          at !== undefined && at > call.sent ? at - call.sent : Infinity,
+        );
         const piece = rest.subarray(0, Math.min(PIECE_BYTES, ...marks));
         const at = flipAt - call.sent;
         if (at >= 0 && at < piece.length) piece.writeUInt8(piece.readUInt8(at) ^ 0xff, at);
@@ -102,7 +104,11 @@ export async function startFaultyProxy(serverUrl: string): Promise<FaultyProxy> 
 
   async function serve(incoming: IncomingMessage, reply: ServerResponse): Promise<void> {
     if (down) return void incoming.socket.destroy();
-    const [from, to] = /^bytes=(\d+)-(\d+)$/.exec(incoming.headers.range ?? "")?.slice(1).map(Number) ?? [];
+    const [from, to] =
+      /^bytes=(\d+)-(\d+)$/
+        .exec(incoming.headers.range ?? "")
+        ?.slice(1)
+        .map(Number) ?? [];
     const call: Call = { path: incoming.url ?? "/", from, to, sent: 0, ended: false };
     proxy.calls.push(call);
     replies.add(reply);
@@ -162,7 +168,9 @@ export async function startFaultyProxy(serverUrl: string): Promise<FaultyProxy> 
 /** A refusal that carries our server's header, and so counts as its answer. */
 export function serverRefusal(status: number, headers: Record<string, string> = {}): Fault {
   const body = JSON.stringify({ error: { code: "refused", message: "Refused by the test." } });
-  return { answer: { status, body, headers: { "X-Api-Version": "1", "Content-Type": "application/json", ...headers } } };
+  return {
+    answer: { status, body, headers: { "X-Api-Version": "1", "Content-Type": "application/json", ...headers } },
+  };
 }
 
 /** Applies the faults in turn to the requests whose path holds `match`, and lets everything else through. */

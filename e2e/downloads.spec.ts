@@ -1,0 +1,195 @@
+import type { Page } from "@playwright/test";
+import { quizLesson, type TestUser } from "../server/testing";
+import { enrolledIn, replaceVideo, video } from "../tests/downloads/programs";
+import { always, inTurn, serverRefusal, startFaultyProxy, type FaultyProxy } from "../tests/support/faultyProxy";
+import { lessonPath, readyVideo, watchVideo } from "./steps/lessons";
+import { test as base, expect, OFFLINE_BANNER } from "./support";
+
+const test = base.extend<{ proxy: FaultyProxy; learner: TestUser }>({
+  proxy: async ({ school }, provide) => {
+    const proxy = await startFaultyProxy(school.url);
+    await provide(proxy);
+    await proxy.close();
+  },
+  learner: async ({ school }, provide) => provide(await school.learner()),
+  device: async ({ newDevice, proxy }, provide) => provide(await newDevice({ origin: proxy.url })),
+});
+
+const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name, exact: true });
+const panel = (page: Page) => page.getByTestId("package-panel");
+const mediaCalls = (proxy: FaultyProxy) => proxy.calls.filter(({ path }) => path.startsWith("/media/"));
+
+async function download(page: Page) {
+  await button(page, "Download for offline").click();
+  await expect(panel(page)).toContainText("Available offline");
+}
+
+/** The names of all files that the browser holds for the app. */
+function storedFiles(page: Page): Promise<string[]> {
+  return page.evaluate(async () => {
+    async function walk(directory: FileSystemDirectoryHandle): Promise<string[]> {
+      const names: string[] = [];
+      for await (const entry of directory.values()) {
+        names.push(...(entry.kind === "file" ? [entry.name] : await walk(entry as FileSystemDirectoryHandle)));
+      }
+      return names;
+    }
+    return walk(await navigator.storage.getDirectory());
+  });
+}
+
+test("a reload in mid-download goes on by itself from the same byte", async ({ school, learner, device, proxy }) => {
+  const { program, lessons } = await enrolledIn(school, learner, { lessons: [await video(school, 3_000_000)] });
+  proxy.fault = inTurn("/media/", { stallAt: 1_700_000 });
+  await device.signIn(learner.email);
+  await device.open(`/program/${program.id}`);
+  await expect(panel(device.page)).toContainText("3 MB");
+  await button(device.page, "Download for offline").click();
+  await expect(panel(device.page)).toContainText("1.7 MB of 3 MB");
+
+  await device.open("/");
+  await expect.poll(() => mediaCalls(proxy).length).toBe(2);
+  expect(mediaCalls(proxy)[1]?.from).toBeGreaterThanOrEqual(1_650_000);
+  await device.open(`/program/${program.id}`);
+  await expect(panel(device.page)).toContainText("Available offline");
+
+  await device.goOffline();
+  await device.reopen(lessonPath(lessons[0]!));
+  await watchVideo(device.page, { toSec: 1 });
+  await expect(device.page.getByText(OFFLINE_BANNER)).toBeVisible();
+});
+
+test("an update in another tab leaves an open lesson playing its version", async ({
+  school,
+  learner,
+  device,
+  proxy,
+}) => {
+  const { program, lessons } = await enrolledIn(school, learner, {
+    lessons: [await video(school, 500_000), quizLesson()],
+  });
+  const oldFile = `${lessons[0]!.files[0]!.sha256}.mp4`;
+  await device.signIn(learner.email);
+  await device.open(`/program/${program.id}`);
+  await download(device.page);
+  await device.page.getByRole("button", { name: /^Lecture/ }).click();
+  const player = await readyVideo(device.page);
+  const playedBytes = () =>
+    player.evaluate(async (it: HTMLVideoElement) => (await (await fetch(it.currentSrc)).blob()).size);
+
+  await replaceVideo(school, lessons[0]!.id, 700_000);
+  const other = await device.context.newPage();
+  await other.goto(`${proxy.url}/program/${program.id}`);
+  await expect(panel(other)).toContainText(/Update available\s*700 kB/);
+  await expect(other.getByText("Update available · 700 kB")).toBeVisible();
+  await button(other, "Update").click();
+  await expect(panel(other)).toContainText("Available offline");
+  await other.close();
+
+  expect(await playedBytes()).toBe(500_000);
+  await watchVideo(device.page, { toSec: 1 });
+  await button(device.page, "Back").click();
+  await expect.poll(() => storedFiles(device.page)).not.toContain(oldFile);
+  await device.page.getByRole("button", { name: /^Lecture/ }).click();
+  await readyVideo(device.page);
+  expect(await playedBytes()).toBe(700_000);
+});
+
+test("low space brings a warning, and the learner may go on", async ({ school, learner, device, proxy }) => {
+  const { program } = await enrolledIn(school, learner, { lessons: [await video(school, 2_000_000)] });
+  await device.context.addInitScript(() => {
+    navigator.storage.estimate = async () => ({ quota: 201_000_000, usage: 0 });
+  });
+  await device.signIn(learner.email);
+  await device.open(`/program/${program.id}`);
+  const { page } = device;
+
+  await button(page, "Download for offline").click();
+  await expect(page.getByRole("dialog")).toContainText("This needs 2 MB, and the device has 201 MB free.");
+  await button(page, "Cancel").click();
+  expect(mediaCalls(proxy)).toEqual([]);
+  await button(page, "Download for offline").click();
+  await button(page, "Download anyway").click();
+  await expect(panel(page)).toContainText("Available offline");
+});
+
+test("a 404 makes one lesson unavailable and the others arrive", async ({ school, learner, device, proxy }) => {
+  const lost = await video(school, 100_000, "Lost");
+  const { program, lessons } = await enrolledIn(school, learner, {
+    lessons: [lost, await video(school, 100_000, "Kept")],
+  });
+  proxy.fault = always(lost.mediaPath, serverRefusal(404));
+  await device.signIn(learner.email);
+  await device.open(`/program/${program.id}`);
+  await button(device.page, "Download for offline").click();
+
+  await expect(button(device.page, /^Lost/)).toContainText("Unavailable");
+  await expect(button(device.page, /^Kept/)).toContainText("Downloaded");
+  await expect(device.page.getByText("Available offline")).toBeHidden();
+  await device.goOffline();
+  await device.open(lessonPath(lessons[0]!));
+  await expect(device.page.getByText(/This lesson (isn't downloaded|is unavailable)/)).toBeVisible();
+});
+
+test("a corrupted file fails after three retries, and a retry mends it", async ({ school, learner, device, proxy }) => {
+  const { program } = await enrolledIn(school, learner, { lessons: [await video(school, 100_000)] });
+  proxy.fault = always("/media/", { flipAt: 50_000 });
+  await device.signIn(learner.email);
+  await device.open(`/program/${program.id}`);
+  await button(device.page, "Download for offline").click();
+
+  await expect(button(device.page, /^Lecture/)).toContainText("Download failed – retry", { timeout: 60_000 });
+  expect(mediaCalls(proxy)).toHaveLength(4);
+  proxy.fault = () => undefined;
+  await button(device.page, "Download failed – retry").click();
+  await expect(panel(device.page)).toContainText("Available offline");
+});
+
+test("Downloads pauses, resumes and deletes, and asks first", async ({ school, learner, device, proxy }) => {
+  const enrol = async (title: string, size: number) =>
+    (await enrolledIn(school, learner, { title, lessons: [await video(school, size)] })).program;
+  const [ethics, budgets] = [await enrol("Ethics", 1_000_000), await enrol("Budgets", 2_000_000)];
+  await device.signIn(learner.email);
+  await device.open(`/program/${ethics.id}`);
+  const { page } = device;
+  await download(page);
+  proxy.fault = inTurn("/media/", { stallAt: 500_000 });
+  await device.open(`/program/${budgets.id}`);
+  await button(page, "Download for offline").click();
+  await expect(panel(page)).toContainText("500 kB of 2 MB");
+  await expect(button(page, "Pause")).toBeFocused();
+  await page.keyboard.press("Enter");
+  await expect(panel(page)).toContainText("Paused");
+
+  await device.open("/downloads");
+  const row = (name: string) => page.getByRole("group", { name });
+  await expect(page.getByRole("heading", { name: "1.5 MB" })).toBeVisible();
+  await expect(page.getByRole("switch", { name: "Wi-Fi only" })).toBeChecked();
+  await row("Budgets").getByRole("button", { name: "Resume" }).click();
+  await expect(row("Budgets")).toContainText("Available offline");
+  await expect(row("Budgets")).toContainText("2 MB");
+
+  await row("Ethics").getByTestId("swipe-delete").click();
+  await button(page, "Keep").click();
+  await button(page, "Delete Ethics").click();
+  await page.getByRole("dialog").getByRole("button", { name: "Delete" }).click();
+  await expect(row("Ethics")).toBeHidden();
+  await button(page, "Delete all").click();
+  await page.getByRole("dialog").getByRole("button", { name: "Delete all" }).click();
+  await expect(page.getByText("Nothing downloaded yet")).toBeVisible();
+  await expect.poll(() => storedFiles(page)).toEqual([]);
+});
+
+test("a cellular link holds back media until one tap allows it", async ({ school, learner, device, proxy }) => {
+  const { program } = await enrolledIn(school, learner, { lessons: [await video(school, 100_000)] });
+  await device.context.addInitScript(() => {
+    Object.defineProperty(navigator, "connection", { value: Object.assign(new EventTarget(), { type: "cellular" }) });
+  });
+  await device.signIn(learner.email);
+  await device.open(`/program/${program.id}`);
+  await button(device.page, "Download for offline").click();
+  await expect(panel(device.page)).toContainText("Waiting for Wi-Fi");
+  expect(mediaCalls(proxy)).toEqual([]);
+  await button(device.page, "Use mobile data").click();
+  await expect(panel(device.page)).toContainText("Available offline");
+});
