@@ -39,7 +39,7 @@ function storedFiles(page: Page): Promise<string[]> {
 }
 
 test("a reload in mid-download goes on by itself from the same byte", async ({ school, learner, device, proxy }) => {
-  const { program, lessons } = await enrolledIn(school, learner, { lessons: [await video(school, 3_000_000)] });
+  const { program, lessons } = await enrolledIn(school, learner, { lessons: [video(3_000_000)] });
   proxy.fault = inTurn("/media/", { stallAt: 1_700_000 });
   await device.signIn(learner.email);
   await device.open(`/program/${program.id}`);
@@ -66,7 +66,7 @@ test("an update in another tab leaves an open lesson playing its version", async
   proxy,
 }) => {
   const { program, lessons } = await enrolledIn(school, learner, {
-    lessons: [await video(school, 500_000), quizLesson()],
+    lessons: [video(500_000), quizLesson()],
   });
   const oldFile = `${lessons[0]!.files[0]!.sha256}.mp4`;
   await device.signIn(learner.email);
@@ -96,7 +96,7 @@ test("an update in another tab leaves an open lesson playing its version", async
 });
 
 test("low space brings a warning, and the learner may go on", async ({ school, learner, device, proxy }) => {
-  const { program } = await enrolledIn(school, learner, { lessons: [await video(school, 2_000_000)] });
+  const { program } = await enrolledIn(school, learner, { lessons: [video(2_000_000)] });
   await device.context.addInitScript(() => {
     navigator.storage.estimate = async () => ({ quota: 201_000_000, usage: 0 });
   });
@@ -114,11 +114,11 @@ test("low space brings a warning, and the learner may go on", async ({ school, l
 });
 
 test("a 404 makes one lesson unavailable and the others arrive", async ({ school, learner, device, proxy }) => {
-  const lost = await video(school, 100_000, "Lost");
+  const lost = video(100_000, "Lost");
   const { program, lessons } = await enrolledIn(school, learner, {
-    lessons: [lost, await video(school, 100_000, "Kept")],
+    lessons: [lost, video(100_000, "Kept")],
   });
-  proxy.fault = always(lost.mediaPath, serverRefusal(404));
+  proxy.fault = always(lessons[0]!.mediaPath!, serverRefusal(404));
   await device.signIn(learner.email);
   await device.open(`/program/${program.id}`);
   await button(device.page, "Download for offline").click();
@@ -132,7 +132,7 @@ test("a 404 makes one lesson unavailable and the others arrive", async ({ school
 });
 
 test("a corrupted file fails after three retries, and a retry mends it", async ({ school, learner, device, proxy }) => {
-  const { program } = await enrolledIn(school, learner, { lessons: [await video(school, 100_000)] });
+  const { program } = await enrolledIn(school, learner, { lessons: [video(100_000)] });
   proxy.fault = always("/media/", { flipAt: 50_000 });
   await device.signIn(learner.email);
   await device.open(`/program/${program.id}`);
@@ -147,7 +147,7 @@ test("a corrupted file fails after three retries, and a retry mends it", async (
 
 test("Downloads pauses, resumes and deletes, and asks first", async ({ school, learner, device, proxy }) => {
   const enrol = async (title: string, size: number) =>
-    (await enrolledIn(school, learner, { title, lessons: [await video(school, size)] })).program;
+    (await enrolledIn(school, learner, { title, lessons: [video(size)] })).program;
   const [ethics, budgets] = [await enrol("Ethics", 1_000_000), await enrol("Budgets", 2_000_000)];
   await device.signIn(learner.email);
   await device.open(`/program/${ethics.id}`);
@@ -181,7 +181,7 @@ test("Downloads pauses, resumes and deletes, and asks first", async ({ school, l
 });
 
 test("a cellular link holds back media until one tap allows it", async ({ school, learner, device, proxy }) => {
-  const { program } = await enrolledIn(school, learner, { lessons: [await video(school, 100_000)] });
+  const { program } = await enrolledIn(school, learner, { lessons: [video(100_000)] });
   await device.context.addInitScript(() => {
     Object.defineProperty(navigator, "connection", { value: Object.assign(new EventTarget(), { type: "cellular" }) });
   });

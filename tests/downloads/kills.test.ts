@@ -1,9 +1,10 @@
 import { cp } from "node:fs/promises";
 import { describe, expect, it } from "vitest";
 import type { PackagedLesson } from "@/domain/schemas/catalog";
-import { quizLesson } from "../../server/testing";
+import { addLesson, quizLesson } from "../../server/testing";
 import { isWrite } from "../support/memoryStore";
 import type { App } from "./app";
+import { video } from "./programs";
 import { MiB, useWorld } from "./world";
 
 const world = useWorld();
@@ -64,9 +65,9 @@ async function killAtEveryWrite(moment: Moment, { act, allowed, endsWith }: Stor
 }
 
 async function twoPrograms() {
-  const shared = await world.video(40_000);
+  const shared = video(40_000);
   const kept = await world.program(shared);
-  const changed = await world.program(world.video(MiB + 30_000), quizLesson(), shared, world.video(40_000));
+  const changed = await world.program(video(MiB + 30_000), quizLesson(), shared, video(40_000));
   await (await world.appWith(kept.program)).kill();
   const allowed: Story["allowed"] = new Map([[kept.lessons[0]!.id, [kept.lessons[0]!]]]);
   return { kept, changed, allowed };
@@ -88,7 +89,7 @@ describe.each<Moment>(["killBefore", "killMidway", "killAfter"])("%s each write 
     await world.replaceVideo(lecture!.id, 150_000);
     await admin.patch(`/admin/lessons/${quiz!.id}`, { title: "Another title" });
     await admin.delete(`/admin/lessons/${removed!.id}`);
-    await admin.post(`/admin/modules/${lecture!.moduleId}/lessons`, await world.video(40_000));
+    await addLesson(admin, lecture!.moduleId, video(40_000));
     for (const lesson of (await world.manifest(changed.id)).lessons) {
       allowed.set(lesson.id, [changed.lessons.find(({ id }) => id === lesson.id) ?? null, lesson]);
     }

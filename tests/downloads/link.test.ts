@@ -1,13 +1,14 @@
 import { describe, expect, it } from "vitest";
 import { caseStudyLesson, quizLesson, simulationLesson } from "../../server/testing";
 import { always, inTurn, serverRefusal, type Fault } from "../support/faultyProxy";
+import { video } from "./programs";
 import { eventually, MiB, useWorld } from "./world";
 
 const world = useWorld();
 
 describe("a link that is cut, stalls or flaps", () => {
   it("keeps every byte when the link drops faster than one block", async () => {
-    const { id, program } = await world.program(world.video(3 * MiB));
+    const { id, program } = await world.program(video(3 * MiB));
     world.proxy.shape.cutEvery = () => 200_000;
     const app = await world.appWith(program);
 
@@ -17,7 +18,7 @@ describe("a link that is cut, stalls or flaps", () => {
   });
 
   it("gives up a stalled reply and goes on from its last byte", async () => {
-    const { id, program } = await world.program(world.video(2 * MiB));
+    const { id, program } = await world.program(video(2 * MiB));
     world.proxy.fault = inTurn("/media/", { stallAt: 1_500_000 });
     const app = world.launch();
     await app.library.download(program);
@@ -31,7 +32,7 @@ describe("a link that is cut, stalls or flaps", () => {
   });
 
   it("uses no retry on any number of outages, and says what it waits for", async () => {
-    const { id, program, lessons } = await world.program(world.video(MiB));
+    const { id, program, lessons } = await world.program(video(MiB));
     world.proxy.fault = always("/media/", { stallAt: 0 });
     const app = world.launch();
     await app.library.download(program);
@@ -48,7 +49,7 @@ describe("a link that is cut, stalls or flaps", () => {
   });
 
   it("asks for at most 8 MiB at a time, one range after another", async () => {
-    const { program } = await world.program(world.video(17 * MiB));
+    const { program } = await world.program(video(17 * MiB));
     await world.appWith(program);
     expect(world.callsFor("/media/").map(({ from, to }) => [from, to])).toEqual([
       [0, 8 * MiB - 1],
@@ -74,7 +75,7 @@ describe("a wrong reply", () => {
   };
 
   it.each(Object.keys(wrong))("%s never becomes the file", async (kind) => {
-    const { id, program } = await world.program(world.video(2 * MiB));
+    const { id, program } = await world.program(video(2 * MiB));
     world.proxy.fault = inTurn("/media/", wrong[kind]!, { cutAt: 300_000 }, wrong[kind]!, wrong[kind]!);
     // A whole-file request may rightly be answered by a 200, so that case starts from a part.
     if (wrong[kind]!.ignoreRange) world.proxy.fault = inTurn("/media/", { cutAt: 300_000 }, wrong[kind]!, wrong[kind]!);
@@ -82,7 +83,7 @@ describe("a wrong reply", () => {
   });
 
   it.each(Object.keys(wrong))("%s fails the lesson after three retries, and the others go on", async (kind) => {
-    const { id, program, lessons, paths } = await world.program(world.video(8 * MiB + 1), world.video(50_000));
+    const { id, program, lessons, paths } = await world.program(video(8 * MiB + 1), video(50_000));
     world.proxy.fault = always(paths[0]!, wrong[kind]!);
     const app = world.launch();
     await app.library.download(program);
@@ -99,14 +100,14 @@ describe("a wrong reply", () => {
   });
 
   it("fetches again from the bad block, not from the start", async () => {
-    const { program } = await world.program(world.video(4 * MiB));
+    const { program } = await world.program(video(4 * MiB));
     world.proxy.fault = inTurn("/media/", { flipAt: 2 * MiB + 5 });
     await world.appWith(program);
     expect(world.callsFor("/media/").map(({ from }) => from)).toEqual([0, 2 * MiB]);
   });
 
   it("mends a bad block although the link drops before each try can finish it", async () => {
-    const { id, program } = await world.program(world.video(MiB));
+    const { id, program } = await world.program(video(MiB));
     const cut = { cutAt: 300_000 };
     world.proxy.fault = inTurn("/media/", { flipAt: MiB - 1 }, cut, cut, cut, cut, cut);
     await world.expectExactly(await world.appWith(program), id);
@@ -114,7 +115,7 @@ describe("a wrong reply", () => {
   });
 
   it("does not go on for ever when every try adds bytes but one block never matches", async () => {
-    const { id, program } = await world.program(world.video(MiB));
+    const { id, program } = await world.program(video(MiB));
     world.proxy.fault = ({ from }) => (from === 0 ? { flipAt: 10, cutAt: 500_000 } : undefined);
     const app = world.launch();
     await app.library.download(program);
@@ -137,11 +138,11 @@ describe("a sign-in portal, or a server that never answers", () => {
     "a portal's 401": { answer: { status: 401 } },
     "a portal's 404": { answer: { status: 404 } },
   };
-  const allTypes = () => world.program(world.video(200_000), quizLesson(), simulationLesson(), caseStudyLesson());
+  const allTypes = () => world.program(video(200_000), quizLesson(), simulationLesson(), caseStudyLesson());
 
   it.each(Object.keys(strangers))("%s signs nobody out, marks no lesson and replaces nothing", async (kind) => {
     const saved = await allTypes();
-    const wanted = await world.program(world.video(200_000));
+    const wanted = await world.program(video(200_000));
     const first = await world.appWith(saved.program);
     first.cellular.set(true);
     await first.library.download(wanted.program);
@@ -164,7 +165,7 @@ describe("a sign-in portal, or a server that never answers", () => {
 
   it("opens lessons, lists packages and deletes them while the server keeps silent", async () => {
     const saved = await allTypes();
-    const wanted = await world.program(world.video(200_000));
+    const wanted = await world.program(video(200_000));
     await (await world.appWith(saved.program)).kill();
 
     world.proxy.fault = () => ({ silent: true });

@@ -2,18 +2,19 @@ import { expect, it } from "vitest";
 import { limits } from "@/domain/limits";
 import { quizLesson } from "../../server/testing";
 import { always, inTurn, serverRefusal } from "../support/faultyProxy";
+import { video } from "./programs";
 import { MiB, useWorld } from "./world";
 
 const world = useWorld();
 
 it("waits as long as Retry-After asks", async () => {
-  const { program } = await world.program(world.video(50_000));
+  const { program } = await world.program(video(50_000));
   world.proxy.fault = inTurn("/media/", serverRefusal(429, { "Retry-After": "42" }));
   expect((await world.appWith(program)).waits).toContain(42_000);
 });
 
 it("starts the count afresh after a try that added bytes", async () => {
-  const { program } = await world.program(world.video(MiB));
+  const { program } = await world.program(video(MiB));
   const [error, part] = [serverRefusal(503), { cutAt: 100_000 }];
   world.proxy.fault = inTurn("/media/", error, error, error, part, error, error, part, error, error);
   await world.appWith(program);
@@ -21,7 +22,7 @@ it("starts the count afresh after a try that added bytes", async () => {
 });
 
 it("does not fetch for ever when the device refuses every write", async () => {
-  const { id, program } = await world.program(world.video(50_000));
+  const { id, program } = await world.program(video(50_000));
   const app = world.launch();
   app.files.fault = ({ op }) => (op === "append" ? "fail" : undefined);
   await app.library.download(program);
@@ -43,7 +44,7 @@ it("fails a package whose manifest never comes, and fetches it on retry", async 
 });
 
 it("marks only the lesson of a 404, asks once, remembers it, and asks again on retry", async () => {
-  const { id, program, lessons, paths } = await world.program(world.video(50_000), world.video(50_000));
+  const { id, program, lessons, paths } = await world.program(video(50_000), video(50_000));
   world.proxy.fault = always(paths[0]!, serverRefusal(404));
   const first = world.launch();
   await first.library.download(program);
@@ -61,7 +62,7 @@ it("marks only the lesson of a 404, asks once, remembers it, and asks again on r
 });
 
 it("fetches an unavailable lesson when it gets a new version", async () => {
-  const { id, program, lessons, paths } = await world.program(world.video(50_000));
+  const { id, program, lessons, paths } = await world.program(video(50_000));
   world.proxy.fault = always(paths[0]!, serverRefusal(404));
   const app = world.launch();
   await app.library.download(program);
@@ -74,7 +75,7 @@ it("fetches an unavailable lesson when it gets a new version", async () => {
 });
 
 it("keeps a good local copy playing when the file of its update is a 404", async () => {
-  const { id, program, lessons } = await world.program(world.video(50_000));
+  const { id, program, lessons } = await world.program(video(50_000));
   const app = await world.appWith(program);
   await world.replaceVideo(lessons[0]!.id, 60_000);
   world.proxy.fault = always("/media/", serverRefusal(404));
@@ -87,7 +88,7 @@ it("keeps a good local copy playing when the file of its update is a 404", async
 });
 
 it("waits for sign-in after a 401, and the same user goes on from the same byte", async () => {
-  const { id, program } = await world.program(world.video(2 * MiB));
+  const { id, program } = await world.program(video(2 * MiB));
   world.proxy.fault = inTurn("/media/", { stallAt: 1_200_000 });
   const first = world.launch();
   await first.library.download(program);
@@ -120,7 +121,7 @@ it.each([
   ["lessons", limits.packageLessons + 1, 1],
   ["bytes", 1, limits.packageBytes + 1],
 ])("refuses a package of too many %s before fetching any file", async (_, count, sizeBytes) => {
-  const { id, program, modules, lessons } = await world.program(world.video(50_000));
+  const { id, program, modules, lessons } = await world.program(video(50_000));
   const lesson = { ...lessons[0]!, files: [{ ...lessons[0]!.files[0]!, sizeBytes }] };
   const many = Array.from({ length: count }, (_, index) => ({ ...lesson, id: `lesson-${index}` }));
   const body = JSON.stringify({ program, modules, lessons: many });

@@ -1,13 +1,16 @@
 import { open, readFile, rename, rm, stat, truncate, writeFile } from "node:fs/promises";
 import { describe, expect, it } from "vitest";
 import { MB } from "@/domain/limits";
-import { quizLesson } from "../../server/testing";
+import { quizLesson, videoBytes, type LessonPlan } from "../../server/testing";
 import { inTurn } from "../support/faultyProxy";
+import { video } from "./programs";
 import { MiB, useWorld } from "./world";
 
 const world = useWorld();
 
 const storedLike = async (ending: string) => (await world.stored()).filter((name) => name.endsWith(ending));
+
+const manifestName = (id: string) => JSON.parse(world.device.disk.data.get(`downloads/request/${id}`)!).value.manifest;
 
 async function flipByte(path: string, at: number) {
   const file = await open(path, "r+");
@@ -17,7 +20,7 @@ async function flipByte(path: string, at: number) {
 }
 
 async function stalledPartWay(sizeBytes: number, stallAt: number) {
-  const made = await world.program(world.video(sizeBytes));
+  const made = await world.program(video(sizeBytes));
   world.proxy.fault = inTurn("/media/", { stallAt });
   const app = world.launch();
   await app.library.download(made.program);
@@ -27,7 +30,7 @@ async function stalledPartWay(sizeBytes: number, stallAt: number) {
 
 describe("a full disk", () => {
   it.each(["append", "write", "open", "rename", "set"])("at %s pauses, uses no retry, and resumes", async (where) => {
-    const { id, program } = await world.program(world.video(2 * MiB));
+    const { id, program } = await world.program(video(2 * MiB));
     const app = world.launch();
     await app.library.download(program);
     app.files.fault = ({ op }) => (op === where ? "diskFull" : undefined);
@@ -42,7 +45,7 @@ describe("a full disk", () => {
   });
 
   it("is not reached: a download stops while progress can still be saved", async () => {
-    const { id, program } = await world.program(world.video(6 * MiB));
+    const { id, program } = await world.program(video(6 * MiB));
     const app = world.launch();
     app.files.freeBytes = async () =>
       7 * MB -
@@ -68,7 +71,7 @@ describe("a system that meddles", () => {
   const harms = { removed: (path: string) => rm(path), truncated: (path: string) => truncate(path, 10) };
 
   it.each(["removed", "truncated"] as const)("a %s video is not shown as downloaded, and comes back", async (harm) => {
-    const { id, program, lessons } = await world.program(world.video(50_000), quizLesson());
+    const { id, program, lessons } = await world.program(video(50_000), quizLesson());
     await (await world.appWith(program)).kill();
     await harms[harm](world.pathOf((await storedLike(".mp4"))[0]!));
 
@@ -84,7 +87,7 @@ describe("a system that meddles", () => {
   });
 
   it("a video removed while the app runs does not open, and comes back", async () => {
-    const { id, program, lessons } = await world.program(world.video(50_000));
+    const { id, program, lessons } = await world.program(video(50_000));
     const app = await world.appWith(program);
     await rm(world.pathOf((await storedLike(".mp4"))[0]!));
     expect(await app.read(lessons[0]!.id)).toBeNull();
@@ -93,21 +96,22 @@ describe("a system that meddles", () => {
     await world.expectExactly(app, id);
   });
 
-  it("damaged JSON is never opened, and is written again", async () => {
-    const { id, program, lessons } = await world.program(world.video(50_000));
+  it.each(["lesson", "manifest"])("the damaged JSON of a %s is never used, and is written again", async (kind) => {
+    const { id, program, lessons } = await world.program(video(50_000));
     await (await world.appWith(program)).kill();
-    for (const name of await storedLike(".json")) await flipByte(world.pathOf(name), 12);
+    const name = (await storedLike(".json")).find((it) => (it === manifestName(id)) === (kind === "manifest"));
+    await flipByte(world.pathOf(name!), 12);
     const app = world.launch();
-    expect(await app.read(lessons[0]!.id)).toBeNull();
+    expect(await app.read(lessons[0]!.id)).toEqual(kind === "lesson" ? null : lessons[0]);
     await app.reaches(id, "done");
     await world.expectExactly(app, id);
     expect(world.callsFor("/media/")).toHaveLength(1);
   });
 
   it("lessons still open when the manifest is gone", async () => {
-    const { id, program, lessons } = await world.program(world.video(50_000));
+    const { id, program, lessons } = await world.program(video(50_000));
     await (await world.appWith(program)).kill();
-    await rm(world.pathOf(JSON.parse(world.device.disk.data.get(`downloads/request/${id}`)!).value.manifest));
+    await rm(world.pathOf(manifestName(id)));
     const app = world.launch({ offline: true });
     await app.reaches(id, "needsConnection");
     expect(await app.read(lessons[0]!.id)).toEqual(lessons[0]);
@@ -144,7 +148,7 @@ describe("a system that meddles", () => {
   });
 
   it("nothing is lost when the app's folder moves", async () => {
-    const { id, program } = await world.program(world.video(50_000), quizLesson());
+    const { id, program } = await world.program(video(50_000), quizLesson());
     await (await world.appWith(program)).kill();
     const old = world.device;
     world.newDevice().disk = old.disk;
@@ -157,7 +161,7 @@ describe("a system that meddles", () => {
 
 describe("the sweep", () => {
   it.each(["keys", "getMany", "list", "readText"])("removes nothing after a failed %s", async (where) => {
-    const { id, program } = await world.program(world.video(50_000));
+    const { id, program } = await world.program(video(50_000));
     await (await world.appWith(program)).kill();
     await writeFile(world.pathOf("stray"), "x");
     const before = await world.stored();
@@ -174,7 +178,7 @@ describe("the sweep", () => {
   });
 
   it("spares the files of a record that it cannot read, until Delete all", async () => {
-    const { id, program } = await world.program(world.video(50_000));
+    const { id, program } = await world.program(video(50_000));
     await (await world.appWith(program)).kill();
     world.device.disk.data.set(`downloads/request/${id}`, '{"format":99}');
     const before = await world.stored();
@@ -186,7 +190,7 @@ describe("the sweep", () => {
   });
 
   it("never touches progress or stored certificates", async () => {
-    const { program } = await world.program(world.video(50_000));
+    const { program } = await world.program(video(50_000));
     const app = await world.appWith(program);
     await app.files.write("certificates/2027-1.pdf", Buffer.from("%PDF"));
     await app.store.set("progress/lesson", "kept");
@@ -207,13 +211,16 @@ it("stores files whose names are Greek, Chinese, very long, odd or equal", async
     "a.mp4",
     "a.mp4",
   ];
-  const { id, program } = await world.program(...names.map((name) => world.video(30_000, name, name)));
+  const uploadedAs =
+    (name: string, seed: number): LessonPlan =>
+    async (admin) => ({ type: "video", title: name, mediaPath: (await admin.upload(videoBytes({ seed }), name)).path });
+  const { id, program } = await world.program(...names.map(uploadedAs));
   await world.expectExactly(await world.appWith(program), id);
   expect(await storedLike(".mp4")).toHaveLength(names.length);
 });
 
 it("fetches and stores a shared file once, and keeps it until the last program that uses it is deleted", async () => {
-  const shared = await world.video(500_000);
+  const shared = video(500_000);
   const [first, second] = [await world.program(shared, shared), await world.program(shared)];
   const app = world.launch();
   await Promise.all([app.library.download(first.program), app.library.download(second.program)]);

@@ -1,14 +1,15 @@
 import { readFile } from "node:fs/promises";
 import { expect, it } from "vitest";
-import { quizLesson } from "../../server/testing";
-import { always, inTurn } from "../support/faultyProxy";
+import { addLesson, quizLesson } from "../../server/testing";
+import { always, inTurn, serverRefusal } from "../support/faultyProxy";
 import { sha256 } from "../support/nodeFiles";
+import { video } from "./programs";
 import { eventually, MiB, useWorld } from "./world";
 
 const world = useWorld();
 
 it("spends one 304 on an unchanged package, at launch, in the foreground and on reconnect", async () => {
-  const { program } = await world.program(world.video(50_000), quizLesson());
+  const { program } = await world.program(video(50_000), quizLesson());
   await (await world.appWith(program)).kill();
   world.proxy.calls.length = 0;
   const answers = () =>
@@ -27,12 +28,12 @@ it("spends one 304 on an unchanged package, at launch, in the foreground and on 
 });
 
 it("offers changed and added lessons with their size, fetches nothing unasked, and then only what it lacks", async () => {
-  const { id, program, lessons } = await world.program(world.video(70_000), world.video(80_000), world.video(90_000));
+  const { id, program, lessons } = await world.program(video(70_000), video(80_000), video(90_000));
   const [replaced, renamed] = lessons;
   const app = await world.appWith(program);
   await world.replaceVideo(replaced!.id, 100_000);
   await world.school.admin.patch(`/admin/lessons/${renamed!.id}`, { title: "Renamed" });
-  await world.school.admin.post(`/admin/modules/${replaced!.moduleId}/lessons`, await world.video(60_000));
+  await addLesson(world.school.admin, replaced!.moduleId, video(60_000));
   world.proxy.calls.length = 0;
 
   await app.library.refresh();
@@ -56,7 +57,7 @@ it("offers changed and added lessons with their size, fetches nothing unasked, a
 });
 
 it("still offers the update after a restart without a connection", async () => {
-  const { id, program, lessons } = await world.program(world.video(50_000));
+  const { id, program, lessons } = await world.program(video(50_000));
   const first = await world.appWith(program);
   await world.replaceVideo(lessons[0]!.id, 60_000);
   await first.library.refresh();
@@ -68,7 +69,7 @@ it("still offers the update after a restart without a connection", async () => {
 });
 
 it("drops a deleted lesson and its file", async () => {
-  const { id, program, lessons } = await world.program(world.video(50_000), quizLesson());
+  const { id, program, lessons } = await world.program(video(50_000), quizLesson());
   const app = await world.appWith(program);
   await world.school.admin.delete(`/admin/lessons/${lessons[0]!.id}`);
   await app.library.refresh();
@@ -77,7 +78,7 @@ it("drops a deleted lesson and its file", async () => {
 });
 
 it.each(["noticed", "unnoticed"])("mixes no bytes of a same-sized video swapped in mid-download, %s", async (how) => {
-  const { id, program, lessons } = await world.program(world.video(2 * MiB));
+  const { id, program, lessons } = await world.program(video(2 * MiB));
   world.proxy.fault = inTurn("/media/", { stallAt: 1_500_000 });
   const app = world.launch();
   await app.library.download(program);
@@ -98,7 +99,7 @@ it.each(["noticed", "unnoticed"])("mixes no bytes of a same-sized video swapped 
 });
 
 it.each(["an update", "a delete"])("keeps the files of an open lesson through %s until it closes", async (change) => {
-  const { id, program, lessons } = await world.program(world.video(50_000));
+  const { id, program, lessons } = await world.program(video(50_000));
   const app = await world.appWith(program);
   const open = (await app.library.openLesson(lessons[0]!.id))!;
   const file = open.lesson.files[0]!;
@@ -119,7 +120,7 @@ it.each(["an update", "a delete"])("keeps the files of an open lesson through %s
 });
 
 it("keeps the old version when an update is cancelled, and offers it again", async () => {
-  const { id, program, lessons } = await world.program(world.video(50_000));
+  const { id, program, lessons } = await world.program(video(50_000));
   const app = await world.appWith(program);
   await world.replaceVideo(lessons[0]!.id, MiB);
   world.proxy.fault = always("/media/", { stallAt: 400_000 });
@@ -134,8 +135,22 @@ it("keeps the old version when an update is cancelled, and offers it again", asy
   expect((await world.stored()).filter((name) => name.endsWith(".part"))).toEqual([]);
 });
 
-it("keeps a withdrawn program on the device and up to date", async () => {
-  const { id, program, lessons } = await world.program(world.video(50_000));
+it("never deletes a package by cancelling its update, even if one lesson has always been unavailable", async () => {
+  const { id, program, lessons, paths } = await world.program(video(50_000), video(50_000));
+  world.proxy.fault = always(paths[0]!, serverRefusal(404));
+  const app = world.launch();
+  await app.library.download(program);
+  await app.reaches(id, "unavailable");
+  await world.replaceVideo(lessons[1]!.id, 60_000);
+  await app.library.refresh();
+  world.proxy.fault = always("/media/", { stallAt: 0 });
+  await app.library.update(id);
+  await app.library.cancel(id);
+  expect(await app.read(lessons[1]!.id)).toEqual(lessons[1]);
+});
+
+it("keeps a withdrawn program on the device", async () => {
+  const { id, program, lessons } = await world.program(video(50_000));
   const app = await world.appWith(program);
   await world.school.admin.patch(`/admin/programs/${id}`, { status: "archived" });
   await app.library.refresh();

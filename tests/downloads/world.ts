@@ -4,11 +4,11 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { afterAll, afterEach, beforeAll, beforeEach, expect } from "vitest";
 import type { Package } from "@/domain/schemas/catalog";
-import { startSchool, type TestSchool, type TestUser } from "../../server/testing";
+import { startSchool, type LessonPlan, type TestSchool, type TestUser } from "../../server/testing";
 import { startFaultyProxy, type FaultyProxy } from "../support/faultyProxy";
 import { createMemoryDisk, type MemoryDisk } from "../support/memoryStore";
 import { launchApp, type App, type AppOptions } from "./app";
-import { enrolledIn, replaceVideo, video } from "./programs";
+import { enrolledIn, replaceVideo } from "./programs";
 
 export const MiB = 1_048_576;
 
@@ -33,10 +33,9 @@ export function useWorld() {
       apps.push(launchApp({ serverUrl: world.proxy.url, token: world.learner.token, ...world.device, ...options }));
       return apps.at(-1)!;
     },
-    video: (sizeBytes: number, title?: string, name?: string) => video(world.school, sizeBytes, title, name),
     replaceVideo: (lessonId: string, sizeBytes: number) => replaceVideo(world.school, lessonId, sizeBytes),
-    async program(...lessons: NonNullable<Parameters<typeof enrolledIn>[2]["lessons"]>) {
-      const created = await enrolledIn(world.school, world.learner, { lessons: await Promise.all(lessons) });
+    async program(...lessons: LessonPlan[]) {
+      const created = await enrolledIn(world.school, world.learner, { lessons });
       return { ...created, id: created.program.id, paths: created.lessons.map(({ files }) => files[0]?.path ?? "") };
     },
     /** A launched app that holds the whole program. */

@@ -1,5 +1,5 @@
 import { jobKey, type Context } from "./context";
-import { heldBytes, isCurrent } from "./inventory";
+import { heldBytes, isCurrent, pendingLessons } from "./inventory";
 import { filesOf, sumBytes } from "./manifest";
 import { LESSONS, REQUESTS, WIFI_ONLY, writeRecord } from "./records";
 import type { Library } from "./types";
@@ -38,7 +38,8 @@ export function createCommands(context: Context): Commands {
       shelf.editRequest(programId, (request) => {
         const files = filesOf(inventory.manifests.get(programId)?.lessons ?? []);
         const held = sumBytes(files, (name, file) => heldBytes(inventory, name, file));
-        return { offered: [], paused: false, keptBytes: request.keptBytes === undefined ? undefined : held };
+        const mobileData = request.mobileData && pendingLessons(inventory, request).length > 0;
+        return { offered: [], paused: false, mobileData, keptBytes: held };
       }),
 
     pause: (programId) => shelf.editRequest(programId, () => ({ paused: true })),

@@ -18,7 +18,7 @@ export type PackageRequest = {
   unavailable: Record<string, number>;
   paused: boolean;
   mobileData: boolean;
-  /** Set once the first download is over: the bytes that the present update found already there. */
+  /** Absent during the first download. Afterwards, the bytes that the present update found already there. */
   keptBytes?: number;
 };
 
