@@ -113,10 +113,7 @@ export function createLibrary(options: LibraryOptions): Library {
       subscriptions = [
         clock.after(START_DELAY_MS, () => void load()),
         cellular.subscribe(steer),
-        link.reachable.subscribe(() => {
-          steer();
-          void checkAll();
-        }),
+        link.reachable.subscribe(steer),
         store.watch((key) => {
           if (key.startsWith(KEYS)) reconcileSoon();
         }),

@@ -82,7 +82,7 @@ export type Library = {
   start(): void;
   /** Resolves when nothing more will be written. */
   stop(): Promise<void>;
-  /** Checks the files again, and one package or all for updates. Reconnects are noticed without it. Never rejects. */
+  /** For the foreground and reconnects: checks the files again, and one package or all for updates. Never rejects. */
   refresh(programId?: string): Promise<void>;
 
   /** The outline of a program that was asked for, without assignments. Needs no connection. */
