@@ -26,7 +26,7 @@ export async function listStoredCertificates({ store, files }: CertificateStorag
 
 export async function fetchCertificate(link: Link, certificate: Certificate): Promise<Uint8Array> {
   const pieces: number[][] = [];
-  await receiveWholeFile(link, certificate.pdfPath, (piece) => pieces.push(Array.from(piece)));
+  await receiveWholeFile(link, { path: certificate.pdfPath }, (piece) => pieces.push(Array.from(piece)));
   const bytes = Uint8Array.from(pieces.flat());
   if (!isWholePdf(bytes)) throw new NoAnswerError("The reply was not a whole certificate.");
   return bytes;

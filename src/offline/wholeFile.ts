@@ -1,7 +1,11 @@
 import { NoAnswerError, type Link } from "./connection";
 
 /** Hands over a file of the server piece by piece. It rejects unless all of it came, so keep nothing until it resolves. */
-export async function receiveWholeFile(link: Link, path: string, take: (bytes: Uint8Array) => void): Promise<void> {
+export async function receiveWholeFile(
+  link: Link,
+  { path, sizeBytes }: { path: string; sizeBytes?: number },
+  take: (bytes: Uint8Array) => void,
+): Promise<void> {
   const reply = await link.open(`/media/${path}`, { headers: { "Accept-Encoding": "identity" } });
   try {
     let received = 0;
@@ -11,7 +15,7 @@ export async function receiveWholeFile(link: Link, path: string, take: (bytes: U
     }
     // A proxy that compresses announces the length of other bytes, or none.
     const announced = reply.headers.has("Content-Encoding") ? null : reply.headers.get("Content-Length");
-    if (reply.status !== 200 || received === 0 || received !== Number(announced ?? received)) {
+    if (reply.status !== 200 || received === 0 || received !== Number(sizeBytes ?? announced ?? received)) {
       throw new NoAnswerError("The file was cut off.");
     }
   } finally {

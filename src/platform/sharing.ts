@@ -35,6 +35,6 @@ export function openServerFile(link: Link, file: OutgoingFile): Promise<void> {
   return shareCopy(file, async (copy) => {
     copy.create();
     const handle = copy.open();
-    await receiveWholeFile(link, file.path, (bytes) => handle.writeBytes(bytes)).finally(() => handle.close());
+    await receiveWholeFile(link, file, (bytes) => handle.writeBytes(bytes)).finally(() => handle.close());
   });
 }

@@ -22,6 +22,6 @@ export async function openStoredFile(address: string, file: OutgoingFile): Promi
 
 export async function openServerFile(link: Link, file: OutgoingFile): Promise<void> {
   const parts: BlobPart[] = [];
-  await receiveWholeFile(link, file.path, (bytes) => parts.push(bytes.slice()));
+  await receiveWholeFile(link, file, (bytes) => parts.push(bytes.slice()));
   offer(parts, file);
 }
