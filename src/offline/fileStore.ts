@@ -38,6 +38,7 @@ export type FileStore = {
   remove(path: string): Promise<void>;
   /** Rejects if the file is absent. */
   address(path: string, mime: string): Promise<FileAddress>;
+  /** Infinity where the system does not say. */
   freeBytes(): Promise<number>;
   /** Removes every file of this store. */
   clear(): Promise<void>;

@@ -17,9 +17,20 @@ async function inTurn<Result>(work: () => Result): Promise<Awaited<Result>> {
   return await work();
 }
 
+// Despite their types, the next two properties are null when the system fails to give them.
+function freeBytes(): number {
+  return Paths.availableDiskSpace ?? Infinity;
+}
+
+function sizeOf(file: File): number {
+  const size: number | null = file.size;
+  if (size === null) throw new Error(`The size of ${file.name} could not be read.`);
+  return size;
+}
+
 function writing<Result>(work: () => Result): Promise<Awaited<Result>> {
   return inTurn(work).catch((cause: unknown) => {
-    throw Paths.availableDiskSpace < FULL_BELOW_BYTES ? new DiskFullError("The disk is full.", { cause }) : cause;
+    throw freeBytes() < FULL_BELOW_BYTES ? new DiskFullError("The disk is full.", { cause }) : cause;
   });
 }
 
@@ -29,9 +40,10 @@ function created(file: File): File {
 }
 
 function openForUpdate(file: File): OpenFile {
-  const handle = created(file).open(FileMode.ReadWrite);
+  const sizeBytes = sizeOf(created(file));
+  const handle = file.open(FileMode.ReadWrite);
   return {
-    sizeBytes: file.size,
+    sizeBytes,
     read: (offset, length) =>
       inTurn(() => {
         handle.offset = offset;
@@ -56,7 +68,7 @@ export function createFileStore(folder: string): FileStore {
       const entries: FileEntry[] = [];
       for (const file of directory.exists ? directory.list() : []) {
         await inTurn(() => {
-          if (file instanceof File && file.exists) entries.push({ name: file.name, sizeBytes: file.size });
+          if (file instanceof File && file.exists) entries.push({ name: file.name, sizeBytes: sizeOf(file) });
         });
       }
       return entries;
@@ -64,7 +76,7 @@ export function createFileStore(folder: string): FileStore {
     size: (path) =>
       inTurn(() => {
         const file = fileAt(path);
-        return file.exists ? file.size : null;
+        return file.exists ? sizeOf(file) : null;
       }),
     async readText(path) {
       const file = fileAt(path);
@@ -87,7 +99,7 @@ export function createFileStore(folder: string): FileStore {
       if (!file.exists) throw new Error(`${path} is not on this device.`);
       return { uri: file.uri, release: () => Promise.resolve() };
     },
-    freeBytes: async () => Paths.availableDiskSpace,
+    freeBytes: async () => freeBytes(),
     async clear() {
       const directory = new Directory(Paths.document, folder);
       if (directory.exists) directory.delete();

@@ -43,7 +43,7 @@ export function createLibrary(options: LibraryOptions): Library {
     if (loaded) downloader.steer();
     view.changed({
       phase: loaded ? "ready" : "unreadable",
-      freeBytes: free.status === "fulfilled" ? free.value : null,
+      freeBytes: free.status === "fulfilled" && Number.isFinite(free.value) ? free.value : null,
     });
   }
 
