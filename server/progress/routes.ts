@@ -3,6 +3,7 @@ import { validatorCompiler } from "fastify-type-provider-zod";
 import { z } from "zod";
 import { MB } from "@/domain/limits";
 import { receiptSchema, snapshotSchema, uploadSchema } from "@/domain/schemas/progress";
+import { sendCached } from "../http/cachedReply";
 import type { Routes } from "../http/routes";
 import { envelopeSchema, readItems } from "./items";
 import { readSnapshot } from "./snapshot";
@@ -21,11 +22,9 @@ export const progressRoutes: Routes = (app, school) => {
       },
     },
     async (request, reply) => {
-      const body = await readSnapshot(school.db, request.caller.userId);
-      const etag = `"${hash("sha1", body, "base64url")}"`;
-      reply.headers({ etag, "cache-control": "private, no-cache" });
-      if (request.headers["if-none-match"]?.includes(etag)) return reply.code(304).send();
-      return reply.type("application/json; charset=utf-8").send(body as never);
+      const json = Buffer.from(await readSnapshot(school.db, request.caller.userId));
+      reply.header("cache-control", "private, no-cache");
+      return sendCached(request, reply, { json, etag: `W/"${hash("sha1", json, "base64url")}"`, compressed: {} });
     },
   );
 

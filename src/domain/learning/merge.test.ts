@@ -18,11 +18,14 @@ const work = fc.record({
 });
 
 // Compared as text: the server's ETag and the device's "did it change?" depend on the order too.
-const same = (a, b) => expect(JSON.stringify(a)).toBe(JSON.stringify(b));
+const same = (a, b) => void expect(JSON.stringify(a)).toBe(JSON.stringify(b));
 
 describe("the merge's laws", () => {
   test("the order in which two devices report makes no difference", () => {
-    fc.assert(fc.property(work, work, (a, b) => same(mergeWork(a, b), mergeWork(b, a))), RUNS);
+    fc.assert(
+      fc.property(work, work, (a, b) => same(mergeWork(a, b), mergeWork(b, a))),
+      RUNS,
+    );
   });
 
   test("how reports are grouped into batches makes no difference", () => {

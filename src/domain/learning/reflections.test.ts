@@ -2,7 +2,10 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 import { copiesOf, mergeReflections, shownReflections, storableText, vectorOfEdit } from "./reflections";
 
-const texts = (held) => shownReflections(held).map(({ text }) => text).sort();
+const texts = (held) =>
+  shownReflections(held)
+    .map(({ text }) => text)
+    .sort();
 
 function edit(held, device, from, text) {
   return mergeReflections(held, [{ text, seen: vectorOfEdit(held, copiesOf(from, held).seen, device) }]);
@@ -14,7 +17,10 @@ test("an edit replaces the text it was typed into and raises its device's counte
 });
 
 test("texts written apart are both kept", () => {
-  expect(texts(mergeReflections(edit([], "phone", "", "mine"), edit([], "tablet", "", "yours")))).toEqual(["mine", "yours"]);
+  expect(texts(mergeReflections(edit([], "phone", "", "mine"), edit([], "tablet", "", "yours")))).toEqual([
+    "mine",
+    "yours",
+  ]);
 });
 
 test("editing or discarding the other device's text does not erase this device's", () => {

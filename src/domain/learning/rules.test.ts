@@ -4,7 +4,8 @@ import { NO_WORK } from "./merge";
 import { isCorrect, resultsOf, scoreAnswers } from "./scoring";
 
 const video = { sha256: "a".repeat(64), durationSec: 100 };
-const stateAfter = (change, type, videos = [video]) => applyCompletionRule({ ...NO_WORK, ...change }, type, videos).state;
+const stateAfter = (change, type, videos = [video]) =>
+  applyCompletionRule({ ...NO_WORK, ...change }, type, videos).state;
 const played = (...spans) => ({ watched: { [video.sha256]: spans } });
 
 describe("videos", () => {

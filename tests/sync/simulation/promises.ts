@@ -1,0 +1,119 @@
+import { deepStrictEqual, ok, strictEqual } from "node:assert";
+import type { Certificate } from "@/domain/schemas/certificates";
+import type { Page } from "@/domain/schemas/fields";
+import type { Snapshot, Span } from "@/domain/schemas/progress";
+import { courseOf, countWaiting, type SyncState } from "@/offline/sync";
+import { prefixOf } from "../support/tab";
+import { UNKNOWN_LESSON } from "./learner";
+import { call, type User, type World } from "./world";
+
+/** Played spans start and end on half seconds. */
+function halfSeconds(spans: [file: string, span: Span][]): Set<string> {
+  const played = new Set<string>();
+  for (const [file, [from, to]] of spans) for (let at = from; at < to; at += 0.5) played.add(`${file} ${at}`);
+  return played;
+}
+
+const within = (part: Set<string>, whole: Set<string>): boolean => [...part].every((item) => whole.has(item));
+
+function devicesAgree(server: Snapshot, state: SyncState, world: World): void {
+  strictEqual(countWaiting(state), 0, "Work still waits after the network healed.");
+  strictEqual(state.storageFailure, undefined, "A storage failure outlived its cause.");
+  const rows = [...state.progress.values()].filter(({ refused }) => !refused);
+  deepStrictEqual(
+    new Map(rows.map(({ lessonId, work }) => [lessonId, work])),
+    new Map(
+      server.progress.map(({ id: _id, userId: _user, programId: _program, lessonId, ...work }) => [lessonId, work]),
+    ),
+    "A device and the server disagree on progress.",
+  );
+  const attempts = [...state.attempts.values()].filter(({ refused }) => !refused);
+  deepStrictEqual(
+    new Map(attempts.map(({ pendingSync: _pending, ...attempt }) => [attempt.id, attempt])),
+    new Map(server.attempts.map(({ userId: _user, ...attempt }) => [attempt.id, attempt])),
+    "A device and the server disagree on attempts.",
+  );
+  const course = courseOf(state, world.program.program.id);
+  deepStrictEqual(course?.enrollment, server.enrollments[0], "A device and the server disagree on the enrollment.");
+  strictEqual(course?.percent, server.enrollments[0]?.percent, "A device and the server disagree on the percent.");
+}
+
+function lessonsKept(server: Snapshot, states: SyncState[], { story }: User): void {
+  for (const [lessonId, { saved, tried, completed }] of story.lessons) {
+    const row = server.progress.find((progress) => progress.lessonId === lessonId);
+    if (lessonId === UNKNOWN_LESSON) {
+      const shown = states.some(({ progress }) => progress.get(lessonId)?.refused === "unknown_lesson");
+      ok(!row && (shown || saved.timeSpentSec === 0), "Work on an unknown lesson is not visibly refused.");
+      continue;
+    }
+    const { positionSec = 0, timeSpentSec = 0, watched = {}, reflections = [] } = row ?? {};
+    ok(positionSec >= saved.positionSec, "A saved position is lost.");
+    ok(timeSpentSec >= saved.timeSpentSec, "Saved time is lost.");
+    ok(timeSpentSec <= tried.timeSpentSec, "Time counts twice.");
+    const played = halfSeconds(
+      Object.entries(watched).flatMap(([file, spans]) => spans.map((span): [string, Span] => [file, span])),
+    );
+    ok(within(halfSeconds(saved.spans), played), "A played span is lost.");
+    ok(within(played, halfSeconds(tried.spans)), "A span that was never played counts.");
+    const heirs = [...reflections.map(({ text }) => text), ...tried.discards];
+    for (const text of saved.texts)
+      ok(
+        heirs.some((heir) => heir.startsWith(text)),
+        "A saved reflection is lost.",
+      );
+
+    const excused = states.some(({ attempts }) =>
+      [...attempts.values()].some((attempt) => attempt.lessonId === lessonId && attempt.passed && attempt.refused),
+    );
+    ok(!completed || excused || row?.state === "completed", "A lesson shown as completed is not so on the server.");
+  }
+}
+
+function attemptsKept(server: Snapshot, states: SyncState[], { story }: User): void {
+  for (const { id, scorePercent } of server.attempts) {
+    ok(story.attempts.get(id)?.scores.includes(scorePercent), "An attempt counts twice, or has another score.");
+  }
+  for (const [id, { lessonId, saved, maxAttempts }] of story.attempts) {
+    if (!saved || server.attempts.some((attempt) => attempt.id === id)) continue;
+    ok(
+      states.some(({ attempts }) => attempts.get(id)?.refused === "quiz_locked"),
+      "A saved attempt is lost.",
+    );
+    const stored = server.attempts.filter((attempt) => attempt.lessonId === lessonId);
+    ok(stored.length >= maxAttempts, "An attempt was refused while attempts were left.");
+  }
+}
+
+async function completionIsRight(server: Snapshot, { school, program }: World, { token }: User): Promise<void> {
+  const completed = new Set(server.progress.filter(({ state }) => state === "completed").map((row) => row.lessonId));
+  for (const { id, type } of program.lessons) {
+    const passed = server.attempts.some((attempt) => attempt.lessonId === id && attempt.passed);
+    if (type === "quiz") strictEqual(completed.has(id), passed, "A quiz's state does not follow from its attempts.");
+  }
+  const done = program.lessons.filter(({ id }) => completed.has(id)).length;
+  const { status, percent } = server.enrollments[0]!;
+  if (status === "active") strictEqual(percent, Math.floor((done * 100) / program.lessons.length), "Wrong percent.");
+  strictEqual(status === "completed", percent === 100, "The status does not follow from the percent.");
+  const { items } = await call<Page<Certificate>>(school, token, "GET", "/certificates");
+  strictEqual(items.length, status === "completed" ? 1 : 0, "Not exactly one certificate for one completion.");
+}
+
+function nothingOfOthers(server: Snapshot, { devices, users }: World, user: User): void {
+  const stored = devices.flatMap(({ disk }) => [...disk.data].filter(([key]) => key.startsWith(prefixOf(user.id))));
+  const held = JSON.stringify([server, stored]);
+  for (const other of users.filter((candidate) => candidate !== user)) {
+    const traces = [other.id, other.mark, ...other.story.attempts.keys()];
+    ok(!traces.some((trace) => held.includes(trace)), "One user holds another's data.");
+  }
+}
+
+/** `states` are what each device that the user has used shows, once the network has healed. */
+export async function checkPromises(world: World, user: User, states: SyncState[]): Promise<Snapshot> {
+  const server = await call<Snapshot>(world.school, user.token, "GET", "/progress");
+  lessonsKept(server, states, user);
+  attemptsKept(server, states, user);
+  for (const state of states) devicesAgree(server, state, world);
+  await completionIsRight(server, world, user);
+  nothingOfOthers(server, world, user);
+  return server;
+}

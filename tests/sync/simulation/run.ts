@@ -1,0 +1,58 @@
+import { deepStrictEqual, strictEqual } from "node:assert";
+import { shownReflections } from "@/domain/learning/reflections";
+import { countWaiting, refusedItemsOf } from "@/offline/sync";
+import { flush } from "../../support/virtualClock";
+import { randomEvent } from "./events";
+import { checkPromises } from "./promises";
+import { createWorld, drainNetwork, signIn, sweepTabs, type Stage, type World } from "./world";
+
+const EVENTS_PER_SEED = 160;
+
+/** How often the rarer outcomes came about, to show that the faults leave room for them. */
+export type Reach = Record<"completions" | "textsApart" | "overLimit" | "quizLocked", number>;
+
+/** Nobody taps "Sync now" and no network event comes: the apps that still run must empty their queues by themselves. */
+async function heal(world: World): Promise<void> {
+  const { devices, network, clock } = world;
+  network.heal();
+  for (const device of devices)
+    Object.assign(device, { offline: false, storageFailing: false, writesUntilKill: Infinity });
+  const waiting = (): number => {
+    devices.forEach(sweepTabs);
+    return devices.flatMap(({ tabs }) => tabs).reduce((sum, { engine }) => sum + countWaiting(engine.state.get()), 0);
+  };
+  await drainNetwork(world);
+  for (let seconds = 0; seconds < 90 && waiting() > 0; seconds += 5) {
+    await clock.advance(5_000);
+    await drainNetwork(world);
+  }
+  strictEqual(waiting(), 0, "A running app left work in its queue.");
+  // A request that was lost in silence holds its tab's turn until it times out.
+  for (const { tabs } of devices) for (const { store } of tabs) store.kill();
+}
+
+export async function runSeed(stage: Stage, seed: number, reach: Reach): Promise<void> {
+  const world = await createWorld(stage, seed);
+  for (let count = 0; count < EVENTS_PER_SEED; count += 1) {
+    await randomEvent(world);
+    if (world.random.chance(0.6)) await flush();
+  }
+  await heal(world);
+
+  for (const user of world.users) {
+    const used = world.devices.filter(({ shownCompleted }) => shownCompleted.has(user));
+    for (const device of used) await signIn(world, device, user);
+    await drainNetwork(world);
+    const engines = used.map(({ tabs }) => tabs[0]!.engine);
+    for (const engine of engines) void engine.syncNow();
+    await drainNetwork(world);
+
+    const states = engines.map(({ state }) => state.get());
+    const server = await checkPromises(world, user, states);
+    reach.completions += Number(server.enrollments[0]?.status === "completed");
+    reach.textsApart += Number(server.progress.some(({ reflections }) => shownReflections(reflections).length > 1));
+    reach.overLimit += Number(server.attempts.some(({ overLimit }) => overLimit));
+    reach.quizLocked += Number(states.flatMap(refusedItemsOf).some(({ code }) => code === "quiz_locked"));
+  }
+  deepStrictEqual(world.problems, []);
+}
