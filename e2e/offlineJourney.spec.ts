@@ -1,0 +1,42 @@
+import { extractText } from "unpdf";
+import { enrolledLearner } from "../tests/support/enrolledLearner";
+import { downloadProgram, learnAllOffline, openedFile } from "./steps/journey";
+import { expect, test } from "./support";
+
+test("acceptance check 7: all four lesson types open for the first time and complete offline, then reach the server", async ({
+  school,
+  device,
+}) => {
+  const { learner, program, lessons } = await enrolledLearner(school);
+  await downloadProgram(device, learner, program);
+  await learnAllOffline(device, lessons);
+  expect((await learner.get("/progress")).progress).toEqual([]);
+
+  await device.reopen("/downloads");
+  await expect(device.page.getByText(/items waiting for a connection/)).toBeVisible();
+  await device.goOnline();
+  await expect(device.page.getByText("All progress saved")).toBeVisible();
+  const { progress, enrollments } = await learner.get("/progress");
+  expect(progress.map(({ state }) => state)).toEqual(lessons.map(() => "completed"));
+  expect(enrollments).toMatchObject([{ status: "completed", percent: 100 }]);
+});
+
+test("acceptance check 8: the certificate appears in Progress, and its PDF opens offline after download", async ({
+  school,
+  device,
+}) => {
+  const { learner, program, lessons } = await enrolledLearner(school);
+  await downloadProgram(device, learner, program);
+  await learnAllOffline(device, lessons);
+  await device.open("/my-progress");
+  await device.goOnline();
+  await openedFile(device.page, /^Download PDF/);
+  await expect(device.page.getByRole("button", { name: /^Open PDF/ })).toBeVisible();
+
+  await device.goOffline();
+  await device.reopen("/my-progress");
+  const pdf = await openedFile(device.page, /^Open PDF/);
+  const [{ serial }] = (await learner.get("/certificates")).items;
+  const { text } = await extractText(new Uint8Array(pdf), { mergePages: true });
+  for (const fact of [learner.profile.displayName, program.title, serial]) expect(text).toContain(fact);
+});
