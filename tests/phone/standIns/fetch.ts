@@ -3,6 +3,8 @@ import { request } from "node:http";
 /** The native half of Expo's fetch on real sockets: no timeout, no backpressure, and Android's silent short body. */
 export function fetchModule(phone) {
   const { SharedObject } = globalThis.expo;
+  const { launch } = phone;
+  const alive = () => phone.launch === launch;
 
   class NativeResponse extends SharedObject {
     queued = [];
@@ -26,6 +28,7 @@ export function fetchModule(phone) {
       });
       this.whole = new Promise((resolve) => {
         message.on("close", () => {
+          if (!alive()) return;
           this.ended = true;
           this.failed = !message.complete && !phone.android;
           if (this.streaming) this.emit(this.failed ? "didFailWithError" : "didComplete", "The connection was lost.");
@@ -63,6 +66,7 @@ export function fetchModule(phone) {
     start(url, { method, headers }, body) {
       phone.requests.push({ url, method, headers: Object.fromEntries(headers) });
       return new Promise((resolve, reject) => {
+        if (!alive()) return;
         if (!phone.reaches(url)) throw new Error("The Internet connection appears to be offline.");
         const call = request(url, { method, headers: Object.fromEntries(headers), agent: false }, (message) => {
           this.response.receive(message);
@@ -71,7 +75,7 @@ export function fetchModule(phone) {
         this.call = call;
         phone.calls.add(call);
         call.on("close", () => phone.calls.delete(call));
-        call.on("error", ({ message }) => reject(new Error(message)));
+        call.on("error", ({ message }) => alive() && reject(new Error(message)));
         call.end(body ? Buffer.from(body) : undefined);
       });
     }

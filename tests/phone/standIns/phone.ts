@@ -42,6 +42,9 @@ export function createPhone() {
       jest.requireActual("react-native").DeviceEventEmitter.emit("netInfo.networkStatusDidChange", phone.netInfo());
     },
 
+    /** Rises when the app is killed. Native modules of an earlier launch then answer nothing. */
+    launch: 0,
+    /** How far the monotonic clock has been moved on. */
     skippedMs: 0,
   };
   return phone;

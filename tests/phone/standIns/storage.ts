@@ -1,7 +1,8 @@
 const ANDROID_ROW_BYTES = 2 * 1024 * 1024;
 
-export function asyncStorageModule({ storage, android }) {
-  const later = (work) => (argument, done) => setImmediate(() => done(...work(argument)));
+export function asyncStorageModule(phone) {
+  const { storage, android, launch } = phone;
+  const later = (work) => (argument, done) => setImmediate(() => phone.launch === launch && done(...work(argument)));
   return {
     multiGet: later((keys) =>
       android && keys.some((key) => storage.get(key)?.length > ANDROID_ROW_BYTES)
@@ -16,7 +17,7 @@ export function asyncStorageModule({ storage, android }) {
       for (const key of keys) storage.delete(key);
       return [null];
     }),
-    getAllKeys: (done) => setImmediate(() => done(null, [...storage.keys()])),
+    getAllKeys: (done) => later(() => [null, [...storage.keys()]])(undefined, done),
   };
 }
 

@@ -2,12 +2,13 @@
 const load = (name) => jest.requireActual(name);
 const PATIENCE = { timeout: 60_000 };
 
+// Each timer belongs to the launch that set it, and falls silent with it.
 const timers = new Set();
-for (const name of ["setTimeout", "setInterval"]) {
+for (const name of ["setTimeout", "setInterval", "setImmediate"]) {
   const start = globalThis[name];
   globalThis[name] = Object.assign((...given) => {
     const timer = start(...given);
-    timers.add(timer);
+    timers.add([name, timer]);
     return timer;
   }, start);
 }
@@ -18,9 +19,10 @@ let running;
 export function killApp() {
   running = undefined;
   phone.player = undefined;
-  for (const timer of timers) clearTimeout(timer);
+  phone.launch += 1;
+  for (const [name, timer] of timers) globalThis[name.replace("set", "clear")](timer);
   timers.clear();
-  for (const call of phone.calls) call.removeAllListeners().on("error", String).destroy();
+  for (const call of phone.calls) call.destroy();
   for (const handle of phone.openHandles) handle.close();
 }
 

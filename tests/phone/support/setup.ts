@@ -35,7 +35,7 @@ jest.doMock("expo-modules-core", () => ({
 
 const nativeModules = jest.requireMock("react-native/Libraries/BatchedBridge/NativeModules").default;
 Object.defineProperties(nativeModules, {
-  RNCAsyncStorage: { value: asyncStorageModule(phone) },
+  RNCAsyncStorage: { get: () => asyncStorageModule(phone) },
   RNCNetInfo: {
     value: { getCurrentState: async () => phone.netInfo(), configure() {}, addListener() {}, removeListeners() {} },
   },
