@@ -1,5 +1,6 @@
-import Fastify from "fastify";
+import Fastify, { type FastifyRequest } from "fastify";
 import { validatorCompiler, type ZodTypeProvider } from "fastify-type-provider-zod";
+import { MB } from "@/domain/limits";
 import { API_VERSION, API_VERSION_HEADER } from "@/domain/wire";
 import { accountRoutes } from "./accounts/routes";
 import { authenticate, bearerToken } from "./accounts/sessions";
@@ -10,8 +11,10 @@ import { catalogRoutes } from "./catalog/routes";
 import { certificateRoutes } from "./certificates/routes";
 import { deletionRoutes } from "./deletion/routes";
 import { forumRoutes } from "./forums/routes";
-import { forbidden, notFound, sendError } from "./http/errors";
+import { forbidden, notFound, sendClientError, sendError } from "./http/errors";
+import { describeApi } from "./http/openApi";
 import { noContent, type App, type Routes } from "./http/routes";
+import { webAppRoutes } from "./http/webApp";
 import { mediaRoutes } from "./media/routes";
 import { notificationRoutes } from "./notifications/routes";
 import { passkeyRoutes } from "./passkeys/routes";
@@ -31,33 +34,66 @@ const areas: Routes[] = [
   forumRoutes,
   notificationRoutes,
   administrationRoutes,
+  webAppRoutes,
 ];
+
+const COMMON_HEADERS = {
+  [API_VERSION_HEADER]: API_VERSION,
+  "cache-control": "no-store",
+  "x-content-type-options": "nosniff",
+};
+/** Enough for the longest lesson, in any script. */
+const BODY_BYTES = 4 * MB;
+const SILENT_CONNECTION_MS = 120_000;
+
+/** A query string may hold a signed link or what someone searched for, so the log has the path alone. */
+const describeRequest = ({ method, url, ip }: FastifyRequest): Record<string, unknown> => ({
+  method,
+  path: url.split("?")[0],
+  ip,
+});
+
+/** Many clients name JSON as the type of every request, also of one without a body. */
+function acceptEmptyJson(app: App): void {
+  const parseJson = app.getDefaultJsonParser("error", "error");
+  app.addContentTypeParser<string>("application/json", { parseAs: "string" }, (request, body, done) => {
+    if (body === "") done(null, undefined);
+    else void parseJson(request, body, done);
+  });
+}
 
 export async function buildApp(school: School): Promise<App> {
   const { LOG_LEVEL, TRUST_PROXY } = school.settings;
   const app = Fastify({
-    logger: { level: LOG_LEVEL },
+    logger: { level: LOG_LEVEL, serializers: { req: describeRequest } },
     trustProxy: TRUST_PROXY.length > 0 && TRUST_PROXY,
+    bodyLimit: BODY_BYTES,
+    connectionTimeout: SILENT_CONNECTION_MS,
     frameworkErrors: sendError,
+    clientErrorHandler: sendClientError,
     return503OnClosing: false,
-    forceCloseConnections: true,
+    forceCloseConnections: false,
   }).withTypeProvider<ZodTypeProvider>();
 
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(() => (data) => JSON.stringify(data));
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(notFound("address"), request, reply));
+  acceptEmptyJson(app);
   app.decorateRequest("caller");
   app.addHook("onRequest", async (request, reply) => {
-    reply.header(API_VERSION_HEADER, API_VERSION);
+    reply.headers(COMMON_HEADERS);
     const { url, access } = request.routeOptions.config;
     if (access === "public" || request.is404) return;
     request.caller = await authenticate(school, bearerToken(request.headers.authorization));
     if (url.startsWith("/admin/") && request.caller.role !== "admin") throw forbidden();
   });
 
-  app.get("/health", { config: { access: "public" }, schema: { response: noContent } }, (_request, reply) =>
-    reply.code(204).send(),
+  await describeApi(app);
+  app.get(
+    "/health",
+    { config: { access: "public" }, schema: { summary: "Show that the server answers", response: noContent } },
+    (_request, reply) => reply.code(204).send(),
   );
   for (const routes of areas) await app.register(async (scope: App) => routes(scope, school));
   return app;

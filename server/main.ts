@@ -1,24 +1,70 @@
 import type { AddressInfo } from "node:net";
 import { buildApp } from "./app";
+import { startHousekeeping } from "./housekeeping";
 import type { App } from "./http/routes";
+import { createScheduler, type Scheduler } from "./notifications/scheduler";
 import { openSchool, type School, type SchoolPorts } from "./school";
-import type { Settings } from "./settings";
+import { SettingError, type Settings } from "./settings";
 
-export type RunningServer = { school: School; app: App; port: number; close(): Promise<void> };
+export type RunningServer = {
+  school: School;
+  app: App;
+  scheduler: Scheduler;
+  port: number;
+  /** Takes no new request, and gives those in progress `graceMs` to finish. */
+  close(graceMs?: number): Promise<void>;
+};
+
+/** Passkeys work on `localhost`, and on no IP address. */
+function servedAddress(host: string, port: number): string {
+  if (["127.0.0.1", "::1", "0.0.0.0", "::"].includes(host)) return `http://localhost:${port}`;
+  return `http://${host.includes(":") ? `[${host}]` : host}:${port}`;
+}
+
+async function listen(app: App, { HOST, PORT }: Settings): Promise<number> {
+  await app.ready();
+  await app.listen({ host: HOST, port: PORT }).catch((error: NodeJS.ErrnoException) => {
+    if (error.code === "EADDRINUSE")
+      throw new SettingError(`PORT ${PORT} is in use. Stop what uses it, or set another PORT.`);
+    if (error.code === "EACCES") throw new SettingError(`PORT ${PORT} needs privileges. Set a PORT above 1023.`);
+    throw new SettingError(`HOST must be an address of this computer (${error.message}).`);
+  });
+  return (app.server.address() as AddressInfo).port;
+}
+
+async function closeApp(app: App, graceMs: number): Promise<void> {
+  const deadline = performance.now() + graceMs;
+  const timer = setInterval(
+    () => (performance.now() < deadline ? app.server.closeIdleConnections() : app.server.closeAllConnections()),
+    10,
+  );
+  if (graceMs === 0) app.server.closeAllConnections();
+  await app.close().finally(() => clearInterval(timer));
+}
 
 export async function startServer(settings: Settings, ports: SchoolPorts = {}): Promise<RunningServer> {
   const school = await openSchool(settings, ports);
-  const app = await buildApp(school);
-  await app.listen({ host: settings.HOST, port: settings.PORT });
-  const { port } = app.server.address() as AddressInfo;
-  school.publicUrl ||= `http://localhost:${port}`;
-  return {
-    school,
-    app,
-    port,
-    async close() {
-      await app.close();
-      await school.db.destroy();
-    },
-  };
+  let app: App | undefined;
+  try {
+    app = await buildApp(school);
+    return running(school, app, await listen(app, settings));
+  } catch (error) {
+    await app?.close();
+    await school.db.destroy();
+    throw error;
+  }
+}
+
+function running(school: School, app: App, port: number): RunningServer {
+  school.publicUrl ||= servedAddress(school.settings.HOST, port);
+  const scheduler = createScheduler(school, app.log);
+  scheduler.start();
+  const stopHousekeeping = startHousekeeping(school, app.log);
+  let closing: Promise<void> | undefined;
+
+  async function shutDown(graceMs: number): Promise<void> {
+    await Promise.all([closeApp(app, graceMs), scheduler.stop(), stopHousekeeping()]);
+    await school.db.destroy();
+  }
+  return { school, app, scheduler, port, close: (graceMs = 0) => (closing ??= shutDown(graceMs)) };
 }

@@ -6,7 +6,8 @@ import { promoteListedAdmins } from "./accounts/sessions";
 import { openDatabase } from "./db/connection";
 import { migrate } from "./db/migrations";
 import type { Db } from "./db/tables";
-import type { Settings } from "./settings";
+import { BUILT_WEB_DIR } from "./http/webApp";
+import { SettingError, type Settings } from "./settings";
 
 /** What every part of the server works with. */
 export type School = {
@@ -14,6 +15,7 @@ export type School = {
   /** SQLite has one connection, so inside a transaction use only that transaction: this handle would wait forever. */
   db: Db;
   mediaDir: string;
+  webDir: string;
   mailer: Mailer;
   /** Signs addresses and hashes codes. It lives in the database, so all instances share it. */
   secret: string;
@@ -27,6 +29,8 @@ export type SchoolPorts = {
   now?: () => number;
   /** Writes a line to the operator's terminal. */
   print?: (line: string) => void;
+  /** Another web build than `dist/web`. */
+  webDir?: string;
   onStatement?: (sql: string) => void;
 };
 
@@ -34,7 +38,9 @@ export const MEDIA_FOLDER = "media";
 
 export async function openSchool(settings: Settings, ports: SchoolPorts = {}): Promise<School> {
   const mediaDir = join(settings.DATA_DIR, MEDIA_FOLDER);
-  await mkdir(mediaDir, { recursive: true, mode: 0o700 });
+  await mkdir(mediaDir, { recursive: true, mode: 0o700 }).catch((error: Error) => {
+    throw new SettingError(`DATA_DIR must be a folder that this user can write to (${error.message}).`);
+  });
   const db = await openDatabase(settings, ports.onStatement);
   try {
     await migrate(db);
@@ -43,6 +49,7 @@ export async function openSchool(settings: Settings, ports: SchoolPorts = {}): P
       settings,
       db,
       mediaDir,
+      webDir: ports.webDir ?? BUILT_WEB_DIR,
       mailer: await createMailer(settings, ports.print ?? console.log),
       secret: await loadSecret(db),
       publicUrl: settings.PUBLIC_URL ?? "",

@@ -20,6 +20,7 @@ export async function createAccountTables({ schema }: Db): Promise<void> {
       .addColumn("notifyReplies", "integer", defaultsTo(1))
       .addColumn("pushTokens", "text", defaultsTo("[]"))
       .addColumn("createdAt", "bigint", required),
+    schema.createIndex("usersByRole").on("users").columns(["role", "email"]),
     schema
       .createTable("areas")
       .addColumn("id", "text", primaryKey)
@@ -71,6 +72,7 @@ export async function createAccountTables({ schema }: Db): Promise<void> {
       .addColumn("sha256", "text", required)
       .addColumn("createdAt", "bigint", required)
       .addColumn("blocks", "text", required),
+    schema.createIndex("mediaFilesByPurpose").on("mediaFiles").columns(["purpose", "createdAt"]),
     schema.createIndex("mediaFilesByUploader").on("mediaFiles").columns(["uploaderId", "createdAt"]),
   ];
   for (const statement of statements) await statement.execute();

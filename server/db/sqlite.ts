@@ -29,6 +29,9 @@ function openFile(file: string): SqliteDatabase {
   database.pragma("journal_mode = WAL");
   database.pragma("synchronous = FULL");
   database.pragma("foreign_keys = ON");
+  // A deleted account must not linger in free pages.
+  database.pragma("secure_delete = ON");
+  database.pragma("cache_size = -64000");
   const statements = new LRUCache<string, Database.Statement>({
     maxSize: 2_000_000,
     sizeCalculation: (_statement, sql) => sql.length,

@@ -1,3 +1,5 @@
+import { STATUS_CODES } from "node:http";
+import type { Duplex } from "node:stream";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import type { ErrorReply } from "@/domain/schemas/fields";
 import { API_VERSION, API_VERSION_HEADER } from "@/domain/wire";
@@ -55,4 +57,19 @@ export function sendError(error: FastifyError | ApiError, request: FastifyReques
     .headers({ ...refusal.headers, [API_VERSION_HEADER]: API_VERSION, "cache-control": "no-store" })
     .type("application/json; charset=utf-8")
     .send(JSON.stringify(errorBody(refusal)));
+}
+
+/** Answers what is not even a request, such as a malformed header, in the same form as any other error. */
+export function sendClientError(error: NodeJS.ErrnoException, socket: Duplex): void {
+  const status = { HPE_HEADER_OVERFLOW: 431, ERR_HTTP_REQUEST_TIMEOUT: 408 }[error.code ?? ""] ?? 400;
+  const body = JSON.stringify(errorBody(new ApiError(status, "bad_request", `${STATUS_CODES[status]}.`)));
+  const head = [
+    `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
+    `${API_VERSION_HEADER}: ${API_VERSION}`,
+    "Content-Type: application/json",
+    `Content-Length: ${body.length}`,
+    "Connection: close",
+  ];
+  if (socket.writable) socket.write(`${head.join("\r\n")}\r\n\r\n${body}`);
+  socket.destroy();
 }

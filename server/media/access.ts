@@ -1,15 +1,16 @@
 import { timingSafeEqual } from "node:crypto";
+import { join } from "node:path";
 import type { MediaLink } from "@/domain/schemas/media";
 import { resumeSession, type Caller } from "../accounts/sessions";
+import { findCertificateFile } from "../certificates/pdfFile";
 import { toIso } from "../db/columns";
 import { prepared } from "../db/prepared";
-import type { Db, Row } from "../db/tables";
 import { mayReadAttachment } from "../forums/attachments";
 import { ApiError, forbidden, found } from "../http/errors";
 import type { School } from "../school";
 import { sign } from "../signing";
-
-export type ReadableFile = Pick<Row<"mediaFiles">, "path" | "name" | "mime" | "sha256" | "durationSec">;
+import type { ServedFile } from "./servedFile";
+import { storedName } from "./store";
 
 const LINK_MS = 15 * 60_000;
 
@@ -30,22 +31,32 @@ const findFile = prepared((db, { path, userId }: { path: string; userId: string 
     .where("path", "=", path),
 );
 
-export async function readableFile(db: Db, caller: Caller, path: string): Promise<ReadableFile> {
+export async function readableFile(school: School, caller: Caller, path: string): Promise<ServedFile> {
+  if (path.startsWith("certificates/")) return findCertificateFile(school, caller, path);
+  const { db } = school;
   const file = found((await findFile(db, { path, userId: caller.userId }))[0], "file");
   const allowed =
     file.purpose === "forum" ? await mayReadAttachment(db, caller, path) : file.enrolled || caller.role === "admin";
   if (!allowed) throw forbidden();
-  return file;
+  const { name, mime, sha256, durationSec } = file;
+  return {
+    file: join(school.mediaDir, storedName(file)),
+    name,
+    mime,
+    etag: sha256,
+    durationSec: durationSec ?? undefined,
+  };
 }
 
 /**
  * An address for a video element, which cannot send a header. It opens one file, for a quarter of an hour plus the
  * time to watch it at half speed, and only while its session lasts and may still read the file.
  */
-export function createMediaLink(school: School, caller: Caller, file: ReadableFile): MediaLink {
+export async function createMediaLink(school: School, caller: Caller, path: string): Promise<MediaLink> {
+  const file = await readableFile(school, caller, path);
   const expiresAt = school.now() + LINK_MS + Math.ceil(file.durationSec ?? 0) * 2000;
-  const signature = sign(school, "media", file.path, caller.tokenHash, expiresAt);
-  return { url: `/media/${file.path}?link=${caller.tokenHash}.${expiresAt}.${signature}`, expiresAt: toIso(expiresAt) };
+  const signature = sign(school, "media", path, caller.tokenHash, expiresAt);
+  return { url: `/media/${path}?link=${caller.tokenHash}.${expiresAt}.${signature}`, expiresAt: toIso(expiresAt) };
 }
 
 export async function callerOfLink(school: School, path: string, link: string): Promise<Caller> {

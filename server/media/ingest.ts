@@ -39,7 +39,6 @@ export function ingest(school: School, { content, name, purpose, uploaderId }: U
   const maxBytes = (head: Buffer): number => receivingLimit(purpose, head).bytes;
   return receive(school.mediaDir, content, maxBytes, async (received) => {
     const { kind, ext, mime, durationSec } = await inspect(received, purpose);
-    await keep(school.mediaDir, received);
     const row: Row<"mediaFiles"> = {
       path: `${randomUUID()}.${ext}`,
       name: displayName(name, ext),
@@ -53,6 +52,7 @@ export function ingest(school: School, { content, name, purpose, uploaderId }: U
       blocks: JSON.stringify(received.blocks),
       createdAt: school.now(),
     };
+    await keep(school.mediaDir, received, row);
     await school.db.insertInto("mediaFiles").values(row).execute();
     return toMediaFile(row);
   });

@@ -67,21 +67,23 @@ export const mediaRoutes: Routes = async (app, school) => {
   );
 
   app.get(
-    "/media/:path",
+    "/media/*",
     {
       config: { access: "public" },
       schema: {
         summary: "Read a file, or a range of it, with the bearer token or a signed `link`",
-        params: z.object({ path: mediaPathSchema }),
+        security: [{ bearer: [] }],
+        params: z.object({ "*": mediaPathSchema }),
         querystring: z.object({ link: z.string().optional() }),
       },
     },
     async (request, reply) => {
       const { params, query, headers } = request;
+      const path = params["*"];
       const caller = await (query.link
-        ? callerOfLink(school, params.path, query.link)
+        ? callerOfLink(school, path, query.link)
         : authenticate(school, bearerToken(headers.authorization)));
-      return sendFile(request, reply, school.mediaDir, await readableFile(school.db, caller, params.path));
+      return sendFile(request, reply, await readableFile(school, caller, path));
     },
   );
 
@@ -94,6 +96,6 @@ export const mediaRoutes: Routes = async (app, school) => {
         response: { 200: mediaLinkSchema },
       },
     },
-    async ({ caller, body }) => createMediaLink(school, caller, await readableFile(school.db, caller, body.path)),
+    ({ caller, body }) => createMediaLink(school, caller, body.path),
   );
 };

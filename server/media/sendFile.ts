@@ -1,11 +1,11 @@
 import type { IncomingMessage } from "node:http";
+import { basename, dirname } from "node:path";
 import { send } from "@fastify/send";
 import type { FastifyReply, FastifyRequest } from "fastify";
 import { BLOCK_BYTES } from "@/domain/limits";
 import { holdsEtag } from "../http/cachedReply";
 import { ApiError, notFound } from "../http/errors";
-import type { ReadableFile } from "./access";
-import { storedName } from "./store";
+import type { ServedFile } from "./servedFile";
 
 /** Uploaded HTML runs without an origin, so without the app's storage, and without a network. */
 const HTML_POLICY = [
@@ -24,30 +24,21 @@ function contentDisposition(name: string): string {
   return `inline; filename*=UTF-8''${escaped}`;
 }
 
-export async function sendFile(
-  request: FastifyRequest,
-  reply: FastifyReply,
-  mediaDir: string,
-  file: ReadableFile,
-): Promise<FastifyReply> {
-  const etag = `"${file.sha256}"`;
+export async function sendFile(request: FastifyRequest, reply: FastifyReply, file: ServedFile): Promise<FastifyReply> {
+  const etag = `"${file.etag}"`;
   const validators = { etag, "cache-control": "private, no-cache, no-transform" };
   if (holdsEtag(request, etag)) return reply.code(304).headers(validators).send();
 
   // The library knows only its own ETags, so the conditions are settled here and it sees the range alone.
   const range = (request.headers["if-range"] ?? etag) === etag ? request.headers.range : undefined;
-  const result = await send(
-    { method: request.method, headers: { range } } as IncomingMessage,
-    storedName(file.sha256),
-    {
-      root: mediaDir,
-      highWaterMark: BLOCK_BYTES,
-      etag: false,
-      lastModified: false,
-      cacheControl: false,
-      contentType: false,
-    },
-  );
+  const result = await send({ method: request.method, headers: { range } } as IncomingMessage, basename(file.file), {
+    root: dirname(file.file),
+    highWaterMark: BLOCK_BYTES,
+    etag: false,
+    lastModified: false,
+    cacheControl: false,
+    contentType: false,
+  });
   if (result.statusCode === 404) throw notFound("file");
   if (result.statusCode === 416) {
     const headers = { "content-range": result.headers["Content-Range"] ?? "" };

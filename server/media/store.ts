@@ -2,15 +2,21 @@ import { createHash, hash, randomUUID } from "node:crypto";
 import { mkdir, open, readdir, rename, rm, stat } from "node:fs/promises";
 import { dirname, join } from "node:path";
 import { BLOCK_BYTES } from "@/domain/limits";
+import type { Row } from "../db/tables";
 
 /** An upload in its temporary file. `head` is its first block. */
 export type Received = { file: string; head: Buffer; sizeBytes: number; sha256: string; blocks: string[] };
 
-export const INCOMING_FOLDER = "incoming";
-const ABANDONED_MS = 86_400_000;
+const INCOMING_FOLDER = "incoming";
+export const ABANDONED_MS = 86_400_000;
 
-/** Files are named by content: they never change, and equal uploads share one. */
-export const storedName = (sha256: string): string => `${sha256.slice(0, 2)}/${sha256}`;
+export type StoredFile = Pick<Row<"mediaFiles">, "path" | "purpose" | "sha256">;
+
+/** Lesson files are kept for good, so equal ones share a place. A forum's file has its own, and goes with its post. */
+export function storedName({ path, purpose, sha256 }: StoredFile): string {
+  const name = purpose === "lesson" ? sha256 : path;
+  return `${purpose}/${name.slice(0, 2)}/${name}`;
+}
 
 async function* inBlocks(source: AsyncIterable<Uint8Array> | Iterable<Uint8Array>): AsyncGenerator<Buffer> {
   let block = Buffer.allocUnsafe(BLOCK_BYTES);
@@ -63,19 +69,20 @@ export async function receive<Result>(
   }
 }
 
-async function flush(path: string, flags: string): Promise<void> {
+export async function flush(path: string, flags = "r+"): Promise<void> {
   const handle = await open(path, flags);
   await handle.sync().finally(() => handle.close());
 }
 
 /** Returns once the file would survive a power cut, so that no row ever names a missing one. */
-export async function keep(mediaDir: string, { file, sha256 }: Received): Promise<void> {
-  const target = join(mediaDir, storedName(sha256));
-  await flush(file, "r+");
-  await mkdir(dirname(target), { recursive: true });
+export async function keep(mediaDir: string, { file }: Received, stored: StoredFile): Promise<void> {
+  const target = join(mediaDir, storedName(stored));
+  const folder = dirname(target);
+  await flush(file);
+  await mkdir(folder, { recursive: true });
   await rename(file, target);
   // Windows cannot flush a folder.
-  if (process.platform !== "win32") await Promise.all([flush(dirname(target), "r"), flush(mediaDir, "r")]);
+  if (process.platform !== "win32") await Promise.all([flush(folder, "r"), flush(dirname(folder), "r")]);
 }
 
 /** Removes what a killed server left. A recent file may be another instance's upload in progress. */

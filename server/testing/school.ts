@@ -98,8 +98,12 @@ export async function startSchool(settings: Environment = {}): Promise<TestSchoo
     learner: (change) => onboard(`learner-${randomUUID()}@example.org`, { displayName: "Learner", ...change }),
     advance: (ms) => void (clockOffset += ms),
     async statementsOf(work) {
+      await server.scheduler.stop();
       const statements: string[] = (recorded = []);
-      await work().finally(() => (recorded = undefined));
+      await work().finally(() => {
+        recorded = undefined;
+        server.scheduler.start();
+      });
       return statements;
     },
     stop: () => server.close(),

@@ -1,0 +1,24 @@
+import swagger from "@fastify/swagger";
+import { jsonSchemaTransform } from "fastify-type-provider-zod";
+import { errorReplySchema } from "@/domain/schemas/fields";
+import { API_VERSION } from "@/domain/wire";
+import type { App } from "./routes";
+
+/** Call before any route is added. The document is built from the routes' schemas when it is first asked for. */
+export async function describeApi(app: App): Promise<void> {
+  await app.register(swagger, {
+    openapi: {
+      openapi: "3.1.0",
+      info: { title: "Public Administration Learning", version: API_VERSION },
+      components: { securitySchemes: { bearer: { type: "http", scheme: "bearer" } } },
+      security: [{ bearer: [] }],
+    },
+    transform(input) {
+      const { schema = {}, route } = input;
+      const response = { ...(schema.response as object), default: errorReplySchema };
+      const isOpen = route.config?.access === "public" && !schema.security;
+      return jsonSchemaTransform({ ...input, schema: { ...schema, response, ...(isOpen && { security: [] }) } });
+    },
+  });
+  app.get("/openapi.json", { schema: { summary: "Read this document" } }, async () => app.swagger());
+}

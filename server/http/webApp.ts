@@ -1,0 +1,47 @@
+import { existsSync } from "node:fs";
+import { fileURLToPath } from "node:url";
+import fastifyStatic from "@fastify/static";
+import type { FastifyReply } from "fastify";
+import { ApiError, notFound } from "./errors";
+import type { Routes } from "./routes";
+
+/** `dist/web` lies two folders up both from this file and from the bundle in `dist/server`. */
+export const BUILT_WEB_DIR = fileURLToPath(new URL("../../dist/web", import.meta.url));
+
+const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
+const FILE_PATH = /^[^\0]*\.\w+$/;
+/** Nothing about scripts or frames: a simulation's frame inherits the page's policy. */
+const PAGE_POLICY = "frame-ancestors 'self'";
+
+function sendBuilt(reply: FastifyReply, path: string): FastifyReply {
+  const caching = HASHED_NAME.test(path) ? "public, max-age=31536000, immutable" : "no-cache";
+  return reply
+    .headers({
+      "cache-control": caching,
+      vary: "accept-encoding",
+      "content-security-policy": PAGE_POLICY,
+      "referrer-policy": "same-origin",
+    })
+    .sendFile(path);
+}
+
+export const webAppRoutes: Routes = async (app, { webDir }) => {
+  const route = { config: { access: "public" }, schema: { hide: true } } as const;
+  if (!existsSync(webDir)) {
+    app.get("/", route, async () => {
+      throw new ApiError(404, "not_built", "The web app is not built. Run `npm run build`, then start again.");
+    });
+    return;
+  }
+
+  // No validators: they are made of size and date, and two releases' index.html can agree in both.
+  const noValidators = { etag: false, lastModified: false, cacheControl: false };
+  await app.register(fastifyStatic, { root: webDir, serve: false, preCompressed: true, index: false, ...noValidators });
+  app.get("/*", route, (request, reply) => {
+    const path = (request.params as { "*": string })["*"];
+    if (FILE_PATH.test(path)) return sendBuilt(reply, path);
+    // A browser that reloads a screen gets the app. A program that calls a wrong address gets an error.
+    if (path !== "" && !request.headers.accept?.includes("text/html")) throw notFound("address");
+    return sendBuilt(reply, "index.html");
+  });
+};
