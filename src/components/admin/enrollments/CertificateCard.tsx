@@ -1,0 +1,62 @@
+import { useMutation } from "@tanstack/react-query";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { AlertPill, Button, Card, Text, ValueRow } from "@/components/ui";
+import { certificateFile } from "@/data/certificates";
+import type { LearnerRecord } from "@/domain/schemas/administration";
+import type { Certificate } from "@/domain/schemas/certificates";
+import { useWrite } from "@/hooks/admin/useWrite";
+import { useErrorText } from "@/hooks/useErrorText";
+import { useSession } from "@/hooks/useSession";
+import { formatDate, formatPercent } from "@/i18n/format";
+import { openServerFile } from "@/platform/sharing";
+import { ActionSheet } from "../shared/ActionSheet";
+
+export type CertificateCardProps = { record: LearnerRecord };
+
+export function CertificateCard({ record }: CertificateCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { link } = useSession();
+  const write = useWrite();
+  const errorText = useErrorText();
+  const [asking, setAsking] = useState(false);
+  const pdf = useMutation({ mutationFn: (issued: Certificate) => openServerFile(link, certificateFile(issued)) });
+  const { id, certificate, displayName, email, percent } = record;
+
+  return (
+    <Card>
+      <Text variant="section" heading={2}>
+        {t("admin.certificate.title")}
+      </Text>
+      {certificate ? (
+        <>
+          <ValueRow label={t("admin.certificate.issued")} value={formatDate(certificate.issuedAt)} />
+          <Text selectable variant="detail" ink="secondary">
+            {t("admin.certificate.serial", { serial: certificate.serial })}
+          </Text>
+          <Button
+            variant="quiet"
+            label={t("admin.certificate.open")}
+            busy={pdf.isPending}
+            onPress={() => pdf.mutate(certificate)}
+          />
+          {pdf.error && <AlertPill tone="danger" message={errorText(pdf.error)} />}
+        </>
+      ) : (
+        <>
+          <Text ink="secondary">{t("admin.certificate.none")}</Text>
+          <Button variant="quiet" label={t("admin.certificate.issue")} onPress={() => setAsking(true)} />
+        </>
+      )}
+      {asking && (
+        <ActionSheet
+          title={t("admin.certificate.question")}
+          message={t("admin.certificate.effect", { name: displayName || email, percent: formatPercent(percent) })}
+          confirmLabel={t("admin.certificate.issue")}
+          run={() => write("POST", `/admin/enrollments/${id}/certificate`)}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Card, Column, ProgressBar, QueryView, Screen, Section, Text, TwoColumns } from "@/components/ui";
+import type { LearnerRecord } from "@/domain/schemas/administration";
+import { useServerData } from "@/hooks/useServerData";
+import { ConnectionNote } from "../shared/ConnectionNote";
+import { CertificateCard } from "./CertificateCard";
+import { LessonResultRow } from "./LessonResultRow";
+import { standingOf } from "./standing";
+
+export type LearnerDetailProps = { enrollmentId: string };
+
+export function LearnerDetail({ enrollmentId }: LearnerDetailProps): ReactElement {
+  const { t } = useTranslation();
+  const query = useServerData<LearnerRecord>(`/admin/enrollments/${encodeURIComponent(enrollmentId)}`);
+
+  const summary = (record: LearnerRecord): ReactElement => (
+    <>
+      <ConnectionNote />
+      <Card hero>
+        <Column gap="xs">
+          <Text variant="label">{record.programTitle}</Text>
+          <Text variant="cardTitle" ink="brand" heading={2}>
+            {record.displayName || t("admin.people.unnamed")}
+          </Text>
+          <Text selectable variant="detail" ink="secondary">
+            {record.email}
+          </Text>
+        </Column>
+        <ProgressBar percent={record.percent} label={standingOf(t, record)} />
+      </Card>
+      <CertificateCard record={record} />
+    </>
+  );
+  const results = ({ lessons }: LearnerRecord): ReactElement => (
+    <Section title={t("admin.enrollments.lessons")} count={lessons.length}>
+      {lessons.map((result) => (
+        <LessonResultRow key={result.id} result={result} />
+      ))}
+    </Section>
+  );
+
+  return (
+    <Screen title={t("admin.enrollments.learner")} back="/manage">
+      <QueryView query={query}>
+        {(record) => <TwoColumns wider="second" first={summary(record)} second={results(record)} />}
+      </QueryView>
+    </Screen>
+  );
+}

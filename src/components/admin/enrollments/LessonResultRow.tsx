@@ -1,0 +1,50 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Badge, Card, Column, lessonIcons, ListRow, Text, ValueRow } from "@/components/ui";
+import type { LessonResult } from "@/domain/schemas/administration";
+import { formatDateTime, formatDuration, formatPercent, joinFacts } from "@/i18n/format";
+
+export type LessonResultRowProps = { result: LessonResult };
+
+export function LessonResultRow({ result }: LessonResultRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { type, title, state, timeSpentSec, attempts, reflections } = result;
+  return (
+    <Column gap="xs">
+      <ListRow
+        icon={lessonIcons[type]}
+        iconTone={state === "completed" ? "accent" : undefined}
+        title={title}
+        detail={joinFacts(t(`admin.enrollments.states.${state}`), timeSpentSec > 0 && formatDuration(timeSpentSec))}
+      />
+      {attempts.length > 0 && (
+        <Card>
+          {attempts.map(({ id, at, scorePercent, passed, overLimit }) => (
+            <ValueRow key={id} label={formatDateTime(at)} value={formatPercent(scorePercent)}>
+              <Badge
+                tone={passed ? "accent" : "neutral"}
+                label={t(passed ? "admin.enrollments.passed" : "admin.enrollments.failed")}
+              />
+              {overLimit && <Badge tone="warning" label={t("admin.enrollments.overLimit")} />}
+            </ValueRow>
+          ))}
+          {attempts.some((attempt) => attempt.overLimit) && (
+            <Text variant="detail" ink="faint">
+              {t("admin.enrollments.overLimitHint")}
+            </Text>
+          )}
+        </Card>
+      )}
+      {reflections.map((text, index) => (
+        <Card key={index}>
+          <Column gap="xs">
+            <Text variant="label" ink="secondary">
+              {t("admin.enrollments.reflection", { count: reflections.length, number: index + 1 })}
+            </Text>
+            <Text selectable>{text}</Text>
+          </Column>
+        </Card>
+      ))}
+    </Column>
+  );
+}

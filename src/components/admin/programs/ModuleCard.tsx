@@ -1,0 +1,89 @@
+import { router } from "expo-router";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Button, Card, Column, lessonIcons, ListRow, Row, Sheet, Text } from "@/components/ui";
+import { lessonTypeSchema, type LessonType, type Module, type PackagedLesson } from "@/domain/schemas/catalog";
+import { formatDuration, joinFacts } from "@/i18n/format";
+import { DeleteButton } from "../shared/DeleteButton";
+import { ModuleSheet } from "./ModuleSheet";
+import { RemovalSheet, type RemovalSheetProps } from "./RemovalSheet";
+
+export type ModuleCardProps = { module: Module; lessons: PackagedLesson[] };
+
+export function ModuleCard({ module, lessons }: ModuleCardProps): ReactElement {
+  const { t } = useTranslation();
+  const [sheet, setSheet] = useState<"rename" | "type">();
+  const [removing, setRemoving] = useState<Omit<RemovalSheetProps, "onClose">>();
+  const { id, programId, title } = module;
+  const close = (): void => setSheet(undefined);
+
+  function addLesson(type: LessonType): void {
+    close();
+    router.push(`/manage/lesson/${programId}/new?moduleId=${id}&type=${type}`);
+  }
+
+  return (
+    <Card>
+      <Row>
+        <Column grow>
+          <Text variant="strong" heading={3}>
+            {title}
+          </Text>
+        </Column>
+        <Button
+          iconOnly
+          icon="edit"
+          label={t("admin.modules.renameNamed", { title })}
+          onPress={() => setSheet("rename")}
+        />
+        <DeleteButton title={title} onPress={() => setRemoving({ kind: "modules", id, title })} />
+      </Row>
+      {lessons.length > 0 && (
+        <Column gap="none">
+          {lessons.map((lesson) => (
+            <ListRow
+              key={lesson.id}
+              icon={lessonIcons[lesson.type]}
+              title={lesson.title}
+              detail={joinFacts(
+                t(`common.lessonTypes.${lesson.type}`),
+                !!lesson.durationSec && formatDuration(lesson.durationSec),
+                !!lesson.questions?.length && t("admin.quiz.count", { count: lesson.questions.length }),
+              )}
+              onPress={() => router.push(`/manage/lesson/${programId}/${lesson.id}`)}
+              trailing={
+                <DeleteButton
+                  title={lesson.title}
+                  onPress={() => setRemoving({ kind: "lessons", id: lesson.id, title: lesson.title })}
+                />
+              }
+            />
+          ))}
+        </Column>
+      )}
+      <Button
+        variant="quiet"
+        icon="add"
+        label={t("admin.lesson.add")}
+        aria-label={t("admin.lesson.addTo", { title })}
+        onPress={() => setSheet("type")}
+      />
+
+      <Sheet visible={sheet === "type"} title={t("admin.lesson.add")} onClose={close}>
+        <Column gap="none">
+          {lessonTypeSchema.options.map((type) => (
+            <ListRow
+              key={type}
+              icon={lessonIcons[type]}
+              title={t(`common.lessonTypes.${type}`)}
+              detail={t(`admin.lesson.completes.${type}`)}
+              onPress={() => addLesson(type)}
+            />
+          ))}
+        </Column>
+      </Sheet>
+      {sheet === "rename" && <ModuleSheet programId={programId} module={module} onClose={close} />}
+      {removing && <RemovalSheet {...removing} onClose={() => setRemoving(undefined)} />}
+    </Card>
+  );
+}

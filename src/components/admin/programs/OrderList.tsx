@@ -1,0 +1,64 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import type { AnimatedRef } from "react-native-reanimated";
+import type Animated from "react-native-reanimated";
+import Sortable from "react-native-sortables";
+import { Card, Column, Icon, Text } from "@/components/ui";
+import { moved } from "@/domain/authoringDrafts";
+import { useMotion } from "@/hooks/layout/useMotion";
+import { theme } from "@/theme";
+import { MoveButtons } from "../shared/MoveButtons";
+
+export type OrderListProps = {
+  ids: string[];
+  titleOf: (id: string) => string;
+  scrollRef: AnimatedRef<Animated.ScrollView>;
+  onChange: (ids: string[], movedId: string) => void;
+};
+
+export function OrderList({ ids, titleOf, scrollRef, onChange }: OrderListProps): ReactElement {
+  const still = !useMotion() && { activeItemScale: 1, activationAnimationDuration: 0, dropAnimationDuration: 0 };
+  return (
+    <Sortable.Grid
+      customHandle
+      data={ids}
+      rowGap={theme.spacing.sm}
+      overDrag="vertical"
+      dragActivationDelay={0}
+      activeItemScale={1.02}
+      scrollableRef={scrollRef}
+      onDragEnd={({ data, key }) => onChange(data, key)}
+      renderItem={({ item: id, index }) => (
+        <Card style={styles.row}>
+          <Sortable.Handle>
+            <View testID={`drag-${index}`} style={styles.handle}>
+              <Icon name="drag-indicator" ink="faint" />
+            </View>
+          </Sortable.Handle>
+          <Column grow>
+            <Text variant="strong">{titleOf(id)}</Text>
+          </Column>
+          <MoveButtons
+            title={titleOf(id)}
+            index={index}
+            count={ids.length}
+            onMove={(to) => onChange(moved(ids, index, to), id)}
+          />
+        </Card>
+      )}
+      {...still}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: theme.spacing.xs,
+    padding: theme.spacing.md,
+    paddingLeft: theme.spacing.none,
+    borderRadius: theme.radius.control,
+  },
+  handle: { width: theme.sizes.target, height: theme.sizes.target, alignItems: "center", justifyContent: "center" },
+});
