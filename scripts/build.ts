@@ -1,4 +1,5 @@
 import { buildServer } from "./lib/buildServer";
 import { buildWeb } from "./lib/buildWeb";
 
-void buildWeb().then(buildServer);
+await buildWeb();
+await buildServer();

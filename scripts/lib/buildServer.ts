@@ -1,13 +1,21 @@
+import { chmod, rm } from "node:fs/promises";
 import { build } from "esbuild";
 
-/** The `pal` command: our own code in one file, with the libraries left to npm. */
+const OUTPUT = "dist/server";
+
+/** The `pal` command: our own code bundled, with the libraries left to npm. */
 export async function buildServer(): Promise<void> {
+  await rm(OUTPUT, { recursive: true, force: true });
   await build({
-    entryPoints: ["server/cli.ts"],
-    outfile: "dist/server/pal.mjs",
+    entryPoints: { pal: "./server/cli.ts" },
+    outdir: OUTPUT,
+    outExtension: { ".js": ".mjs" },
+    banner: { js: "#!/usr/bin/env node" },
     bundle: true,
+    splitting: true,
     platform: "node",
     format: "esm",
     packages: "external",
   });
+  await chmod(`${OUTPUT}/pal.mjs`, 0o755);
 }

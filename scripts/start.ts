@@ -1,0 +1,9 @@
+import { loadDemoSchool } from "../demo";
+import { reportFailure, serve } from "../server/serve";
+
+const DEMO_ADMIN = "admin@example.org";
+
+serve({ ...process.env, ADMIN_EMAILS: `${process.env.ADMIN_EMAILS ?? ""},${DEMO_ADMIN}` }, async (server) => {
+  await loadDemoSchool(server);
+  console.log(`Sign in with any e-mail address to learn, or with ${DEMO_ADMIN} to administer.`);
+}).catch(reportFailure);
