@@ -1,0 +1,86 @@
+import { mkdtemp, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { afterAll, beforeAll, beforeEach, expect, test } from "vitest";
+import { createConnection, createLink, NoAnswerError } from "@/offline/connection";
+import { fetchCertificate, listStoredCertificates, storeCertificate, storedPathOf } from "@/offline/storedCertificates";
+import { systemClock } from "@/offline/systemClock";
+import { receiveWholeFile } from "@/offline/wholeFile";
+import { createProgram, enroll, pdfBytes, startSchool } from "../../server/testing";
+import { completeLessons } from "../../server/testing/learning";
+import { inTurn, startFaultyProxy } from "../support/faultyProxy";
+import { createMemoryDisk } from "../support/memoryStore";
+import { createNodeFiles } from "../support/nodeFiles";
+import { seededRandom } from "../support/seededRandom";
+
+let school, proxy, connection, link, learner, certificate, pdf, device;
+
+beforeAll(async () => {
+  school = await startSchool();
+  proxy = await startFaultyProxy(school.url);
+  learner = await school.learner();
+  const { program, lessons } = await createProgram(school.admin);
+  await enroll(learner, program.id);
+  await completeLessons(learner, lessons);
+  [certificate] = (await learner.get("/certificates")).items;
+  pdf = (await learner.request("GET", `/media/${certificate.pdfPath}`)).bytes;
+  connection = createConnection({ serverUrl: proxy.url, fetch, clock: systemClock, random: seededRandom("1") });
+  link = createLink(connection, { token: learner.token, onRejected() {} });
+});
+
+afterAll(async () => {
+  connection.stop();
+  await proxy.close();
+  await school.close();
+});
+
+beforeEach(async () => {
+  const folder = await mkdtemp(join(tmpdir(), "pal-certificates-"));
+  device = { store: createMemoryDisk().open(), files: createNodeFiles(folder) };
+  return () => rm(folder, { recursive: true });
+});
+
+const download = async () => storeCertificate(device, certificate, await fetchCertificate(link, certificate));
+const ours = { "X-Api-Version": "1" };
+
+test.each([
+  ["a dropped connection", { cutAt: 5_000 }],
+  ["a short body that ends as if whole", { endAt: 5_000 }],
+  ["a hotel's sign-in page", { answer: { status: 200, body: "<html>Accept the terms</html>" } }],
+  ["a stranger's PDF", { answer: { status: 200, body: pdfBytes().toString() } }],
+  ["an empty reply", { answer: { status: 200, headers: ours } }],
+  ["an error page that kept our header", { answer: { status: 200, headers: ours, body: "Try later" } }],
+])("%s is never stored as a certificate, and the next try succeeds", async (_, fault) => {
+  proxy.fault = inTurn("/media/", fault);
+  await expect(download()).rejects.toBeInstanceOf(NoAnswerError);
+  expect(await device.files.list("certificates")).toEqual([]);
+  expect(await listStoredCertificates(device)).toEqual([]);
+
+  await download();
+  expect(await listStoredCertificates(device)).toEqual([certificate]);
+  expect(await device.files.size(storedPathOf(certificate))).toBe(pdf.length);
+});
+
+test("a copy whose record was not written, or whose file was lost or cut, is offered for download again", async () => {
+  device.store.fault = ({ op }) => (op === "set" ? "fail" : undefined);
+  await expect(download()).rejects.toThrow("failed to set");
+  device.store.fault = () => undefined;
+  expect(await listStoredCertificates(device)).toEqual([]);
+
+  const path = storedPathOf(certificate);
+  for (const damage of [() => device.files.remove(path), () => device.files.write(path, pdf.subarray(0, 100))]) {
+    await download();
+    await damage();
+    expect(await listStoredCertificates(device)).toEqual([]);
+  }
+});
+
+test("an attachment that ends early is not handed on as whole", async () => {
+  const attachment = await learner.upload(pdfBytes(), "note.pdf", "forum");
+  proxy.fault = inTurn("/media/", { endAt: 100 });
+  await expect(receiveWholeFile(link, attachment, () => {})).rejects.toBeInstanceOf(NoAnswerError);
+
+  const pieces = [];
+  await receiveWholeFile(link, attachment, (piece) => pieces.push(piece));
+  expect(Buffer.concat(pieces)).toEqual(pdfBytes());
+});
