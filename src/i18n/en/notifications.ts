@@ -5,10 +5,7 @@ export const notifications = {
   markAllRead: "Mark all as read",
   emptyTitle: "Nothing here yet",
   emptyText: "New programs in your areas, deadlines, events and forum replies arrive here.",
-  offline: {
-    title: "Notifications need a connection",
-    text: "Reminders already set on this device still appear.",
-  },
+  offline: "The inbox needs a connection. Reminders already set on this device still appear.",
   preferences: "Notify me about",
   categories: {
     newPrograms: "New programs",

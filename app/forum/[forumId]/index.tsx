@@ -1,0 +1,40 @@
+import { router, useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ConnectionNeeded } from "@/components/forums/ConnectionNeeded";
+import { ThreadCard } from "@/components/forums/ThreadCard";
+import { Button, EmptyState, PagedList, Screen } from "@/components/ui";
+import type { Forum, Thread } from "@/domain/schemas/forums";
+import { useForumWords } from "@/hooks/forums/useForumWords";
+import { useServerData } from "@/hooks/useServerData";
+import { useServerList } from "@/hooks/useServerList";
+
+export default function ForumScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { forumId } = useLocalSearchParams<{ forumId: string }>();
+  const { titleOf } = useForumWords();
+  const path = `/forums/${encodeURIComponent(forumId)}`;
+  const { data: forum } = useServerData<Forum>(path);
+  const threads = useServerList<Thread>(`${path}/threads`);
+
+  const start = forum && (
+    <Button icon="add" label={t("forums.newThread")} onPress={() => router.push(`/forum/${forum.id}/new`)} />
+  );
+  return (
+    <Screen
+      titleBelow
+      body="list"
+      back="/discussions"
+      title={forum ? titleOf(forum) : t("forums.forum")}
+      footer={start}
+    >
+      {threads.data && <ConnectionNeeded message={t("forums.offline")} />}
+      <PagedList
+        grid
+        query={threads}
+        empty={<EmptyState icon="forum" title={t("forums.noThreads")} message={t("forums.noThreadsHint")} />}
+        renderItem={(thread) => <ThreadCard thread={thread} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Card, Column, Row, Text } from "@/components/ui";
+import type { Thread } from "@/domain/schemas/forums";
+import { useForumWords } from "@/hooks/forums/useForumWords";
+import { formatDateTime } from "@/i18n/format";
+import { ThreadBadges } from "./ThreadBadges";
+
+export type ThreadCardProps = { thread: Thread };
+
+export function ThreadCard({ thread }: ThreadCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { authorOf } = useForumWords();
+  return (
+    <Card onPress={() => router.push(`/thread/${thread.id}`)}>
+      <Column gap="xs">
+        <Text variant="section">{thread.title}</Text>
+        <Text variant="detail" ink="secondary">
+          {t("forums.startedBy", { name: authorOf(thread) })}
+        </Text>
+      </Column>
+      <Row spread wrap>
+        <ThreadBadges thread={thread} />
+        <Text variant="caption" ink="faint">
+          {formatDateTime(thread.lastPostAt)}
+        </Text>
+      </Row>
+    </Card>
+  );
+}

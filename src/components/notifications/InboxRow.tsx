@@ -1,0 +1,34 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Badge, ListRow, Row, Text, type IconName } from "@/components/ui";
+import type { InboxItem, NotificationCategory } from "@/domain/schemas/notifications";
+import { formatDateTime } from "@/i18n/format";
+
+export type InboxRowProps = { item: InboxItem; onOpen: (item: InboxItem) => void };
+
+const ICONS: Record<NotificationCategory, IconName> = {
+  newPrograms: "school",
+  deadlines: "alarm",
+  events: "event",
+  replies: "forum",
+};
+
+export function InboxRow({ item, onOpen }: InboxRowProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      icon={ICONS[item.category]}
+      iconTone={item.read ? undefined : "accent"}
+      title={item.title}
+      detail={item.body}
+      onPress={() => onOpen(item)}
+    >
+      <Row wrap>
+        <Text variant="caption" ink="faint">
+          {formatDateTime(item.sentAt)}
+        </Text>
+        {!item.read && <Badge tone="success" label={t("notifications.unread")} />}
+      </Row>
+    </ListRow>
+  );
+}
