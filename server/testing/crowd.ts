@@ -17,3 +17,27 @@ export async function addInterestedLearners(db: Db, areaId: string, count: numbe
   }
   return ids;
 }
+
+/** Fills a thread that holds only its opening post with replies "Post 2", "Post 3" and so on. */
+export async function addPosts(db: Db, threadId: string, authorIds: string[], count: number): Promise<void> {
+  const posts = Array.from({ length: count }, (_, index) => ({
+    id: randomUUID(),
+    threadId,
+    position: index + 2,
+    authorId: authorIds[index % authorIds.length],
+    hidden: 0 as const,
+    createdAt: Date.now(),
+    body: `Post ${index + 2}`,
+  }));
+  for (let start = 0; start < count; start += 2_000) {
+    await db
+      .insertInto("posts")
+      .values(posts.slice(start, start + 2_000))
+      .execute();
+  }
+  await db
+    .updateTable("threads")
+    .set({ postCount: count + 1, lastPosition: count + 1 })
+    .where("id", "=", threadId)
+    .execute();
+}

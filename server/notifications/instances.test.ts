@@ -1,12 +1,12 @@
 import { sql } from "kysely";
 import { afterEach, beforeEach, expect, test } from "vitest";
 import { HOUR_MS } from "@/domain/reminders";
-import { RECONNECT } from "../../server/forums/hub";
-import { BATCH_SIZE } from "../../server/notifications/announcements";
-import { sendRound } from "../../server/notifications/scheduler";
-import { createClient, createProgram, startSchool } from "../../server/testing";
-import { addInterestedLearners } from "../../server/testing/crowd";
-import { eventually, replyTo, sendAll, startThread, watch } from "./support";
+import { RECONNECT } from "../forums/hub";
+import { BATCH_SIZE } from "./announcements";
+import { sendRound } from "./scheduler";
+import { createClient, createProgram, startSchool } from "../testing";
+import { addInterestedLearners } from "../testing/crowd";
+import { eventually, replyTo, sendAll, startThread, watch } from "../../tests/forums/support";
 
 let school;
 beforeEach(async () => void (school = await startSchool()));

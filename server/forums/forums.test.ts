@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
-import { createProgram, enroll, startSchool } from "../../server/testing";
-import { allOf, postsOf, refusal, replyTo, startThread } from "./support";
+import { createProgram, enroll, startSchool } from "../testing";
+import { allOf, postsOf, refusal, replyTo, startThread } from "../../tests/forums/support";
 
 let school, author, other, plainAdmin;
 beforeAll(async () => {

@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, expect, test } from "vitest";
-import { createProgram, enroll, noise, pdfBytes, SIMULATION_HTML, startSchool, videoBytes } from "../../server/testing";
-import { postsOf, refusal, replyTo, startThread } from "./support";
+import { createProgram, enroll, noise, pdfBytes, SIMULATION_HTML, startSchool, videoBytes } from "../testing";
+import { postsOf, refusal, replyTo, startThread } from "../../tests/forums/support";
 
 let school, author, reader;
 beforeAll(async () => {

@@ -3,9 +3,9 @@ import { afterAll, beforeAll, expect, test } from "vitest";
 import { WebSocket } from "ws";
 import { createSocketChannel } from "@/data/forums/threadChannel";
 import { systemClock } from "@/offline/systemClock";
-import { SESSION_ENDED } from "../../server/forums/hub";
-import { createProgram, startSchool } from "../../server/testing";
-import { eventually, openSocket, replyTo, socketUrl, startThread, watch } from "./support";
+import { SESSION_ENDED } from "./hub";
+import { createProgram, startSchool } from "../testing";
+import { eventually, openSocket, replyTo, socketUrl, startThread, watch } from "../../tests/forums/support";
 
 let school, author;
 beforeAll(async () => {

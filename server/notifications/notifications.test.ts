@@ -1,7 +1,7 @@
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { HOUR_MS } from "@/domain/reminders";
-import { createProgram, enroll, startSchool } from "../../server/testing";
-import { allOf, eventually, refusal, replyTo, sendAll, startThread } from "./support";
+import { createProgram, enroll, startSchool } from "../testing";
+import { allOf, eventually, refusal, replyTo, sendAll, startThread } from "../../tests/forums/support";
 
 let school, area, otherArea;
 beforeAll(async () => {
