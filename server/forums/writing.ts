@@ -39,7 +39,9 @@ async function holdPost(write: Write, postId: string): Promise<Post> {
 
 async function checkLinks({ trx, caller }: Write, forumId: string, input: PostInput): Promise<void> {
   if (input.attachmentPath && !(await isOwnUpload(trx, caller.userId, input.attachmentPath))) {
-    throw invalid("attachmentPath: Attach an image or PDF that you have uploaded for a forum.");
+    throw invalid(
+      "The attachment is not a forum upload of yours, or has expired. Remove it and attach the file again.",
+    );
   }
   if (!input.lessonId) return;
   const lesson = await trx
@@ -50,7 +52,7 @@ async function checkLinks({ trx, caller }: Write, forumId: string, input: PostIn
     .where("deletedAt", "is", null)
     .where((eb) => eb.or([eb("status", "=", "published"), eb("programs.id", "=", forumId)]))
     .executeTakeFirst();
-  if (!lesson) throw invalid("lessonId: Link a lesson of this forum's program, or of a published one.");
+  if (!lesson) throw invalid("Only a lesson of this forum's program, or of a published one, can be linked.");
 }
 
 async function appendPost(write: Write, thread: Row<"threads">, id: string, input: PostInput): Promise<void> {
