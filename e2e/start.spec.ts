@@ -1,0 +1,121 @@
+import { createProgram } from "../server/testing";
+import { expectPrograms, onboard } from "./steps/discovery";
+import { expect, test } from "./support";
+
+test("check 1, fresh install: a new e-mail leads to Onboarding, and Home recommends from the 2 areas", async ({
+  school,
+  device,
+}) => {
+  await createProgram(school.admin, { title: "Open tenders", areaIds: ["procurement"] });
+  await createProgram(school.admin, { title: "Declaring interests", areaIds: ["integrity"] });
+  await createProgram(school.admin, { title: "Leading a unit", areaIds: ["leadership"] });
+
+  await device.signIn("new@example.org");
+  await expect(device.page).toHaveURL(/onboarding/);
+  await onboard(device.page, { areas: ["Procurement", "Integrity"] });
+
+  await expectPrograms(device.page, ["Declaring interests", "Open tenders", "Leading a unit"]);
+});
+
+test("check 2, recommendation ordering: the intermediate program ranks above the beginner one", async ({
+  school,
+  device,
+}) => {
+  await device.signIn("new@example.org");
+  await onboard(device.page, { areas: ["Procurement"], level: "Intermediate" });
+  const draft = await createProgram(school.admin, { title: "Framework deals", level: "intermediate", status: "draft" });
+  await createProgram(school.admin, { title: "First purchases", level: "beginner" });
+  await device.page.reload();
+  await expectPrograms(device.page, ["First purchases"]);
+
+  await school.admin.patch(`/admin/programs/${draft.program.id}`, { status: "published" });
+  // Newer than both, so only the level can put the intermediate program first.
+  await createProgram(school.admin, { title: "Small orders", level: "beginner" });
+  await device.openTab("Catalog");
+  await device.openTab("Home");
+
+  await expectPrograms(device.page, ["Framework deals", "Small orders", "First purchases"]);
+});
+
+test("check 12, empty state: Home invites a new user to pick a program, and Progress is empty", async ({
+  school,
+  device,
+}) => {
+  await device.signIn((await school.learner()).email);
+  await expect(device.page.getByText("Pick a program to start.")).toBeVisible();
+
+  await device.openTab("Progress");
+  await expect(device.page.getByText("No progress yet")).toBeVisible();
+  await expect(device.page.getByTestId("course-card")).toHaveCount(0);
+  await expect(device.page.getByRole("tab", { name: "Admin" })).toHaveCount(0);
+});
+
+test("a mistyped address or a wrong code is named beside its field, and a pasted code works", async ({
+  school,
+  device,
+}) => {
+  const { page } = device;
+  await device.open();
+  const email = page.getByRole("textbox", { name: "E-mail" });
+  await email.fill("clerk@example");
+  await email.press("Enter");
+  await expect(email).toHaveAccessibleDescription(/Enter an e-mail address/);
+  await email.fill(" Clerk@Example.org ");
+  await email.press("Enter");
+
+  const code = page.getByRole("textbox", { name: "Code" });
+  await expect(code).toBeFocused();
+  const right = school.codeFor("clerk@example.org");
+  await code.fill(right === "000000" ? "111111" : "000000");
+  await code.press("Enter");
+  await expect(code).toHaveAccessibleDescription(/That code is not right/);
+  await expect(code).toBeFocused();
+
+  await code.fill(`${right.slice(0, 3)} ${right.slice(3)}`);
+  await code.press("Enter");
+  await expect(page).toHaveURL(/onboarding/);
+});
+
+test("Onboarding needs a printable name and an area, and a refusal loses nothing typed", async ({ device }) => {
+  const { page } = device;
+  await device.signIn("new@example.org");
+  const name = page.getByRole("textbox", { name: "Display name" });
+  await page.getByRole("button", { name: "Continue" }).click();
+  await expect(name).toHaveAccessibleDescription(/This is required/);
+  await expect(page.getByText("Pick at least one area.")).toBeVisible();
+
+  await name.fill("Learner 🦉");
+  await page.getByRole("checkbox", { name: "Integrity" }).press("Space");
+  await page.getByRole("button", { name: "Continue" }).click();
+  await page.getByRole("textbox", { name: "Goal 1" }).fill("Audit a grant");
+  await page.getByRole("button", { name: "Save" }).click();
+  await expect(name).toHaveAccessibleDescription(/🦉/);
+
+  await name.fill("Learner");
+  await page.getByRole("button", { name: "Continue" }).click();
+  await page.getByRole("button", { name: "Save" }).click();
+  await expect(page.getByRole("button", { name: "Audit a grant" })).toBeVisible();
+  await expect(page.getByText("Beginner · Integrity")).toBeVisible();
+});
+
+test("Edit goals keeps to 5 goals of 120 characters, and asks before dropping changes", async ({ school, device }) => {
+  const learner = await school.learner({ goals: ["One", "Two", "Three", "Four"] });
+  const { page } = device;
+  await device.signIn(learner.email);
+  await page.getByRole("button", { name: "Edit goals" }).click();
+  await page.getByRole("button", { name: "Add a goal" }).click();
+  await expect(page.getByRole("button", { name: "Add a goal" })).toBeHidden();
+
+  const fifth = page.getByRole("textbox", { name: "Goal 5" });
+  await fifth.fill("x".repeat(121));
+  await page.getByRole("button", { name: "Save" }).click();
+  await expect(fifth).toHaveAccessibleDescription(/at most 120 characters/);
+  await page.getByRole("button", { name: "Back" }).click();
+  await page.getByRole("button", { name: "Keep editing" }).click();
+
+  await fifth.fill("Five");
+  await page.getByRole("button", { name: "Remove goal 2" }).click();
+  await page.getByRole("button", { name: "Save" }).click();
+  await expect(page.getByRole("button", { name: "Five" })).toBeVisible();
+  expect((await learner.get("/me")).goals).toEqual(["One", "Three", "Four", "Five"]);
+});
