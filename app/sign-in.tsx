@@ -12,7 +12,7 @@ export default function SignInScreen(): ReactElement {
   const { sentTo, sendCode, submitCode, startOver } = useCodeSignIn();
   const [lastAddress, setLastAddress] = useState("");
   return (
-    <Screen narrow title={t("signIn.title")}>
+    <Screen narrow centered title={t("signIn.title")}>
       <Welcome />
       {sentTo ? (
         <CodeForm

@@ -63,7 +63,7 @@ test("scrolling reaches programs beyond the first page", async ({ school, device
   await expect(async () => {
     await device.page.getByTestId("program-card").last().scrollIntoViewIfNeeded();
     await expect(device.page.getByText("The oldest program")).toBeVisible({ timeout: 500 });
-  }).toPass();
+  }).toPass({ timeout: 60_000 });
 });
 
 test("after a cold start offline, the catalog and a program show their saved copies", async ({ school, device }) => {

@@ -5,7 +5,7 @@ import { ContinueCard } from "@/components/home/ContinueCard";
 import { GoalsCard } from "@/components/home/GoalsCard";
 import { Recommendations } from "@/components/home/Recommendations";
 import { Upcoming } from "@/components/home/Upcoming";
-import { Button, QueryView, Screen, Skeleton, TwoColumns } from "@/components/ui";
+import { Button, Column, QueryView, Screen, Skeleton, TwoColumns } from "@/components/ui";
 import { useCourses } from "@/hooks/sync/useCourses";
 import { formatDay } from "@/i18n/format";
 
@@ -20,16 +20,19 @@ export default function HomeScreen(): ReactElement {
   );
   const today = (
     <>
-      <QueryView query={courses} skeleton={<Skeleton count={1} />}>
-        {(all) => <ContinueCard courses={all} />}
-      </QueryView>
-      <GoalsCard />
+      <Column>
+        <QueryView query={courses} skeleton={<Skeleton count={1} />}>
+          {(all) => <ContinueCard courses={all} />}
+        </QueryView>
+        <GoalsCard />
+      </Column>
       <Upcoming />
     </>
   );
   return (
     <Screen title={t("home.title")} overline={formatDay(new Date())} actions={actions}>
       <TwoColumns
+        gap="xl"
         first={today}
         second={<Recommendations enrolledIds={courses.data?.map(({ programId }) => programId) ?? []} />}
       />

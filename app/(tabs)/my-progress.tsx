@@ -19,6 +19,7 @@ export default function ProgressScreen(): ReactElement {
             <NoProgress />
           ) : (
             <TwoColumns
+              gap="xl"
               first={
                 <>
                   <Totals courses={courses} />

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ProgramActions } from "@/components/program/ProgramActions";
 import { ProgramBody } from "@/components/program/ProgramBody";
-import { QueryView, Screen } from "@/components/ui";
+import { Badge, QueryView, Screen } from "@/components/ui";
 import { nameAreas, useAreas } from "@/hooks/catalog/useAreas";
 import { useProgramDetail } from "@/hooks/program/useProgramDetail";
 import { useCourse } from "@/hooks/sync/useCourses";
@@ -17,6 +17,8 @@ export default function ProgramScreen(): ReactElement {
   const { data: areas } = useAreas();
   const program = detail.data;
   const course = enrollment.data;
+  const known = program && course !== undefined;
+  const status = !course ? "none" : course.enrollment.status === "completed" ? "completed" : "active";
 
   return (
     <Screen
@@ -24,7 +26,8 @@ export default function ProgramScreen(): ReactElement {
       titleBelow
       title={program?.title ?? t("program.title")}
       overline={program && joinFacts(...nameAreas(areas, program.areaIds))}
-      footer={program && course !== undefined && <ProgramActions program={program} course={course ?? undefined} />}
+      actions={known && <Badge tone={course ? "primary" : "neutral"} label={t(`program.status.${status}`)} />}
+      footer={known && <ProgramActions program={program} course={course ?? undefined} />}
     >
       <QueryView query={detail}>
         {(shown) => (

@@ -1,18 +1,17 @@
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Badge, Row } from "@/components/ui";
 import type { Program } from "@/domain/schemas/catalog";
 
-export type ProgramFactsProps = { program: Program; children?: ReactNode };
+export type ProgramFactsProps = { program: Program };
 
-export function ProgramFacts({ program, children }: ProgramFactsProps): ReactElement {
+export function ProgramFacts({ program }: ProgramFactsProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Row wrap gap="xs">
       <Badge icon="signal-cellular-alt" label={t(`common.levels.${program.level}`)} />
       <Badge icon="schedule" label={t("catalog.hours", { count: program.hours })} />
       <Badge icon="layers" label={t("catalog.modules", { count: program.moduleOrder.length })} />
-      {children}
     </Row>
   );
 }

@@ -18,4 +18,4 @@ export function ResultCount({ count, more, onReset }: ResultCountProps): ReactEl
   );
 }
 
-const styles = StyleSheet.create({ row: { minHeight: theme.sizes.target } });
+const styles = StyleSheet.create({ row: { minHeight: theme.sizes.target, marginBottom: -theme.spacing.xs } });

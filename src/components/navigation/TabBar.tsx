@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Icon, Tappable, Text } from "@/components/ui";
 import { theme } from "@/theme";
 
-const PILL = { width: 48, height: 28 };
+const PILL = { width: theme.sizes.target, height: 28 };
 
 const TABS = [
   { route: "index", label: "home", icon: "home" },
@@ -66,7 +66,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: theme.spacing.xxs,
     paddingVertical: theme.spacing.xs,
-    paddingHorizontal: theme.spacing.xxs,
     borderRadius: theme.radius.field,
   },
   pill: { ...PILL, alignItems: "center", justifyContent: "center", borderRadius: theme.radius.control },

@@ -1,25 +1,29 @@
 import { router } from "expo-router";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ConfirmSheet, Screen, TwoColumns } from "@/components/ui";
+import { DiscardSheet, Screen, TwoColumns } from "@/components/ui";
+import { useLeaveGuard } from "@/hooks/forms/useLeaveGuard";
 import { useInterestsForm } from "@/hooks/onboarding/useInterestsForm";
 import { AboutFields } from "./AboutFields";
 import { GoalFields } from "./GoalFields";
 import { InterestsFooter } from "./InterestsFooter";
 import { LevelField } from "./LevelField";
 
-const goHome = (): void => router.dismissTo("/");
-
 /** The form as "Edit goals" reopens it: all on one page, goals first. */
 export function EditInterests(): ReactElement {
   const { t } = useTranslation();
-  const { form, submit, busy } = useInterestsForm(goHome);
-  const [leaving, setLeaving] = useState(false);
-  const { isDirty } = form.formState;
+  const { form, submit, busy } = useInterestsForm(leave);
+  const guard = useLeaveGuard(form.formState.isDirty);
+
+  function leave(): void {
+    guard.release();
+    router.dismissTo("/");
+  }
+
   return (
     <Screen
       title={t("onboarding.editTitle")}
-      back={isDirty ? () => setLeaving(true) : goHome}
+      back="/"
       footer={<InterestsFooter form={form} busy={busy} label={t("common.save")} onPress={submit} />}
     >
       <TwoColumns
@@ -32,16 +36,7 @@ export function EditInterests(): ReactElement {
         }
         second={<AboutFields form={form} />}
       />
-      <ConfirmSheet
-        destructive
-        visible={leaving}
-        title={t("onboarding.discard.title")}
-        message={t("onboarding.discard.message")}
-        confirmLabel={t("onboarding.discard.confirm")}
-        cancelLabel={t("onboarding.discard.cancel")}
-        onConfirm={goHome}
-        onClose={() => setLeaving(false)}
-      />
+      <DiscardSheet {...guard.question} />
     </Screen>
   );
 }

@@ -44,7 +44,7 @@ export function FirstSteps(): ReactElement {
         />
       }
     >
-      <ProgressBar label={t("onboarding.step", { step, steps: STEPS })} percent={(step / STEPS) * 100} />
+      <ProgressBar label={t("onboarding.step", { step, steps: STEPS })} percent={((step - 1) / STEPS) * 100} />
       <SlabGap />
       {advanced ? (
         <Column gap="xl">

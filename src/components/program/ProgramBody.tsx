@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ProgramFacts } from "@/components/catalog/ProgramFacts";
-import { Badge, Column, ListRow, Section, SlabGap, TwoColumns } from "@/components/ui";
+import { Column, ListRow, Section, SlabGap, TwoColumns } from "@/components/ui";
 import type { ProgramDetail } from "@/domain/schemas/catalog";
 import { useWide } from "@/hooks/layout/useWide";
 import { formatDateTime } from "@/i18n/format";
@@ -16,16 +16,13 @@ export type ProgramBodyProps = { program: ProgramDetail; course: Course | undefi
 export function ProgramBody({ program, course }: ProgramBodyProps): ReactElement {
   const { t } = useTranslation();
   const wide = useWide();
-  const status = !course ? "none" : course.enrollment.status === "completed" ? "completed" : "active";
   // On a phone, someone who is enrolled came for the lessons, so the description follows them.
   const overviewLast = !!course && !wide;
   const overview = <ProgramOverview program={program} />;
 
   const summary = (
     <>
-      <ProgramFacts program={program}>
-        <Badge tone={course ? "primary" : "neutral"} label={t(`program.status.${status}`)} />
-      </ProgramFacts>
+      <ProgramFacts program={program} />
       {course && <CourseStanding program={program} course={course} />}
       {!overviewLast && overview}
     </>
@@ -43,14 +40,18 @@ export function ProgramBody({ program, course }: ProgramBodyProps): ReactElement
           </Column>
         </Section>
       )}
-      <SlabGap />
       <ListRow
         icon="forum"
         title={t("program.forum")}
         detail={t("program.forumHint")}
         onPress={() => router.push(`/forum/${program.id}`)}
       />
-      {overviewLast && overview}
+      {overviewLast && (
+        <>
+          <SlabGap />
+          <Section title={t("program.about")}>{overview}</Section>
+        </>
+      )}
     </>
   );
   return <TwoColumns first={summary} second={outline} />;

@@ -1,11 +1,11 @@
 import { lazy, Suspense, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Card, Column, Text, ValueRow } from "@/components/ui";
+import { Card, Column, Row, Text } from "@/components/ui";
 import { lessonTypeSchema } from "@/domain/schemas/catalog";
 import type { Course } from "@/offline/sync";
 
-const CHART_HEIGHT = 160;
+const CHART_HEIGHT = 112;
 
 // The figures below say the same, so a chart that cannot be fetched is only left out.
 const FormatChart = lazy(() => import("./FormatChart").catch(() => ({ default: () => <View /> })));
@@ -41,11 +41,18 @@ export function FormatCard({ courses }: FormatCardProps): ReactElement {
           </Suspense>
         )}
       </View>
-      <Column gap="sm">
+      <Row top gap="none">
         {bars.map(({ label, value }) => (
-          <ValueRow key={label} label={label} value={value} />
+          <Column key={label} gap="none" grow>
+            <Text variant="label" centered>
+              {value}
+            </Text>
+            <Text variant="caption" ink="secondary" centered>
+              {label}
+            </Text>
+          </Column>
         ))}
-      </Column>
+      </Row>
     </Card>
   );
 }

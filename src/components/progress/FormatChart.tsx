@@ -1,17 +1,18 @@
 import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 import { BarChart } from "react-native-chart-kit/v2";
 import { theme } from "@/theme";
 
-const { colors, typography } = theme;
+const { colors } = theme;
+
+/** The room that the library keeps for its own labels. Taking it back lines the bars up with the text below. */
+const INSET = { top: 18, right: 14, bottom: 34, left: 10 };
 
 const LOOK = {
-  background: colors.card,
-  plotBackground: colors.card,
+  background: colors.clear,
+  plotBackground: colors.clear,
   axis: colors.track,
-  text: colors.text,
-  mutedText: colors.textSecondary,
   series: [colors.primary, colors.track],
-  typography: { fontFamily: typography.caption.fontFamily, axisLabelSize: typography.caption.fontSize },
 };
 
 export type FormatBar = { label: string; done: number; left: number };
@@ -19,21 +20,27 @@ export type FormatChartProps = { bars: FormatBar[]; description: string; width: 
 
 export default function FormatChart({ bars, description, width, height }: FormatChartProps): ReactElement {
   return (
-    <BarChart
-      data={bars}
-      xKey="label"
-      yKeys={["done", "left"]}
-      mode="stacked"
-      width={width}
-      height={height}
-      theme={LOOK}
-      barRadius={theme.radius.mark}
-      barWidthRatio={0.7}
-      labelStrategy="show"
-      legend={false}
-      showYAxisLabels={false}
-      showHorizontalGridLines={false}
-      accessibilityLabel={description}
-    />
+    <View style={styles.plot}>
+      <BarChart
+        data={bars}
+        xKey="label"
+        yKeys={["done", "left"]}
+        mode="stacked"
+        width={width + INSET.left + INSET.right}
+        height={height + INSET.top + INSET.bottom}
+        theme={LOOK}
+        barRadius={theme.radius.mark}
+        barWidthRatio={0.8}
+        legend={false}
+        showXAxisLabels={false}
+        showYAxisLabels={false}
+        formatXLabel={() => ""}
+        formatYLabel={() => ""}
+        showHorizontalGridLines={false}
+        accessibilityLabel={description}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ plot: { position: "absolute", top: -INSET.top, left: -INSET.left } });

@@ -26,7 +26,8 @@ export function BackBar({ title, onBack, actions }: BackBarProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  bar: { padding: theme.spacing.xs },
+  bar: { padding: theme.spacing.xs, paddingRight: theme.spacing.lg },
   title: { flex: 1 },
-  actions: { minWidth: theme.sizes.target, justifyContent: "flex-end" },
+  // As wide as the back button's side, so that the title stays centred.
+  actions: { minWidth: theme.sizes.target - theme.spacing.md, justifyContent: "flex-end" },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode, Ref } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet, View, type FlatListProps } from "react-native";
 import { useWide } from "@/hooks/layout/useWide";
-import { theme, type SpacingName } from "@/theme";
+import { theme } from "@/theme";
 import { Column } from "./Column";
 import { ErrorState } from "./ErrorState";
 import { QueryView } from "./QueryView";
@@ -28,14 +28,17 @@ export type PagedListProps<Item> = {
   shape?: Exclude<SkeletonProps["shape"], "line">;
   /** Two columns from 768 wide. */
   grid?: boolean;
+  /** Passed on to the `FlatList`, over what is set here. */
+  listProps?: Partial<FlatListProps<Item>>;
   ref?: Ref<FlatList<Item>>;
 };
 
 /** A virtualised list that fetches the next page near its end. It fills a `Screen` whose body is "list". */
 export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>): ReactElement {
-  const { query, renderItem, header, empty, shape = "card", grid, ref } = props;
+  const { query, renderItem, header, empty, shape = "card", grid, listProps, ref } = props;
   const columns = useWide() && grid ? 2 : 1;
-  const gap: SpacingName = shape === "card" ? "md" : "none";
+  // Padding and not a gap, which the list would leave out when it stands in for items that are not drawn.
+  const cell = [shape === "card" && styles.apart, columns === 2 && styles.half];
   const more = query.isFetchNextPageError ? (
     <ErrorState error={query.error} onRetry={() => void query.fetchNextPage?.()} />
   ) : (
@@ -54,8 +57,8 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       data={query.data}
       numColumns={columns}
       keyExtractor={(item) => item.id}
-      renderItem={({ item }) => <View style={columns === 2 && styles.half}>{renderItem(item)}</View>}
-      ListHeaderComponent={header ? <Column style={gap === "none" && styles.header}>{header}</Column> : null}
+      renderItem={({ item }) => <View style={cell}>{renderItem(item)}</View>}
+      ListHeaderComponent={header ? <Column style={styles.apart}>{header}</Column> : null}
       ListEmptyComponent={
         <View>
           <QueryView query={query} skeleton={<Skeleton shape={shape} count={4} />}>
@@ -66,10 +69,12 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       ListFooterComponent={query.hasNextPage ? more : null}
       // Dropped during a fetch and then armed again, because the list reports each end only once.
       onEndReached={query.isFetching ? undefined : reachEnd}
+      onEndReachedThreshold={1}
       keyboardShouldPersistTaps="handled"
       style={styles.list}
-      contentContainerStyle={[styles.content, { gap: theme.spacing[gap] }]}
+      contentContainerStyle={styles.content}
       columnWrapperStyle={columns === 2 ? styles.pair : undefined}
+      {...listProps}
     />
   );
 }
@@ -78,7 +83,7 @@ const halfGap = theme.spacing.md / 2;
 const styles = StyleSheet.create({
   list: { marginHorizontal: -theme.spacing.lg },
   content: { paddingHorizontal: theme.spacing.lg, paddingTop: theme.spacing.xxs, paddingBottom: theme.spacing.xl },
-  header: { paddingBottom: theme.spacing.sm },
+  apart: { paddingBottom: theme.spacing.md },
   pair: { marginHorizontal: -halfGap },
   half: { width: "50%", paddingHorizontal: halfGap },
 });

@@ -3,6 +3,7 @@ import { useCallback, type ReactElement, type ReactNode, type Ref } from "react"
 import { useTranslation } from "react-i18next";
 import { Platform, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useWide } from "@/hooks/layout/useWide";
 import { setDocumentTitle } from "@/platform/documentTitle";
 import { theme } from "@/theme";
 import { BackBar } from "./BackBar";
@@ -24,6 +25,8 @@ export type ScreenProps = {
   body?: "scroll" | "list";
   /** Keeps to a reading width on tablets. For forms and single columns. */
   narrow?: boolean;
+  /** On a tablet, a short page stands in the middle. */
+  centered?: boolean;
   scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 };
@@ -38,6 +41,7 @@ function goBack(back: NonNullable<ScreenProps["back"]>): void {
 export function Screen(props: ScreenProps): ReactElement {
   const { title, overline, back, titleBelow, actions, footer, body = "scroll", narrow, scrollRef, children } = props;
   const { t } = useTranslation();
+  const wide = useWide();
   const insets = useSafeAreaInsets();
   useFocusEffect(useCallback(() => setDocumentTitle(t("common.documentTitle", { title })), [t, title]));
 
@@ -68,7 +72,7 @@ export function Screen(props: ScreenProps): ReactElement {
             ref={scrollRef}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[content, styles.scrolled]}
+            contentContainerStyle={[content, styles.scrolled, wide && props.centered && styles.centered]}
           >
             {heading}
             {children}
@@ -92,6 +96,7 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: theme.spacing.lg, paddingTop: theme.spacing.xs, gap: theme.spacing.lg },
   belowStatusBar: { paddingTop: theme.spacing.lg },
   scrolled: { flexGrow: 1, paddingBottom: theme.spacing.xl },
+  centered: { justifyContent: "center" },
   fill: { flex: 1 },
   footer: {
     maxWidth: theme.sizes.narrowPage,

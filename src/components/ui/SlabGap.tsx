@@ -22,7 +22,7 @@ const styles = StyleSheet.create({
   gap: {
     gap: GAP,
     marginHorizontal: -theme.spacing.lg,
-    marginVertical: -theme.spacing.md,
+    marginVertical: -theme.spacing.sm,
     backgroundColor: theme.colors.card,
     zIndex: -1,
   },

@@ -7,6 +7,7 @@ export * from "./ChoiceGroup";
 export * from "./ChoiceSheet";
 export * from "./Column";
 export * from "./ConfirmSheet";
+export * from "./DiscardSheet";
 export * from "./EmptyState";
 export * from "./ErrorState";
 export * from "./Field";

@@ -28,7 +28,12 @@ export function useInterestsForm(onSaved: () => void): { form: InterestsForm; su
   const initialGoals = profile.goals.length > 0 ? profile.goals : [""];
   const form = useZodForm(
     schema,
-    { ...profile, goals: initialGoals.map((text) => ({ text })) },
+    {
+      displayName: profile.displayName,
+      areaIds: profile.areaIds,
+      level: profile.level,
+      goals: initialGoals.map((text) => ({ text })),
+    },
     { areaIds: t("onboarding.areasRequired") },
   );
 

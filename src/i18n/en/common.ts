@@ -17,6 +17,12 @@ export const common = {
   loadFailed: "This could not be loaded",
   needsConnection: "This needs a connection",
   needsConnectionHint: "Your downloads and your progress still work offline.",
+  discard: {
+    title: "Discard your changes?",
+    message: "They have not been saved.",
+    confirm: "Discard",
+    keep: "Keep editing",
+  },
   counter: "{{used}} / {{max}}",
   labelled: "{{label}}: {{value}}",
   percent: "{{percent}} %",

@@ -20,10 +20,4 @@ export const onboarding = {
   addGoal: "Add a goal",
   removeGoal: "Remove goal {{number}}",
   signOut: "Sign out",
-  discard: {
-    title: "Discard your changes?",
-    message: "They have not been saved.",
-    confirm: "Discard",
-    cancel: "Keep editing",
-  },
 } as const;

@@ -8,10 +8,11 @@ export const program = {
   status: { none: "Not enrolled", active: "Enrolled", completed: "Completed" },
   closed: "This program takes no new learners.",
   withdrawn: "The school has withdrawn this program. You keep your access.",
+  about: "About this program",
   outcomes: "What you will learn",
   deadlines: "Deadlines",
   moreLessons: "Show more lessons",
   lessonStates: { inProgress: "In progress", completed: "Completed" },
   forum: "Discussion",
-  forumHint: "Ask and share in this program's forum",
+  forumHint: "Ask questions and share",
 } as const;
