@@ -2,6 +2,7 @@ import { QueryClientProvider } from "@tanstack/react-query";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { DownloadEffects } from "@/components/downloads/DownloadEffects";
+import { CommunityEffects } from "@/components/notifications/CommunityEffects";
 import { EmptyState } from "@/components/ui";
 import { auth } from "@/data/auth";
 import { useObservable } from "@/hooks/useObservable";
@@ -34,6 +35,7 @@ export function SessionGate({ children }: SessionGateProps): ReactElement | null
           <QueryClientProvider client={state.session.queries}>
             <DownloadEffects />
             {children}
+            <CommunityEffects />
           </QueryClientProvider>
         </SessionContext>
       );
