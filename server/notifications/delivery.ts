@@ -37,7 +37,7 @@ export async function deliver(
           eb.val(body).as("body"),
           eb.val(targetRoute).as("targetRoute"),
           eb.lit(0).as("read"),
-          eb.lit(now).as("sentAt"),
+          eb.cast(eb.val(now), "bigint").as("sentAt"),
         ])
         .where(PREFERENCE[category], "=", 1)
         .where(recipients)

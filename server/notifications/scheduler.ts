@@ -10,7 +10,7 @@ const BUSY_MS = 5;
 /** All of its state is in the database, so every instance runs one and any may be killed at any moment. */
 export type Scheduler = {
   start(): void;
-  /** Resolves once the batch in hand is done. */
+  /** Resolves once the round in hand is done. */
   stop(): Promise<void>;
 };
 
