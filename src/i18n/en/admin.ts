@@ -12,12 +12,6 @@ export const admin = {
   deleteNamed: "Delete {{title}}",
   deleteTitle: "Delete “{{title}}”?",
   fields: { title: "Title" },
-  discard: {
-    title: "Discard your changes?",
-    message: "They have not been saved.",
-    confirm: "Discard",
-    keep: "Keep editing",
-  },
   dates: {
     timeZone: "In this device’s time zone.",
     past: "This date has passed, so nobody will be reminded of it.",

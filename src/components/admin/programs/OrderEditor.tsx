@@ -5,12 +5,11 @@ import { useTranslation } from "react-i18next";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import type Animated from "react-native-reanimated";
 import { useAnimatedRef } from "react-native-reanimated";
-import { AlertPill, Screen, Section } from "@/components/ui";
+import { AlertPill, DiscardSheet, Screen, Section } from "@/components/ui";
 import type { Module, Package } from "@/domain/schemas/catalog";
 import { useWrite } from "@/hooks/admin/useWrite";
 import { useLeaveGuard } from "@/hooks/forms/useLeaveGuard";
 import { useErrorText } from "@/hooks/useErrorText";
-import { DiscardSheet } from "../shared/DiscardSheet";
 import { SaveButton } from "../shared/SaveButton";
 import { OrderList } from "./OrderList";
 

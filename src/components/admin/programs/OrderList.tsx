@@ -31,7 +31,7 @@ export function OrderList({ ids, titleOf, scrollRef, onChange }: OrderListProps)
       renderItem={({ item: id, index }) => (
         <Card style={styles.row}>
           <Sortable.Handle>
-            <View testID={`drag-${index}`} style={styles.handle}>
+            <View testID={`drag-${titleOf(id)}`} style={styles.handle}>
               <Icon name="drag-indicator" ink="faint" />
             </View>
           </Sortable.Handle>

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Field, FormTextField, Screen, SegmentedControl, TwoColumns } from "@/components/ui";
+import { DiscardSheet, Field, FormTextField, Screen, SegmentedControl, TwoColumns } from "@/components/ui";
 import { draftOfProgram, programDraftSchema } from "@/domain/authoringDrafts";
 import type { Program } from "@/domain/schemas/catalog";
 import { levelSchema } from "@/domain/schemas/fields";
@@ -11,7 +11,6 @@ import { useWrite } from "@/hooks/admin/useWrite";
 import { useLeaveGuard } from "@/hooks/forms/useLeaveGuard";
 import { useZodForm } from "@/hooks/forms/useZodForm";
 import { AreasField } from "../shared/AreasField";
-import { DiscardSheet } from "../shared/DiscardSheet";
 import { SaveButton } from "../shared/SaveButton";
 
 /** Without a program, it creates a draft. */

@@ -1,6 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from "react";
-import { Sheet } from "@/components/ui";
-import { DiscardSheet } from "./DiscardSheet";
+import { DiscardSheet, Sheet } from "@/components/ui";
 import { SaveButton, type SaveButtonProps } from "./SaveButton";
 
 export type FormSheetProps = SaveButtonProps & {
