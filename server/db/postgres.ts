@@ -1,5 +1,12 @@
-import { PostgresDialect, type Dialect } from "kysely";
+import { PostgresDialect, type Dialect, type PostgresPoolClient } from "kysely";
 import pg from "pg";
+import { statementNames } from "./prepared";
+
+function namingStatements(client: pg.PoolClient): PostgresPoolClient {
+  const query = (text: string, values: unknown[]): unknown =>
+    client.query({ name: statementNames.get(text), text, values });
+  return { query: query as PostgresPoolClient["query"], release: () => client.release() };
+}
 
 export function postgresDialect(connectionString: string): Dialect {
   const types = new pg.TypeOverrides();
@@ -10,5 +17,7 @@ export function postgresDialect(connectionString: string): Dialect {
   // A broken connection fails its query and leaves the pool. Unheard, its event would also end the process.
   pool.on("error", () => undefined);
   pool.on("connect", (client) => client.on("error", () => undefined));
-  return new PostgresDialect({ pool });
+  return new PostgresDialect({
+    pool: { connect: async () => namingStatements(await pool.connect()), end: () => pool.end() },
+  });
 }

@@ -5,6 +5,9 @@ class Placeholder {
   constructor(readonly name: string) {}
 }
 
+/** PostgreSQL plans a statement once per connection if it has a name. */
+export const statementNames = new Map<string, string>();
+
 const placeholders = new Proxy({}, { get: (_target, name: string) => new Placeholder(name) });
 
 /**
@@ -17,7 +20,11 @@ export function prepared<Values extends Record<string, string | number>, Result>
   const compiled = new WeakMap<Db, CompiledQuery<Result>>();
   return async (db, values) => {
     let query = compiled.get(db);
-    if (!query) compiled.set(db, (query = build(db, placeholders as Values).compile()));
+    if (!query) {
+      query = build(db, placeholders as Values).compile();
+      compiled.set(db, query);
+      if (!statementNames.has(query.sql)) statementNames.set(query.sql, `hot${statementNames.size}`);
+    }
     const parameters = query.parameters.map((value) => (value instanceof Placeholder ? values[value.name] : value));
     return (await db.executeQuery<Result>({ ...query, parameters })).rows;
   };

@@ -1,8 +1,9 @@
 import { open, type FileHandle } from "node:fs/promises";
-import type { Movie } from "mp4box";
+import type { ISOFile } from "mp4box";
 import { refuse } from "./refusals";
 
 type BoxPlace = { type: string; start: number; size: number };
+type Movie = { pictureCodecs: string[]; soundCodecs: string[]; seconds: number; lastChunkAt: number };
 
 const INDEX_BOXES = ["ftyp", "moov", "moof"];
 const MAX_INDEX_BYTES = 64_000_000;
@@ -18,15 +19,11 @@ const CODEC_NAMES: [RegExp, string][] = [
   [/^mp4v/, "MPEG-4 Part 2"],
 ];
 
-async function readAt(handle: FileHandle, start: number, length: number): Promise<Buffer> {
-  return (await handle.read(Buffer.alloc(length), 0, length, start)).buffer;
-}
-
 /** The top-level boxes. One that runs past the end shows a cut-off file. */
 async function listBoxes(handle: FileHandle, fileSize: number): Promise<BoxPlace[]> {
   const boxes: BoxPlace[] = [];
   for (let start = 0; start + 8 <= fileSize;) {
-    const header = await readAt(handle, start, 16);
+    const { buffer: header } = await handle.read(Buffer.alloc(16), 0, 16, start);
     const type = header.toString("latin1", 4, 8);
     const declared = header.readUInt32BE(0);
     const size = declared === 1 ? Number(header.readBigUInt64BE(8)) : declared || fileSize - start;
@@ -41,38 +38,82 @@ async function listBoxes(handle: FileHandle, fileSize: number): Promise<BoxPlace
   return boxes;
 }
 
-/** Parses the index alone, wherever it lies, so memory does not grow with the pictures. */
-async function readMovie(handle: FileHandle, fileSize: number): Promise<Movie> {
+type Track = ISOFile["moov"]["traks"][number];
+
+/** Reads the index alone, wherever it lies, so memory does not grow with the pictures. */
+async function readIndex(handle: FileHandle, fileSize: number): Promise<ArrayBuffer> {
   const boxes = await listBoxes(handle, fileSize);
   const index = boxes.filter((box) => INDEX_BOXES.includes(box.type));
   const endsInPictures = boxes.findLast((box) => box.type === "mdat" || box.type === "moof")?.type === "mdat";
-  if (!endsInPictures || index.reduce((sum, box) => sum + box.size, 0) > MAX_INDEX_BYTES) throw refuse.damaged("video");
+  const indexBytes = index.reduce((sum, box) => sum + box.size, 0);
+  if (!endsInPictures || indexBytes > MAX_INDEX_BYTES) throw refuse.damaged("video");
 
-  const parts: Buffer[] = [];
-  for (const box of index) parts.push(await readAt(handle, box.start, box.size));
-  const { createFile, MP4BoxBuffer } = await import("mp4box");
-  try {
-    const parser = createFile();
-    parser.onError = () => undefined;
-    parser.appendBuffer(MP4BoxBuffer.fromArrayBuffer(new Uint8Array(Buffer.concat(parts)).buffer, 0));
-    const movie = parser.getInfo();
-    const lastSamples = movie.isFragmented ? [] : parser.moov.traks.map((track) => track.samples.at(-1));
-    if (movie.hasMoov && lastSamples.every((last) => !last || last.offset + last.size <= fileSize)) return movie;
-  } catch {
-    // Whatever the parser trips over, the index is not usable.
-  }
-  throw refuse.damaged("video");
+  const bytes = new Uint8Array(indexBytes);
+  let filled = 0;
+  for (const { start, size } of index) filled += (await handle.read(bytes, filled, size, start)).bytesRead;
+  return bytes.buffer;
 }
 
-function checkCodecs(movie: Movie): void {
-  const videos = movie.tracks.filter((track) => track.video || track.track_width > 0);
-  if (!videos.some((track) => PHONE_H264.test(track.codec))) {
-    const codec = videos[0]?.codec;
-    if (!codec) throw refuse.noPicture();
-    throw refuse.videoFormat(CODEC_NAMES.find(([pattern]) => pattern.test(codec))?.[1] ?? "a codec other than H.264");
+/** A fragmented file's header covers only what precedes the fragments, so their frames are added up. */
+function fragmentedSeconds({ moov, moofs }: ISOFile, { tkhd, mdia }: Track): number {
+  const defaults = moov.mvex.trexs.find((trex) => trex.track_id === tkhd.track_id);
+  const { sample_counts, sample_deltas } = mdia.minf.stbl.stts;
+  let ticks = sample_counts.reduce((sum, count, run) => sum + count * (sample_deltas[run] ?? 0), 0);
+  for (const { tfhd, truns } of moofs.flatMap((moof) => moof.trafs)) {
+    if (tfhd.track_id !== tkhd.track_id) continue;
+    const usual = tfhd.default_sample_duration || (defaults?.default_sample_duration ?? 0);
+    for (const trun of truns)
+      ticks += trun.sample_duration.reduce((sum, each) => sum + each, 0) || trun.sample_count * usual;
   }
-  const sounds = movie.tracks.filter((track) => track.audio || track.volume > 0);
-  if (sounds.length > 0 && !sounds.some((track) => PHONE_SOUND.test(track.codec))) {
+  return ticks / mdia.mdhd.timescale;
+}
+
+function describeMovie(parsed: ISOFile): Movie {
+  const { traks, mvex, mvhd } = parsed.moov;
+  const [pictures = [], sounds = []] = ["vide", "soun"].map((kind) =>
+    traks.filter((track) => track.mdia.hdlr.handler === kind),
+  );
+  const tracks = [...pictures, ...sounds];
+  const codecOf = (track: Track): string => {
+    const [entry] = track.mdia.minf.stbl.stsd.entries;
+    return entry?.getCodec?.() ?? entry?.type ?? "";
+  };
+  return {
+    pictureCodecs: pictures.map(codecOf),
+    soundCodecs: sounds.map(codecOf),
+    // The header's duration takes trimming into account, as players do.
+    seconds: mvex
+      ? Math.max(...tracks.map((track) => fragmentedSeconds(parsed, track)))
+      : mvhd.duration / mvhd.timescale,
+    lastChunkAt: Math.max(
+      0,
+      ...tracks.map(({ mdia: { minf } }) => (minf.stbl.stco ?? minf.stbl.co64)?.chunk_offsets.at(-1) ?? 0),
+    ),
+  };
+}
+
+async function parseMovie(index: ArrayBuffer): Promise<Movie> {
+  const { createFile, Log, MP4BoxBuffer } = await import("mp4box");
+  // It would print an error for each of the harmless notes that QuickTime files carry.
+  Log.error = () => undefined;
+  try {
+    // `appendBuffer` would also make an object for every frame, which holds the thread for seconds on a long lecture.
+    const parser = createFile();
+    parser.checkBuffer(MP4BoxBuffer.fromArrayBuffer(index, 0));
+    parser.parse();
+    return describeMovie(parser);
+  } catch {
+    throw refuse.damaged("video");
+  }
+}
+
+function checkCodecs({ pictureCodecs, soundCodecs }: Movie): void {
+  const [first] = pictureCodecs;
+  if (first === undefined) throw refuse.noPicture();
+  if (!PHONE_H264.test(first)) {
+    throw refuse.videoFormat(CODEC_NAMES.find(([pattern]) => pattern.test(first))?.[1] ?? "a codec other than H.264");
+  }
+  if (soundCodecs.length > 0 && !soundCodecs.some((codec) => PHONE_SOUND.test(codec))) {
     throw refuse.videoFormat("a sound format other than AAC");
   }
 }
@@ -80,12 +121,9 @@ function checkCodecs(movie: Movie): void {
 /** The duration in seconds of an MP4 or MOV that every phone can play. Any other is refused. */
 export async function playableDuration(file: string, fileSize: number): Promise<number> {
   const handle = await open(file);
-  const movie = await readMovie(handle, fileSize).finally(() => handle.close());
+  const movie = await parseMovie(await readIndex(handle, fileSize).finally(() => handle.close()));
   checkCodecs(movie);
-  // A fragmented file's header knows no duration. Any other's takes trimming into account, as players do.
-  const seconds = movie.isFragmented
-    ? Math.max(...[...movie.videoTracks, ...movie.audioTracks].map((track) => track.samples_duration / track.timescale))
-    : movie.duration / movie.timescale;
-  if (!(seconds > 0 && Number.isFinite(seconds))) throw refuse.damaged("video");
-  return Math.round(seconds * 1000) / 1000;
+  if (!(movie.seconds > 0 && Number.isFinite(movie.seconds)) || movie.lastChunkAt >= fileSize)
+    throw refuse.damaged("video");
+  return Math.round(movie.seconds * 1000) / 1000;
 }

@@ -1,0 +1,55 @@
+import { once } from "node:events";
+import { text } from "node:stream/consumers";
+import { SMTPServer } from "smtp-server";
+import { expect, onTestFinished, test } from "vitest";
+import { createClient } from "../testing";
+import { outcome } from "../testing/suite";
+import { spawnPal } from "../testing/pal";
+
+async function startMailServer({ refuses = false } = {}) {
+  const messages = [];
+  const server = new SMTPServer({
+    disabledCommands: ["STARTTLS"],
+    disableReverseLookup: true,
+    allowInsecureAuth: true,
+    closeTimeout: 100,
+    onAuth: ({ username, password }, _session, done) =>
+      password === "p@ss:word" ? done(null, { user: username }) : done(new Error("Wrong password")),
+    async onData(stream, { envelope }, done) {
+      const raw = await text(stream);
+      const code = /^(\d{6})\r$/m.exec(raw)[1];
+      messages.push({ raw, code, from: envelope.mailFrom.address, to: envelope.rcptTo.map(({ address }) => address) });
+      done(refuses ? new Error(`Rejected: ${code}`) : null);
+    },
+  });
+  await once(server.listen(0, "127.0.0.1"), "listening");
+  onTestFinished(() => new Promise((resolve) => server.close(resolve)));
+  return { messages, url: `smtp://school:p%40ss%3Aword@127.0.0.1:${server.server.address().port}` };
+}
+
+test("a code arrives through a real SMTP server, and neither it nor the token reaches the log", async () => {
+  const mail = await startMailServer();
+  const pal = await spawnPal([], { SMTP_URL: mail.url, MAIL_FROM: "school@example.org", LOG_LEVEL: "info" });
+  const url = await pal.address();
+  const email = "learner@example.org";
+  await createClient(url).post("/auth/start", { email });
+  expect(mail.messages).toMatchObject([{ from: "school@example.org", to: [email] }]);
+
+  const { code } = mail.messages[0];
+  const { token } = await createClient(url).post("/auth/code", { email, code });
+  await createClient(url, token).get("/me");
+  await createClient(url).request("GET", "/media/lecture.mp4?link=signed-part");
+  await pal.stop();
+  expect(pal.output()).toContain('"path":"/me"');
+  for (const secret of [token, "signed-part", "p%40ss"]) expect(pal.output()).not.toContain(secret);
+  expect(pal.output()).not.toMatch(new RegExp(`(?<![\\d.])${code}(?!\\d)`));
+});
+
+test("a message that the mail server refuses is reported to the user, and logged without its code", async () => {
+  const mail = await startMailServer({ refuses: true });
+  const pal = await spawnPal([], { SMTP_URL: mail.url });
+  const answer = createClient(await pal.address()).request("POST", "/auth/start", { email: "learner@example.org" });
+  expect(await outcome(answer)).toMatch(/^502 mail_failed/);
+  await pal.stop();
+  expect(pal.output()).toContain("Rejected: [code]");
+});
