@@ -56,7 +56,7 @@ async function readIndex(handle: FileHandle, fileSize: number): Promise<ArrayBuf
 
 /** A fragmented file's header covers only what precedes the fragments, so their frames are added up. */
 function fragmentedSeconds({ moov, moofs }: ISOFile, { tkhd, mdia }: Track): number {
-  const defaults = moov.mvex.trexs.find((trex) => trex.track_id === tkhd.track_id);
+  const defaults = moov.mvex?.trexs.find((trex) => trex.track_id === tkhd.track_id);
   const { sample_counts, sample_deltas } = mdia.minf.stbl.stts;
   let ticks = sample_counts.reduce((sum, count, run) => sum + count * (sample_deltas[run] ?? 0), 0);
   for (const { tfhd, truns } of moofs.flatMap((moof) => moof.trafs)) {
