@@ -126,7 +126,7 @@ export async function buildScene(school: TestSchool): Promise<Scene> {
       "a draft's text": { text: draftText, for: ["admin"] },
       "a draft's id": { text: draft.program.id, for: ["admin"] },
       "a quiz's options": { text: answerKey, for: ["learner", "admin"] },
-      "an answer key": { text: '"correct"', for: ["learner", "admin"] },
+      "an answer key": { text: '"correct":[', for: ["learner", "admin"] },
       "a hidden post's text": { text: hiddenText, for: [] },
       "a hidden post's attachment": { text: hiddenAttachment, for: [] },
       "the learner's e-mail address": { text: learner.email, for: ["learner", "admin"] },
