@@ -1,7 +1,7 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
-import { useEffect, useRef, useState } from "react";
-import { warnBeforeClosing } from "@/platform/closeWarning";
+import { useCallback, useEffect, useRef, useState } from "react";
+import { holdBrowserExits } from "@/platform/browserExits";
 
 export type LeaveGuard = {
   /** The props of the sheet that asks. */
@@ -16,12 +16,11 @@ export function useLeaveGuard(unsaved: boolean): LeaveGuard {
   const released = useRef(false);
   const [held, setHeld] = useState<{ leave(): void }>();
 
-  usePreventRemove(unsaved, ({ data }) => {
-    const leave = (): void => navigation.dispatch(data.action);
-    if (released.current) leave();
-    else setHeld({ leave });
-  });
-  useEffect(() => (unsaved ? warnBeforeClosing() : undefined), [unsaved]);
+  const ask = useCallback((leave: () => void): void => (released.current ? leave() : setHeld({ leave })), []);
+  const release = (): void => void (released.current = true);
+
+  usePreventRemove(unsaved, ({ data }) => ask(() => navigation.dispatch(data.action)));
+  useEffect(() => (unsaved ? holdBrowserExits(ask) : undefined), [unsaved, ask]);
 
   return {
     question: {
@@ -29,9 +28,10 @@ export function useLeaveGuard(unsaved: boolean): LeaveGuard {
       onKeep: () => setHeld(undefined),
       onDiscard() {
         setHeld(undefined);
+        release();
         held?.leave();
       },
     },
-    release: () => void (released.current = true),
+    release,
   };
 }
