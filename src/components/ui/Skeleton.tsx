@@ -18,8 +18,14 @@ export function Skeleton({ shape = "card", count = 3 }: SkeletonProps): ReactEle
 
   useEffect(() => {
     if (!motion) return;
+    // As an interaction, the endless pulse would keep a list from drawing more items.
     const fade = (toValue: number): Animated.CompositeAnimation =>
-      Animated.timing(opacity, { toValue, duration: PULSE_MS, useNativeDriver: Platform.OS !== "web" });
+      Animated.timing(opacity, {
+        toValue,
+        duration: PULSE_MS,
+        isInteraction: false,
+        useNativeDriver: Platform.OS !== "web",
+      });
     const pulse = Animated.loop(Animated.sequence([fade(0.5), fade(1)]));
     pulse.start();
     return () => pulse.stop();
