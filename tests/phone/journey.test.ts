@@ -2,6 +2,8 @@ import { createHash } from "node:crypto";
 import { killApp, launchApp, signIn } from "./support/app";
 import { startSchoolProcess } from "./support/school";
 
+const HOUR_MS = 3_600_000;
+
 let school;
 
 beforeAll(async () => {
@@ -122,4 +124,19 @@ test("a locked keychain at launch signs nobody out", async () => {
   phone.keychainLocked = false;
   app.moveTo("active");
   await app.see(program.title);
+});
+
+test("a deadline's reminders are scheduled on the phone, and go with the token at Sign out", async () => {
+  const { learner, program } = await school.enrolledLearner();
+  const dueMs = Date.now() + 100 * HOUR_MS;
+  const body = { title: "Tender memo", dueAt: new Date(dueMs).toISOString() };
+  await school.adminPost({ path: `/admin/programs/${program.id}/assignments`, body });
+  const app = launchApp();
+  await signIn(app, school, learner.email);
+  const hoursBefore = () => phone.reminders.map(({ trigger }) => (dueMs - trigger.timestamp) / HOUR_MS);
+  await app.eventually(() => expect(hoursBefore()).toEqual([48, 24]));
+
+  app.router.push("/account");
+  await app.press("Sign out");
+  await app.eventually(() => expect([phone.reminders, phone.keychain.size]).toEqual([[], 0]));
 });

@@ -19,7 +19,8 @@ export function createPhone() {
       // The space is there to catch addresses that are not encoded, or encoded twice.
       phone.folder = mkdtempSync(join(tmpdir(), "pal phone "));
       for (const name of ["Documents", "Caches"]) mkdirSync(join(phone.folder, name));
-      Object.assign(phone, { network: "wifi", freeBytes: 64e9, keychainLocked: false, requests: [], shared: [] });
+      Object.assign(phone, { network: "wifi", freeBytes: 64e9, keychainLocked: false });
+      Object.assign(phone, { requests: [], shared: [], reminders: [], channels: new Set() });
     },
 
     wipe() {

@@ -20,6 +20,7 @@ export async function startSchoolProcess() {
     enrolledLearner: ask("enrolledLearner"),
     codeFor: ask("codeFor"),
     get: ask("get"),
+    adminPost: ask("adminPost"),
     async close() {
       child.disconnect();
       await ended;

@@ -11,6 +11,7 @@ const answers = {
     return enrolled;
   },
   codeFor: (email) => school.codeFor(email),
+  adminPost: ({ path, body }) => school.admin.post(path, body),
   /** As the learner who was enrolled last. */
   get: (path) => learner.get(path),
 };

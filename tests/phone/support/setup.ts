@@ -2,6 +2,7 @@ import { createHash, randomFillSync, randomUUID } from "node:crypto";
 import { readFileSync } from "node:fs";
 import { fetchModule } from "../standIns/fetch";
 import { fileSystemModule, pathOf } from "../standIns/fileSystem";
+import { notificationModules } from "../standIns/notifications";
 import { createPhone } from "../standIns/phone";
 import { asyncStorageModule, secureStoreModule } from "../standIns/storage";
 import { videoModule } from "../standIns/video";
@@ -10,6 +11,10 @@ import { videoModule } from "../standIns/video";
 const phone = (globalThis.phone = createPhone());
 
 const expoModules = {
+  ...notificationModules,
+  ExpoGo() {
+    throw new Error("This is the app's own build, not Expo Go.");
+  },
   FileSystem: fileSystemModule,
   ExpoFetchModule: fetchModule,
   ExpoSecureStore: secureStoreModule,
