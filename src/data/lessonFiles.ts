@@ -41,10 +41,10 @@ export function serverFiles(session: Session): LessonFiles {
       const [address] = await Promise.all([streamAddress(session, path), firstByte]);
       return address;
     },
-    async readText({ path }) {
+    async readText(file) {
       const decoder = new TextDecoder();
       let text = "";
-      await receiveWholeFile(link, path, (bytes) => (text += decoder.decode(bytes, { stream: true })));
+      await receiveWholeFile(link, file, (bytes) => (text += decoder.decode(bytes, { stream: true })));
       return text;
     },
     open: (file) => openServerFile(link, file),
