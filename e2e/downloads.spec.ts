@@ -5,19 +5,19 @@ import { always, inTurn, serverRefusal, startFaultyProxy, type FaultyProxy } fro
 import { lessonPath, readyVideo, watchVideo } from "./steps/lessons";
 import { test as base, expect, OFFLINE_BANNER } from "./support";
 
-const test = base.extend<{ proxy: FaultyProxy; learner: TestUser }>({
-  proxy: async ({ school }, provide) => {
-    const proxy = await startFaultyProxy(school.url);
-    await provide(proxy);
-    await proxy.close();
+const test = base.extend<{ link: FaultyProxy; learner: TestUser }>({
+  link: async ({ school }, provide) => {
+    const link = await startFaultyProxy(school.url);
+    await provide(link);
+    await link.close();
   },
   learner: async ({ school }, provide) => provide(await school.learner()),
-  device: async ({ newDevice, proxy }, provide) => provide(await newDevice({ origin: proxy.url })),
+  device: async ({ newDevice, link }, provide) => provide(await newDevice({ origin: link.url })),
 });
 
 const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name, exact: true });
 const panel = (page: Page) => page.getByTestId("package-panel");
-const mediaCalls = (proxy: FaultyProxy) => proxy.calls.filter(({ path }) => path.startsWith("/media/"));
+const mediaCalls = (link: FaultyProxy) => link.calls.filter(({ path }) => path.startsWith("/media/"));
 
 async function download(page: Page) {
   await button(page, "Download for offline").click();
@@ -38,18 +38,18 @@ function storedFiles(page: Page): Promise<string[]> {
   });
 }
 
-test("a reload in mid-download goes on by itself from the same byte", async ({ school, learner, device, proxy }) => {
+test("a reload in mid-download goes on by itself from the same byte", async ({ school, learner, device, link }) => {
   const { program, lessons } = await enrolledIn(school, learner, { lessons: [video(3_000_000)] });
-  proxy.fault = inTurn("/media/", { stallAt: 1_700_000 });
+  link.fault = inTurn("/media/", { stallAt: 1_700_000 });
   await device.signIn(learner.email);
   await device.open(`/program/${program.id}`);
   await expect(panel(device.page)).toContainText("3 MB");
-  await button(device.page, "Download for offline").click();
+  await button(device.page, "Download for offline").dblclick({ delay: 60 });
   await expect(panel(device.page)).toContainText("1.7 MB of 3 MB");
 
   await device.open("/");
-  await expect.poll(() => mediaCalls(proxy).length).toBe(2);
-  expect(mediaCalls(proxy)[1]?.from).toBeGreaterThanOrEqual(1_650_000);
+  await expect.poll(() => mediaCalls(link).length).toBe(2);
+  expect(mediaCalls(link)[1]?.from).toBeGreaterThanOrEqual(1_650_000);
   await device.open(`/program/${program.id}`);
   await expect(panel(device.page)).toContainText("Available offline");
 
@@ -63,7 +63,7 @@ test("an update in another tab leaves an open lesson playing its version", async
   school,
   learner,
   device,
-  proxy,
+  link,
 }) => {
   const { program, lessons } = await enrolledIn(school, learner, {
     lessons: [video(500_000), quizLesson()],
@@ -79,7 +79,7 @@ test("an update in another tab leaves an open lesson playing its version", async
 
   await replaceVideo(school, lessons[0]!.id, 700_000);
   const other = await device.context.newPage();
-  await other.goto(`${proxy.url}/program/${program.id}`);
+  await other.goto(`${link.url}/program/${program.id}`);
   await expect(panel(other)).toContainText(/Update available\s*700 kB/);
   await expect(other.getByText("Update available · 700 kB")).toBeVisible();
   await button(other, "Update").click();
@@ -95,7 +95,7 @@ test("an update in another tab leaves an open lesson playing its version", async
   expect(await playedBytes()).toBe(700_000);
 });
 
-test("low space brings a warning, and the learner may go on", async ({ school, learner, device, proxy }) => {
+test("low space brings a warning, and the learner may go on", async ({ school, learner, device, link }) => {
   const { program } = await enrolledIn(school, learner, { lessons: [video(2_000_000)] });
   await device.context.addInitScript(() => {
     navigator.storage.estimate = async () => ({ quota: 201_000_000, usage: 0 });
@@ -107,18 +107,18 @@ test("low space brings a warning, and the learner may go on", async ({ school, l
   await button(page, "Download for offline").click();
   await expect(page.getByRole("dialog")).toContainText("This needs 2 MB, and the device has 201 MB free.");
   await button(page, "Cancel").click();
-  expect(mediaCalls(proxy)).toEqual([]);
+  expect(mediaCalls(link)).toEqual([]);
   await button(page, "Download for offline").click();
   await button(page, "Download anyway").click();
   await expect(panel(page)).toContainText("Available offline");
 });
 
-test("a 404 makes one lesson unavailable and the others arrive", async ({ school, learner, device, proxy }) => {
+test("a 404 makes one lesson unavailable and the others arrive", async ({ school, learner, device, link }) => {
   const lost = video(100_000, "Lost");
   const { program, lessons } = await enrolledIn(school, learner, {
     lessons: [lost, video(100_000, "Kept")],
   });
-  proxy.fault = always(lessons[0]!.mediaPath!, serverRefusal(404));
+  link.fault = always(lessons[0]!.mediaPath!, serverRefusal(404));
   await device.signIn(learner.email);
   await device.open(`/program/${program.id}`);
   await button(device.page, "Download for offline").click();
@@ -131,21 +131,21 @@ test("a 404 makes one lesson unavailable and the others arrive", async ({ school
   await expect(device.page.getByText(/This lesson (isn't downloaded|is unavailable)/)).toBeVisible();
 });
 
-test("a corrupted file fails after three retries, and a retry mends it", async ({ school, learner, device, proxy }) => {
+test("a corrupted file fails after three retries, and a retry mends it", async ({ school, learner, device, link }) => {
   const { program } = await enrolledIn(school, learner, { lessons: [video(100_000)] });
-  proxy.fault = always("/media/", { flipAt: 50_000 });
+  link.fault = always("/media/", { flipAt: 50_000 });
   await device.signIn(learner.email);
   await device.open(`/program/${program.id}`);
   await button(device.page, "Download for offline").click();
 
   await expect(button(device.page, /^Lecture/)).toContainText("Download failed – retry", { timeout: 60_000 });
-  expect(mediaCalls(proxy)).toHaveLength(4);
-  proxy.fault = () => undefined;
+  expect(mediaCalls(link)).toHaveLength(4);
+  link.fault = () => undefined;
   await button(device.page, "Download failed – retry").click();
   await expect(panel(device.page)).toContainText("Available offline");
 });
 
-test("Downloads pauses, resumes and deletes, and asks first", async ({ school, learner, device, proxy }) => {
+test("Downloads pauses, resumes and deletes, and asks first", async ({ school, learner, device, link }) => {
   const enrol = async (title: string, size: number) =>
     (await enrolledIn(school, learner, { title, lessons: [video(size)] })).program;
   const [ethics, budgets] = [await enrol("Ethics", 1_000_000), await enrol("Budgets", 2_000_000)];
@@ -153,7 +153,7 @@ test("Downloads pauses, resumes and deletes, and asks first", async ({ school, l
   await device.open(`/program/${ethics.id}`);
   const { page } = device;
   await download(page);
-  proxy.fault = inTurn("/media/", { stallAt: 500_000 });
+  link.fault = inTurn("/media/", { stallAt: 500_000 });
   await device.open(`/program/${budgets.id}`);
   await button(page, "Download for offline").click();
   await expect(panel(page)).toContainText("500 kB of 2 MB");
@@ -180,7 +180,7 @@ test("Downloads pauses, resumes and deletes, and asks first", async ({ school, l
   await expect.poll(() => storedFiles(page)).toEqual([]);
 });
 
-test("a cellular link holds back media until one tap allows it", async ({ school, learner, device, proxy }) => {
+test("a cellular link holds back media until one tap allows it", async ({ school, learner, device, link }) => {
   const { program } = await enrolledIn(school, learner, { lessons: [video(100_000)] });
   await device.context.addInitScript(() => {
     Object.defineProperty(navigator, "connection", { value: Object.assign(new EventTarget(), { type: "cellular" }) });
@@ -189,7 +189,7 @@ test("a cellular link holds back media until one tap allows it", async ({ school
   await device.open(`/program/${program.id}`);
   await button(device.page, "Download for offline").click();
   await expect(panel(device.page)).toContainText("Waiting for Wi-Fi");
-  expect(mediaCalls(proxy)).toEqual([]);
+  expect(mediaCalls(link)).toEqual([]);
   await button(device.page, "Use mobile data").click();
   await expect(panel(device.page)).toContainText("Available offline");
 });

@@ -13,8 +13,12 @@ export function PackageProgress({ item }: PackageProgressProps): ReactElement {
   const hint = hintFor(t, item.status);
   return (
     <>
-      {statusLooks[item.status].underWay && item.totalBytes > 0 && (
-        <ProgressBar label={bytesDone(t, item)} percent={(item.doneBytes / item.totalBytes) * 100} />
+      {/* There from the first moment, so that a double tap on Download meets the bar and not Cancel. */}
+      {statusLooks[item.status].underWay && (
+        <ProgressBar
+          label={item.totalBytes > 0 ? bytesDone(t, item) : t("downloads.preparing")}
+          percent={(item.doneBytes / item.totalBytes) * 100}
+        />
       )}
       {!!hint && (
         <Text variant="detail" ink="secondary">

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Badge, Button, Column, ListRow, Row, SwipeToDelete } from "@/components/ui";
+import { Badge, Button, Card, Column, ListRow, Row, SwipeToDelete } from "@/components/ui";
 import { usePackageActions } from "@/hooks/downloads/usePackageActions";
 import { formatBytes, joinFacts } from "@/i18n/format";
 import type { PackageDownload } from "@/offline/packages";
@@ -20,25 +20,27 @@ export function PackageRow({ item, onDelete }: PackageRowProps): ReactElement {
   const deleteLabel = t("downloads.remove.named", { title });
 
   return (
-    <Column gap="sm" role="group" aria-label={title} testID="package-row">
+    <Column role="group" aria-label={title}>
       <SwipeToDelete onDelete={onDelete}>
-        <ListRow
-          icon={icon}
-          title={title}
-          detail={joinFacts(formatBytes(item.diskBytes), lessonsSaved(t, item))}
-          onPress={() => router.push(`/program/${programId}`)}
-          trailing={<Button iconOnly icon="delete-outline" label={deleteLabel} onPress={onDelete} />}
-        >
-          <Row wrap gap="xs">
-            {status !== "updateAvailable" && (
-              <Badge label={packageHeadline(t, item)} tone={status === "done" ? "success" : tone} />
-            )}
-            {updateBytes !== null && <Badge label={updateLine(t, updateBytes)} tone="accent" />}
-          </Row>
-        </ListRow>
+        <Card>
+          <ListRow
+            icon={icon}
+            title={title}
+            detail={joinFacts(formatBytes(item.diskBytes), lessonsSaved(t, item))}
+            onPress={() => router.push(`/program/${programId}`)}
+            trailing={<Button iconOnly icon="delete-outline" label={deleteLabel} onPress={onDelete} />}
+          >
+            <Row wrap gap="xs">
+              {status !== "updateAvailable" && (
+                <Badge label={packageHeadline(t, item)} tone={status === "done" ? "success" : tone} />
+              )}
+              {updateBytes !== null && <Badge label={updateLine(t, updateBytes)} tone="accent" />}
+            </Row>
+          </ListRow>
+          <PackageProgress item={item} />
+          <PackageButtons actions={actions} item={item} />
+        </Card>
       </SwipeToDelete>
-      <PackageProgress item={item} />
-      <PackageButtons actions={actions} item={item} />
     </Column>
   );
 }
