@@ -1,48 +1,37 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ConnectionNeeded } from "@/components/forums/ConnectionNeeded";
-import { InboxRow } from "@/components/notifications/InboxRow";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { InboxList } from "@/components/notifications/InboxList";
 import { NotificationSwitches } from "@/components/notifications/NotificationSwitches";
 import { PermissionHint } from "@/components/notifications/PermissionHint";
-import { AlertPill, Button, EmptyState, PagedList, Screen, Section, TwoColumns } from "@/components/ui";
-import { useInbox } from "@/hooks/notifications/useInbox";
-import { useErrorText } from "@/hooks/useErrorText";
+import { Column, Screen } from "@/components/ui";
+import { useWide } from "@/hooks/layout/useWide";
+import { theme } from "@/theme";
 
 export default function InboxScreen(): ReactElement {
   const { t } = useTranslation();
-  const errorText = useErrorText();
-  const { items, markRead, open } = useInbox();
-
-  const markAll = items.data?.some((item) => !item.read) && (
-    <Button compact variant="quiet" label={t("notifications.markAllRead")} onPress={() => markRead.mutate(undefined)} />
-  );
-  const header = (
-    <>
-      <TwoColumns gap="md" first={<NotificationSwitches />} second={<PermissionHint />} />
-      <Section title={t("notifications.inbox")} action={markAll}>
-        {items.data && <ConnectionNeeded message={t("notifications.offline")} />}
-        {markRead.error && <AlertPill tone="danger" message={errorText(markRead.error)} />}
-      </Section>
-    </>
-  );
-  const empty = (
-    <EmptyState
-      icon="notifications-none"
-      title={t("notifications.emptyTitle")}
-      message={t("notifications.emptyText")}
-    />
+  const wide = useWide();
+  const settings = (
+    <Column>
+      <NotificationSwitches />
+      <PermissionHint />
+    </Column>
   );
 
   return (
     <Screen body="list" title={t("notifications.title")}>
-      <PagedList
-        grid
-        shape="row"
-        query={items}
-        header={header}
-        empty={empty}
-        renderItem={(item) => <InboxRow item={item} onOpen={open} />}
-      />
+      <View style={styles.columns}>
+        <View style={styles.inbox}>
+          <InboxList above={!wide && settings} />
+        </View>
+        {wide && <ScrollView style={styles.settings}>{settings}</ScrollView>}
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: "row", gap: theme.spacing.xl },
+  inbox: { flex: 3 },
+  settings: { flexGrow: 2, flexBasis: 0 },
+});

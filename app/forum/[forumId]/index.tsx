@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ConnectionNeeded } from "@/components/forums/ConnectionNeeded";
 import { ThreadCard } from "@/components/forums/ThreadCard";
-import { Button, EmptyState, PagedList, Screen } from "@/components/ui";
+import { Button, EmptyState, PagedList, Screen, Text } from "@/components/ui";
 import type { Forum, Thread } from "@/domain/schemas/forums";
 import { useForumWords } from "@/hooks/forums/useForumWords";
 import { useServerData } from "@/hooks/useServerData";
@@ -20,18 +20,22 @@ export default function ForumScreen(): ReactElement {
   const start = forum && (
     <Button icon="add" label={t("forums.newThread")} onPress={() => router.push(`/forum/${forum.id}/new`)} />
   );
-  return (
-    <Screen
-      titleBelow
-      body="list"
-      back="/discussions"
-      title={forum ? titleOf(forum) : t("forums.forum")}
-      footer={start}
-    >
+  // In the list, so that a long title in large text scrolls away.
+  const header = forum && (
+    <>
+      <Text variant="cardTitle" heading={2}>
+        {titleOf(forum)}
+      </Text>
       {threads.data && <ConnectionNeeded message={t("forums.offline")} />}
+    </>
+  );
+
+  return (
+    <Screen body="list" back="/discussions" title={t("forums.forum")} footer={start}>
       <PagedList
         grid
         query={threads}
+        header={header}
         empty={<EmptyState icon="forum" title={t("forums.noThreads")} message={t("forums.noThreadsHint")} />}
         renderItem={(thread) => <ThreadCard thread={thread} />}
       />

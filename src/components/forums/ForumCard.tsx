@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { Card, Column, Icon, Row, Text, Thumbnail } from "@/components/ui";
 import type { Forum } from "@/domain/schemas/forums";
 import { useForumWords } from "@/hooks/forums/useForumWords";
@@ -13,7 +14,7 @@ export function ForumCard({ forum }: ForumCardProps): ReactElement {
   const { titleOf } = useForumWords();
   const { id, programId, lastPostAt } = forum;
   return (
-    <Card hero={!programId} onPress={() => router.push(`/forum/${id}`)}>
+    <Card style={styles.card} hero={!programId} onPress={() => router.push(`/forum/${id}`)}>
       <Row gap="md">
         <Thumbnail icon={programId ? "school" : "forum"} />
         <Column gap="xxs" grow>
@@ -29,3 +30,5 @@ export function ForumCard({ forum }: ForumCardProps): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { flexGrow: 1, justifyContent: "center" } });

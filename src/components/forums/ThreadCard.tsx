@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { Card, Column, Row, Text } from "@/components/ui";
 import type { Thread } from "@/domain/schemas/forums";
 import { useForumWords } from "@/hooks/forums/useForumWords";
@@ -13,7 +14,7 @@ export function ThreadCard({ thread }: ThreadCardProps): ReactElement {
   const { t } = useTranslation();
   const { authorOf } = useForumWords();
   return (
-    <Card onPress={() => router.push(`/thread/${thread.id}`)}>
+    <Card style={styles.card} onPress={() => router.push(`/thread/${thread.id}`)}>
       <Column gap="xs">
         <Text variant="section">{thread.title}</Text>
         <Text variant="detail" ink="secondary">
@@ -29,3 +30,5 @@ export function ThreadCard({ thread }: ThreadCardProps): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { flexGrow: 1, justifyContent: "space-between" } });

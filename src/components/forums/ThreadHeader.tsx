@@ -1,3 +1,4 @@
+import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AlertPill, Button, Row, Text } from "@/components/ui";
@@ -7,7 +8,6 @@ import type { Thread } from "@/domain/schemas/forums";
 import { useErrorText } from "@/hooks/useErrorText";
 import { useProfile } from "@/hooks/useProfile";
 import { useSession } from "@/hooks/useSession";
-import { useMutation } from "@tanstack/react-query";
 import { ConnectionNeeded } from "./ConnectionNeeded";
 import { ThreadBadges } from "./ThreadBadges";
 

@@ -33,7 +33,6 @@ export const forums = {
   },
   order: { label: "Order of posts", oldest: "Oldest first", newest: "Newest first" },
   arrived: "New reply from {{name}}",
-  showArrived: "Show",
   composer: {
     title: "Title",
     body: "Message",

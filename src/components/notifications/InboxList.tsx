@@ -1,0 +1,45 @@
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ConnectionNeeded } from "@/components/forums/ConnectionNeeded";
+import { AlertPill, Button, EmptyState, PagedList, Section } from "@/components/ui";
+import { useInbox } from "@/hooks/notifications/useInbox";
+import { useErrorText } from "@/hooks/useErrorText";
+import { InboxRow } from "./InboxRow";
+
+export type InboxListProps = { above: ReactNode };
+
+export function InboxList({ above }: InboxListProps): ReactElement {
+  const { t } = useTranslation();
+  const errorText = useErrorText();
+  const { items, markRead, open } = useInbox();
+
+  const markAll = items.data?.some((item) => !item.read) && (
+    <Button compact variant="quiet" label={t("notifications.markAllRead")} onPress={() => markRead.mutate(undefined)} />
+  );
+  const header = (
+    <>
+      {above}
+      <Section title={t("notifications.inbox")} action={markAll}>
+        {items.data && <ConnectionNeeded message={t("notifications.offline")} />}
+        {markRead.error && <AlertPill tone="danger" message={errorText(markRead.error)} />}
+      </Section>
+    </>
+  );
+  const empty = (
+    <EmptyState
+      icon="notifications-none"
+      title={t("notifications.emptyTitle")}
+      message={t("notifications.emptyText")}
+    />
+  );
+
+  return (
+    <PagedList
+      shape="row"
+      query={items}
+      header={header}
+      empty={empty}
+      renderItem={(item) => <InboxRow item={item} onOpen={open} />}
+    />
+  );
+}
