@@ -116,6 +116,17 @@ test("a streamed video earns nothing by seeking, is saved on going to the backgr
   await app.eventually(async () => expect(await serverRow(video)).toMatchObject({ positionSec: 17 }));
 });
 
+test("time in fullscreen counts, although Android then reports the background", async () => {
+  const { app, lessons } = await signedIn();
+  app.router.push(lessonPath(lessons[0]));
+  const player = await readyPlayer(app);
+  if (phone.android) app.moveTo("background");
+  player.playbackRate = 0.1;
+  player.playTo(10);
+  app.moveTo("active");
+  await app.eventually(async () => expect((await serverRow(lessons[0])).timeSpentSec).toBeGreaterThanOrEqual(99));
+});
+
 test("a locked keychain at launch signs nobody out", async () => {
   const { program } = await signedIn();
   phone.keychainLocked = true;

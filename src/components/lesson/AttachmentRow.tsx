@@ -13,7 +13,7 @@ export type AttachmentRowProps = { file: MediaFile; files: LessonFiles };
 export function AttachmentRow({ file, files }: AttachmentRowProps): ReactElement {
   const { t } = useTranslation();
   const errorText = useErrorText();
-  const { mutate, isPending, error } = useMutation({ mutationFn: () => files.open(file), networkMode: "always" });
+  const { mutate, isPending, error } = useMutation({ mutationFn: () => files.open(file) });
   const missing = error instanceof ServerError && error.status === 404;
   return (
     <>

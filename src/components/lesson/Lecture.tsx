@@ -64,6 +64,8 @@ export function Lecture({ lesson, files, startSec = 0, onPlayback }: LectureProp
 const styles = StyleSheet.create({
   stage: {
     aspectRatio: 16 / 9,
+    borderWidth: theme.sizes.line,
+    borderColor: theme.colors.track,
     borderRadius: theme.radius.control,
     overflow: "hidden",
     backgroundColor: theme.colors.text,

@@ -6,6 +6,7 @@ import type { PackagedLesson } from "@/domain/schemas/catalog";
 import { useSession } from "@/hooks/useSession";
 import { CaseStudy } from "./CaseStudy";
 import { Lecture } from "./Lecture";
+import { LessonText } from "./LessonText";
 import { QuizPreview } from "./QuizPreview";
 import { Simulation } from "./Simulation";
 
@@ -22,7 +23,12 @@ export function LessonPreview({ lesson }: LessonPreviewProps): ReactElement {
 
   if (type === "video") return <Lecture lesson={lesson} files={files} />;
   if (type === "quiz" && questions && quizSettings) {
-    return <QuizPreview key={run} quiz={{ questions, quizSettings }} onRestart={() => setRun(run + 1)} />;
+    return (
+      <>
+        <LessonText text={lesson.body} />
+        <QuizPreview key={run} quiz={{ questions, quizSettings }} onRestart={() => setRun(run + 1)} />
+      </>
+    );
   }
   if (type !== "simulation") return <CaseStudy lesson={lesson} files={files} />;
   return (

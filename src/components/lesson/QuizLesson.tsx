@@ -21,21 +21,20 @@ export function QuizLesson({ lesson }: LessonContent): ReactElement {
     return <QuizAttempt lesson={lesson} standing={standing} onSubmitted={() => setRetrying(false)} />;
   }
 
+  const retry = !locked && (
+    <Button variant={passed ? "quiet" : "primary"} label={t("lesson.quiz.retry")} onPress={() => setRetrying(true)} />
+  );
+
   // The buttons stay out of the footer, where the second tap of a double tap on "Submit" would land.
   return (
     <LessonFrame lesson={lesson}>
       <QuizResult scores={attempts} passPercent={lesson.quizSettings?.passPercent} attemptsLeft={attemptsLeft} />
-      {!locked && (
-        <Button
-          variant={passed ? "quiet" : "primary"}
-          label={t("lesson.quiz.retry")}
-          onPress={() => setRetrying(true)}
-        />
-      )}
+      {!passed && retry}
       <Completion
         missing={t(locked ? "lesson.missing.attempts" : "lesson.missing.quiz")}
         justFinished={!passedBefore}
       />
+      {passed && retry}
     </LessonFrame>
   );
 }

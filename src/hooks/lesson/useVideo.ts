@@ -23,32 +23,38 @@ export type Video = Loaded<VideoAddress> & {
  */
 export function useVideo(files: LessonFiles, file: MediaFile, startSec: number): Video {
   const address = useLoaded(useCallback(() => files.videoAddress(file), [files, file]));
-  const { reload: reloadAddress } = address;
   const [waiting, setWaiting] = useState(false);
   const [unplayable, setUnplayable] = useState(false);
+  const [stalledBy, setStalledBy] = useState<unknown>();
   const positionSec = useRef<number>(undefined);
   const failedAtSec = useRef(-Infinity);
 
-  const onError = useCallback((): void => {
+  function onError(): void {
     setWaiting(false);
     const atSec = positionSec.current ?? 0;
-    if (Math.abs(atSec - failedAtSec.current) > SAME_PLACE_SEC) reloadAddress();
+    if (Math.abs(atSec - failedAtSec.current) > SAME_PLACE_SEC) address.reload();
     else setUnplayable(true);
     failedAtSec.current = atSec;
-  }, [reloadAddress]);
+  }
 
   useEffect(() => {
     if (!waiting) return;
     let ended = false;
-    const timer = setInterval(() => files.videoAddress(file).catch(() => ended || onError()), SILENCE_MS);
+    function giveUp(error: unknown): void {
+      if (ended) return;
+      setWaiting(false);
+      setStalledBy(error);
+    }
+    const timer = setInterval(() => files.videoAddress(file).catch(giveUp), SILENCE_MS);
     return () => {
       ended = true;
       clearInterval(timer);
     };
-  }, [waiting, files, file, onError]);
+  }, [waiting, files, file]);
 
   return {
     ...address,
+    error: address.error ?? stalledBy,
     unplayable,
     onError,
     onWaiting: setWaiting,
@@ -58,7 +64,8 @@ export function useVideo(files: LessonFiles, file: MediaFile, startSec: number):
     },
     reload() {
       setUnplayable(false);
-      reloadAddress();
+      setStalledBy(undefined);
+      address.reload();
     },
   };
 }

@@ -1,5 +1,6 @@
 import type { VideoPlayer, VideoPlayerStatus, VideoView } from "expo-video";
-import { AppState } from "react-native";
+import { AppState, Platform } from "react-native";
+import { fullscreenBeats } from "./fullscreenBeats";
 import { createPlaybackMeter } from "./playbackMeter";
 import type { Playback } from "./types";
 
@@ -38,9 +39,16 @@ export function followPlayer(player: VideoPlayer, view: VideoView, listener: () 
     read();
   }
 
+  function update(): void {
+    // The player pauses when the app really goes to the background.
+    const fullscreen = Platform.OS === "android" && AppState.currentState === "background" && player.playing;
+    if (fullscreen) fullscreenBeats.set(fullscreenBeats.get() + 1);
+    report(false);
+  }
+
   const subscriptions = [
     player.addListener("statusChange", ({ status }) => followStatus(status)),
-    player.addListener("timeUpdate", () => report(false)),
+    player.addListener("timeUpdate", update),
     player.addListener("playbackRateChange", () => report(false)),
     player.addListener("playingChange", ({ isPlaying }) => report(!isPlaying)),
     player.addListener("playToEnd", () => report(true)),

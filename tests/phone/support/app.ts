@@ -56,6 +56,7 @@ export function launchApp(location = "/") {
       return box;
     },
     moveTo(state) {
+      AppState.currentState = state;
       for (const [event, listener] of AppState.addEventListener.mock.calls) if (event === "change") listener(state);
     },
   });
