@@ -5,7 +5,7 @@ import { DeleteAccount } from "@/components/account/DeleteAccount";
 import { IdentityCard } from "@/components/account/IdentityCard";
 import { PasskeySection } from "@/components/account/PasskeySection";
 import { SignOut } from "@/components/account/SignOut";
-import { Column, ListRow, Screen, Section, TwoColumns } from "@/components/ui";
+import { ListRow, Screen, Section, TwoColumns } from "@/components/ui";
 
 export default function AccountScreen(): ReactElement {
   const { t } = useTranslation();
@@ -24,11 +24,11 @@ export default function AccountScreen(): ReactElement {
           detail={t("account.downloadsHint")}
           onPress={() => router.push("/downloads")}
         />
-      </Section>
-      <Column>
         <SignOut />
+      </Section>
+      <Section title={t("account.deletion.section")}>
         <DeleteAccount />
-      </Column>
+      </Section>
     </>
   );
   return (

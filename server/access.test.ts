@@ -7,7 +7,7 @@ import { everyRow } from "./testing/everyRow";
 
 const ROLES = ["nobody", "learner", "otherLearner", "admin"];
 const registered = new Set();
-let school, sharedScene;
+let school, unspentScene;
 
 function noteRoutes({ fastify }) {
   fastify.addHook("onRoute", ({ method, url }) => {
@@ -25,7 +25,6 @@ beforeAll(async () => {
     ANDROID_CERT_SHA256: Array(32).fill("FB").join(":"),
   });
   unsubscribe("fastify.initialization", noteRoutes);
-  sharedScene = await buildScene(school);
 });
 afterAll(() => school.close());
 
@@ -55,20 +54,21 @@ test("no route is missing from the table, and no row outlives its route", () => 
 });
 
 test("each secret shows somewhere to those who may see it, so the search for leaks is not blind", async () => {
+  const scene = (unspentScene ??= await buildScene(school));
   const seen = new Set();
   for (const access of accessTable.filter(isRead)) {
-    for (const role of ROLES)
-      secretsIn(await call(access, sharedScene, role), sharedScene).forEach((name) => seen.add(name));
+    for (const role of ROLES) secretsIn(await call(access, scene, role), scene).forEach((name) => seen.add(name));
   }
-  const shown = Object.keys(sharedScene.secrets).filter((name) => sharedScene.secrets[name].for.length > 0);
+  const shown = Object.keys(scene.secrets).filter((name) => scene.secrets[name].for.length > 0);
   expect([...seen].sort()).toEqual(shown.sort());
 });
 
-// Reads go first: they share a scene, which must still be on the first page of every list.
+// Reads go first, while their scene is on the first page of every list.
 const rows = [...accessTable.filter(isRead), ...accessTable.filter((access) => !isRead(access))];
 
 test.each(rows.map((access) => [nameOf(access), access]))("%s", async (_name, access) => {
-  const scene = isRead(access) ? sharedScene : await buildScene(school);
+  const scene = (unspentScene ??= await buildScene(school));
+  if (access.spendsScene || access.route.startsWith("DELETE ")) unspentScene = undefined;
   const expected = Object.fromEntries(ROLES.map((role, index) => [role, access.statuses[index]]));
 
   async function check(role) {

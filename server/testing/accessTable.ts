@@ -19,6 +19,8 @@ export type Access = {
   file?: keyof Scene["files"];
   query?: string;
   body?: object | ((scene: Scene, caller: Caller) => object | Promise<object>);
+  /** It changes who the callers are, as every DELETE is taken to, so the next row gets a new scene. */
+  spendsScene?: boolean;
   /** For a request that is not plain JSON. */
   send?(scene: Scene, caller: Caller): Promise<Outcome>;
 };
@@ -91,7 +93,7 @@ export const accessTable: Access[] = [
   row("POST /auth/code", anyone(), { body: codeBody }),
   row("POST /auth/passkey/options", anyone()),
   row("POST /auth/passkey", anyone(400), { body: passkeyProof }),
-  row("POST /auth/sign-out", signedIn(204)),
+  row("POST /auth/sign-out", signedIn(204), { spendsScene: true }),
   row("GET /me", signedIn()),
   row("PATCH /me", signedIn(), { body: { level: "advanced" } }),
   row("DELETE /me", signedIn()),
@@ -109,7 +111,11 @@ export const accessTable: Access[] = [
   row("GET /programs/:id/package", ADMINS_IN_SECRET, { id: "draft" }),
   row("GET /recommendations", signedIn()),
   row("GET /agenda", signedIn()),
-  row("POST /enrollments", signedIn(), { id: "program", body: ({ ids }) => ({ programId: ids.program }) }),
+  row("POST /enrollments", signedIn(), {
+    id: "program",
+    spendsScene: true,
+    body: ({ ids }) => ({ programId: ids.program }),
+  }),
   row("POST /enrollments", [401, 404, 404, 409], { id: "draft", body: ({ ids }) => ({ programId: ids.draft }) }),
   row("DELETE /enrollments/:id", OWNER, { id: "unstartedEnrollment" }),
 
@@ -186,5 +192,5 @@ export const accessTable: Access[] = [
   row("GET /admin/enrollments/:id", ADMINS, { id: "enrollment" }),
   row("POST /admin/enrollments/:id/certificate", ADMINS, { id: "unstartedEnrollment" }),
   row("GET /admin/users", ADMINS),
-  row("PATCH /admin/users/:id", ADMINS, { id: "learner", body: { role: "admin" } }),
+  row("PATCH /admin/users/:id", ADMINS, { id: "learner", spendsScene: true, body: { role: "admin" } }),
 ];

@@ -45,6 +45,7 @@ export const account = {
     stay: "Stay signed in",
   },
   deletion: {
+    section: "Leaving the school",
     action: "Delete account",
     title: "Delete your account?",
     message:
