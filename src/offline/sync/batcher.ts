@@ -13,7 +13,7 @@ export type Batcher = {
   waiting(records: Records): Outgoing[];
   /** Takes the next batch off the front of `queue`. */
   take(queue: Outgoing[]): Outgoing[];
-  succeeded(): void;
+  succeeded(itemsLeft: number): void;
   failed(batch: Outgoing[], serverAnswers: boolean): void;
 };
 
@@ -28,12 +28,15 @@ export function keyOf({ kind, id }: { kind: string; id: string }): string {
   return `${kind}/${id}`;
 }
 
+/** Doubling after every success would make every second request fail on a slow link. */
+const SUCCESSES_TO_GROW = 4;
 const ENVELOPE_BYTES = JSON.stringify(uploadOf([])).length;
 
 /** Decides what goes into each request, so that neither a slow link, a strict proxy nor one bad item jams the queue. */
 export function createBatcher(): Batcher {
   const encoder = new TextEncoder();
   let maxItems: number = limits.uploadItems;
+  let successes = 0;
   let outageSeen = false;
   /** Items that failed on their own, the latest last. They go behind the rest, one to a request. */
   const suspects = new Set<string>();
@@ -68,12 +71,15 @@ export function createBatcher(): Batcher {
       return queue.splice(0, count);
     },
 
-    succeeded() {
+    succeeded(itemsLeft) {
       outageSeen = false;
-      maxItems = Math.min(limits.uploadItems, maxItems * 2);
+      successes += 1;
+      if (itemsLeft === 0) maxItems = limits.uploadItems;
+      else if (successes % SUCCESSES_TO_GROW === 0) maxItems = Math.min(limits.uploadItems, maxItems * 2);
     },
 
     failed(batch, serverAnswers) {
+      successes = 0;
       // Losing the connection says nothing about the batch, unless it happens again before any gets through.
       if (!serverAnswers && !outageSeen) return void (outageSeen = true);
       if (batch.length > 1) return void (maxItems = Math.floor(batch.length / 2));

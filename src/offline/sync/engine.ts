@@ -46,10 +46,13 @@ export function createSyncEngine(ports: SyncPorts): SyncEngine {
     readWanted = false;
     state.set({ ...state.get(), syncing: true });
 
+    const waitingBefore = countWaiting(state.get());
     const outcome = await round(full);
     readWanted ||= full && !outcome.read;
-    failures = outcome.failure ? failures + 1 : 0;
+    // A round that shortened the queue starts the backoff afresh, even if it then failed.
+    if (!outcome.failure || countWaiting(state.get()) < waitingBefore) failures = 0;
     if (outcome.failure) {
+      failures += 1;
       const asked = outcome.failure instanceof ServerError ? (outcome.failure.retryAfterMs ?? 0) : 0;
       runAfter(Math.max(backoffMs(failures, random), Math.min(asked, LONGEST_RETRY_AFTER_MS)));
     }

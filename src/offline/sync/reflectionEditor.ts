@@ -52,10 +52,10 @@ export function createReflectionEditor(engine: SyncEngine, lesson: LessonRef): R
     if (next.text !== before.text || next.others !== before.others || "status" in change) view.set(next);
   }
 
-  /** Also stores a text that was saved and has since been replaced elsewhere: the learner still sees it as theirs. */
-  async function storeBox(): Promise<void> {
+  /** With `again`, an unchanged text is written too, as an edit that no discard made elsewhere has seen. */
+  async function storeBox(again = false): Promise<void> {
     const text = storableText(view.get().text);
-    if (text === base.text && (text === "" || isHeld(text))) return;
+    if (text === base.text && (text === "" || (isHeld(text) && !again))) return;
     const typedInto = isHeld(base.text) ? copiesOf(base.text, held()).seen : base.seen;
     writing = text;
     try {
@@ -89,7 +89,12 @@ export function createReflectionEditor(engine: SyncEngine, lesson: LessonRef): R
       return afterStoringBox();
     },
     retry: () => afterStoringBox(),
-    discard: (other) => afterStoringBox(() => engine.saveReflection(lesson, "", other.seen)),
+    discard: (other) =>
+      afterStoringBox(async () => {
+        // Two devices that each discard the other's text would otherwise be left with none.
+        await storeBox(true);
+        await engine.saveReflection(lesson, "", other.seen);
+      }),
     switchTo: (other) =>
       afterStoringBox(() => {
         base = other;

@@ -27,10 +27,10 @@ export function createRound(
     if (etag()) await ledger.update("marks", "last", (mark) => ({ ...mark, etag: undefined }));
   }
 
-  async function send(batch: Outgoing[]): Promise<Receipt> {
+  async function send(batch: Outgoing[], itemsLeft: number): Promise<Receipt> {
     try {
       const receipt = await link.json<Receipt>("/progress", { method: "PUT", body: uploadOf(batch), signal });
-      batcher.succeeded();
+      batcher.succeeded(itemsLeft);
       return receipt;
     } catch (error) {
       batcher.failed(batch, !(error instanceof NoAnswerError) || (await link.probe()));
@@ -56,7 +56,7 @@ export function createRound(
     try {
       while (queue.length > 0) {
         const batch = batcher.take(queue);
-        const receipt = await send(batch);
+        const receipt = await send(batch, queue.length);
         surprised ||= receipt.results.some(({ status }) => status === "refused");
         // A full disk must not keep the later batches from the server, where they are safe.
         await forgetEtag()

@@ -29,6 +29,8 @@ export type Device = {
   goOffline(): void;
   /** Heals the link and gives the hint that the system's network monitor would. */
   goOnline(): Promise<void>;
+  /** A tab that has not started, for setting its faults first. */
+  prepareTab(): Tab;
   /** A second tab beside the first. */
   openAnotherTab(): Promise<Tab>;
   /** Kills the app and starts it again. */
@@ -38,7 +40,7 @@ export type Device = {
 };
 
 /** Signs `email` in on a new device. */
-export async function startDevice(school: TestSchool, email: string): Promise<Device> {
+export async function startDevice(school: TestSchool, email: string, { offline = false } = {}): Promise<Device> {
   const random = seededRandom(randomUUID());
   const inFlight = new Set<Promise<unknown>>();
 
@@ -58,7 +60,7 @@ export async function startDevice(school: TestSchool, email: string): Promise<De
     return device.network ? device.network(request, pass) : pass();
   }
 
-  async function launch(tab = openTab({ ...device, carry, random })): Promise<Tab> {
+  async function launch(tab = device.prepareTab()): Promise<Tab> {
     await tab.engine.start();
     await settle();
     return tab;
@@ -75,7 +77,7 @@ export async function startDevice(school: TestSchool, email: string): Promise<De
       return device.engine.state.get();
     },
     log: [],
-    network: undefined,
+    network: offline ? dropped : undefined,
     uploads: () => device.log.flatMap(({ method, body }) => (method === "PUT" && body ? [JSON.parse(body)] : [])),
     settle,
     goOffline: () => void (device.network = dropped),
@@ -85,6 +87,7 @@ export async function startDevice(school: TestSchool, email: string): Promise<De
       await device.engine.syncNow();
       await settle();
     },
+    prepareTab: () => openTab({ ...device, carry, random }),
     openAnotherTab: () => launch(),
     async restart() {
       device.tab.store.kill();
@@ -98,4 +101,21 @@ export async function startDevice(school: TestSchool, email: string): Promise<De
   };
   await launch(device.tab);
   return device;
+}
+
+/** Lets the next upload reach the server, and holds back its reply until the returned function is called. */
+export function holdNextReply(device: Device): () => Promise<void> {
+  let release = (): void => {};
+  const released = new Promise<void>((resolve) => (release = resolve));
+  device.network = async ({ method }, pass) => {
+    if (method !== "PUT") return pass();
+    device.network = undefined;
+    const reply = await pass();
+    await released;
+    return reply;
+  };
+  return () => {
+    release();
+    return device.settle();
+  };
 }
