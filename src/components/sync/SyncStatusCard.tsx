@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AlertPill, Button, Card, Column, Row, Text, Thumbnail, type IconName } from "@/components/ui";
 import { useSyncState } from "@/hooks/sync/useSyncState";
@@ -24,6 +24,13 @@ export function SyncStatusCard(): ReactElement {
   const { sync } = useSession();
   const state = useSyncState((whole) => whole);
   const { headline, count, refused, syncedAt } = queueStatusOf(state, useReachable());
+  // Only the learner's own request spins the button. Uploads behind the scenes would make it flicker.
+  const [asked, setAsked] = useState(false);
+
+  function syncNow(): void {
+    setAsked(true);
+    void sync.syncNow().then(() => setAsked(false));
+  }
 
   return (
     <Card testID="sync-status">
@@ -40,7 +47,7 @@ export function SyncStatusCard(): ReactElement {
       </Row>
       {state.storageFailure && <AlertPill tone="danger" message={t(`sync.storage.${state.storageFailure}`)} />}
       <RefusedItems items={refused} />
-      <Button variant="quiet" icon="sync" label={t("sync.syncNow")} busy={state.syncing} onPress={sync.syncNow} />
+      <Button variant="quiet" icon="sync" label={t("sync.syncNow")} busy={asked} onPress={syncNow} />
     </Card>
   );
 }
