@@ -6,11 +6,13 @@ import { RouteGuard } from "@/components/shell/RouteGuard";
 import { SessionGate } from "@/components/shell/SessionGate";
 import { auth } from "@/data/auth";
 import { useMotion } from "@/hooks/layout/useMotion";
+import { watchBrowserExits } from "@/platform/browserExits";
 import { theme } from "@/theme";
 
 export { CrashScreen as ErrorBoundary } from "@/components/shell/CrashScreen";
 
 auth.launch();
+watchBrowserExits();
 
 export default function RootLayout(): ReactElement {
   const motion = useMotion();
