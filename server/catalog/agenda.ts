@@ -1,3 +1,4 @@
+import { sql } from "kysely";
 import type { Agenda } from "@/domain/schemas/catalog";
 import { prepared } from "../db/prepared";
 import type { Db } from "../db/tables";
@@ -5,7 +6,8 @@ import { toAssignment, toEvent } from "./rows";
 
 type Asked = { userId: string; now: number };
 
-const SHOWN = 50;
+/** Not a parameter: SQLite plans a statement again whenever its limit is bound. */
+const SHOWN = sql.lit(50);
 
 const findDeadlines = prepared((db, { userId, now }: Asked) =>
   db

@@ -3,6 +3,7 @@ import type { LessonType, Program } from "@/domain/schemas/catalog";
 import { prepared } from "../db/prepared";
 import type { Db, OutlineLesson } from "../db/tables";
 import { programColumns, toProgram } from "./rows";
+import { toTrigramSet, type TrigramSet } from "./trigrams";
 import { foldedWords } from "./words";
 
 /** `title` and `text` are folded words, each between spaces. `text` includes the title. */
@@ -13,6 +14,7 @@ export type CatalogEntry = {
   formats: LessonType[];
   title: string;
   text: string;
+  trigrams: TrigramSet;
 };
 
 /** The published programs, newest first. `edition` changes whenever one of them does. */
@@ -48,13 +50,15 @@ async function readEntries(db: Db, ids: string[]): Promise<CatalogEntry[]> {
   return rows.map((row) => {
     const program = toProgram(row);
     const outline: OutlineLesson[] = JSON.parse(row.outline);
+    const text = searchable([program.title, program.description, ...program.outcomes].join(" "));
     return {
       program,
       revision: row.revision,
       publishedAt: row.publishedAt ?? 0,
       formats: [...new Set(outline.map((lesson) => lesson.type))],
       title: searchable(program.title),
-      text: searchable([program.title, program.description, ...program.outcomes].join(" ")),
+      text,
+      trigrams: toTrigramSet(text),
     };
   });
 }

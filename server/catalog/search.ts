@@ -3,6 +3,7 @@ import { lessonTypeSchema, type Program } from "@/domain/schemas/catalog";
 import { idSchema, levelSchema, type Page } from "@/domain/schemas/fields";
 import { pageQuery, readCursor, toPage } from "../http/paging";
 import { newestFirst, type Catalog, type CatalogEntry } from "./published";
+import { mayHold, trigramsOf } from "./trigrams";
 import { foldedWords } from "./words";
 
 /** A form sends a filter that is not set as an empty value. */
@@ -18,6 +19,8 @@ export const catalogQuery = pageQuery.extend({
 });
 export type CatalogQuery = z.infer<typeof catalogQuery>;
 
+type Needle = { text: string; trigrams: number[]; weight: number };
+
 const MAX_WORDS = 30;
 const positionSchema = z.tuple([z.int(), z.int(), idSchema]);
 
@@ -25,16 +28,18 @@ const positionSchema = z.tuple([z.int(), z.int(), idSchema]);
  * A word is found inside others, which serves compounds and scripts without spaces. One or two letters of an
  * alphabet would be found everywhere: they must begin a word or, in a sentence such as a goal, be one.
  */
-function toNeedle(word: string, match: CatalogQuery["match"]): string {
-  if (!/^[\p{Script=Latin}\p{Script=Greek}\p{Script=Cyrillic}]{1,2}$/u.test(word)) return word;
-  return match === "any" ? ` ${word} ` : ` ${word}`;
+function toNeedle(word: string, match: CatalogQuery["match"]): Needle {
+  const isShort = /^[\p{Script=Latin}\p{Script=Greek}\p{Script=Cyrillic}]{1,2}$/u.test(word);
+  const text = isShort ? ` ${word}${match === "any" ? " " : ""}` : word;
+  return { text, trigrams: trigramsOf(text), weight: word.length };
 }
 
 /** Zero for no match. Long words weigh more than short ones, and the title more than the rest. */
-function relevance(entry: CatalogEntry, needles: string[], match: CatalogQuery["match"]): number {
+function relevance(entry: CatalogEntry, needles: Needle[], match: CatalogQuery["match"]): number {
   let score = 0;
-  for (const needle of needles) {
-    if (entry.text.includes(needle)) score += needle.trim().length * (entry.title.includes(needle) ? 2 : 1);
+  for (const { text, trigrams, weight } of needles) {
+    if (mayHold(entry.trigrams, trigrams) && entry.text.includes(text))
+      score += weight * (entry.title.includes(text) ? 2 : 1);
     else if (match === "all") return 0;
   }
   return score;
@@ -49,7 +54,7 @@ export function searchCatalog({ entries }: Catalog, query: CatalogQuery): Page<P
   if (needles.length === 0 && query.q?.trim()) return { items: [], next: null };
   const cursor = readCursor(query.cursor, positionSchema);
   const last = cursor && { score: cursor[0], publishedAt: cursor[1], program: { id: cursor[2] } };
-  const topScore = needles.reduce((sum, needle) => sum + needle.trim().length * 2, 0);
+  const topScore = needles.reduce((sum, needle) => sum + needle.weight * 2, 0);
 
   const hits: { entry: CatalogEntry; score: number }[] = [];
   let unbeatable = 0;
