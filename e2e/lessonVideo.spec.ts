@@ -100,3 +100,15 @@ test("offline, a lesson that isn't downloaded says so, and opens by itself on re
   await device.goOnline();
   await expect(device.page.getByRole("textbox", { name: "Your reflection" })).toBeVisible();
 });
+
+test("a stream that stalls says so instead of spinning", async ({ school, newDevice }) => {
+  const device = await newDevice({ serviceWorkers: "block" });
+  await device.context.clock.install();
+  const stall = (route) => route.request().resourceType() === "media" || route.fallback();
+  await device.context.route("**/*", stall);
+  await openFirstLesson(school, device, lectureAndCase());
+  await device.page.locator("video").waitFor();
+  await device.context.route("**/media/**", (route) => route.abort());
+  await device.context.clock.fastForward(15_000);
+  await expect(device.page.getByText("This lesson isn't downloaded")).toBeVisible();
+});

@@ -1,4 +1,5 @@
 import { extractText } from "unpdf";
+import { caseStudyLesson, fixture, pdfBytes, questions, quizLesson } from "../server/testing";
 import { enrolledLearner } from "../tests/support/enrolledLearner";
 import { downloadProgram, learnAllOffline, openedFile } from "./steps/journey";
 import { expect, test } from "./support";
@@ -21,11 +22,20 @@ test("acceptance check 7: all four lesson types open for the first time and comp
   expect(enrollments).toMatchObject([{ status: "completed", percent: 100 }]);
 });
 
-test("acceptance check 8: the certificate appears in Progress, and its PDF opens offline after download", async ({
+test("acceptance check 8: a program of files as people save them yields a certificate whose PDF opens offline", async ({
   school,
   device,
 }) => {
-  const { learner, program, lessons } = await enrolledLearner(school);
+  const refusal = await school.admin.tryUpload(fixture("vp8.webm"), "lecture.webm");
+  expect(refusal.body.error.message).toMatch(/WebM.*Export it as an MP4 with H\.264/);
+  const recordings = ["index-at-end.mp4", "fragmented.mp4", "portrait.mov"].map((name) => async (admin) => ({
+    type: "video",
+    title: name,
+    mediaPath: (await admin.upload(fixture(name), name)).path,
+  }));
+  const attachments = { "Προκήρυξη 2027.pdf": pdfBytes(), "letter.docx": fixture("letter.docx") };
+  const plans = [...recordings, quizLesson({ questions: questions(1) }), caseStudyLesson({ attachments })];
+  const { learner, program, lessons } = await enrolledLearner(school, plans);
   await downloadProgram(device, learner, program);
   await learnAllOffline(device, lessons);
   await device.open("/my-progress");
