@@ -72,6 +72,8 @@ test("after a cold start offline, the catalog and a program show their saved cop
   await device.openTab("Catalog");
   await device.page.getByRole("button", { name: "Ethics at work" }).click();
   await expect(button(device.page, "Enroll")).toBeVisible();
+  // Copies are written behind the screen, under a lock.
+  await expect.poll(() => device.page.evaluate(async () => (await navigator.locks.query()).held)).toEqual([]);
   await device.goOffline();
   await device.reopen("/catalog");
 
@@ -92,6 +94,28 @@ test("after a cold start offline, the catalog and a program show their saved cop
   await button(page, "Back").click();
   await device.goOnline();
   await expectPrograms(page, ["Ethics at work"]);
+});
+
+test("a downloaded program opens offline after its saved copy has been dropped", async ({ school, device }) => {
+  const { program } = await createProgram(school.admin);
+  const learner = await school.learner();
+  await enroll(learner, program.id);
+  await device.signIn(learner.email);
+  await device.open(`/program/${program.id}`);
+  await button(device.page, "Download for offline").click();
+  await expect(device.page.getByText("Available offline")).toBeVisible();
+  await device.goOffline();
+  await device.page.evaluate(async () => {
+    const done = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const values = (await done(indexedDB.open("pal"))).transaction("values", "readwrite").objectStore("values");
+    const copies = (await done(values.getAllKeys())).filter((key) => key.includes("saved/"));
+    if (copies.length === 0) throw new Error("There was no saved copy to drop.");
+    for (const key of copies) await done(values.delete(key));
+  });
+
+  await device.page.reload();
+  await expect(device.page.getByRole("heading", { name: program.title })).toBeVisible();
+  await expect(device.page.getByRole("button", { name: "Case study lesson" })).toBeVisible();
 });
 
 test("Unenroll works at 0 % and is gone once a lesson is complete", async ({ school, device }) => {

@@ -1,17 +1,14 @@
 import type { Meta, StoryObj } from "@storybook/react-native";
 import { action } from "storybook/actions";
 import { ChoiceGroup } from "./ChoiceGroup";
+import { LEVELS } from "./storyParts";
 
 export default {
   title: "Kit/ChoiceGroup",
   component: ChoiceGroup,
   args: {
     label: "Your level",
-    options: [
-      { value: "beginner", label: "Beginner" },
-      { value: "intermediate", label: "Intermediate" },
-      { value: "advanced", label: "Advanced" },
-    ],
+    options: LEVELS,
     value: "beginner",
     onChange: action("onChange"),
   },

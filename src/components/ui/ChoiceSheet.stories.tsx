@@ -1,18 +1,14 @@
 import type { Meta, StoryObj } from "@storybook/react-native";
 import { action } from "storybook/actions";
 import { ChoiceSheet } from "./ChoiceSheet";
-import { Opener } from "./storyParts";
+import { LEVELS, Opener } from "./storyParts";
 
 export default {
   title: "Kit/ChoiceSheet",
   component: ChoiceSheet,
   args: {
     title: "Level",
-    options: [
-      { value: "beginner", label: "Beginner" },
-      { value: "intermediate", label: "Intermediate" },
-      { value: "advanced", label: "Advanced" },
-    ],
+    options: LEVELS,
     value: "beginner",
     onChange: action("onChange"),
   },

@@ -1,17 +1,14 @@
 import type { Meta, StoryObj } from "@storybook/react-native";
 import { action } from "storybook/actions";
 import { SegmentedControl } from "./SegmentedControl";
+import { LEVELS } from "./storyParts";
 
 export default {
   title: "Kit/SegmentedControl",
   component: SegmentedControl,
   args: {
     label: "Level",
-    options: [
-      { value: "beginner", label: "Beginner" },
-      { value: "intermediate", label: "Intermediate" },
-      { value: "advanced", label: "Advanced" },
-    ],
+    options: LEVELS,
     value: "beginner",
     onChange: action("onChange"),
   },

@@ -1,17 +1,14 @@
 import type { Meta, StoryObj } from "@storybook/react-native";
 import { action } from "storybook/actions";
 import { SelectField } from "./SelectField";
+import { LEVELS } from "./storyParts";
 
 export default {
   title: "Kit/SelectField",
   component: SelectField,
   args: {
     label: "Level",
-    options: [
-      { value: "beginner", label: "Beginner" },
-      { value: "intermediate", label: "Intermediate" },
-      { value: "advanced", label: "Advanced" },
-    ],
+    options: LEVELS,
     value: "beginner",
     onChange: action("onChange"),
   },

@@ -2,6 +2,8 @@ import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "./Button";
 
+export const LEVELS = ["Beginner", "Intermediate", "Advanced"].map((label) => ({ label, value: label.toLowerCase() }));
+
 export type OpenerProps = { children: (state: { visible: boolean; onClose: () => void }) => ReactNode };
 
 /** Lets a story open and close its sheet. One that stayed open would cover Storybook itself. */
