@@ -59,7 +59,9 @@ const styles = StyleSheet.create({
     alignSelf: "center",
     width: "100%",
     maxWidth: theme.sizes.narrowPage,
-    padding: theme.spacing.xs,
+    columnGap: theme.spacing.xxs,
+    paddingVertical: theme.spacing.xs,
+    paddingHorizontal: theme.spacing.xxs,
   },
   tab: {
     flexGrow: 1,

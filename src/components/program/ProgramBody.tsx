@@ -40,18 +40,14 @@ export function ProgramBody({ program, course }: ProgramBodyProps): ReactElement
           </Column>
         </Section>
       )}
+      <SlabGap />
       <ListRow
         icon="forum"
         title={t("program.forum")}
         detail={t("program.forumHint")}
         onPress={() => router.push(`/forum/${program.id}`)}
       />
-      {overviewLast && (
-        <>
-          <SlabGap />
-          <Section title={t("program.about")}>{overview}</Section>
-        </>
-      )}
+      {overviewLast && <Section title={t("program.about")}>{overview}</Section>}
     </>
   );
   return <TwoColumns first={summary} second={outline} />;
