@@ -50,7 +50,7 @@ function isTooLarge({ watched, reflections }: Work): boolean {
   );
 }
 
-async function saveProgress(trx: Db, rows: LessonProgress[]): Promise<void> {
+export async function saveProgress(trx: Db, rows: LessonProgress[]): Promise<void> {
   if (rows.length === 0) return;
   await trx
     .insertInto("lessonProgress")

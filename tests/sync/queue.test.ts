@@ -77,12 +77,13 @@ describe("a long queue", () => {
     expect(phone.state.storageFailure).toBe("write");
   });
 
-  test("a cold start reads the store twice, however long the history", async () => {
+  test("a cold start takes two calls to the store, however long the history", async () => {
     const phone = await phoneWithWaiting(600);
     phone.tab.store.kill();
     const { engine, store } = phone.prepareTab();
     await engine.start();
-    expect(store.calls.slice(0, 2).map(({ op }) => op)).toEqual(["keys", "getMany"]);
+    await phone.settle();
+    expect(store.calls.map(({ op }) => op)).toEqual(["keys", "getMany"]);
     expect([coursesOf(engine.state.get()).length, countWaiting(engine.state.get())]).toEqual([6, 600]);
   });
 });

@@ -74,13 +74,15 @@ export function createRound(
     return full;
   }
 
+  let rounds = 0;
   return async (full) => {
+    const first = (rounds += 1) === 1;
     const failures: unknown[] = [];
     try {
       const read = await store.exclusive("sync", async () => {
         if (signal.aborted) return false;
-        // Another tab may have been closed before it told us of its last write.
-        if (full || !state.get().loaded || state.get().storageFailure) await ledger.load();
+        // Another tab may have been closed before it told us of its last write. Start-up has only just read it all.
+        if ((full && !first) || !state.get().loaded || state.get().storageFailure) await ledger.load();
         return exchangeRows(full, failures);
       });
       return { failure: failures[0], read };
