@@ -1,7 +1,8 @@
 import { subscribe, unsubscribe } from "node:diagnostics_channel";
 import { afterAll, beforeAll, expect, test } from "vitest";
+import { SITE_SETTINGS } from "./passkeys/softwareKey.testing";
 import { startSchool } from "./testing";
-import { buildScene, SITE } from "./testing/accessScene";
+import { buildScene } from "./testing/accessScene";
 import { accessTable } from "./testing/accessTable";
 import { everyRow } from "./testing/everyRow";
 
@@ -18,12 +19,7 @@ function noteRoutes({ fastify }) {
 
 beforeAll(async () => {
   subscribe("fastify.initialization", noteRoutes);
-  school = await startSchool({
-    PUBLIC_URL: SITE.origin,
-    IOS_APP_ID: "ABCDE12345.org.example.learning",
-    ANDROID_PACKAGE: "org.example.learning",
-    ANDROID_CERT_SHA256: Array(32).fill("FB").join(":"),
-  });
+  school = await startSchool(SITE_SETTINGS);
   unsubscribe("fastify.initialization", noteRoutes);
 });
 afterAll(() => school.close());

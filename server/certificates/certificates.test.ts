@@ -1,20 +1,20 @@
 import { readdir, rm, truncate } from "node:fs/promises";
 import { join } from "node:path";
 import { extractText } from "unpdf";
-import { afterAll, beforeAll, expect, onTestFinished, test } from "vitest";
-import { addLesson, caseStudyLesson, createClient, createProgram, enroll, startSchool } from "../testing";
+import { expect, test } from "vitest";
+import { addLesson, caseStudyLesson, createClient, createProgram, enroll } from "../testing";
 import { completeLessons } from "../testing/learning";
+import { withSchool } from "../testing/suite";
 import { issueCertificates } from "./issue";
 
 let school;
-beforeAll(async () => void (school = await startSchool()));
-afterAll(() => school.close());
+withSchool("all", (started) => (school = started));
 
 const YEAR = () => new Date(school.server.school.now()).getUTCFullYear();
 const certificatesOf = async (user) => (await user.get("/certificates")).items;
 const pdfOf = (client, { pdfPath }, headers) => client.request("GET", `/media/${pdfPath}`, undefined, headers);
 const textOf = async ({ bytes }) => (await extractText(new Uint8Array(bytes), { mergePages: true })).text;
-const issueByHand = (enrollment, at = school) => at.admin.post(`/admin/enrollments/${enrollment.id}/certificate`);
+const issueByHand = (enrollment) => school.admin.post(`/admin/enrollments/${enrollment.id}/certificate`);
 
 async function graduate(course, learner) {
   await enroll(learner, course.program.id);
@@ -102,14 +102,12 @@ test("a transaction that fails takes its certificate and its serial with it", as
 });
 
 test("the sequence starts again with the server's UTC year", async () => {
-  const own = await startSchool();
-  onTestFinished(own.close);
-  const { program } = await createProgram(own.admin);
+  const { program } = await createProgram(school.admin);
   const year = new Date().getUTCFullYear() + 1;
   const serials = [];
   for (const moment of [Date.UTC(year, 0, 1) - 1, Date.UTC(year, 0, 1)]) {
-    const learner = await own.learner();
-    await issueCertificates(own.db, [await enroll(learner, program.id)], moment);
+    const learner = await school.learner();
+    await issueCertificates(school.db, [await enroll(learner, program.id)], moment);
     serials.push((await certificatesOf(learner))[0].serial);
   }
   expect(serials).toEqual([`${year - 1}-${program.id}-1`, `${year}-${program.id}-1`]);

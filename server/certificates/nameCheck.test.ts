@@ -1,9 +1,8 @@
-import { afterAll, beforeAll, expect, test } from "vitest";
-import { startSchool } from "../testing";
+import { expect, test } from "vitest";
+import { withSchool } from "../testing/suite";
 
 let school;
-beforeAll(async () => void (school = await startSchool()));
-afterAll(() => school.close());
+withSchool("all", (started) => (school = started));
 
 test.each(["Ελένη Ψαρρά", "Ҟәыҷ Щербак", "Nguye\u0302\u0303n Thị", "D’Arcy-O'Neil Jr.", "\u200EPasted\u00ADname"])(
   "the name %s is not refused",

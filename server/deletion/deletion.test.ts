@@ -2,13 +2,12 @@ import { readdir } from "node:fs/promises";
 import { basename } from "node:path";
 import { afterAll, beforeAll, expect, test } from "vitest";
 import { sendRound } from "../notifications/scheduler";
-import { softwareKey } from "../passkeys/softwareKey.testing";
+import { SITE, SITE_SETTINGS, softwareKey } from "../passkeys/softwareKey.testing";
 import { sign } from "../signing";
 import { caseStudyLesson, createClient, createProgram, enroll, pdfBytes, quizLesson, startSchool } from "../testing";
 import { everyRow } from "../testing/everyRow";
 import { completeLessons } from "../testing/learning";
 
-const SITE = { origin: "https://learn.example.org", rpId: "learn.example.org" };
 const [NAME, GOAL, PUSH_TOKEN] = ["Leaving Learner", "A private goal", "a-push-token"];
 const REFLECTION = "A private reflection that is well over fifty characters long.";
 let school, course, leaver, stayer, secondDevice, thread, certificate, uploads, traces, before;
@@ -19,7 +18,7 @@ async function tablesHolding(needles) {
 }
 
 beforeAll(async () => {
-  school = await startSchool({ PUBLIC_URL: SITE.origin });
+  school = await startSchool(SITE_SETTINGS);
   leaver = await school.learner({ displayName: NAME, goals: [GOAL], pushTokens: [PUSH_TOKEN], areaIds: ["integrity"] });
   stayer = await school.learner();
   secondDevice = await school.signIn(leaver.email);

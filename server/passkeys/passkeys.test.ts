@@ -1,18 +1,11 @@
 import { afterAll, beforeAll, expect, onTestFinished, test } from "vitest";
 import { createClient, startSchool } from "../testing";
-import { softwareKey } from "./softwareKey.testing";
+import { SITE, SITE_SETTINGS, softwareKey } from "./softwareKey.testing";
 
-const FINGERPRINT = Array(32).fill("FB").join(":");
-const SITE = { origin: "https://learn.example.org", rpId: "learn.example.org" };
 let school;
 
 beforeAll(async () => {
-  school = await startSchool({
-    PUBLIC_URL: SITE.origin,
-    IOS_APP_ID: "ABCDE12345.org.example.learning",
-    ANDROID_PACKAGE: "org.example.learning",
-    ANDROID_CERT_SHA256: FINGERPRINT,
-  });
+  school = await startSchool(SITE_SETTINGS);
 });
 afterAll(() => school.close());
 
@@ -106,7 +99,10 @@ test("the school's phone apps are named in the domain files, and its Android app
   });
   const [{ relation, target }] = await school.anonymous.get("/.well-known/assetlinks.json");
   expect(relation).toContain("delegate_permission/common.get_login_creds");
-  expect(target).toMatchObject({ package_name: "org.example.learning", sha256_cert_fingerprints: [FINGERPRINT] });
+  expect(target).toMatchObject({
+    package_name: "org.example.learning",
+    sha256_cert_fingerprints: [SITE_SETTINGS.ANDROID_CERT_SHA256],
+  });
 
   const android = { origin: `android:apk-key-hash:${Buffer.alloc(32, 0xfb).toString("base64url")}` };
   const { key } = await register(await school.learner(), softwareKey(), android);

@@ -4,6 +4,15 @@ import { isoCBOR } from "@simplewebauthn/server/helpers";
 type Ceremony = { challenge: string; origin: string; rpId: string; verified?: boolean };
 export type SoftwareKey = { create(ceremony: Ceremony): object; get(ceremony: Ceremony): object };
 
+export const SITE = { origin: "https://learn.example.org", rpId: "learn.example.org" };
+/** The settings of a school at `SITE` that has both phone apps. */
+export const SITE_SETTINGS = {
+  PUBLIC_URL: SITE.origin,
+  IOS_APP_ID: "ABCDE12345.org.example.learning",
+  ANDROID_PACKAGE: "org.example.learning",
+  ANDROID_CERT_SHA256: Array(32).fill("FB").join(":"),
+};
+
 const [PRESENT, VERIFIED, WITH_KEY] = [0x01, 0x04, 0x40];
 const text = (bytes: Uint8Array): string => Buffer.from(bytes).toString("base64url");
 

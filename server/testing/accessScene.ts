@@ -4,14 +4,13 @@ import type { Certificate } from "@/domain/schemas/certificates";
 import type { Page } from "@/domain/schemas/fields";
 import type { Post } from "@/domain/schemas/forums";
 import type { Passkey } from "@/domain/schemas/passkeys";
-import { softwareKey } from "../passkeys/softwareKey.testing";
+import { SITE, softwareKey } from "../passkeys/softwareKey.testing";
 import type { Client } from "./client";
 import { pdfBytes } from "./files";
 import { completeLessons } from "./learning";
 import { caseStudyLesson, createProgram, enroll, questions, quizLesson } from "./programs";
 import type { TestSchool, TestUser } from "./school";
 
-export const SITE = { origin: "https://learn.example.org", rpId: "learn.example.org" };
 export const NEXT_WEEK = new Date(Date.now() + 7 * 86_400_000).toISOString();
 
 export type Role = "nobody" | "learner" | "otherLearner" | "admin";

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { WebSocket } from "ws";
-import { softwareKey } from "../passkeys/softwareKey.testing";
-import { NEXT_WEEK, SITE, type Scene } from "./accessScene";
+import { SITE, softwareKey } from "../passkeys/softwareKey.testing";
+import { NEXT_WEEK, type Scene } from "./accessScene";
 import type { Answer } from "./client";
 import { pdfBytes } from "./files";
 import { quizLesson } from "./programs";
