@@ -10,10 +10,10 @@ import { SettingError, type Settings } from "./settings";
 /** `missing` names lesson files that the database lists and the media folder lacks. */
 export type BackupReport = { copied: number; missing: string[] };
 
-function withDatabase<Result>(file: string, use: (database: Database.Database) => Result): Result {
+function withDatabase<Result>(file: string, work: (database: Database.Database) => Result): Result {
   const database = new Database(file, { fileMustExist: true });
   try {
-    return use(database);
+    return work(database);
   } finally {
     database.close();
   }

@@ -28,7 +28,7 @@ async function storeEvent(trx: Db, id: string, input: EventInput): Promise<Schoo
   if (areaIds.length > 0)
     await trx
       .insertInto("eventAreas")
-      .values(areaIds.map((areaId) => ({ areaId, startsAt, eventId: id })))
+      .values(areaIds.map((areaId) => ({ areaId, eventId: id })))
       .execute();
   return toEvent({ id, ...fields });
 }

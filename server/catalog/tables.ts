@@ -106,10 +106,8 @@ export async function createCatalogTables(db: Db): Promise<void> {
     schema
       .createTable("eventAreas")
       .addColumn("areaId", "text", belongsTo("areas"))
-      .addColumn("startsAt", "bigint", required)
       .addColumn("eventId", "text", belongsTo("events"))
       .addPrimaryKeyConstraint("eventAreasKey", ["eventId", "areaId"]),
-    schema.createIndex("eventAreasByDate").on("eventAreas").columns(["areaId", "startsAt"]),
   ];
   for (const statement of statements) await statement.execute();
 

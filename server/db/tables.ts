@@ -108,8 +108,8 @@ type CoreTables = {
   };
   assignments: { id: string; programId: string; title: string; dueAt: number };
   events: { id: string; programId: string | null; title: string; startsAt: number; areaIds: Json };
-  /** `events.areaIds` again, to find an area's events by index. */
-  eventAreas: { areaId: string; startsAt: number; eventId: string };
+  /** `events.areaIds` again, to join with `userAreas`. */
+  eventAreas: { areaId: string; eventId: string };
 };
 
 export type Tables = CoreTables & ProgressTables & CertificateTables & PasskeyTables & ForumTables & NotificationTables;

@@ -37,14 +37,14 @@ async function* inBlocks(source: AsyncIterable<Uint8Array> | Iterable<Uint8Array
 }
 
 /**
- * Streams an upload to disk, hashing it on the way, and hands it to `use`; what `use` does not keep is removed.
- * Reading stops in the block that passes `maxBytes`, so `use` sees a size beyond the limit.
+ * Streams an upload to disk, hashing it on the way, and hands it to `work`; what `work` does not keep is removed.
+ * Reading stops in the block that passes `maxBytes`, so `work` sees a size beyond the limit.
  */
 export async function receive<Result>(
   mediaDir: string,
   source: AsyncIterable<Uint8Array> | Iterable<Uint8Array>,
   maxBytes: (head: Buffer) => number,
-  use: (received: Received) => Promise<Result>,
+  work: (received: Received) => Promise<Result>,
 ): Promise<Result> {
   const file = join(mediaDir, INCOMING_FOLDER, randomUUID());
   await mkdir(dirname(file), { recursive: true });
@@ -62,7 +62,7 @@ export async function receive<Result>(
       sizeBytes += block.length;
       if (sizeBytes > maxBytes((head ??= block))) break;
     }
-    return await use({ file, head: head ?? Buffer.alloc(0), sizeBytes, sha256: whole.digest("hex"), blocks });
+    return await work({ file, head: head ?? Buffer.alloc(0), sizeBytes, sha256: whole.digest("hex"), blocks });
   } finally {
     await handle.close();
     await rm(file, { force: true });

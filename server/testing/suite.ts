@@ -3,12 +3,12 @@ import type { Environment } from "../settings";
 import type { Answer } from "./client";
 import { startSchool, type TestSchool } from "./school";
 
-/** A school for each test of a Vitest file, or one for all of them. `use` receives it before they run. */
-export function withSchool(scope: "each" | "all", use: (school: TestSchool) => unknown, settings?: Environment): void {
+/** A school for each test of a Vitest file, or one for all of them. `work` receives it before they run. */
+export function withSchool(scope: "each" | "all", work: (school: TestSchool) => unknown, settings?: Environment): void {
   let school: TestSchool;
   (scope === "each" ? beforeEach : beforeAll)(async () => {
     school = await startSchool(settings);
-    await use(school);
+    await work(school);
   });
   (scope === "each" ? afterEach : afterAll)(() => school.close());
 }
