@@ -29,7 +29,18 @@ test("racing merges of one row lose no span", async () => {
   expect((await onServer(user)).progress).toMatchObject([{ state: "completed", watched: { [sha256]: [[0, 20]] } }]);
 });
 
-test("fault 15: ten learners whose last two lessons race each get one certificate, with no serial skipped", async () => {
+test("fault 15: two devices that each send one of the last two lessons always complete the program", async () => {
+  const { program, lessons } = await createProgram(school.admin, { lessons: readings(2) });
+  for (let round = 0; round < 10; round += 1) {
+    const learner = await school.learner();
+    await enroll(learner, program.id);
+    await times(2, (index) => upload(via(learner, index), [completion(lessons[index])]));
+    expect((await onServer(learner)).enrollments).toMatchObject([{ status: "completed" }]);
+    expect((await learner.get("/certificates")).items).toHaveLength(1);
+  }
+});
+
+test("ten learners who finish at once, each sending twice, get one certificate, with no serial skipped", async () => {
   const { program, lessons } = await createProgram(school.admin, { lessons: readings(2) });
   const learners = await times(10, () => school.learner());
   await times(10, (index) => enroll(learners[index], program.id));

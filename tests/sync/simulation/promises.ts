@@ -1,4 +1,5 @@
 import { deepStrictEqual, ok, strictEqual } from "node:assert";
+import { mergeWork, NO_WORK, sameWork } from "@/domain/learning/merge";
 import type { Certificate } from "@/domain/schemas/certificates";
 import type { Page } from "@/domain/schemas/fields";
 import type { Snapshot, Span } from "@/domain/schemas/progress";
@@ -104,6 +105,23 @@ function nothingOfOthers(server: Snapshot, { devices, users }: World, user: User
   for (const other of users.filter((candidate) => candidate !== user)) {
     const traces = [other.id, other.mark, ...other.story.attempts.keys()];
     ok(!traces.some((trace) => held.includes(trace)), "One user holds another's data.");
+  }
+}
+
+/** Holds at any moment: what a running app shows as sent is on the server. A later read would mend it unseen. */
+export async function checkSentIsStored(world: World, user: User): Promise<void> {
+  const tabs = world.devices.flatMap((device) => (device.session?.user === user ? device.tabs : []));
+  const sent = tabs.flatMap(({ engine }) => {
+    const { progress, attempts } = engine.state.get();
+    return [...progress.values(), ...attempts.values()].filter(({ pendingSync, refused }) => !pendingSync && !refused);
+  });
+  if (sent.length === 0) return;
+  const server = await call<Snapshot>(world.school, user.token, "GET", "/progress");
+  for (const item of sent) {
+    const row = server.progress.find(({ lessonId }) => lessonId === item.lessonId) ?? NO_WORK;
+    const stored =
+      "work" in item ? sameWork(mergeWork(row, item.work), row) : server.attempts.some(({ id }) => id === item.id);
+    ok(stored, "An item is shown as sent and is not on the server.");
   }
 }
 

@@ -3,7 +3,7 @@ import { shownReflections } from "@/domain/learning/reflections";
 import { countWaiting, refusedItemsOf } from "@/offline/sync";
 import { flush } from "../../support/virtualClock";
 import { randomEvent } from "./events";
-import { checkPromises } from "./promises";
+import { checkPromises, checkSentIsStored } from "./promises";
 import { createWorld, drainNetwork, signIn, sweepTabs, type Stage, type World } from "./world";
 
 const EVENTS_PER_SEED = 160;
@@ -33,9 +33,10 @@ async function heal(world: World): Promise<void> {
 
 export async function runSeed(stage: Stage, seed: number, reach: Reach): Promise<void> {
   const world = await createWorld(stage, seed);
-  for (let count = 0; count < EVENTS_PER_SEED; count += 1) {
+  for (let count = 1; count <= EVENTS_PER_SEED; count += 1) {
     await randomEvent(world);
     if (world.random.chance(0.6)) await flush();
+    if (count % 40 === 0) for (const user of world.users) await checkSentIsStored(world, user);
   }
   await heal(world);
 
