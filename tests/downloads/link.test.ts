@@ -48,6 +48,12 @@ describe("a link that is cut, stalls or flaps", () => {
     await world.expectExactly(app, id);
   });
 
+  it("shortens its ranges where every long reply is lost whole, as in a browser on a fast link that drops", async () => {
+    const { id, program } = await world.program(video(2 * MiB));
+    world.proxy.fault = ({ from = 0, to = 0 }) => (to - from > 300_000 ? { cutAt: 0 } : undefined);
+    await world.expectExactly(await world.appWith(program), id);
+  });
+
   it("asks for at most 8 MiB at a time, one range after another", async () => {
     const { program } = await world.program(video(17 * MiB));
     await world.appWith(program);

@@ -2,7 +2,12 @@ import type { Shelf } from "./shelf";
 import type { LibraryOptions, Problem } from "./types";
 
 /** How far this run of the app has come in a partial file, so that a retry need not check it all again. */
-export type Position = { offset: number; badBlock?: { index: number; checks: number } };
+export type Position = {
+  offset: number;
+  badBlock?: { index: number; checks: number };
+  /** A reply began and then dropped without one byte. */
+  lostReply?: boolean;
+};
 
 /** What is known only while the app runs. A restart forgets it, and so tries everything again. */
 export type Activity = {

@@ -1,7 +1,7 @@
 import { BLOCK_BYTES } from "@/domain/limits";
 import type { MediaFile } from "@/domain/schemas/media";
 import { NoAnswerError, type Link } from "../connection";
-import type { Context } from "./context";
+import type { Context, Position } from "./context";
 import { pathOf } from "./folder";
 import { partialName } from "./manifest";
 import { openPartial, type PartialFile } from "./partialFile";
@@ -9,11 +9,27 @@ import { openPartial, type PartialFile } from "./partialFile";
 /** A phone's fetch cannot be slowed down, so the size of a range is what bounds the memory in use. */
 const RANGE_BYTES = 8 * BLOCK_BYTES;
 
+const SHORT_RANGE_BYTES = BLOCK_BYTES / 32;
+
 export type Try = { signal: AbortSignal; addedBytes(): void };
 
-async function fetchRange(link: Link, file: MediaFile, partial: PartialFile, attempt: Try): Promise<void> {
+/**
+ * When a connection drops, a browser discards what it has received and not yet handed over, which on a fast link
+ * can be all of it. Ranges that end before the next drop lose little, and they grow again while the link holds.
+ */
+function rangeBytes({ lostReply }: Position, bytesSinceDrop: number): number {
+  return lostReply ? Math.min(RANGE_BYTES, Math.max(SHORT_RANGE_BYTES, Math.floor(bytesSinceDrop / 16))) : RANGE_BYTES;
+}
+
+async function fetchRange(
+  link: Link,
+  file: MediaFile,
+  partial: PartialFile,
+  most: number,
+  attempt: Try,
+): Promise<void> {
   const start = partial.position.offset;
-  const length = Math.min(RANGE_BYTES, file.sizeBytes - start);
+  const length = Math.min(most, file.sizeBytes - start);
   const reply = await link.open(`/media/${file.path}`, {
     signal: attempt.signal,
     headers: { Range: `bytes=${start}-${start + length - 1}`, "Accept-Encoding": "identity" },
@@ -38,6 +54,9 @@ async function fetchRange(link: Link, file: MediaFile, partial: PartialFile, att
       stored.catch(reply.close);
     }
     if (received < length) throw new NoAnswerError("The reply was cut off.");
+  } catch (error) {
+    if (reply.status === 206 && received === 0 && error instanceof NoAnswerError) partial.position.lostReply = true;
+    throw error;
   } finally {
     reply.close();
     await stored;
@@ -48,8 +67,12 @@ async function fetchRange(link: Link, file: MediaFile, partial: PartialFile, att
 export async function fetchFile(context: Context, name: string, file: MediaFile, attempt: Try): Promise<void> {
   const { files, shelf, activity } = context;
   const partial = await openPartial(context, name, file, attempt.signal);
+  const { position } = partial;
+  const began = position.offset;
   try {
-    while (partial.position.offset < file.sizeBytes) await fetchRange(context.link, file, partial, attempt);
+    while (position.offset < file.sizeBytes) {
+      await fetchRange(context.link, file, partial, rangeBytes(position, position.offset - began), attempt);
+    }
   } finally {
     await partial.close();
   }

@@ -19,7 +19,7 @@ export class BadBlockError extends Error {
 
 /** A file on its way. Every whole block before `position.offset` has matched the manifest. */
 export type PartialFile = {
-  position: Readonly<Position>;
+  position: Position;
   /** Writes the bytes at once. When they finish a block that fails its check, the position goes back to its start. */
   append(bytes: Uint8Array): Promise<void>;
   close(): Promise<void>;
