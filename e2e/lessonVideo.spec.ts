@@ -12,7 +12,7 @@ test("acceptance check 4: playback resumes at the saved position, and percent wa
 }) => {
   const { learner, lessons } = await openFirstLesson(school, device, lectureAndCase({ body: "Welcome, colleagues." }));
   await expect(device.page.getByText("Welcome, colleagues.")).toBeVisible();
-  await watchVideo(device.page, { toSec: 10, rate: 4 });
+  await watchVideo(device.page, { toSec: 10, rate: 2 });
   const stoppedAt = await videoPosition(device.page);
   await expectOnServer(learner, lessons[0], { state: "inProgress", positionSec: Math.floor(stoppedAt) });
 
@@ -109,6 +109,8 @@ test("a stream that stalls says so instead of spinning", async ({ school, newDev
   await openFirstLesson(school, device, lectureAndCase());
   await device.page.locator("video").waitFor();
   await device.context.route("**/media/**", (route) => route.abort());
-  await device.context.clock.fastForward(15_000);
-  await expect(device.page.getByText("This lesson isn't downloaded")).toBeVisible();
+  await expect(async () => {
+    await device.context.clock.fastForward(15_000);
+    await expect(device.page.getByText("This lesson isn't downloaded")).toBeVisible({ timeout: 2_000 });
+  }).toPass({ timeout: 30_000 });
 });

@@ -151,3 +151,22 @@ test("a deadline's reminders are scheduled on the phone, and go with the token a
   await app.press("Sign out");
   await app.eventually(() => expect([phone.reminders, phone.keychain.size]).toEqual([[], 0]));
 });
+
+test("every tab and the authoring screen show their content with the phone's own libraries", async () => {
+  const { program, lessons } = await school.enrolledLearner();
+  await school.adminPost({ path: "/enrollments", body: { programId: program.id } });
+  const app = launchApp();
+  await signIn(app, school, "admin@example.org");
+  await app.see(program.title);
+  for (const [path, text] of [
+    ["/catalog", program.title],
+    ["/my-progress", "No certificates yet"],
+    ["/discussions", "General"],
+    ["/inbox", "Notifications"],
+    ["/manage", program.title],
+    [`/manage/program/${program.id}`, lessons[3].title],
+  ]) {
+    app.router.navigate(path);
+    await app.see(new RegExp(text));
+  }
+});

@@ -68,6 +68,6 @@ const styles = StyleSheet.create({
     borderColor: theme.colors.track,
     borderRadius: theme.radius.control,
     overflow: "hidden",
-    backgroundColor: theme.colors.text,
+    backgroundColor: theme.colors.card,
   },
 });

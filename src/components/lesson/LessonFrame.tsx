@@ -1,12 +1,15 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import type { ScrollView } from "react-native";
+import { useWindowDimensions, type ScrollView } from "react-native";
 import { AlertPill, Button, Screen, TwoColumns } from "@/components/ui";
 import type { Lesson } from "@/domain/schemas/catalog";
 import { useWide } from "@/hooks/layout/useWide";
 import { useLessonPlace } from "@/hooks/lesson/useLessonPlace";
 import { joinFacts } from "@/i18n/format";
 import { LessonOutline } from "./LessonOutline";
+
+/** In a lower window, such as a phone on its side or with large text, a sticky footer would crowd out the lesson. */
+const STICKY_FROM_HEIGHT = 520;
 
 export type LessonFrameProps = {
   /** Absent while the lesson is not open. */
@@ -24,6 +27,8 @@ export function LessonFrame({ lesson, footer, saveAgain, page, children }: Lesso
   const { t } = useTranslation();
   const place = useLessonPlace();
   const wide = useWide();
+  const { height, fontScale } = useWindowDimensions();
+  const sticky = height / fontScale >= STICKY_FROM_HEIGHT;
   const scroll = useRef<ScrollView>(null);
   useEffect(() => scroll.current?.scrollTo({ y: 0, animated: false }), [page]);
 
@@ -47,15 +52,24 @@ export function LessonFrame({ lesson, footer, saveAgain, page, children }: Lesso
       titleBelow
       scrollRef={scroll}
       footer={
-        (failure || footer) && (
+        (failure || (sticky && footer)) && (
           <>
             {failure}
-            {footer}
+            {sticky && footer}
           </>
         )
       }
     >
-      <TwoColumns wider="first" first={children} second={wide && <LessonOutline place={place} />} />
+      <TwoColumns
+        wider="first"
+        first={
+          <>
+            {children}
+            {!sticky && footer}
+          </>
+        }
+        second={wide && <LessonOutline place={place} />}
+      />
     </Screen>
   );
 }
