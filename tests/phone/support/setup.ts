@@ -44,6 +44,13 @@ Object.defineProperties(nativeModules, {
   RNCNetInfo: {
     value: { getCurrentState: async () => phone.netInfo(), configure() {}, addListener() {}, removeListeners() {} },
   },
+  // Loaded with the authoring screens on Android, and never opened here.
+  ...Object.fromEntries(
+    ["RNCDatePicker", "RNCTimePicker", "RNCMaterialDatePicker", "RNCMaterialTimePicker"].map((name) => [
+      name,
+      { value: {} },
+    ]),
+  ),
   RNCWebViewModule: { value: { shouldStartLoadWithLockIdentifier: (allowed) => (phone.navigationAllowed = allowed) } },
 });
 
