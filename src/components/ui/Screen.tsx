@@ -53,13 +53,15 @@ export function Screen(props: ScreenProps): ReactElement {
   };
   // A browser would otherwise let the keyboard reach the tabs that lie behind the current one.
   const covered = !useIsFocused() && Platform.OS === "web";
+  // Named, because a simulation's own page may have a main landmark too.
+  const landmark = Platform.OS === "web" ? t("common.appName") : undefined;
   const content = [width, styles.content, !back && styles.belowStatusBar];
   const heading = (!back || titleBelow) && (
     <PageTitle title={title} overline={overline} modest={!!back} actions={!back && actions} />
   );
 
   return (
-    <View role="main" style={[styles.screen, edges, covered && styles.covered]}>
+    <View role="main" aria-label={landmark} style={[styles.screen, edges, covered && styles.covered]}>
       <KeyboardFrame>
         {!!back && (
           <View style={width}>
