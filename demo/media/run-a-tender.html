@@ -20,7 +20,7 @@
     </style>
   </head>
   <body>
-    <main>
+    <main aria-label="Run a tender">
       <dl>
         <div><dt>Days left</dt><dd id="days"></dd></div>
         <div><dt>Bidders</dt><dd id="bidders"></dd></div>

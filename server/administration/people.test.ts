@@ -56,12 +56,14 @@ test("a change that could not hold is refused with its cause", async () => {
   expect((await setRole(school.admin, { id: "nobody" }, { role: "admin" })).status).toBe(404);
 });
 
-test("administrators who all step down at once still leave one", async () => {
-  const users = await Promise.all(Array.from({ length: 6 }, () => school.learner()));
-  await school.db.updateTable("users").set({ role: "admin" }).execute();
+test("two administrators who step down at once still leave one", async () => {
+  const users = [await school.learner(), await school.learner()];
   await school.db.deleteFrom("users").where("id", "=", school.admin.id).execute();
 
-  const answers = await Promise.all(users.map((user) => setRole(user, user, { role: "learner" })));
-  expect(answers.flatMap(({ body }) => body.error?.code ?? [])).toEqual(["last_administrator"]);
-  expect(await school.db.selectFrom("users").select("id").where("role", "=", "admin").execute()).toHaveLength(1);
+  for (let round = 0; round < 20; round += 1) {
+    await school.db.updateTable("users").set({ role: "admin" }).execute();
+    const answers = await Promise.all(users.map((user) => setRole(user, user, { role: "learner" })));
+    expect(answers.flatMap(({ body }) => body.error?.code ?? [])).toEqual(["last_administrator"]);
+    expect(await school.db.selectFrom("users").select("id").where("role", "=", "admin").execute()).toHaveLength(1);
+  }
 });

@@ -23,14 +23,15 @@ function toPerson(row: Pick<Row<"users">, (typeof personColumns)[number]>): Pers
 }
 
 /**
- * The users on this page of a search ordered by e-mail address. It is a range because LIKE uses no index here.
+ * The users on this page of a search ordered by e-mail address. The range is there because LIKE uses no index.
  * Addresses are lower-case ASCII, and a run of z ends the range whether or not the collation counts punctuation.
  */
 export function emailPage({ q, cursor }: EmailSearch): RawBuilder<boolean> {
   const after = readCursor(cursor, emailKey);
   const from = after === undefined ? sql`email >= ${q}` : sql`email > ${after}`;
   if (q === "") return sql`${from}`;
-  return sql`${from} and email <= ${q + "z".repeat(EMAIL_CHARS)} and substr(email, 1, ${sql.lit(q.length)}) = ${q}`;
+  const pattern = `${q.replace(/[%_!]/g, "!$&")}%`;
+  return sql`${from} and email <= ${q + "z".repeat(EMAIL_CHARS)} and email like ${pattern} escape '!'`;
 }
 
 export async function findPeople(db: Db, search: EmailSearch & { role?: Person["role"] }): Promise<Page<Person>> {

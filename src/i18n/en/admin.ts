@@ -34,7 +34,7 @@ export const admin = {
   },
   areas: {
     title: "Areas",
-    summary: "The subjects that learners choose from",
+    summary: "Subjects that learners pick",
     add: "Add area",
     empty: "No areas yet",
     name: "Name",
@@ -75,7 +75,7 @@ export const admin = {
   },
   certificate: {
     title: "Certificate",
-    none: "It is issued by itself when the program is completed.",
+    none: "Issued automatically when the program is completed.",
     issue: "Issue certificate",
     question: "Issue the certificate now?",
     effect:

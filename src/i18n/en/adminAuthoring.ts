@@ -31,7 +31,7 @@ export const adminAuthoring = {
     },
     published: {
       name: "Published",
-      meaning: "In the Catalog. Learners get each edit as you save it.",
+      meaning: "In the Catalog. Saved edits go live at once.",
       question: "Publish this program?",
       effect: "It appears in the Catalog. The first time, learners interested in its areas are notified.",
       confirm: "Publish",
@@ -55,7 +55,8 @@ export const adminAuthoring = {
   },
   order: {
     title: "Reorder",
-    hint: "Drag a row by its handle, or use the arrows.",
+    hint: "Drag a handle, or use the arrows.",
+    arrowsHint: "Use the arrows to move a row.",
     up: "Move {{title}} up",
     down: "Move {{title}} down",
     moved: "{{title}} is now {{place}} of {{of}}.",
@@ -84,7 +85,7 @@ export const adminAuthoring = {
     completes: {
       video: "Complete at 90 % watched",
       quiz: "Complete when passed",
-      simulation: "Complete when it says so",
+      simulation: "Complete when played to its end",
       caseStudy: "Complete with a reflection",
     },
     body: { video: "Transcript", caseStudy: "Case text" },

@@ -41,6 +41,7 @@ export function LessonForm({ programId, moduleId, type, lesson }: LessonFormProp
       {(type === "video" || type === "caseStudy") && (
         <FormTextField
           multiline
+          numberOfLines={10}
           control={control}
           name="body"
           label={t(`admin.lesson.body.${type}`)}

@@ -13,6 +13,9 @@ import { useErrorText } from "@/hooks/useErrorText";
 import { SaveButton } from "../shared/SaveButton";
 import { OrderList } from "./OrderList";
 
+/** Every draggable row is measured and animated, which freezes the screen in a very large program. */
+const MAX_DRAGGABLE_ROWS = 80;
+
 export type OrderEditorProps = { authored: Package };
 
 /** Import this lazily: it brings the gesture and animation libraries with it. */
@@ -38,6 +41,7 @@ export function OrderEditor({ authored: { program, modules, lessons } }: OrderEd
   });
 
   const titles = new Map([...modules, ...lessons].map(({ id, title }) => [id, title]));
+  const draggable = titles.size <= MAX_DRAGGABLE_ROWS;
   const titleOf = (id: string): string => titles.get(id) ?? "";
 
   function section(ownerId: string, heading: string, stored: Module["lessonOrder"]): ReactElement | null {
@@ -48,14 +52,20 @@ export function OrderEditor({ authored: { program, modules, lessons } }: OrderEd
     }
     return (
       <Section key={ownerId} title={heading} count={stored.length}>
-        <OrderList ids={orders[ownerId] ?? stored} titleOf={titleOf} scrollRef={scrollRef} onChange={change} />
+        <OrderList
+          ids={orders[ownerId] ?? stored}
+          titleOf={titleOf}
+          draggable={draggable}
+          scrollRef={scrollRef}
+          onChange={change}
+        />
       </Section>
     );
   }
 
   const footer = (
     <>
-      {!error && <AlertPill message={lastMove ?? t("admin.order.hint")} />}
+      {!error && <AlertPill message={lastMove ?? t(draggable ? "admin.order.hint" : "admin.order.arrowsHint")} />}
       <SaveButton submit={mutate} busy={isPending} error={error ? errorText(error) : undefined} />
     </>
   );

@@ -12,12 +12,36 @@ import { MoveButtons } from "../shared/MoveButtons";
 export type OrderListProps = {
   ids: string[];
   titleOf: (id: string) => string;
+  draggable: boolean;
   scrollRef: AnimatedRef<Animated.ScrollView>;
   onChange: (ids: string[], movedId: string) => void;
 };
 
-export function OrderList({ ids, titleOf, scrollRef, onChange }: OrderListProps): ReactElement {
+export function OrderList({ ids, titleOf, draggable, scrollRef, onChange }: OrderListProps): ReactElement {
   const still = !useMotion() && { activeItemScale: 1, activationAnimationDuration: 0, dropAnimationDuration: 0 };
+
+  const row = (id: string, index: number): ReactElement => (
+    <Card key={id} style={[styles.row, draggable && styles.withHandle]}>
+      {draggable && (
+        <Sortable.Handle>
+          <View testID={`drag-${titleOf(id)}`} style={styles.handle}>
+            <Icon name="drag-indicator" ink="faint" />
+          </View>
+        </Sortable.Handle>
+      )}
+      <Column grow>
+        <Text variant="strong">{titleOf(id)}</Text>
+      </Column>
+      <MoveButtons
+        title={titleOf(id)}
+        index={index}
+        count={ids.length}
+        onMove={(to) => onChange(moved(ids, index, to), id)}
+      />
+    </Card>
+  );
+
+  if (!draggable) return <Column gap="sm">{ids.map(row)}</Column>;
   return (
     <Sortable.Grid
       customHandle
@@ -28,24 +52,7 @@ export function OrderList({ ids, titleOf, scrollRef, onChange }: OrderListProps)
       activeItemScale={1.02}
       scrollableRef={scrollRef}
       onDragEnd={({ data, key }) => onChange(data, key)}
-      renderItem={({ item: id, index }) => (
-        <Card style={styles.row}>
-          <Sortable.Handle>
-            <View testID={`drag-${titleOf(id)}`} style={styles.handle}>
-              <Icon name="drag-indicator" ink="faint" />
-            </View>
-          </Sortable.Handle>
-          <Column grow>
-            <Text variant="strong">{titleOf(id)}</Text>
-          </Column>
-          <MoveButtons
-            title={titleOf(id)}
-            index={index}
-            count={ids.length}
-            onMove={(to) => onChange(moved(ids, index, to), id)}
-          />
-        </Card>
-      )}
+      renderItem={({ item, index }) => row(item, index)}
       {...still}
     />
   );
@@ -57,8 +64,8 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: theme.spacing.xs,
     padding: theme.spacing.md,
-    paddingLeft: theme.spacing.none,
     borderRadius: theme.radius.control,
   },
+  withHandle: { paddingLeft: theme.spacing.none },
   handle: { width: theme.sizes.target, height: theme.sizes.target, alignItems: "center", justifyContent: "center" },
 });
