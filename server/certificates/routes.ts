@@ -8,17 +8,14 @@ import { issueCertificates, toCertificate } from "./issue";
 
 function issueManually(school: School, enrollmentId: string): Promise<Certificate> {
   return school.db.transaction().execute(async (trx) => {
-    const enrollment = trx.selectFrom("enrollments").where("enrollments.id", "=", enrollmentId);
-    // Locks the learner, so that the account is not deleted halfway through.
-    await trx
-      .updateTable("users")
-      .set((user) => ({ level: user.ref("level") }))
-      .where("id", "=", enrollment.select("userId"))
-      .execute();
-    const { status, ...recipient } = found(
-      await enrollment.select(["userId", "programId", "status"]).executeTakeFirst(),
-      "enrollment",
-    );
+    // Locked as by an upload, so that the account is not deleted halfway through.
+    const enrollment = await trx
+      .updateTable("enrollments")
+      .set(({ ref }) => ({ percent: ref("percent") }))
+      .where("id", "=", enrollmentId)
+      .returning(["userId", "programId", "status"])
+      .executeTakeFirst();
+    const { status, ...recipient } = found(enrollment, "enrollment");
     if (status === "withdrawn") throw new ApiError(409, "not_enrolled", "This learner has left the program.");
 
     await issueCertificates(trx, [recipient], school.now());

@@ -7,6 +7,28 @@ import { removeUnusedAttachments } from "../media/cleanup";
 import type { School } from "../school";
 import { sign } from "../signing";
 
+/**
+ * An upload holds its enrollments, and a reply its thread, before either writes a row that needs the user.
+ * Taking the user first would deadlock with them on PostgreSQL.
+ */
+async function waitForWriters(trx: Db, userId: string): Promise<void> {
+  await trx
+    .updateTable("enrollments")
+    .set(({ ref }) => ({ percent: ref("percent") }))
+    .where("userId", "=", userId)
+    .execute();
+  const joined = trx
+    .selectFrom("posts")
+    .select("threadId")
+    .where("authorId", "=", userId)
+    .union(trx.selectFrom("threads").select("id as threadId").where("authorId", "=", userId));
+  await trx
+    .updateTable("threads")
+    .set(({ ref }) => ({ locked: ref("locked") }))
+    .where("id", "in", joined)
+    .execute();
+}
+
 /** What names the user without a foreign key. */
 async function dropTraces(trx: Db, school: School, { id, email }: Row<"users">): Promise<void> {
   const emailHash = sign(school, "email", email);
@@ -31,6 +53,7 @@ export async function deleteAccount(school: School, userId: string): Promise<Pro
   // Before the commit, so that a crash leaves no PDF without an owner, and after it for one rendered meanwhile.
   await removeCertificateFiles(school, userId);
   const profile = await school.db.transaction().execute(async (trx) => {
+    await waitForWriters(trx, userId);
     const deleted = await trx.deleteFrom("users").where("id", "=", userId).returningAll().executeTakeFirst();
     const user = found(deleted, "account");
     await dropTraces(trx, school, user);
