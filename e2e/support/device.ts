@@ -14,7 +14,7 @@ export class Device {
     readonly context: BrowserContext,
     /** `reopen` replaces it, so read it from the device each time. */
     public page: Page,
-    private readonly school: TestSchool,
+    private readonly school: Pick<TestSchool, "codeFor">,
     /** Where the app is served: the school, or a proxy in front of it. */
     private readonly origin: string,
   ) {
