@@ -1,0 +1,82 @@
+import { killApp, launchApp, signIn } from "./support/app";
+import { startSchoolProcess } from "./support/school";
+
+let school;
+let mockPermission;
+let mockLastTap;
+
+// What the user decides in the system's own dialogs, laid over the library.
+jest.mock("expo-notifications", () => ({
+  ...jest.requireActual("expo-notifications"),
+  getPermissionsAsync: async () => mockPermission,
+  requestPermissionsAsync: async () => (mockPermission = { status: "denied", granted: false, canAskAgain: false }),
+  getLastNotificationResponse: () => mockLastTap,
+  clearLastNotificationResponse: () => void (mockLastTap = null),
+}));
+
+beforeAll(async () => {
+  school = await startSchoolProcess();
+  phone.serverUrl = school.url;
+});
+beforeEach(() => {
+  // Android says "denied" before it has ever asked.
+  mockPermission = { status: phone.android ? "denied" : "undetermined", granted: false, canAskAgain: true };
+  mockLastTap = null;
+});
+afterEach(killApp);
+afterAll(() => school.close());
+
+async function signedIn() {
+  const { learner, program } = await school.enrolledLearner();
+  const app = launchApp();
+  await signIn(app, school, learner.email);
+  await app.see(program.title);
+  return { app, program };
+}
+
+test("a refused permission leads to the settings, and allowing it there schedules the reminders", async () => {
+  const { app, program } = await signedIn();
+  const body = { title: "Report", dueAt: new Date(Date.now() + 100 * 3_600_000).toISOString() };
+  await school.adminPost({ path: `/admin/programs/${program.id}/assignments`, body });
+  app.router.push("/inbox");
+  await app.press("Allow reminders");
+  await app.press("Open settings");
+  expect(jest.requireActual("react-native").Linking.openSettings).toHaveBeenCalled();
+  expect(phone.reminders).toEqual([]);
+
+  mockPermission = { status: "granted", granted: true, canAskAgain: true };
+  app.moveTo("active");
+  await app.eventually(() => expect(phone.reminders).toHaveLength(2));
+  expect(app.screen.queryByText("Open settings")).toBeNull();
+});
+
+test("the tap on a reminder that starts the app opens its target", async () => {
+  await signedIn();
+  mockLastTap = { notification: { request: { content: { data: { targetRoute: "/forum/general" } } } } };
+  await launchApp().see("New thread");
+  expect(mockLastTap).toBeNull();
+});
+
+test("a thread's socket carries the token as a header, and what it hears is shown", async () => {
+  const sockets = [];
+  globalThis.WebSocket = function (url, _protocols, { headers }) {
+    sockets.push(Object.assign(this, { url, headers, send() {}, close() {} }));
+  };
+  const { app } = await signedIn();
+  app.router.push("/forum/general/new");
+  await app.type("Title", "Framework agreements");
+  await app.type("Message", "How long may one run?");
+  await app.press("Post thread");
+  await app.see("How long may one run?");
+
+  const socket = sockets.at(-1);
+  expect(socket.url).toBe(`${school.url.replace("http", "ws")}/ws/forums`);
+  expect(socket.headers.Authorization).toMatch(/^Bearer \S+$/);
+  const [thread] = (await school.get("/forums/general/threads")).items;
+  const [post] = (await school.get(`/threads/${thread.id}/posts`)).items;
+  const hidden = { ...post, hidden: true, body: "" };
+  socket.onmessage({
+    data: JSON.stringify({ type: "post.hidden", threadId: thread.id, postId: post.id, post: hidden }),
+  });
+  await app.see("Removed by moderator");
+});
