@@ -2,7 +2,7 @@ import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 import { theme } from "@/theme";
 import { usePalette } from "./surface";
 
-/** The outlined grey box of text, search and select fields. */
+/** The outlined grey box of text fields and pickers. */
 export function useFieldBox({ focused, invalid }: { focused?: boolean; invalid?: boolean }): StyleProp<ViewStyle> {
   const backgroundColor = usePalette().inset;
   return [styles.box, { backgroundColor }, (focused || invalid) && styles.marked, invalid && styles.invalid];

@@ -23,7 +23,6 @@ export * from "./Screen";
 export * from "./SearchField";
 export * from "./Section";
 export * from "./SegmentedControl";
-export * from "./SelectField";
 export * from "./Sheet";
 export * from "./Skeleton";
 export * from "./SlabGap";

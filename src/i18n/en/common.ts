@@ -1,7 +1,6 @@
 export const common = {
   appName: "Public Administration Learning",
   documentTitle: "{{title}} – Public Administration Learning",
-  add: "Add",
   back: "Back",
   cancel: "Cancel",
   clearSearch: "Clear search",
@@ -12,7 +11,6 @@ export const common = {
   loading: "Loading",
   open: "Open",
   save: "Save",
-  choose: "Choose",
   tryAgain: "Try again",
   loadFailed: "This could not be loaded",
   needsConnection: "This needs a connection",
