@@ -14,6 +14,7 @@ import { forumRoutes } from "./forums/routes";
 import { forbidden, notFound, sendClientError, sendError } from "./http/errors";
 import { describeApi } from "./http/openApi";
 import { noContent, type App, type Routes } from "./http/routes";
+import { SocketOnlyUpgrade } from "./http/upgrades";
 import { webAppRoutes } from "./http/webApp";
 import { mediaRoutes } from "./media/routes";
 import { notificationRoutes } from "./notifications/routes";
@@ -67,6 +68,7 @@ export async function buildApp(school: School): Promise<App> {
   const app = Fastify({
     logger: { level: LOG_LEVEL, serializers: { req: describeRequest } },
     trustProxy: TRUST_PROXY.length > 0 && TRUST_PROXY,
+    http: { IncomingMessage: SocketOnlyUpgrade },
     bodyLimit: BODY_BYTES,
     connectionTimeout: SILENT_CONNECTION_MS,
     frameworkErrors: sendError,

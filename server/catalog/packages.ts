@@ -93,8 +93,7 @@ function toOutlineLesson(lesson: PackagedLesson): Lesson {
   return { id, moduleId, programId, type, title, version, sizeBytes, mediaPath, durationSec, quizSettings };
 }
 
-export async function readProgramDetail(db: Db, programId: string): Promise<ProgramDetail> {
-  const { program, modules, lessons } = await readPackage(db, programId);
+export function toProgramDetail({ program, modules, lessons }: Package, assignments: Assignment[]): ProgramDetail {
   const outlines = new Map(lessons.map((lesson) => [lesson.id, toOutlineLesson(lesson)]));
   return {
     ...program,
@@ -102,7 +101,11 @@ export async function readProgramDetail(db: Db, programId: string): Promise<Prog
       ...module,
       lessons: module.lessonOrder.flatMap((id) => outlines.get(id) ?? []),
     })),
-    assignments: await readAssignments(db, programId),
+    assignments,
     sizeBytes: bytesOf(lessons.flatMap((lesson) => lesson.files)),
   };
+}
+
+export async function readProgramDetail(db: Db, programId: string): Promise<ProgramDetail> {
+  return toProgramDetail(await readPackage(db, programId), await readAssignments(db, programId));
 }

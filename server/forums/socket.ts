@@ -1,4 +1,4 @@
-import { createServer, type IncomingHttpHeaders } from "node:http";
+import type { IncomingHttpHeaders } from "node:http";
 import websocket from "@fastify/websocket";
 import { FORUM_PROTOCOL, FORUM_SOCKET_PATH, TOKEN_PROTOCOL_PREFIX } from "@/domain/forums";
 import { socketRequestSchema, type SocketRequest } from "@/domain/schemas/forums";
@@ -48,18 +48,10 @@ async function answer({ db }: School, subscriber: Subscriber, request: SocketReq
 }
 
 export async function serveForumSocket(app: App, school: School, hub: Hub): Promise<void> {
-  // The plugin hears of this path only. It would leave an upgrade of any other route's connection open for ever.
-  const upgrades = createServer();
-  app.server.on("upgrade", (request, socket, head) => {
-    if (request.url?.split("?")[0] === FORUM_SOCKET_PATH) return void upgrades.emit("upgrade", request, socket, head);
-    const refusal = `HTTP/1.1 400 Bad Request\r\n${API_VERSION_HEADER}: ${API_VERSION}\r\nConnection: close\r\n\r\n`;
-    socket.on("error", () => socket.destroy()).end(refusal, () => socket.destroy());
-  });
   await app.register(websocket, {
     errorHandler: (_error, socket) => socket.terminate(),
     preClose: () => hub.stop(),
     options: {
-      server: upgrades,
       maxPayload: MESSAGE_BYTES,
       // Never the one that holds the token, which would be echoed.
       handleProtocols: (offered) => offered.has(FORUM_PROTOCOL) && FORUM_PROTOCOL,

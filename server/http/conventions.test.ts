@@ -1,4 +1,6 @@
-import { mkdir, writeFile } from "node:fs/promises";
+import { once } from "node:events";
+import { mkdir, readdir, writeFile } from "node:fs/promises";
+import { Agent, request } from "node:http";
 import { connect } from "node:net";
 import { join } from "node:path";
 import { text } from "node:stream/consumers";
@@ -10,6 +12,7 @@ import { sign } from "../signing";
 import { createClient } from "../testing";
 import { scratchFolder } from "../testing/pal";
 import { outcome, withSchool } from "../testing/suite";
+import { SCREEN_ROOTS } from "./webApp";
 
 let school;
 withSchool("all", (started) => (school = started), { TRUST_PROXY: "127.0.0.1" });
@@ -51,6 +54,21 @@ test("/health answers GET and HEAD without a token or a query", async () => {
 
 test("a call without a body may still name JSON as its type", async () => {
   expect(await outcome((await school.learner()).request("POST", "/auth/sign-out", undefined, json))).toBe("204");
+});
+
+test("a client that offers HTTP/2, as curl and Java do, is answered in HTTP/1.1 on a connection that stays usable", async () => {
+  const agent = new Agent({ keepAlive: true, maxSockets: 1 });
+  onTestFinished(() => agent.destroy());
+  const offer = { connection: "Upgrade, HTTP2-Settings", upgrade: "h2c", "http2-settings": "AAMAAABk" };
+  const headers = { ...offer, ...json, authorization: `Bearer ${(await school.learner()).token}` };
+  async function call(method, body) {
+    const sent = request(`${school.url}/me`, { method, headers, agent }).end(JSON.stringify(body));
+    const [response] = await once(sent, "response");
+    return [response.statusCode, JSON.parse(await text(response)).level, sent.reusedSocket];
+  }
+  expect(await call("GET")).toEqual([200, "beginner", false]);
+  expect(await call("PATCH", { level: "advanced" })).toEqual([200, "advanced", true]);
+  expect(await call("GET")).toEqual([200, "advanced", true]);
 });
 
 test("behind a trusted proxy, limits count the address that the proxy saw", async () => {
@@ -102,12 +120,21 @@ test("the web build is served precompressed, cached by its names, and for any sc
     expect(headers.get("x-api-version")).toBe("1");
     return status === 200 ? [bytes.toString(), headers.get("cache-control"), headers.get("content-encoding")] : status;
   }
+  const page = ["<!doctype html>", "no-cache", null];
   for (const path of ["/", "/catalog?q=a.b", "/lesson/a/b"])
-    expect(await open(path)).toEqual(["<!doctype html>", "no-cache", null]);
+    expect([await open(path), await open(path, "*/*")]).toEqual([page, page]);
+  expect(await open("/nowhere")).toEqual(page);
+  expect([await open("/nowhere", "*/*"), await open("/programs/a/b", "*/*")]).toEqual([404, 404]);
   expect(await open("/sw.js")).toEqual(["// worker", "no-cache", null]);
   expect(await open(`/${script}`)).toEqual(["// app", "public, max-age=31536000, immutable", "br"]);
   expect([await open("/gone.js"), await open("/nowhere", "application/json"), await open("/programs")]).toEqual([
     404, 404, 401,
   ]);
   expect(await open("/..%2Foutside.txt")).toBeGreaterThanOrEqual(400);
+});
+
+test("the server knows every screen's address", async () => {
+  const names = [...(await readdir("app")), ...(await readdir("app/(tabs)"))].filter((name) => /^[a-z]/.test(name));
+  const roots = names.map((name) => name.replace(/^index\.tsx$|\.tsx$/, ""));
+  expect(new Set(SCREEN_ROOTS)).toEqual(new Set(roots));
 });

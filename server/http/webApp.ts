@@ -10,6 +10,23 @@ export const BUILT_WEB_DIR = fileURLToPath(new URL("../../dist/web", import.meta
 
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
 const FILE_PATH = /^[^\0]*\.\w+$/;
+/** How the addresses of the app's screens begin. A test keeps this equal to the `app` folder. */
+export const SCREEN_ROOTS = [
+  "",
+  "account",
+  "catalog",
+  "discussions",
+  "downloads",
+  "forum",
+  "inbox",
+  "lesson",
+  "manage",
+  "my-progress",
+  "onboarding",
+  "program",
+  "sign-in",
+  "thread",
+];
 /** Nothing about scripts or frames: a simulation's frame inherits the page's policy. */
 const PAGE_POLICY = "frame-ancestors 'self'";
 
@@ -40,8 +57,9 @@ export const webAppRoutes: Routes = async (app, { webDir }) => {
   app.get("/*", route, (request, reply) => {
     const path = (request.params as { "*": string })["*"];
     if (FILE_PATH.test(path)) return sendBuilt(reply, path);
-    // A browser that reloads a screen gets the app. A program that calls a wrong address gets an error.
-    if (path !== "" && !request.headers.accept?.includes("text/html")) throw notFound("address");
+    // At a wrong address, a browser gets the app's own page for that, and a program gets an error.
+    const isScreen = SCREEN_ROOTS.includes(path.split("/")[0]!);
+    if (!isScreen && !request.headers.accept?.includes("text/html")) throw notFound("address");
     return sendBuilt(reply, "index.html");
   });
 };
