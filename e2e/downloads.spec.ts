@@ -193,3 +193,20 @@ test("a cellular link holds back media until one tap allows it", async ({ school
   await button(device.page, "Use mobile data").click();
   await expect(panel(device.page)).toContainText("Available offline");
 });
+
+test("the screen stays on during a download, and no longer", async ({ school, learner, device, link }) => {
+  const { program } = await enrolledIn(school, learner, { lessons: [video(100_000)] });
+  await device.context.addInitScript(() => {
+    const mark = (on: boolean) => document.documentElement.toggleAttribute("data-awake", on);
+    const request = async () => mark(true) && { release: () => mark(false) };
+    Object.defineProperty(navigator, "wakeLock", { value: { request } });
+  });
+  link.fault = always("/media/", { stallAt: 1000 });
+  await device.signIn(learner.email);
+  await device.open(`/program/${program.id}`);
+  await button(device.page, "Download for offline").click();
+  await expect(device.page.locator("html")).toHaveAttribute("data-awake");
+  await button(device.page, "Cancel").click();
+  await expect(button(device.page, "Download for offline")).toBeVisible();
+  await expect(device.page.locator("html")).not.toHaveAttribute("data-awake");
+});
