@@ -157,8 +157,10 @@ describe("two tabs", () => {
   it("fetch each byte once, and the second takes over when the first closes", async () => {
     const { id, program } = await world.program(video(2 * MiB));
     world.proxy.fault = inTurn("/media/", { stallAt: 700_000 });
-    const [first, second] = [world.launch(), world.launch()];
+    const first = world.launch();
     await first.library.download(program);
+    await first.until(() => first.packageOf(id)?.doneBytes === 700_000);
+    const second = world.launch();
     await second.until(() => second.packageOf(id)?.doneBytes === 700_000);
     await first.kill();
     await second.reaches(id, "done");
@@ -169,9 +171,10 @@ describe("two tabs", () => {
   it("leave nothing behind when one deletes what the other is fetching", async () => {
     const { id, program } = await world.program(video(2 * MiB), quizLesson());
     world.proxy.fault = always("/media/", { stallAt: 700_000 });
-    const [first, second] = [world.launch(), world.launch()];
+    const first = world.launch();
     await first.library.download(program);
     await first.until(() => first.packageOf(id)?.doneBytes === 700_000);
+    const second = world.launch();
     await second.library.remove(id);
     await first.until(({ packages }) => packages.length === 0 && !first.library.busy.get());
     await world.expectExactly(first);
