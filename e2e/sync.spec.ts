@@ -138,7 +138,7 @@ test("two browser tabs show each other's work, and a refused item says why and c
   await writeReflection(otherTab, AT_THE_DESK);
   await otherTab.close();
   await expect(syncStatus(device)).toContainText("1 item was refused");
-  await expect(syncStatus(device)).toContainText(`Progress in ${caseStudy.title}`);
+  await expect(syncStatus(device)).toContainText(`Progress in “${caseStudy.title}”`);
   await expect(syncStatus(device)).toContainText("could not read it");
 
   await device.context.unrouteAll();

@@ -10,12 +10,13 @@ export type PendingMarkProps = { lessonId: string };
 export function PendingMark({ lessonId }: PendingMarkProps): ReactElement | null {
   const { t } = useTranslation();
   const waiting = useSyncState((state) => lessonViewOf(state, lessonId).pendingSync);
-  if (!waiting) return null;
+  const refused = useSyncState((state) => state.progress.get(lessonId)?.refused);
+  if (!waiting && !refused) return null;
   return (
     <Row gap="xs">
-      <Icon name="cloud-queue" size="small" ink="secondary" />
+      <Icon name={refused ? "sync-problem" : "cloud-queue"} size="small" ink="secondary" />
       <Text variant="caption" ink="secondary">
-        {t("sync.pendingMark")}
+        {t(refused ? "sync.refusedMark" : "sync.pendingMark")}
       </Text>
     </Row>
   );

@@ -16,12 +16,13 @@ export const sync = {
   neverSynced: "Not synced yet",
   syncNow: "Sync now",
   pendingMark: "Waiting to sync",
+  refusedMark: "Not synced: see Downloads",
   sendAgain: "Send again",
   showMore: "Show more ({{count}})",
   refused: {
-    progress: "Progress in {{lesson}}",
-    attempt: "Attempt at {{lesson}}",
-    unlistedLesson: "a lesson that is no longer listed",
+    progress: "Progress in “{{lesson}}”",
+    attempt: "Attempt at “{{lesson}}”",
+    unlistedLesson: "Unlisted lesson",
   },
   reasons: {
     invalid: "The school's server could not read it. Update the app, then send it again.",
