@@ -11,23 +11,20 @@ const ROWS_PER_STATEMENT = 2_000;
 
 /** The active enrollments in `scope`, each with its program's current lessons and those of them completed. */
 function countLessons(db: Db, { programIds, userId }: Scope, leavingOut: string[] = []): Promise<Counted[]> {
+  const lessons = db.selectFrom("lessons").where("programId", "in", programIds);
+  // PostgreSQL hashes a "not in" list once, where it would join an "in" list again for every enrollment.
+  const gone = lessons
+    .select("id")
+    .where(({ eb, or }) =>
+      or([eb("deletedAt", "is not", null), ...(leavingOut.length > 0 ? [eb("id", "in", leavingOut)] : [])]),
+    );
+  const totals = lessons
+    .select(({ fn }) => ["programId", fn.countAll<number>().as("total")])
+    .where("id", "not in", gone)
+    .groupBy("programId");
   return db
-    .with("counted", (query) =>
-      query
-        .selectFrom("lessons")
-        .select(["id", "programId"])
-        .where("programId", "in", programIds)
-        .where("deletedAt", "is", null)
-        .$if(leavingOut.length > 0, (lessons) => lessons.where("id", "not in", leavingOut)),
-    )
-    .with("totals", (query) =>
-      query
-        .selectFrom("counted")
-        .select(({ fn }) => ["programId", fn.countAll<number>().as("total")])
-        .groupBy("programId"),
-    )
     .selectFrom("enrollments")
-    .innerJoin("totals", "totals.programId", "enrollments.programId")
+    .innerJoin(totals.as("totals"), "totals.programId", "enrollments.programId")
     .selectAll("enrollments")
     .select((outer) => [
       "total",
@@ -37,7 +34,7 @@ function countLessons(db: Db, { programIds, userId }: Scope, leavingOut: string[
         .whereRef("lessonProgress.userId", "=", "enrollments.userId")
         .whereRef("lessonProgress.programId", "=", "enrollments.programId")
         .where("state", "=", "completed")
-        .where("lessonId", "in", (inner) => inner.selectFrom("counted").select("id"))
+        .where("lessonId", "not in", gone)
         .$asScalar()
         .$notNull()
         .as("done"),
