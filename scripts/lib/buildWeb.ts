@@ -37,7 +37,9 @@ async function addServiceWorker(): Promise<void> {
     const digest = createHash("sha256")
       .update(await readFile(file))
       .digest("base64");
-    return { url: `/${relative(STAGING, file).replaceAll(sep, "/")}`, revision: digest, integrity: `sha256-${digest}` };
+    // A file whose name holds its hash needs no revision, and is then taken from the browser's cache, not fetched twice.
+    const revision = /[0-9a-f]{32}/.test(file) ? null : digest;
+    return { url: `/${relative(STAGING, file).replaceAll(sep, "/")}`, revision, integrity: `sha256-${digest}` };
   });
   await build({
     entryPoints: ["web/serviceWorker.ts"],

@@ -4,8 +4,8 @@ import { createLink, type Credentials, type Link } from "@/offline/connection";
 import { createLibrary, type Library } from "@/offline/packages";
 import { createSyncEngine, lessonStateOf, type SyncEngine } from "@/offline/sync";
 import { systemClock as clock } from "@/offline/systemClock";
-import { keepAppOffline } from "@/platform/appShell";
 import { random, sha256 } from "@/platform/crypto";
+import { keepAppOffline } from "./appFiles";
 import { cellular, connection, wakeups } from "./device";
 import { keepProfile, type KeptProfile } from "./profile";
 import { createQueryClient } from "./queries";
@@ -56,7 +56,7 @@ export function startSession({ credentials, deviceId, profile: knownProfile, sto
   void library.start();
   refreshProfile();
   // Not before a session, so that Sign-in has a weak link to itself.
-  void keepAppOffline().catch(String);
+  keepAppOffline();
 
   return {
     ...storage,

@@ -7,6 +7,7 @@ import { EmptyState } from "@/components/ui";
 import { auth } from "@/data/auth";
 import { useObservable } from "@/hooks/useObservable";
 import { SessionContext } from "@/hooks/useSession";
+import { canStoreHere } from "@/platform/appShell";
 
 export type SessionGateProps = { children: ReactNode };
 
@@ -14,6 +15,9 @@ export type SessionGateProps = { children: ReactNode };
 export function SessionGate({ children }: SessionGateProps): ReactElement | null {
   const { t } = useTranslation();
   const state = useObservable(auth.state);
+
+  if (!canStoreHere)
+    return <EmptyState icon="no-encryption" title={t("errors.insecure")} message={t("errors.insecureHint")} />;
 
   switch (state.status) {
     case "starting":

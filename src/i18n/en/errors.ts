@@ -6,6 +6,11 @@ export const errors = {
   unexpected: "Something went wrong on this device. Try again.",
   unreadable: "Your saved data could not be read",
   unreadableHint: "Nothing has been removed. Unlock the device or free some space, then try again.",
+  insecure: "This address cannot keep your work",
+  insecureHint:
+    "Browsers save downloads and progress only for addresses that begin with https://. Ask the school for its secure address.",
+  appNotStored: "The app itself is not saved in this browser yet",
+  appNotStoredHint: "Keep this page open and connected until this note goes, or it will not reopen offline.",
   crashed: "This screen could not be shown",
   crashedHint: "Your saved work is safe.",
   notFound: "There is no such page",

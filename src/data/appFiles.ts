@@ -1,0 +1,23 @@
+import { backoffMs } from "@/offline/backoff";
+import { observable } from "@/offline/observable";
+import { systemClock } from "@/offline/systemClock";
+import { storeAppFiles } from "@/platform/appShell";
+import { random } from "@/platform/crypto";
+
+/** Whether the app itself would open without a connection. Until it does, a download is of no use after a restart. */
+export const appFilesStored = observable(false);
+
+let started = false;
+
+function tryStoring(failures: number): void {
+  storeAppFiles().then(
+    () => appFilesStored.set(true),
+    () => systemClock.after(backoffMs(failures + 1, random), () => tryStoring(failures + 1)),
+  );
+}
+
+/** A browser gives up when one file is cut off, but keeps those that arrived, so trying again gets there. */
+export function keepAppOffline(): void {
+  if (!started) tryStoring(0);
+  started = true;
+}
