@@ -222,6 +222,16 @@ test("modules and lessons are reordered by dragging and by keyboard", async ({ s
   ]);
 });
 
+test("Reorder gets past its skeleton in a program too long to drag", async ({ school, device }) => {
+  const lessons = Array.from({ length: 90 }, (_, index) =>
+    caseStudyLesson({ title: `Case ${index}`, attachments: {} }),
+  );
+  const { program } = await createProgram(school.admin, { lessons });
+  const page = await openAsAdmin(device, school, `/manage/order/${program.id}`);
+  await page.getByLabel("Move Case 89 up").click();
+  await expect(shown(page, "Case 89 is now 89 of 90.")).toBeVisible();
+});
+
 test.describe(() => {
   test.use({ timezoneId: "Asia/Kolkata" });
 

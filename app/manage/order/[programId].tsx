@@ -1,31 +1,35 @@
+import { useQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
-import { lazy, Suspense, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AdminOnly } from "@/components/admin/shared/AdminOnly";
 import { WithProgram } from "@/components/admin/shared/WithProgram";
-import { Screen, Skeleton } from "@/components/ui";
-
-const OrderEditor = lazy(async () => ({
-  default: (await import("@/components/admin/programs/OrderEditor")).OrderEditor,
-}));
+import { QueryView, Screen } from "@/components/ui";
 
 export default function OrderScreen(): ReactElement {
   const { t } = useTranslation();
   const { programId } = useLocalSearchParams<{ programId: string }>();
   const title = t("admin.order.title");
-  const loading = (
-    <Screen title={title} back={`/manage/program/${programId}`}>
-      <Skeleton />
-    </Screen>
-  );
+  // Not React.lazy: each frame of the skeleton's pulse restarts a suspended render, so a long list would never appear.
+  const code = useQuery({
+    queryKey: ["OrderEditor"],
+    queryFn: () => import("@/components/admin/programs/OrderEditor"),
+    staleTime: "static",
+  });
+  const OrderEditor = code.data?.OrderEditor;
+
   return (
     <AdminOnly>
       <WithProgram programId={programId} title={title}>
-        {(authored) => (
-          <Suspense fallback={loading}>
+        {(authored) =>
+          OrderEditor ? (
             <OrderEditor authored={authored} />
-          </Suspense>
-        )}
+          ) : (
+            <Screen title={title} back={`/manage/program/${programId}`}>
+              <QueryView query={code}>{() => null}</QueryView>
+            </Screen>
+          )
+        }
       </WithProgram>
     </AdminOnly>
   );

@@ -13,7 +13,7 @@ import { useErrorText } from "@/hooks/useErrorText";
 import { SaveButton } from "../shared/SaveButton";
 import { OrderList } from "./OrderList";
 
-/** Every draggable row is measured and animated, which freezes the screen in a very large program. */
+/** Every draggable row is measured and animated, so a very large program gets plain rows. */
 const MAX_DRAGGABLE_ROWS = 80;
 
 export type OrderEditorProps = { authored: Package };
