@@ -73,7 +73,7 @@ export async function createAccountTables({ schema }: Db): Promise<void> {
       .addColumn("createdAt", "bigint", required)
       .addColumn("blocks", "text", required),
     schema.createIndex("mediaFilesByPurpose").on("mediaFiles").columns(["purpose", "createdAt"]),
-    schema.createIndex("mediaFilesByUploader").on("mediaFiles").columns(["uploaderId", "createdAt"]),
+    schema.createIndex("mediaFilesByUploader").on("mediaFiles").columns(["uploaderId", "purpose"]),
   ];
   for (const statement of statements) await statement.execute();
 }

@@ -1,24 +1,29 @@
 import { randomUUID } from "node:crypto";
-import type { LessonType, Program } from "@/domain/schemas/catalog";
+import type { Program } from "@/domain/schemas/catalog";
 import { prepared } from "../db/prepared";
 import type { Db, OutlineLesson } from "../db/tables";
+import { indexTags, indexWords, type Marks } from "./finding";
 import { programColumns, toProgram } from "./rows";
-import { toTrigramSet, type TrigramSet } from "./trigrams";
 import { foldedWords } from "./words";
 
-/** `title` and `text` are folded words, each between spaces. `text` includes the title. */
-export type CatalogEntry = {
+/** `tags` are such as "area <id>", "level <level>" and "format <type>". Words are folded, and `words` has the title's too. */
+type CatalogEntry = {
   program: Program;
   revision: number;
   publishedAt: number;
-  formats: LessonType[];
-  title: string;
-  text: string;
-  trigrams: TrigramSet;
+  tags: string[];
+  titleWords: string[];
+  words: string[];
 };
 
 /** The published programs, newest first. `edition` changes whenever one of them does. */
-export type Catalog = { edition: string; entries: CatalogEntry[] };
+export type Catalog = {
+  edition: string;
+  entries: CatalogEntry[];
+  tagged(tag: string): Marks;
+  holding(text: string): Marks;
+  titled(text: string): Marks;
+};
 
 const BATCH = 200;
 
@@ -38,8 +43,6 @@ export function newestFirst(a: Pick<CatalogEntry, "publishedAt"> & { program: { 
   return b.publishedAt - a.publishedAt || Number(a.program.id < b.program.id) - Number(a.program.id > b.program.id);
 }
 
-const searchable = (text: string): string => ` ${foldedWords(text).join(" ")} `;
-
 async function readEntries(db: Db, ids: string[]): Promise<CatalogEntry[]> {
   const rows = await db
     .selectFrom("programs")
@@ -50,15 +53,17 @@ async function readEntries(db: Db, ids: string[]): Promise<CatalogEntry[]> {
   return rows.map((row) => {
     const program = toProgram(row);
     const outline: OutlineLesson[] = JSON.parse(row.outline);
-    const text = searchable([program.title, program.description, ...program.outcomes].join(" "));
     return {
       program,
       revision: row.revision,
       publishedAt: row.publishedAt ?? 0,
-      formats: [...new Set(outline.map((lesson) => lesson.type))],
-      title: searchable(program.title),
-      text,
-      trigrams: toTrigramSet(text),
+      tags: [
+        ...program.areaIds.map((id) => `area ${id}`),
+        `level ${program.level}`,
+        ...new Set(outline.map(({ type }) => `format ${type}`)),
+      ],
+      titleWords: foldedWords(program.title),
+      words: foldedWords([program.title, program.description, ...program.outcomes].join(" ")),
     };
   });
 }
@@ -83,7 +88,14 @@ export function watchCatalog(db: Db): () => Promise<Catalog> {
     }
     while (changed.length > 0) entries.push(...(await readEntries(db, changed.splice(0, BATCH))));
     known = new Map(entries.map((entry) => [entry.program.id, entry]));
-    return { edition, entries: entries.sort(newestFirst) };
+    entries.sort(newestFirst);
+    return {
+      edition,
+      entries,
+      tagged: indexTags(entries.map(({ tags }) => tags)),
+      holding: indexWords(entries.map(({ words }) => words)),
+      titled: indexWords(entries.map(({ titleWords }) => titleWords)),
+    };
   }
 
   return async () => {

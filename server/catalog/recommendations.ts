@@ -1,6 +1,7 @@
 import type { Program } from "@/domain/schemas/catalog";
 import { prepared } from "../db/prepared";
 import type { Db } from "../db/tables";
+import { addPoints, bestPlaces } from "./finding";
 import type { Catalog } from "./published";
 
 const SHOWN = 10;
@@ -15,24 +16,18 @@ const findInterests = prepared((db, { userId }: { userId: string }) =>
     .where("users.id", "=", userId),
 );
 
-export async function recommend(db: Db, { entries }: Catalog, userId: string, now: number): Promise<Program[]> {
+export async function recommend(db: Db, { entries, tagged }: Catalog, userId: string, now: number): Promise<Program[]> {
   const rows = await findInterests(db, { userId });
   const enrolled = new Set(rows.map((row) => row.programId));
-  const areaIds = new Set<string>(JSON.parse(rows[0]?.areaIds ?? "[]"));
-  const level = rows[0]?.level;
+  const areaIds: string[] = JSON.parse(rows[0]?.areaIds ?? "[]");
 
-  // Entries come newest first, and a later one goes before an earlier only with a higher score: ties go to the newest.
-  const best: { program: Program; score: number }[] = [];
-  for (const { program, publishedAt } of entries) {
-    let score = 0;
-    if (areaIds.size > 0) {
-      for (const areaId of program.areaIds) if (areaIds.has(areaId)) score += POINTS.area;
-      if (program.level === level) score += POINTS.level;
-      if (publishedAt >= now - RECENT_MS) score += POINTS.recent;
-    }
-    if (score <= (best[SHOWN - 1]?.score ?? -1) || enrolled.has(program.id)) continue;
-    best.splice(best.findLastIndex((other) => other.score >= score) + 1, 0, { program, score });
-    best.splice(SHOWN);
+  const scores = new Uint32Array(entries.length);
+  if (areaIds.length > 0) {
+    const firstOld = entries.findIndex(({ publishedAt }) => publishedAt < now - RECENT_MS);
+    scores.fill(POINTS.recent, 0, firstOld < 0 ? entries.length : firstOld);
+    for (const areaId of areaIds) addPoints(scores, tagged(`area ${areaId}`), POINTS.area);
+    addPoints(scores, tagged(`level ${rows[0]?.level}`), POINTS.level);
   }
-  return best.map(({ program }) => program);
+  const programAt = (place: number): Program => entries[place]!.program;
+  return bestPlaces(scores, SHOWN, (place) => !enrolled.has(programAt(place).id)).map(programAt);
 }

@@ -34,7 +34,8 @@ export async function createCatalogTables(db: Db): Promise<void> {
       .addColumn("description", "text", required)
       .addColumn("outline", "text", required),
     schema.createIndex("programsByPublication").on("programs").columns(["status", "publishedAt", "id"]),
-    schema.createIndex("programsByCreation").on("programs").columns(["createdAt", "id"]),
+    // With the title, a search of the administrators' list reads only the rows that match.
+    schema.createIndex("programsByCreation").on("programs").columns(["createdAt", "id", "foldedTitle"]),
     schema
       .createTable("modules")
       .addColumn("id", "text", primaryKey)

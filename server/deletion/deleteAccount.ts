@@ -50,6 +50,7 @@ async function dropTraces(trx: Db, school: School, { id, email }: Row<"users">):
  * their token's hash, by which other devices hear of the deletion.
  */
 export async function deleteAccount(school: School, userId: string): Promise<Profile> {
+  await removeUnusedAttachments(school, userId);
   // Before the commit, so that a crash leaves no PDF without an owner, and after it for one rendered meanwhile.
   await removeCertificateFiles(school, userId);
   const profile = await school.db.transaction().execute(async (trx) => {
@@ -60,6 +61,5 @@ export async function deleteAccount(school: School, userId: string): Promise<Pro
     return toProfile(user);
   });
   await removeCertificateFiles(school, userId);
-  await removeUnusedAttachments(school);
   return profile;
 }

@@ -10,11 +10,14 @@ export const BATCH_SIZE = 500;
 const FROM_THE_START = { audienceIndex: 0, lastUserId: "", finished: 0 } as const;
 
 /** One that exists keeps its id and is gone through again, so only those who have not had it get it. */
-export async function queueAnnouncement(db: Db, wording: Wording): Promise<void> {
+export async function queueAnnouncement(
+  db: Db,
+  { id = newNoticeId(), ...wording }: Wording & { id?: string },
+): Promise<void> {
   const fresh = { ...wording, ...FROM_THE_START };
   await db
     .insertInto("announcements")
-    .values({ id: newNoticeId(), ...fresh })
+    .values({ id, ...fresh })
     .onConflict((conflict) => conflict.columns(["subjectId", "date", "hours"]).doUpdateSet(fresh))
     .execute();
 }
@@ -67,7 +70,7 @@ export async function sendBatch(db: Db, announcement: Announcement, now: number)
   // If another instance has gone further, or the audiences have changed, this matches nothing.
   const unchanged = { id, audienceIndex, lastUserId, audiences: announcement.audiences };
   const note =
-    finished && announcement.category === "newPrograms"
+    finished && announcement.hours === 0
       ? db.deleteFrom("announcements").where("id", "=", id)
       : db
           .updateTable("announcements")

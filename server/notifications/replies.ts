@@ -1,18 +1,30 @@
 import type { Db, Row } from "../db/tables";
 import { mayUseForum } from "../forums/access";
+import { queueAnnouncement } from "./announcements";
+import type { Audience } from "./audiences";
 import { deliver, newNoticeId } from "./delivery";
 
-/** It holds neither the reply's text nor its author's name, so hiding the one or deleting the other leaves nothing. */
-export function notifyOfReply(trx: Db, thread: Row<"threads">, replierId: string, now: number): Promise<void> {
-  const participants = trx
-    .selectFrom("posts")
-    .select("authorId")
-    .where("threadId", "=", thread.id)
-    .union(trx.selectFrom("threads").select("authorId").where("id", "=", thread.id));
-  const words = { title: "New reply", body: thread.title, targetRoute: `/thread/${thread.id}?at=latest` };
-  return deliver(trx, { id: newNoticeId(), category: "replies", ...words }, now, (eb) =>
+/** In a longer thread the scheduler tells the posters, so that a reply costs the same however many they are. */
+export const TOLD_AT_ONCE_POSTS = 200;
+
+/**
+ * `thread` is as it was before the reply. The notice holds neither the reply's text nor its author's name, so hiding
+ * the one or deleting the other leaves nothing.
+ */
+export async function notifyOfReply(trx: Db, thread: Row<"threads">, replierId: string, now: number): Promise<void> {
+  const id = newNoticeId();
+  const targetRoute = `/thread/${thread.id}?at=latest`;
+  const notice = { id, category: "replies", title: "New reply", body: thread.title, targetRoute } as const;
+  let toldNow = trx.selectFrom("threads").select("authorId").where("id", "=", thread.id);
+  if (thread.postCount <= TOLD_AT_ONCE_POSTS) {
+    toldNow = toldNow.union(trx.selectFrom("posts").select("authorId").where("threadId", "=", thread.id));
+  } else {
+    const posters: Audience = { kind: "posters", id: thread.id, before: thread.lastPosition + 1 };
+    await queueAnnouncement(trx, { ...notice, subjectId: id, date: 0, hours: 0, audiences: JSON.stringify([posters]) });
+  }
+  await deliver(trx, notice, now, (eb) =>
     eb.and([
-      eb("users.id", "in", participants),
+      eb("users.id", "in", toldNow),
       eb("users.id", "!=", replierId),
       mayUseForum(eb.ref("users.id"), thread.forumId),
     ]),

@@ -9,9 +9,9 @@ export type NotificationTables = {
   notifications: Notice & { userId: string; read: Flag; sentAt: number };
   /** A notice for more people than one request should write to. The scheduler works through it in batches. */
   announcements: Notice & {
-    /** The program, assignment or event. */
+    /** The program, assignment or event, or for a reply the notice itself. */
     subjectId: string;
-    /** A reminder's date, and how many hours before it the reminder opens. Both are 0 for a new program. */
+    /** A reminder's date, and how many hours before it the reminder opens. Both are 0 for anything else. */
     date: number;
     hours: number;
     /** `Audience[]`. */
