@@ -8,7 +8,7 @@ import { readCursor, timeAndId, toPage } from "../http/paging";
 import { toLessonProgress, toQuizAttempt } from "../progress/rows";
 import { emailPage, type EmailSearch } from "./people";
 
-function toLearner(row: Row<"enrollments"> & Pick<Row<"users">, "email" | "displayName">): EnrolledLearner {
+function toLearner(row: Row<"enrollments"> & { displayName: string }): EnrolledLearner {
   return { ...toEnrollment(row), email: row.email, displayName: row.displayName };
 }
 
@@ -16,14 +16,17 @@ function toLearner(row: Row<"enrollments"> & Pick<Row<"users">, "email" | "displ
 export async function listLearners(db: Db, programId: string, search: EmailSearch): Promise<Page<EnrolledLearner>> {
   found(await db.selectFrom("programs").select("id").where("id", "=", programId).executeTakeFirst(), "program");
 
-  // SQLite walks the left table of a cross join first.
-  const pairs = search.q
-    ? db.selectFrom("users").crossJoin("enrollments")
-    : db.selectFrom("enrollments").crossJoin("users");
-  let learners = pairs
-    .selectAll("enrollments")
-    .select(["email", "displayName"])
-    .whereRef("users.id", "=", "userId")
+  let learners = db
+    .selectFrom("enrollments")
+    .selectAll()
+    .select(({ selectFrom }) =>
+      selectFrom("users")
+        .select("displayName")
+        .whereRef("users.id", "=", "userId")
+        .$asScalar()
+        .$notNull()
+        .as("displayName"),
+    )
     .where("programId", "=", programId)
     .where("status", "<>", "withdrawn")
     .limit(search.limit + 1);
@@ -46,7 +49,7 @@ export async function readLearnerRecord(db: Db, enrollmentId: string): Promise<L
       .innerJoin("users", "users.id", "userId")
       .innerJoin("programs", "programs.id", "programId")
       .selectAll("enrollments")
-      .select(["email", "displayName", "title", "outline"])
+      .select(["displayName", "title", "outline"])
       .where("enrollments.id", "=", enrollmentId)
       .executeTakeFirst(),
     "enrollment",

@@ -2,7 +2,7 @@ import { inOrder } from "../catalog/packages";
 import { markCatalogChanged } from "../catalog/published";
 import type { Db, OutlineLesson, Row } from "../db/tables";
 import { ApiError, found } from "../http/errors";
-import { recomputeEnrollments } from "../progress/recompute";
+import { startRecount } from "../progress/recounts";
 import type { School } from "../school";
 
 export type Edit<Result> = (trx: Db, before: Row<"programs">) => Promise<Result>;
@@ -30,7 +30,7 @@ async function readOutline(trx: Db, programId: string, moduleOrder: string[]): P
 
 /**
  * Every change to a program or its parts goes through here. Raising the revision first locks the program, so edits
- * take turns, and retires its cached replies. What follows from the change is settled in the same transaction.
+ * take turns, and retires its cached replies.
  */
 export function editProgram<Result>(school: School, programId: string, edit: Edit<Result>): Promise<Result> {
   return school.db.transaction().execute(async (trx) => {
@@ -58,7 +58,7 @@ export function editProgram<Result>(school: School, programId: string, edit: Edi
       throw new ApiError(409, "needs_lesson", `A published program needs at least one lesson. ${remedy}`);
     }
     await program.set({ outline: JSON.stringify(outline) }).execute();
-    if (lessonsChanged) await recomputeEnrollments(trx, school, { programId });
+    if (lessonsChanged) await startRecount(trx, programId, school.now());
     if (before.status === "published" || after.status === "published") await markCatalogChanged(trx);
     return result;
   });

@@ -16,7 +16,7 @@ import { addArea } from "../catalog/areas";
 import { readAssignments, readPackage } from "../catalog/packages";
 import { pageQuery } from "../http/paging";
 import { idParams, type Routes } from "../http/routes";
-import { countCompletedByRemoval } from "../progress/recompute";
+import { countCompletedByRemoval } from "../progress/recounts";
 import { readPart } from "./editing";
 import { addLesson, changeLesson, deleteLesson } from "./lessons";
 import { addModule, changeModule, deleteModule } from "./modules";

@@ -3,7 +3,7 @@ import type { Enrollment } from "@/domain/schemas/progress";
 import type { Caller } from "../accounts/sessions";
 import { ApiError, forbidden, found } from "../http/errors";
 import { catchUpReminders } from "../notifications/announcements";
-import { recomputeEnrollments } from "../progress/recompute";
+import { settleEnrollments } from "../progress/recompute";
 import type { School } from "../school";
 import { visibleProgram } from "./access";
 import { toEnrollment } from "./rows";
@@ -17,14 +17,16 @@ export async function enroll(school: School, caller: Caller, programId: string):
   }
   const row = await school.db.transaction().execute(async (trx) => {
     const start = { status: "active", startedAt: school.now() } as const;
+    const email = trx.selectFrom("users").select("email").where("id", "=", userId);
+    // This locks the enrollment, also where it changes nothing.
     await trx
       .insertInto("enrollments")
-      .values({ id: randomUUID(), userId, programId, percent: 0, ...start })
+      .values({ id: randomUUID(), userId, email, programId, percent: 0, ...start })
       .onConflict((conflict) =>
         conflict.columns(["userId", "programId"]).doUpdateSet(start).where("enrollments.status", "=", "withdrawn"),
       )
       .execute();
-    await recomputeEnrollments(trx, school, { programId, userId });
+    await settleEnrollments(trx, { programIds: [programId], userIds: [userId] }, school.now());
     return trx
       .selectFrom("enrollments")
       .selectAll()

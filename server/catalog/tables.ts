@@ -79,6 +79,7 @@ export async function createCatalogTables(db: Db): Promise<void> {
       .createTable("enrollments")
       .addColumn("id", "text", primaryKey)
       .addColumn("userId", "text", belongsTo("users"))
+      .addColumn("email", "text", required)
       .addColumn("programId", "text", belongsTo("programs"))
       .addColumn("status", "text", required)
       .addColumn("percent", "integer", required)
@@ -87,6 +88,12 @@ export async function createCatalogTables(db: Db): Promise<void> {
       .addUniqueConstraint("enrollmentsOnce", ["userId", "programId"]),
     schema.createIndex("enrollmentsByStatus").on("enrollments").columns(["programId", "status", "userId"]),
     schema.createIndex("enrollmentsByStart").on("enrollments").columns(["programId", "startedAt", "id"]),
+    schema.createIndex("enrollmentsByEmail").on("enrollments").columns(["programId", "email"]),
+    schema
+      .createTable("recounts")
+      .addColumn("programId", "text", belongsTo("programs"))
+      .addColumn("lastUserId", "text", required)
+      .addPrimaryKeyConstraint("recountsKey", ["programId"]),
     schema
       .createTable("assignments")
       .addColumn("id", "text", primaryKey)

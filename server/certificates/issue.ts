@@ -41,7 +41,7 @@ async function issueBatch(trx: Db, recipients: Recipient[], now: number): Promis
     .leftJoin("certificates", (join) =>
       join.onRef("certificates.userId", "=", "users.id").onRef("certificates.programId", "=", "programs.id"),
     )
-    .select(["enrollments.userId", "enrollments.programId", "displayName", "email", "title", "programs.hours"])
+    .select(["enrollments.userId", "enrollments.programId", "displayName", "users.email", "title", "programs.hours"])
     .where("enrollments.userId", "in", [...new Set(recipients.map(({ userId }) => userId))])
     .where("enrollments.programId", "in", [...added.keys()])
     .where("certificates.id", "is", null)

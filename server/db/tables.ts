@@ -100,12 +100,16 @@ type CoreTables = {
   enrollments: {
     id: string;
     userId: string;
+    /** `users.email` again, which never changes, to find a program's learners by index. */
+    email: string;
     programId: string;
     status: Enrollment["status"];
     percent: number;
     startedAt: number;
     completedAt: number | null;
   };
+  /** A program whose lessons have changed, and the last of its learners whose percent has followed. */
+  recounts: { programId: string; lastUserId: string };
   assignments: { id: string; programId: string; title: string; dueAt: number };
   events: { id: string; programId: string | null; title: string; startsAt: number; areaIds: Json };
   /** `events.areaIds` again, to join with `userAreas`. */

@@ -1,5 +1,6 @@
 import { setImmediate as yieldToRequests } from "node:timers/promises";
 import type { FastifyBaseLogger } from "fastify";
+import { recountRound } from "../progress/recounts";
 import type { School } from "../school";
 import { sendBatch, unfinishedAnnouncements } from "./announcements";
 import { queueReminders } from "./reminders";
@@ -30,11 +31,16 @@ export function createScheduler(school: School, log: FastifyBaseLogger): Schedul
   let timer: NodeJS.Timeout | undefined;
   let round: Promise<void> | undefined;
 
+  async function work(): Promise<boolean> {
+    const failed = (message: string) => (err: unknown) => log.error({ err }, message);
+    const sending = await sendRound(school).catch(failed("notifications could not be sent"));
+    const counting = await recountRound(school).catch(failed("enrollments could not be recounted"));
+    return sending === true || counting === true;
+  }
+
   function runAfter(ms: number): void {
     const own = (timer = setTimeout(() => {
-      round = sendRound(school)
-        .catch((err: unknown) => log.error({ err }, "notifications could not be sent"))
-        .then((more) => void (timer === own && runAfter(more ? BUSY_MS : IDLE_MS)));
+      round = work().then((more) => void (timer === own && runAfter(more ? BUSY_MS : IDLE_MS)));
     }, ms));
   }
 

@@ -1,16 +1,13 @@
+import type { ExpressionOrFactory, SqlBool } from "kysely";
 import { percentOf } from "@/domain/learning/completion";
 import { issueCertificates } from "../certificates/issue";
-import type { Db, Row } from "../db/tables";
-import type { School } from "../school";
+import type { Db, Row, Tables } from "../db/tables";
 
-type Scope = { programIds: string[]; userId?: string };
+type Scope = { programIds: string[]; userIds: string[] };
 type Counted = Row<"enrollments"> & { done: number; total: number };
 
-/** Keeps a statement below either database's limit on parameters. */
-const ROWS_PER_STATEMENT = 2_000;
-
 /** The active enrollments in `scope`, each with its program's current lessons and those of them completed. */
-function countLessons(db: Db, { programIds, userId }: Scope, leavingOut: string[] = []): Promise<Counted[]> {
+export function countLessons(db: Db, { programIds, userIds }: Scope, leavingOut: string[] = []): Promise<Counted[]> {
   const lessons = db.selectFrom("lessons").where("programId", "in", programIds);
   // PostgreSQL hashes a "not in" list once, where it would join an "in" list again for every enrollment.
   const gone = lessons
@@ -41,7 +38,7 @@ function countLessons(db: Db, { programIds, userId }: Scope, leavingOut: string[
     ])
     .where("enrollments.programId", "in", programIds)
     .where("status", "=", "active")
-    .$if(userId !== undefined, (query) => query.where("userId", "=", userId ?? ""))
+    .where("userId", "in", userIds)
     .execute();
 }
 
@@ -55,10 +52,10 @@ export async function settleEnrollments(trx: Db, scope: Scope, now: number): Pro
     if (percent === 100) return [{ ...row, percent, status: "completed", completedAt: now }];
     return percent === row.percent ? [] : [{ ...row, percent }];
   });
-  for (let start = 0; start < changed.length; start += ROWS_PER_STATEMENT) {
+  if (changed.length > 0) {
     await trx
       .insertInto("enrollments")
-      .values(changed.slice(start, start + ROWS_PER_STATEMENT))
+      .values(changed)
       .onConflict((conflict) =>
         conflict.column("id").doUpdateSet(({ ref }) => ({
           status: ref("excluded.status"),
@@ -76,25 +73,16 @@ export async function settleEnrollments(trx: Db, scope: Scope, now: number): Pro
   return changed;
 }
 
-/** Brings the program's active enrollments, or one user's, in line with its current lessons. */
-export async function recomputeEnrollments(
+/** An upload takes the same locks. Whichever of the two comes second counts what the first has committed. */
+export async function lockEnrollments(
   trx: Db,
-  school: School,
-  { programId, userId }: { programId: string; userId?: string },
+  programId: string,
+  which: ExpressionOrFactory<Tables, "enrollments", SqlBool>,
 ): Promise<void> {
-  // An upload takes the same locks. Whichever of the two comes second counts what the first has committed.
   await trx
     .updateTable("enrollments")
     .set(({ ref }) => ({ percent: ref("percent") }))
     .where("programId", "=", programId)
-    .where("status", "!=", "completed")
-    .$if(userId !== undefined, (query) => query.where("userId", "=", userId ?? ""))
+    .where(which)
     .execute();
-  await settleEnrollments(trx, { programIds: [programId], userId }, school.now());
-}
-
-/** How many active enrollments would complete if these lessons were removed from the program. */
-export async function countCompletedByRemoval(db: Db, programId: string, lessonIds: string[]): Promise<number> {
-  const enrollments = await countLessons(db, { programIds: [programId] }, lessonIds);
-  return enrollments.filter(({ done, total }) => done === total).length;
 }

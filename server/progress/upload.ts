@@ -112,7 +112,7 @@ export async function receiveUpload(school: School, caller: Caller, items: Items
       ({ lessonId, state }) => state === "completed" && standing.progress.get(lessonId)?.state !== "completed",
     );
     const programIds = [...new Set(advanced.map(({ programId }) => programId))];
-    const settled = programIds.length > 0 ? await settleEnrollments(trx, { programIds, userId }, now) : [];
+    const settled = programIds.length > 0 ? await settleEnrollments(trx, { programIds, userIds: [userId] }, now) : [];
     for (const row of settled) standing.enrollments.set(row.programId, row);
     const enrollments = [...standing.enrollments.values()].filter(({ status }) => status !== "withdrawn");
     return { results, progress, attempts, enrollments: enrollments.map(toEnrollment) };
