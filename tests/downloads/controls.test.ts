@@ -3,9 +3,9 @@ import { MB } from "@/domain/limits";
 import { caseStudyLesson, quizLesson, simulationLesson } from "../../server/testing";
 import { always, inTurn } from "../support/faultyProxy";
 import { video } from "./programs";
-import { eventually, MiB, useWorld } from "./world";
+import { eventually, MiB, setUpWorld } from "./world";
 
-const world = useWorld();
+const world = setUpWorld();
 
 it("opens every type of lesson, never opened before, on a cold start in airplane mode", async () => {
   const made = await world.program(video(200_000), quizLesson(), simulationLesson(), caseStudyLesson());

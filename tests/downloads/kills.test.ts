@@ -5,9 +5,9 @@ import { addLesson, quizLesson } from "../../server/testing";
 import { isWrite } from "../support/memoryStore";
 import type { App } from "./app";
 import { video } from "./programs";
-import { MiB, useWorld } from "./world";
+import { MiB, setUpWorld } from "./world";
 
-const world = useWorld();
+const world = setUpWorld();
 
 type Moment = "killBefore" | "killMidway" | "killAfter";
 

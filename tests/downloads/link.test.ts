@@ -2,9 +2,9 @@ import { describe, expect, it } from "vitest";
 import { caseStudyLesson, quizLesson, simulationLesson } from "../../server/testing";
 import { always, inTurn, serverRefusal, type Fault } from "../support/faultyProxy";
 import { video } from "./programs";
-import { eventually, MiB, useWorld } from "./world";
+import { eventually, MiB, setUpWorld } from "./world";
 
-const world = useWorld();
+const world = setUpWorld();
 
 describe("a link that is cut, stalls or flaps", () => {
   it("keeps every byte when the link drops faster than one block", async () => {

@@ -3,9 +3,9 @@ import { limits } from "@/domain/limits";
 import { quizLesson } from "../../server/testing";
 import { always, inTurn, serverRefusal } from "../support/faultyProxy";
 import { video } from "./programs";
-import { MiB, useWorld } from "./world";
+import { MiB, setUpWorld } from "./world";
 
-const world = useWorld();
+const world = setUpWorld();
 
 it("waits as long as Retry-After asks", async () => {
   const { program } = await world.program(video(50_000));

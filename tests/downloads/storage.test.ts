@@ -4,9 +4,9 @@ import { MB } from "@/domain/limits";
 import { quizLesson, videoBytes, type LessonPlan } from "../../server/testing";
 import { inTurn } from "../support/faultyProxy";
 import { video } from "./programs";
-import { MiB, useWorld } from "./world";
+import { MiB, setUpWorld } from "./world";
 
-const world = useWorld();
+const world = setUpWorld();
 
 const storedLike = async (ending: string) => (await world.stored()).filter((name) => name.endsWith(ending));
 

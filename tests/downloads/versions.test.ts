@@ -4,9 +4,9 @@ import { addLesson, quizLesson } from "../../server/testing";
 import { always, inTurn, serverRefusal } from "../support/faultyProxy";
 import { sha256 } from "../support/nodeFiles";
 import { video } from "./programs";
-import { eventually, MiB, useWorld } from "./world";
+import { eventually, MiB, setUpWorld } from "./world";
 
-const world = useWorld();
+const world = setUpWorld();
 
 it("spends one 304 on an unchanged package, at launch and on each refresh", async () => {
   const { program } = await world.program(video(50_000), quizLesson());

@@ -15,7 +15,7 @@ export const MiB = 1_048_576;
 export type Device = { folder: string; disk: MemoryDisk };
 
 /** A school for the calling test file, with a new proxy, learner and device for each test. */
-export function useWorld() {
+export function setUpWorld() {
   let apps: App[] = [];
   let folders: string[] = [];
 
