@@ -7,6 +7,7 @@ import { useDownloadsPhase, usePackageDownload, useUpdateCheck } from "@/hooks/d
 import { usePackageActions } from "@/hooks/downloads/usePackageActions";
 import { joinFacts } from "@/i18n/format";
 import { exceedsLimits } from "@/offline/packages";
+import { AppFilesNote } from "./AppFilesNote";
 import { PackageButtons } from "./PackageButtons";
 import { PackageProgress } from "./PackageProgress";
 import { StatusHeader, type StatusHeaderProps } from "./StatusHeader";
@@ -47,6 +48,7 @@ export function PackagePanel({ program }: PackagePanelProps): ReactElement {
     <Card testID="package-panel">
       <StatusHeader {...header} />
       {item && <PackageProgress item={item} />}
+      {item?.status === "done" && <AppFilesNote />}
       {refused ? (
         <Text variant="detail" ink="secondary">
           {hintFor(t, "tooLarge")}
