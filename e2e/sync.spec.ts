@@ -22,6 +22,12 @@ async function downloadAndGoOffline(device: Device, email: string, programId: st
   await device.goOffline();
 }
 
+/** Without loading the page again, which could cut short the save that follows a pause. */
+async function goOnToLesson({ page }: Device, title: string): Promise<void> {
+  await page.getByRole("button", { name: "Back", exact: true }).click();
+  await page.getByRole("button", { name: title }).first().click();
+}
+
 const syncStatus = ({ page }: Device) => page.getByTestId("sync-status");
 
 for (const first of ["phone", "tablet"] as const) {
@@ -41,7 +47,7 @@ for (const first of ["phone", "tablet"] as const) {
       await seekVideo(device.page, fromSec);
       await watchVideo(device.page, { toSec, rate: 4 });
       await expect(device.page.getByText(/Watched [5-8]\d % of the 90 % needed/)).toBeVisible();
-      await device.open(lessonPath(caseStudy));
+      await goOnToLesson(device, caseStudy.title);
       await writeReflection(device.page, text);
       await device.open("/downloads");
       await expect(syncStatus(device)).toContainText("2 items waiting for a connection");
@@ -87,7 +93,7 @@ test("work pending at a 401 is hidden from the next user and sent when its own u
   await device.open(lessonPath(video));
   await watchVideo(device.page, { toSec: 6, rate: 4 });
   await expect(device.page.getByText(/Watched [3-8]\d %/)).toBeVisible();
-  await device.open(lessonPath(caseStudy));
+  await goOnToLesson(device, caseStudy.title);
   await writeReflection(device.page, ON_THE_TRAIN);
   await device.open(`/program/${program.id}`);
   await expect(device.page.getByText("Waiting to sync")).toHaveCount(2);
