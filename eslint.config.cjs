@@ -87,8 +87,8 @@ module.exports = defineConfig([
   },
   { files: ["app/**"], rules: { "max-lines": ["error", 120] } },
   { files: [".rnstorybook/**"], rules: { "import/no-unresolved": ["error", { ignore: ["storybook.requires$"] }] } },
-  // Playwright's fixtures call a function named `use`.
-  { files: ["e2e/**"], rules: { "react-hooks/rules-of-hooks": "off" } },
+  // A Playwright fixture that needs no other must still destructure its first parameter.
+  { files: ["e2e/**"], rules: { "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }] } },
   {
     files: [...APP_CODE, "server/**/*.ts"],
     ignores: TESTS,

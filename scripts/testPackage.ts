@@ -24,7 +24,7 @@ function tarball(): string {
   return join(scratch, readdirSync(scratch).find((name) => name.endsWith(".tgz")) ?? "");
 }
 
-async function useSchool(address: string, printed: (pattern: RegExp) => Promise<string>): Promise<void> {
+async function earnCertificate(address: string, printed: (pattern: RegExp) => Promise<string>): Promise<void> {
   const page = await (await fetch(`${address}/sign-in`, { headers: { Accept: "text/html" } })).text();
   const script = /<script src="([^"]+)"/.exec(page)?.[1];
   assert.match((await fetch(address + script)).headers.get("Content-Type") ?? "", /javascript/);
@@ -63,7 +63,7 @@ async function check(source: string): Promise<void> {
     return pattern.exec(line.value)?.[1] ?? printed(pattern);
   }
   try {
-    await useSchool(await printed(/ is at (http\S+)$/), printed);
+    await earnCertificate(await printed(/ is at (http\S+)$/), printed);
   } finally {
     server.kill("SIGTERM");
   }

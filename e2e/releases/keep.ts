@@ -1,8 +1,16 @@
 import { mkdir, writeFile } from "node:fs/promises";
 import manifest from "../../package.json" with { type: "json" };
 import { backUp } from "../../server/backup";
-import { caseStudyLesson, createProgram, enroll, fixture, questions, quizLesson } from "../../server/testing";
-import { simulationLesson, videoLesson } from "../../server/testing";
+import {
+  caseStudyLesson,
+  createProgram,
+  enroll,
+  fixture,
+  questions,
+  quizLesson,
+  simulationLesson,
+  videoLesson,
+} from "../../server/testing";
 import { completeLessons } from "../../server/testing/learning";
 import { expectOnServer } from "../steps/enrolled";
 import { downloadProgram } from "../steps/journey";
