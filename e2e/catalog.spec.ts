@@ -1,4 +1,5 @@
 import { caseStudyLesson, createProgram, enroll, quizLesson } from "../server/testing";
+import { button } from "./steps/controls";
 import { expectPrograms } from "./steps/discovery";
 import { expect, OFFLINE_BANNER, test } from "./support";
 
@@ -9,8 +10,6 @@ async function publishThree(admin) {
   await createProgram(admin, { title: "Évaluation of tenders", level: "advanced" });
   await createProgram(admin, { title: "Ethics at work", areaIds: ["integrity"] });
 }
-
-const button = (page, name) => page.getByRole("button", { name, exact: true });
 
 test("search and each filter narrow the catalog, and Reset brings it all back", async ({ school, device }) => {
   await publishThree(school.admin);
@@ -171,4 +170,20 @@ test("a 403 shows “Not allowed”, and no longer the saved copy", async ({ sch
 
   await expect(page.getByText("Not allowed")).toBeVisible();
   await expect(page.getByText(program.title)).toBeHidden();
+});
+
+test('a long program draws 60 lessons, and "Show more lessons" brings the rest', async ({ school, device }) => {
+  const lessons = Array.from({ length: 62 }, (_, index) => ({
+    type: "caseStudy",
+    title: `Case ${index + 1}`,
+    body: "Reflect.",
+  }));
+  const { program } = await createProgram(school.admin, { lessons });
+  const { page } = device;
+  await device.signIn((await school.learner()).email);
+  await device.open(`/program/${program.id}`);
+  await expect(page.getByText(/^Case \d+$/)).toHaveCount(60);
+  await button(page, "Show more lessons").click();
+  await expect(page.getByText(/^Case \d+$/)).toHaveText(lessons.map(({ title }) => title));
+  await expect(button(page, "Show more lessons")).toBeHidden();
 });

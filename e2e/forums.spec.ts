@@ -1,5 +1,6 @@
 import { createProgram, enroll, pdfBytes } from "../server/testing";
 import { addPosts } from "../server/testing/crowd";
+import { button } from "./steps/controls";
 import { expect, test } from "./support";
 
 const PNG = Buffer.from(
@@ -7,7 +8,6 @@ const PNG = Buffer.from(
   "base64",
 );
 
-const button = (scope, name) => scope.getByRole("button", { name, exact: true });
 const replyBox = (page) => page.getByRole("textbox", { name: "Reply" });
 const post = (page, text) => page.getByTestId("post").filter({ hasText: text });
 

@@ -1,4 +1,5 @@
 import { quizLesson } from "../server/testing";
+import { button } from "./steps/controls";
 import { expectOnServer, openFirstLesson } from "./steps/enrolled";
 import { answerQuestion, lessonPath, takeQuiz } from "./steps/lessons";
 import { expect, test } from "./support";
@@ -11,7 +12,6 @@ const KINDS = [
 const questionsOf = (count) =>
   Array.from({ length: count }, (_, index) => ({ ...KINDS[index % 3], text: `Point ${index + 1}?`, points: 1 }));
 const quizOf = (questions) => [quizLesson({ questions, quizSettings: { passPercent: 70, maxAttempts: 3 } })];
-const button = (device, name) => device.page.getByRole("button", { name, exact: true });
 const attemptsOf = async (learner) => (await learner.get("/progress")).attempts;
 
 test('acceptance check 5: 8 of 10 shows "Passed" and completes the lesson', async ({ school, device }) => {
@@ -32,7 +32,7 @@ test("acceptance check 6: three failed attempts lock the quiz and show the best 
   const { learner, lessons } = await openFirstLesson(school, device, quizOf(questions));
   await takeQuiz(device.page, questions, 1);
   for (const right of [2, 0]) {
-    await button(device, "Retry").click();
+    await button(device.page, "Retry").click();
     await takeQuiz(device.page, questions, right);
   }
   await expect.poll(() => attemptsOf(learner)).toHaveLength(3);
@@ -48,7 +48,7 @@ test("acceptance check 6: three failed attempts lock the quiz and show the best 
 
   await school.admin.patch(`/admin/lessons/${lessons[0].id}`, { quizSettings: { passPercent: 70, maxAttempts: 4 } });
   await device.reopen(lessonPath(lessons[0]));
-  await expect(button(device, "Retry")).toBeVisible();
+  await expect(button(device.page, "Retry")).toBeVisible();
 });
 
 test("answers survive a restart, and an edit of the quiz does not change the attempt under way", async ({
@@ -59,7 +59,7 @@ test("answers survive a restart, and an edit of the quiz does not change the att
   const { learner, lessons } = await openFirstLesson(school, device, quizOf(questions));
   for (const question of questions.slice(0, 2)) {
     await answerQuestion(device.page, question);
-    await button(device, "Next").click();
+    await button(device.page, "Next").click();
   }
   await school.admin.patch(`/admin/lessons/${lessons[0].id}`, { questions: questionsOf(5).reverse() });
 
@@ -73,13 +73,13 @@ test("a double tap on Next or Submit costs no attempt", async ({ school, device 
   const questions = questionsOf(2);
   const { learner } = await openFirstLesson(school, device, quizOf(questions));
   await answerQuestion(device.page, questions[0]);
-  await button(device, "Next").click();
-  await button(device, "Submit").click();
+  await button(device.page, "Next").click();
+  await button(device.page, "Submit").click();
   await expect(device.page.getByText("1 question has no answer")).toBeVisible();
-  await button(device, "Keep answering").click();
+  await button(device.page, "Keep answering").click();
 
   await answerQuestion(device.page, questions[1], false);
-  await button(device, "Submit").evaluate((submit) => [submit.click(), submit.click()]);
+  await button(device.page, "Submit").evaluate((submit) => [submit.click(), submit.click()]);
   await expect(device.page.getByText("Your score: 50 %")).toBeVisible();
   await expect(device.page.getByText("Attempts left").locator("..")).toContainText("2");
   await expect.poll(() => attemptsOf(learner)).toHaveLength(1);

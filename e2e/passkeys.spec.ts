@@ -1,20 +1,5 @@
-import { expect, test, type Device } from "./support";
-
-const onLocalhost = (url: string) => ({ origin: url.replace("127.0.0.1", "localhost") });
-
-async function addAuthenticator({ context, page }: Device) {
-  const chromium = await context.newCDPSession(page);
-  await chromium.send("WebAuthn.enable");
-  await chromium.send("WebAuthn.addVirtualAuthenticator", {
-    options: {
-      protocol: "ctap2",
-      transport: "internal",
-      hasResidentKey: true,
-      hasUserVerification: true,
-      isUserVerified: true,
-    },
-  });
-}
+import { addAuthenticator, onLocalhost } from "./steps/passkeys";
+import { expect, test } from "./support";
 
 test("a learner adds a passkey, signs in with it, and cannot once it is removed", async ({ school, newDevice }) => {
   const learner = await school.learner({ displayName: "Passkey Holder" });

@@ -1,9 +1,8 @@
 import { expect, type FrameLocator, type Locator, type Page } from "@playwright/test";
 import type { Question } from "@/domain/schemas/catalog";
+import { button } from "./controls";
 
 export const REFLECTION = "I would declare the conflict of interest and leave the evaluation to a colleague.";
-
-const button = (page: Page, name: string): Locator => page.getByRole("button", { name, exact: true });
 
 export const lessonPath = (lesson: { programId: string; id: string }): string =>
   `/lesson/${lesson.programId}/${lesson.id}`;

@@ -1,5 +1,4 @@
 import { colors } from "./colors";
-import { fonts } from "./fonts";
 import { opacity } from "./opacity";
 import { surfaces, tones } from "./palettes";
 import { radius } from "./radius";
@@ -11,4 +10,4 @@ export type { Ink, Surface, Tone } from "./palettes";
 export type { SpacingName } from "./spacing";
 export type { TextVariant } from "./typography";
 
-export const theme = { colors, surfaces, tones, fonts, typography, spacing, radius, sizes, opacity } as const;
+export const theme = { colors, surfaces, tones, typography, spacing, radius, sizes, opacity } as const;

@@ -5,6 +5,8 @@ export const sizes = {
   row: 68,
   line: 1,
   focusLine: 2,
+  /** A phone's text size setting enlarges no text past this, so that a title's words stay whole. */
+  largestText: 48,
   /** From this window width, screens use two columns. */
   wideFrom: 768,
   narrowPage: 640,

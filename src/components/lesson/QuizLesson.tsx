@@ -28,13 +28,13 @@ export function QuizLesson({ lesson }: LessonContent): ReactElement {
   // The buttons stay out of the footer, where the second tap of a double tap on "Submit" would land.
   return (
     <LessonFrame lesson={lesson}>
-      <QuizResult scores={attempts} passPercent={lesson.quizSettings?.passPercent} attemptsLeft={attemptsLeft} />
-      {!passed && retry}
+      <QuizResult scores={attempts} passPercent={lesson.quizSettings?.passPercent} attemptsLeft={attemptsLeft}>
+        {retry}
+      </QuizResult>
       <Completion
         missing={t(locked ? "lesson.missing.attempts" : "lesson.missing.quiz")}
         justFinished={!passedBefore}
       />
-      {passed && retry}
     </LessonFrame>
   );
 }

@@ -1,9 +1,9 @@
-import { useEffect, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ChoiceGroup, Column, ProgressBar, Text } from "@/components/ui";
 import { percentOf } from "@/domain/learning/completion";
+import { useFocusOnChange } from "@/hooks/layout/useFocus";
 import type { QuizSteps } from "@/hooks/lesson/useQuizSteps";
-import { announce } from "@/platform/announce";
 
 export type QuizQuestionProps = { steps: QuizSteps };
 
@@ -13,8 +13,7 @@ export function QuizQuestion({ steps }: QuizQuestionProps): ReactElement | null 
   const { questions, answers, page, unanswered, answer } = steps;
   const question = questions[page];
   const step = t("lesson.quiz.step", { number: page + 1, total: questions.length });
-  const spoken = t("common.labelled", { label: step, value: question?.text ?? "" });
-  useEffect(() => announce(spoken), [spoken]);
+  const headingRef = useFocusOnChange(page);
   if (!question) return null;
 
   const chosen = answers[page] ?? [];
@@ -27,8 +26,8 @@ export function QuizQuestion({ steps }: QuizQuestionProps): ReactElement | null 
   return (
     <>
       <ProgressBar label={step} percent={percentOf(questions.length - unanswered, questions.length)} />
-      <Column gap="xs" aria-live="polite">
-        <Text variant="section" heading={2}>
+      <Column gap="xs">
+        <Text ref={headingRef} variant="section" heading={2}>
           {question.text}
         </Text>
         <Text variant="detail" ink="secondary">

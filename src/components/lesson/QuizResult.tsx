@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from "react";
+import { useEffect, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Card, HeroCard, ValueRow } from "@/components/ui";
@@ -12,9 +12,11 @@ export type QuizResultProps = {
   passPercent: number | undefined;
   /** Absent where attempts are not counted. */
   attemptsLeft?: number;
+  /** Closes the card of figures. */
+  children?: ReactNode;
 };
 
-export function QuizResult({ scores, passPercent = 0, attemptsLeft }: QuizResultProps): ReactElement {
+export function QuizResult({ scores, passPercent = 0, attemptsLeft, children }: QuizResultProps): ReactElement {
   const { t } = useTranslation();
   const { passed, bestPercent = 0 } = resultsOf(scores);
   const locked = attemptsLeft === 0;
@@ -36,6 +38,7 @@ export function QuizResult({ scores, passPercent = 0, attemptsLeft }: QuizResult
         <ValueRow label={t("lesson.quiz.passMark")} value={t("common.percent", { percent: passPercent })} />
         {scores.length > 1 && <ValueRow label={t("lesson.quiz.lastAttempt")} value={lastScore} />}
         {attemptsLeft !== undefined && <ValueRow label={t("lesson.quiz.attemptsLeft")} value={String(attemptsLeft)} />}
+        {children}
       </Card>
     </>
   );

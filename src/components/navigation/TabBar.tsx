@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Icon, Tappable, Text } from "@/components/ui";
+import { arrowKeys, tabStop } from "@/platform/arrowKeys";
 import { theme } from "@/theme";
 
 const PILL = { width: theme.sizes.target, height: 28 };
@@ -22,11 +23,13 @@ export type TabBarProps = Pick<BottomTabBarProps, "state" | "navigation" | "inse
 export function TabBar({ state, navigation, insets, admin }: TabBarProps): ReactElement {
   const { t } = useTranslation();
   const current = state.routes[state.index]?.name;
+  const tabs = TABS.filter(({ route }) => admin || route !== "manage");
+  const stop = tabs.find(({ route }) => route === current) ?? TABS[0];
   const edges = { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right };
   return (
     <View role="navigation" aria-label={t("common.tabs.label")} style={[styles.bar, edges]}>
-      <View role="tablist" style={styles.tabs}>
-        {TABS.filter(({ route }) => admin || route !== "manage").map(({ route, label, icon }) => {
+      <View role="tablist" {...arrowKeys({ choose: false })} style={styles.tabs}>
+        {tabs.map(({ route, label, icon }) => {
           const selected = route === current;
           const ink = selected ? "brand" : "faint";
           return (
@@ -34,6 +37,7 @@ export function TabBar({ state, navigation, insets, admin }: TabBarProps): React
               key={route}
               role="tab"
               aria-selected={selected}
+              {...tabStop(route === stop.route)}
               style={styles.tab}
               onPress={() => navigation.navigate(route)}
             >

@@ -1,23 +1,17 @@
-import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
-import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
-import { FontDisplay, useFonts } from "expo-font";
+import { useFonts } from "expo-font";
 import { StatusBar } from "expo-status-bar";
 import type { ReactElement, ReactNode } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { theme } from "@/theme";
+import { fontFiles } from "@/theme/fontFiles";
 import { OfflineBanner } from "./OfflineBanner";
-
-const FONTS = {
-  [theme.fonts.regular]: { uri: Inter_400Regular, display: FontDisplay.SWAP },
-  [theme.fonts.semiBold]: { uri: Inter_600SemiBold, display: FontDisplay.SWAP },
-};
 
 export type AppFrameProps = { children: ReactNode };
 
 export function AppFrame({ children }: AppFrameProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const [fontsLoaded, fontError] = useFonts(FONTS);
+  const [fontsLoaded, fontError] = useFonts(fontFiles);
   // A browser swaps the font in when it arrives. A phone keeps the one that text was first drawn in.
   const ready = Platform.OS === "web" || fontsLoaded || fontError !== null;
   return (

@@ -12,7 +12,7 @@ export function Welcome(): ReactElement {
     <Card hero style={styles.card}>
       <Image aria-hidden source={require("../../../assets/mark.png")} style={styles.mark} />
       <Column gap="xs">
-        <Text variant="cardTitle" ink="brand">
+        <Text variant="section" ink="brand">
           {t("common.appName")}
         </Text>
         <Text ink="secondary">{t("signIn.promise")}</Text>

@@ -4,18 +4,18 @@ import { StyleSheet, View } from "react-native";
 import { theme } from "@/theme";
 import { Button } from "./Button";
 import { Row } from "./Row";
-import { Text } from "./Text";
+import { Text, type TextProps } from "./Text";
 
-export type BackBarProps = { title?: string; onBack: () => void; actions?: ReactNode };
+export type BackBarProps = { title?: string; onBack: () => void; actions?: ReactNode; headingRef?: TextProps["ref"] };
 
-export function BackBar({ title, onBack, actions }: BackBarProps): ReactElement {
+export function BackBar({ title, onBack, actions, headingRef }: BackBarProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Row style={styles.bar}>
       <Button iconOnly variant="plain" icon="arrow-back" label={t("common.back")} onPress={onBack} />
       <View style={styles.title}>
         {!!title && (
-          <Text variant="strong" heading={1} centered>
+          <Text ref={headingRef} variant="strong" heading={1} centered>
             {title}
           </Text>
         )}

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
+import { arrowKeys } from "@/platform/arrowKeys";
 import { theme } from "@/theme";
 import { ChoiceRow } from "./ChoiceRow";
 import { Column } from "./Column";
@@ -16,6 +17,8 @@ export type ChoiceGroupProps<Value> = {
   hint?: string;
   error?: string;
   disabled?: boolean;
+  /** Arrow keys only move the focus, for a choice that opens or closes something. */
+  pressToChoose?: boolean;
 } & (
   | { multiple?: false; value: Value | undefined; onChange: (value: Value) => void }
   | { multiple: true; value: readonly Value[]; onChange: (values: Value[]) => void }
@@ -23,9 +26,10 @@ export type ChoiceGroupProps<Value> = {
 
 /** Radio buttons, or with `multiple` checkboxes, in one grey box. */
 export function ChoiceGroup<Value extends string | number>(props: ChoiceGroupProps<Value>): ReactElement {
-  const { label, hideLabel, options, hint, error, disabled } = props;
+  const { label, hideLabel, options, hint, error, disabled, pressToChoose } = props;
   const backgroundColor = usePalette().inset;
   const isChecked = (value: Value): boolean => (props.multiple ? props.value.includes(value) : props.value === value);
+  const stop = options.find(({ value }) => isChecked(value)) ?? options[0];
 
   function choose(value: Value): void {
     if (!props.multiple) props.onChange(value);
@@ -37,6 +41,7 @@ export function ChoiceGroup<Value extends string | number>(props: ChoiceGroupPro
       <Column
         role={props.multiple ? "group" : "radiogroup"}
         aria-label={label}
+        {...(!props.multiple && arrowKeys({ choose: !pressToChoose }))}
         gap="xxs"
         style={[styles.box, { backgroundColor }]}
       >
@@ -48,6 +53,7 @@ export function ChoiceGroup<Value extends string | number>(props: ChoiceGroupPro
             hint={option.hint}
             checked={isChecked(option.value)}
             disabled={disabled}
+            skipped={!props.multiple && option !== stop}
             onPress={() => choose(option.value)}
           />
         ))}

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { tabStop } from "@/platform/arrowKeys";
 import { haptics } from "@/platform/haptics";
 import { theme } from "@/theme";
 import { Column } from "./Column";
@@ -16,10 +17,12 @@ export type ChoiceRowProps = {
   hint?: string;
   checked: boolean;
   disabled?: boolean;
+  /** Tab passes it by, and its group's arrow keys reach it. */
+  skipped?: boolean;
   onPress: () => void;
 };
 
-export function ChoiceRow({ role, label, hint, checked, disabled, onPress }: ChoiceRowProps): ReactElement {
+export function ChoiceRow({ role, label, hint, checked, disabled, skipped, onPress }: ChoiceRowProps): ReactElement {
   const tick =
     role === "radio" ? <View style={styles.dot} /> : <Icon name="check" size="small" color={theme.colors.accent} />;
   return (
@@ -27,6 +30,7 @@ export function ChoiceRow({ role, label, hint, checked, disabled, onPress }: Cho
       role={role}
       aria-checked={checked}
       disabled={disabled}
+      {...tabStop(!skipped)}
       style={[styles.row, checked && styles.checkedRow]}
       onPress={() => {
         haptics.select();

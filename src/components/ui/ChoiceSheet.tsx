@@ -22,7 +22,7 @@ export function ChoiceSheet<Value extends string | number>(props: ChoiceSheetPro
 
   return (
     <Sheet visible={visible} title={title} onClose={onClose}>
-      <ChoiceGroup hideLabel label={title} options={options} value={value} onChange={choose} />
+      <ChoiceGroup hideLabel pressToChoose label={title} options={options} value={value} onChange={choose} />
     </Sheet>
   );
 }

@@ -81,7 +81,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
 
 const halfGap = theme.spacing.md / 2;
 const styles = StyleSheet.create({
-  list: { marginHorizontal: -theme.spacing.lg },
+  list: { marginHorizontal: -theme.spacing.lg, outlineOffset: -theme.sizes.focusLine },
   content: { paddingHorizontal: theme.spacing.lg, paddingTop: theme.spacing.xxs, paddingBottom: theme.spacing.xl },
   apart: { paddingBottom: theme.spacing.md },
   pair: { marginHorizontal: -halfGap },

@@ -3,6 +3,7 @@ import { useCallback, type ReactElement, type ReactNode, type Ref } from "react"
 import { useTranslation } from "react-i18next";
 import { Platform, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useScreenFocus } from "@/hooks/layout/useFocus";
 import { useWide } from "@/hooks/layout/useWide";
 import { setDocumentTitle } from "@/platform/documentTitle";
 import { theme } from "@/theme";
@@ -43,6 +44,8 @@ export function Screen(props: ScreenProps): ReactElement {
   const { t } = useTranslation();
   const wide = useWide();
   const insets = useSafeAreaInsets();
+  const inFront = useIsFocused();
+  const { screenRef, headingRef } = useScreenFocus(inFront);
   useFocusEffect(useCallback(() => setDocumentTitle(t("common.documentTitle", { title })), [t, title]));
 
   const width = [styles.column, { maxWidth: narrow ? theme.sizes.narrowPage : theme.sizes.widePage }];
@@ -52,20 +55,25 @@ export function Screen(props: ScreenProps): ReactElement {
     paddingBottom: back || footer ? insets.bottom : 0,
   };
   // A browser would otherwise let the keyboard reach the tabs that lie behind the current one.
-  const covered = !useIsFocused() && Platform.OS === "web";
+  const covered = !inFront && Platform.OS === "web";
   // Named, because a simulation's own page may have a main landmark too.
   const landmark = Platform.OS === "web" ? t("common.appName") : undefined;
   const content = [width, styles.content, !back && styles.belowStatusBar];
   const heading = (!back || titleBelow) && (
-    <PageTitle title={title} overline={overline} modest={!!back} actions={!back && actions} />
+    <PageTitle headingRef={headingRef} title={title} overline={overline} modest={!!back} actions={!back && actions} />
   );
 
   return (
-    <View role="main" aria-label={landmark} style={[styles.screen, edges, covered && styles.covered]}>
+    <View ref={screenRef} role="main" aria-label={landmark} style={[styles.screen, edges, covered && styles.covered]}>
       <KeyboardFrame>
         {!!back && (
           <View style={width}>
-            <BackBar title={titleBelow ? undefined : title} actions={actions} onBack={() => goBack(back)} />
+            <BackBar
+              headingRef={headingRef}
+              title={titleBelow ? undefined : title}
+              actions={actions}
+              onBack={() => goBack(back)}
+            />
           </View>
         )}
         {body === "scroll" ? (
@@ -73,6 +81,7 @@ export function Screen(props: ScreenProps): ReactElement {
           <ScrollView
             ref={scrollRef}
             tabIndex={0}
+            style={styles.scroller}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[content, styles.scrolled, wide && props.centered && styles.centered]}
           >
@@ -97,6 +106,7 @@ const styles = StyleSheet.create({
   column: { width: "100%", alignSelf: "center" },
   content: { paddingHorizontal: theme.spacing.lg, paddingTop: theme.spacing.xs, gap: theme.spacing.lg },
   belowStatusBar: { paddingTop: theme.spacing.lg },
+  scroller: { outlineOffset: -theme.sizes.focusLine },
   scrolled: { flexGrow: 1, paddingBottom: theme.spacing.xl },
   centered: { justifyContent: "center" },
   fill: { flex: 1 },

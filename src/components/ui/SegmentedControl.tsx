@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
+import { arrowKeys, tabStop } from "@/platform/arrowKeys";
 import { haptics } from "@/platform/haptics";
 import { theme } from "@/theme";
 import type { Choice } from "./ChoiceGroup";
@@ -13,14 +14,23 @@ export type SegmentedControlProps<Value> = {
   label: string;
   options: readonly Choice<Value>[];
   value: Value;
+  /** Arrow keys only move the focus, for a choice that opens or closes something. */
+  pressToChoose?: boolean;
   onChange: (value: Value) => void;
 };
 
 export function SegmentedControl<Value extends string>(props: SegmentedControlProps<Value>): ReactElement {
-  const { label, options, value, onChange } = props;
+  const { label, options, value, pressToChoose, onChange } = props;
   const backgroundColor = usePalette().inset;
   return (
-    <Row wrap gap="none" role="radiogroup" aria-label={label} style={[styles.box, { backgroundColor }]}>
+    <Row
+      wrap
+      gap="none"
+      role="radiogroup"
+      aria-label={label}
+      {...arrowKeys({ choose: !pressToChoose })}
+      style={[styles.box, { backgroundColor }]}
+    >
       {options.map((option) => {
         const checked = option.value === value;
         return (
@@ -28,6 +38,7 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
             key={option.value}
             role="radio"
             aria-checked={checked}
+            {...tabStop(checked)}
             style={[styles.segment, checked && styles.checked]}
             onPress={() => {
               haptics.select();

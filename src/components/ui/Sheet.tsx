@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useReturnFocus } from "@/hooks/layout/useFocus";
 import { useMotion } from "@/hooks/layout/useMotion";
 import { useWide } from "@/hooks/layout/useWide";
 import { theme } from "@/theme";
@@ -24,12 +25,16 @@ export type SheetProps = {
 };
 
 /** Floats at the foot of a phone and in the middle of a tablet. */
-export function Sheet({ visible, title, onClose, footer, children }: SheetProps): ReactElement | null {
+export function Sheet({ visible, ...props }: SheetProps): ReactElement | null {
+  return visible ? <OpenSheet {...props} /> : null;
+}
+
+function OpenSheet({ title, onClose, footer, children }: Omit<SheetProps, "visible">): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const wide = useWide();
   const motion = useMotion();
-  if (!visible) return null;
+  useReturnFocus();
 
   const margins = { marginTop: insets.top + theme.spacing.lg, marginBottom: insets.bottom + theme.spacing.sm };
   return (

@@ -33,6 +33,7 @@ export function Tappable({ role = "button", style, onPress, ...rest }: TappableP
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: theme.sizes.target, minWidth: theme.sizes.target },
+  // The ring stands off, or it would vanish against a button of its own colour.
+  target: { minHeight: theme.sizes.target, minWidth: theme.sizes.target, outlineOffset: theme.sizes.focusLine },
   pressed: { opacity: theme.opacity.pressed },
 });

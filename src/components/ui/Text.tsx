@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, Ref } from "react";
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from "react-native";
 import { theme, type Ink, type TextVariant } from "@/theme";
 import { usePalette } from "./surface";
@@ -9,6 +9,7 @@ export type TextProps = NativeTextProps & {
   /** Makes it a heading of this level. The screen's title is level 1. */
   heading?: 1 | 2 | 3;
   centered?: boolean;
+  ref?: Ref<NativeText>;
 };
 
 export function Text({ variant = "body", ink = "main", heading, centered, style, ...rest }: TextProps): ReactElement {
@@ -16,6 +17,7 @@ export function Text({ variant = "body", ink = "main", heading, centered, style,
   return (
     <NativeText
       {...(heading && { role: "heading", "aria-level": heading })}
+      maxFontSizeMultiplier={theme.sizes.largestText / theme.typography[variant].fontSize}
       style={[styles.text, styles[variant], { color }, centered && styles.centered, style]}
       {...rest}
     />

@@ -5,7 +5,13 @@ import { usePalette } from "./surface";
 /** The outlined grey box of text fields and pickers. */
 export function useFieldBox({ focused, invalid }: { focused?: boolean; invalid?: boolean }): StyleProp<ViewStyle> {
   const backgroundColor = usePalette().inset;
-  return [styles.box, { backgroundColor }, (focused || invalid) && styles.marked, invalid && styles.invalid];
+  return [
+    styles.box,
+    { backgroundColor },
+    (focused || invalid) && styles.marked,
+    invalid && styles.invalid,
+    invalid && focused && styles.ringed,
+  ];
 }
 
 const { colors, sizes, spacing } = theme;
@@ -24,4 +30,11 @@ const styles = StyleSheet.create({
   // The thicker line takes its room from the padding, so the text stays where it is.
   marked: { borderWidth: sizes.focusLine, borderColor: colors.primary, paddingHorizontal: spacing.md - sizes.line },
   invalid: { borderColor: colors.danger },
+  // The line is taken by the error, so the focus needs its own.
+  ringed: {
+    outlineStyle: "solid",
+    outlineWidth: sizes.focusLine,
+    outlineOffset: sizes.line,
+    outlineColor: colors.primary,
+  },
 });
