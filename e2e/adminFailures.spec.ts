@@ -1,17 +1,6 @@
 import { createProgram, pdfBytes, videoBytes } from "../server/testing";
-import {
-  box,
-  button,
-  chooseFile,
-  confirm,
-  openAsAdmin,
-  row,
-  save,
-  sheet,
-  shown,
-  startLesson,
-  upload,
-} from "./steps/admin";
+import { chooseFile, confirm, openAsAdmin, save, startLesson, upload } from "./steps/admin";
+import { box, button, row, sheet, shown } from "./steps/controls";
 import { expect, test } from "./support";
 
 async function openProgram(school, device) {

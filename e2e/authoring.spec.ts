@@ -1,20 +1,7 @@
 import { readFileSync } from "node:fs";
 import { caseStudyLesson, createProgram, pdfBytes, questions, quizLesson, videoBytes } from "../server/testing";
-import {
-  addModule,
-  box,
-  button,
-  confirm,
-  openAsAdmin,
-  publish,
-  radio,
-  row,
-  save,
-  sheet,
-  shown,
-  startLesson,
-  upload,
-} from "./steps/admin";
+import { addModule, confirm, openAsAdmin, publish, save, startLesson, upload } from "./steps/admin";
+import { box, button, radio, row, sheet, shown } from "./steps/controls";
 import { markComplete, simulationFrame, takeQuiz, watchVideo, writeReflection } from "./steps/lessons";
 import { expect, test } from "./support";
 

@@ -1,5 +1,6 @@
 import { enroll } from "../server/testing";
-import { box, button, confirm, openAsAdmin, radio, row, sheet, shown } from "./steps/admin";
+import { confirm, openAsAdmin } from "./steps/admin";
+import { box, button, radio, row, sheet, shown } from "./steps/controls";
 import { halfwayLearner } from "./steps/halfwayLearner";
 import { expect, test } from "./support";
 

@@ -3,7 +3,8 @@ import type { Page } from "@playwright/test";
 import { sizes } from "@/theme/sizes";
 
 const RULES = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa", "best-practice"];
-/** As long as "Administration". A longer word, such as an e-mail address, may have to break. */
+const TITLE_SIZE = 20;
+/** In a title, a word as long as "Administration" stays whole. In a narrow row it may have to break. */
 const WHOLE_WORD = /(?<!\S)\p{L}{2,14}(?=[.,:?]?(\s|$))/gu;
 
 export async function violations(page: Page): Promise<string[]> {
@@ -15,7 +16,7 @@ export async function violations(page: Page): Promise<string[]> {
 /** Doubles all text but not the layout around it, as a phone's text size setting does, and lists what suffers. */
 export function faultsAtDoubleSize(page: Page): Promise<string[]> {
   return page.evaluate(
-    ({ largest, word }) => {
+    ({ largest, titleSize, word }) => {
       const texts = [...document.querySelectorAll<HTMLElement>("div[dir=auto], h1, h2, h3")]
         .filter((text) => text.checkVisibility() && text.textContent && !text.closest("[aria-hidden=true]"))
         .map((text) => {
@@ -49,11 +50,12 @@ export function faultsAtDoubleSize(page: Page): Promise<string[]> {
       const cut = texts.filter(isCut).map(({ text }) => `cut off: ${text.textContent}`);
       enlarge(largest);
       const broken = texts
+        .filter(({ size }) => size >= titleSize)
         .flatMap(brokenWords)
         .map((match) => `broken in mid-word: ${match[0]} in ${match.input.slice(0, 40)}`);
       for (const { text, before } of texts) text.style.cssText = before;
       return [...cut, ...broken];
     },
-    { largest: sizes.largestText, word: WHOLE_WORD },
+    { largest: sizes.largestText, titleSize: TITLE_SIZE, word: WHOLE_WORD },
   );
 }

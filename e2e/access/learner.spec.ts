@@ -106,7 +106,7 @@ tour("account", async (walk) => {
   await device.open(lessonPath(lessons.at(-1)));
   await writeReflection(page);
   await device.open("/downloads");
-  await audit(button(page, "Send again"));
+  await audit(row(page, "Send again"));
   await device.open("/account");
   await peek(button(page, "Sign out"));
 });
@@ -140,10 +140,10 @@ tour("community", async (walk) => {
 tour("failures", async (walk) => {
   const { device, page, audit, visit } = walk;
   const { program, lessons } = await signInEnrolled(walk);
-  await page.route("**/forums*", (route) =>
-    route.fulfill({ status: 500, json: { error: { code: "internal", message: "Failed" } } }),
-  );
-  await visit(tab(page, "Forums"), button(page, "Try again"));
+  const answer = (address, reply) =>
+    page.route(address, async (route) => route.fulfill({ response: await route.fetch(), ...reply }));
+  await answer("**/forums*", { status: 500, json: { error: { code: "internal", message: "Failed" } } });
+  await visit(tab(page, "Forums"), shown(page, "This could not be loaded"));
   await page.unrouteAll();
 
   await device.goOffline();
@@ -152,14 +152,14 @@ tour("failures", async (walk) => {
   await audit(shown(page, /isn.t downloaded/));
   await device.goOnline();
 
-  await page.route(`**/programs/${program.id}`, (route) => route.fulfill({ json: { id: program.id } }));
+  await answer(`**/programs/${program.id}`, { json: { id: program.id } });
   await device.open(`/program/${program.id}`);
-  await audit(shown(page, "This screen could not be shown"));
+  await audit(heading(page, "This screen could not be shown"));
   await page.addInitScript(() => {
     IDBFactory.prototype.open = () => {
       throw new Error("The storage is locked.");
     };
   });
   await device.open();
-  await audit(shown(page, "Your saved data could not be read"));
+  await audit(heading(page, "Your saved data could not be read"));
 });

@@ -48,7 +48,7 @@ class Tour {
 /** A walk through one area of the demo school, once on a phone and once on a tablet. */
 export function tour(area: keyof typeof TOURS, walk: (tour: Tour) => Promise<void>): void {
   for (const [size, viewport] of Object.entries({ phone: PHONE, tablet: TABLET })) {
-    test(`${area} on a ${size}: no axe violation, and all text whole at 200 %`, async ({ school, newDevice }) => {
+    test(`${area} on a ${size}: no axe violation, and nothing cut off at 200 % text`, async ({ school, newDevice }) => {
       await loadDemoSchool(school.server);
       const device = await newDevice({ viewport, reducedMotion: "reduce", ...onLocalhost(school.url) });
       const walked = new Tour(school, device, device.page, `${size}-${area}`);

@@ -1,20 +1,7 @@
-import { expect, type Locator, type Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 import type { TestSchool } from "../../server/testing";
 import type { Device } from "../support";
-
-export const button = (within: Page | Locator, name: string): Locator =>
-  within.getByRole("button", { name, exact: true });
-export const box = (within: Page | Locator, name: string): Locator =>
-  within.getByRole("textbox", { name, exact: true });
-export const radio = (within: Page | Locator, name: string): Locator =>
-  within.getByRole("radio", { name, exact: true });
-/** A card or a row, whose name goes on after its title. */
-export const row = (within: Page | Locator, title: string): Locator =>
-  within.getByRole("button", { name: new RegExp(`^${title}`) });
-/** The topmost sheet. */
-export const sheet = (page: Page): Locator => page.getByRole("dialog").last();
-/** Screens lower in the stack stay in the page, hidden. */
-export const shown = (page: Page, text: string | RegExp): Locator => page.getByText(text).filter({ visible: true });
+import { box, button, radio, row, sheet } from "./controls";
 
 export async function openAsAdmin(device: Device, school: TestSchool, path = "/manage"): Promise<Page> {
   await device.signIn(school.admin.email);

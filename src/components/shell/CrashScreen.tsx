@@ -1,14 +1,14 @@
 import type { ErrorBoundaryProps } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { EmptyState } from "@/components/ui";
+import { PageNotice } from "@/components/ui";
 import { AppFrame } from "./AppFrame";
 
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
   const { t } = useTranslation();
   return (
     <AppFrame>
-      <EmptyState
+      <PageNotice
         icon="error-outline"
         title={t("errors.crashed")}
         message={t("errors.crashedHint")}

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { DownloadEffects } from "@/components/downloads/DownloadEffects";
 import { CommunityEffects } from "@/components/notifications/CommunityEffects";
-import { EmptyState } from "@/components/ui";
+import { PageNotice } from "@/components/ui";
 import { auth } from "@/data/auth";
 import { useObservable } from "@/hooks/useObservable";
 import { SessionContext } from "@/hooks/useSession";
@@ -17,14 +17,14 @@ export function SessionGate({ children }: SessionGateProps): ReactElement | null
   const state = useObservable(auth.state);
 
   if (!canStoreHere)
-    return <EmptyState icon="no-encryption" title={t("errors.insecure")} message={t("errors.insecureHint")} />;
+    return <PageNotice icon="no-encryption" title={t("errors.insecure")} message={t("errors.insecureHint")} />;
 
   switch (state.status) {
     case "starting":
       return null;
     case "unreadable":
       return (
-        <EmptyState
+        <PageNotice
           icon="lock-clock"
           title={t("errors.unreadable")}
           message={t("errors.unreadableHint")}

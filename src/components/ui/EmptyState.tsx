@@ -4,7 +4,7 @@ import { theme } from "@/theme";
 import { Button } from "./Button";
 import { Column } from "./Column";
 import { Icon, type IconName } from "./Icon";
-import { Text } from "./Text";
+import { Text, type TextProps } from "./Text";
 
 const DISC = 80;
 const TEXT_WIDTH = 360;
@@ -12,19 +12,20 @@ const TEXT_WIDTH = 360;
 export type EmptyStateProps = {
   icon: IconName;
   title: string;
+  heading?: TextProps["heading"];
   /** What to do next. */
   message?: string;
   action?: { label: string; onPress: () => void };
 };
 
-export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactElement {
+export function EmptyState({ icon, title, heading, message, action }: EmptyStateProps): ReactElement {
   return (
     <Column gap="lg" style={styles.state}>
       <View style={styles.disc}>
         <Icon name={icon} size="huge" color={theme.colors.primary} />
       </View>
       <Column gap="sm" role="status" style={styles.words}>
-        <Text variant="section" centered>
+        <Text variant="section" heading={heading} centered>
           {title}
         </Text>
         {!!message && (

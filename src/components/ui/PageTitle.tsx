@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import { Column } from "./Column";
 import { Row } from "./Row";
 import { Text, type TextProps } from "./Text";
@@ -13,8 +14,8 @@ export type PageTitleProps = {
 
 export function PageTitle({ title, overline, modest, actions, headingRef }: PageTitleProps): ReactElement {
   return (
-    <Row>
-      <Column gap="xxs" grow>
+    <Row wrap spread>
+      <Column gap="xxs" style={styles.words}>
         {!!overline && <Text ink="faint">{overline}</Text>}
         <Text ref={headingRef} variant={modest ? "cardTitle" : "pageTitle"} heading={1}>
           {title}
@@ -24,3 +25,5 @@ export function PageTitle({ title, overline, modest, actions, headingRef }: Page
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ words: { flexShrink: 1 } });

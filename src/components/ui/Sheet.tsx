@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -14,6 +14,9 @@ import { SurfaceContext } from "./surface";
 import { Text } from "./Text";
 
 const MAX_WIDTH = 520;
+
+/** Tells the sheet beneath that another lies over it, which hides it from screen readers. */
+const CoverContext = createContext<(covered: boolean) => void>(() => undefined);
 
 export type SheetProps = {
   visible: boolean;
@@ -35,6 +38,12 @@ function OpenSheet({ title, onClose, footer, children }: Omit<SheetProps, "visib
   const wide = useWide();
   const motion = useMotion();
   useReturnFocus();
+  const [covered, setCovered] = useState(false);
+  const cover = use(CoverContext);
+  useEffect(() => {
+    cover(true);
+    return () => cover(false);
+  }, [cover]);
 
   const margins = { marginTop: insets.top + theme.spacing.lg, marginBottom: insets.bottom + theme.spacing.sm };
   return (
@@ -44,6 +53,7 @@ function OpenSheet({ title, onClose, footer, children }: Omit<SheetProps, "visib
       navigationBarTranslucent
       supportedOrientations={["portrait", "landscape"]}
       aria-label={title}
+      aria-hidden={covered}
       animationType={motion ? "fade" : "none"}
       onRequestClose={onClose}
     >
@@ -58,8 +68,12 @@ function OpenSheet({ title, onClose, footer, children }: Omit<SheetProps, "visib
                 </Text>
                 <Button iconOnly icon="close" label={t("common.close")} onPress={onClose} />
               </Row>
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.padded, styles.body]}>
-                {children}
+              <ScrollView
+                tabIndex={0}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={[styles.padded, styles.body]}
+              >
+                <CoverContext value={setCovered}>{children}</CoverContext>
               </ScrollView>
               {!!footer && (
                 <Column gap="sm" style={styles.padded}>

@@ -16,6 +16,7 @@ export * from "./HeroCard";
 export * from "./Icon";
 export * from "./ListRow";
 export * from "./PagedList";
+export * from "./PageNotice";
 export * from "./ProgressBar";
 export * from "./QueryView";
 export * from "./Row";

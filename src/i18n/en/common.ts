@@ -13,6 +13,8 @@ export const common = {
   save: "Save",
   tryAgain: "Try again",
   loadFailed: "This could not be loaded",
+  notFound: "Not found",
+  notFoundHint: "The address may be mistyped or out of date.",
   needsConnection: "This needs a connection",
   needsConnectionHint: "Your downloads and your progress still work offline.",
   discard: {

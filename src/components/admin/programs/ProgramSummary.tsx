@@ -38,6 +38,7 @@ export function ProgramSummary({ program }: ProgramSummaryProps): ReactElement {
       </Card>
       <Field label={t("admin.status.label")} hint={t(`admin.status.${status}.meaning`)}>
         <SegmentedControl
+          pressToChoose
           label={t("admin.status.label")}
           options={programStatusSchema.options.map((value) => ({ value, label: t(`admin.status.${value}.name`) }))}
           value={status}
