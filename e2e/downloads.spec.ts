@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 import { quizLesson, type TestUser } from "../server/testing";
 import { enrolledIn, replaceVideo, video } from "../tests/downloads/programs";
 import { always, inTurn, serverRefusal, startFaultyProxy, type FaultyProxy } from "../tests/support/faultyProxy";
+import { button } from "./steps/controls";
 import { lessonPath, readyVideo, watchVideo } from "./steps/lessons";
 import { test as base, expect, OFFLINE_BANNER } from "./support";
 
@@ -15,7 +16,6 @@ const test = base.extend<{ link: FaultyProxy; learner: TestUser }>({
   device: async ({ newDevice, link }, provide) => provide(await newDevice({ origin: link.url })),
 });
 
-const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name, exact: true });
 const panel = (page: Page) => page.getByTestId("package-panel");
 const mediaCalls = (link: FaultyProxy) => link.calls.filter(({ path }) => path.startsWith("/media/"));
 

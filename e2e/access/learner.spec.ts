@@ -1,4 +1,5 @@
 import { completeLessons } from "../../server/testing/learning";
+import { confirm } from "../steps/admin";
 import { box, button, checkbox, heading, row, sheet, shown, tab } from "../steps/controls";
 import { lessonPath, readyVideo, simulationFrame, takeQuiz, writeReflection } from "../steps/lessons";
 import { addAuthenticator } from "../steps/passkeys";
@@ -46,8 +47,9 @@ tour("program", async ({ school, device, page, audit, visit, peek }) => {
   await visit(button(page, "Download anyway"), shown(page, "Available offline"));
   await visit(button(page, "Manage downloads"), button(page, "Delete all"));
   await peek(button(page, `Delete ${ESSENTIALS}`));
-  await button(page, "Delete all").click();
-  await visit(button(sheet(page), "Delete all"), shown(page, "Nothing downloaded yet"));
+  await visit(button(page, "Delete all"), sheet(page));
+  await confirm(page, "Delete all");
+  await audit(shown(page, "Nothing downloaded yet"));
 
   await completeLessons(learner, lessons);
   await device.open("/my-progress");
@@ -162,4 +164,7 @@ tour("failures", async (walk) => {
   });
   await device.open();
   await audit(heading(page, "Your saved data could not be read"));
+  await page.addInitScript(() => Object.defineProperty(window, "isSecureContext", { value: false }));
+  await device.open();
+  await audit(heading(page, "This address cannot keep your work"));
 });

@@ -1,4 +1,4 @@
-import { button, sheet } from "../steps/controls";
+import { box, button, sheet } from "../steps/controls";
 import { expect, test } from "../support";
 
 /** How many opacities an element goes through in 20 frames. */
@@ -33,4 +33,17 @@ test("skeletons and sheets move only while the system allows motion", async ({ s
   await page.emulateMedia({ reducedMotion: "no-preference" });
   await button(page, "Level").click();
   await expect(page.locator("body")).toHaveAttribute("data-moved");
+});
+
+test("a busy button spins only while the system allows motion", async ({ device }) => {
+  const { page } = device;
+  await page.route("**/auth/start", () => undefined);
+  await device.open();
+  await box(page, "E-mail").fill("new@example.org");
+  await button(page, "Send code").click();
+  const running = () => page.evaluate(() => document.getAnimations().length);
+  await expect.poll(running).toBe(1);
+  await page.emulateMedia({ reducedMotion: "reduce" });
+  await expect.poll(running).toBe(0);
+  await expect(button(page, "Send code")).toHaveAttribute("aria-busy", "true");
 });

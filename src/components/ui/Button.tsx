@@ -1,5 +1,6 @@
 import { use, type ReactElement } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { useMotion } from "@/hooks/layout/useMotion";
 import { theme, type Surface } from "@/theme";
 import { Icon, type IconName } from "./Icon";
 import { SurfaceContext } from "./surface";
@@ -36,6 +37,15 @@ function colorsOf(variant: ButtonVariant, surface: Surface): { fill: string; ink
   }[variant];
 }
 
+function BusyMark({ color }: { color: string }): ReactElement {
+  if (!useMotion()) return <Icon name="hourglass-empty" size="medium" color={color} />;
+  return (
+    <View aria-hidden>
+      <ActivityIndicator color={color} />
+    </View>
+  );
+}
+
 export function Button(props: ButtonProps): ReactElement {
   const { label, onPress, icon, iconOnly, compact, busy, disabled, variant = iconOnly ? "quiet" : "primary" } = props;
   const { fill, ink } = colorsOf(variant, use(SurfaceContext));
@@ -48,13 +58,7 @@ export function Button(props: ButtonProps): ReactElement {
       onPress={busy ? undefined : onPress}
       style={[styles.button, shape, { backgroundColor: fill }, disabled && styles.disabled]}
     >
-      {busy ? (
-        <View aria-hidden>
-          <ActivityIndicator color={ink} />
-        </View>
-      ) : (
-        icon && <Icon name={icon} size={iconOnly ? "large" : "medium"} color={ink} />
-      )}
+      {busy ? <BusyMark color={ink} /> : icon && <Icon name={icon} size={iconOnly ? "large" : "medium"} color={ink} />}
       {!iconOnly && (
         <Text variant={compact ? "label" : "strong"} centered style={{ color: ink }}>
           {label}

@@ -20,7 +20,6 @@ export function ProgramBuilder({ programId }: ProgramBuilderProps): ReactElement
           <>
             <ConnectionNote />
             <TwoColumns
-              wider="second"
               first={<ProgramSummary program={authored.program} />}
               second={
                 <>
