@@ -68,7 +68,7 @@ tour("lessons", async (walk) => {
 
   await device.open(lessonPath(quiz));
   await audit(button(page, "Next"));
-  for (const _ of quiz.questions.slice(1)) await button(page, "Next").click();
+  for (let turn = 1; turn < quiz.questions.length; turn += 1) await button(page, "Next").click();
   await visit(button(page, "Submit"), sheet(page));
   await visit(button(page, "Submit anyway"), heading(page, "Failed"));
   await button(page, "Retry").click();
