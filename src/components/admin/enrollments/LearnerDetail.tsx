@@ -4,6 +4,7 @@ import { Card, Column, ProgressBar, QueryView, Screen, Section, Text, TwoColumns
 import type { LearnerRecord } from "@/domain/schemas/administration";
 import { useServerData } from "@/hooks/useServerData";
 import { ConnectionNote } from "../shared/ConnectionNote";
+import { Gradually } from "../shared/Gradually";
 import { CertificateCard } from "./CertificateCard";
 import { LessonResultRow } from "./LessonResultRow";
 import { standingOf } from "./standing";
@@ -34,9 +35,11 @@ export function LearnerDetail({ enrollmentId }: LearnerDetailProps): ReactElemen
   );
   const results = ({ lessons }: LearnerRecord): ReactElement => (
     <Section title={t("admin.enrollments.lessons")} count={lessons.length}>
-      {lessons.map((result) => (
-        <LessonResultRow key={result.id} result={result} />
-      ))}
+      <Gradually of="rows">
+        {lessons.map((result) => (
+          <LessonResultRow key={result.id} result={result} />
+        ))}
+      </Gradually>
     </Section>
   );
 

@@ -5,6 +5,7 @@ import { Button, Card, Column, lessonIcons, ListRow, Row, Sheet, Text } from "@/
 import { lessonTypeSchema, type LessonType, type Module, type PackagedLesson } from "@/domain/schemas/catalog";
 import { formatDuration, joinFacts } from "@/i18n/format";
 import { DeleteButton } from "../shared/DeleteButton";
+import { Gradually } from "../shared/Gradually";
 import { ModuleSheet } from "./ModuleSheet";
 import { RemovalSheet, type RemovalSheetProps } from "./RemovalSheet";
 
@@ -40,25 +41,27 @@ export function ModuleCard({ module, lessons }: ModuleCardProps): ReactElement {
       </Row>
       {lessons.length > 0 && (
         <Column gap="none">
-          {lessons.map((lesson) => (
-            <ListRow
-              key={lesson.id}
-              icon={lessonIcons[lesson.type]}
-              title={lesson.title}
-              detail={joinFacts(
-                t(`common.lessonTypes.${lesson.type}`),
-                !!lesson.durationSec && formatDuration(lesson.durationSec),
-                !!lesson.questions?.length && t("admin.quiz.count", { count: lesson.questions.length }),
-              )}
-              onPress={() => router.push(`/manage/lesson/${programId}/${lesson.id}`)}
-              trailing={
-                <DeleteButton
-                  title={lesson.title}
-                  onPress={() => setRemoving({ kind: "lessons", id: lesson.id, title: lesson.title })}
-                />
-              }
-            />
-          ))}
+          <Gradually of="rows">
+            {lessons.map((lesson) => (
+              <ListRow
+                key={lesson.id}
+                icon={lessonIcons[lesson.type]}
+                title={lesson.title}
+                detail={joinFacts(
+                  t(`common.lessonTypes.${lesson.type}`),
+                  !!lesson.durationSec && formatDuration(lesson.durationSec),
+                  !!lesson.questions?.length && t("admin.quiz.count", { count: lesson.questions.length }),
+                )}
+                onPress={() => router.push(`/manage/lesson/${programId}/${lesson.id}`)}
+                trailing={
+                  <DeleteButton
+                    title={lesson.title}
+                    onPress={() => setRemoving({ kind: "lessons", id: lesson.id, title: lesson.title })}
+                  />
+                }
+              />
+            ))}
+          </Gradually>
         </Column>
       )}
       <Button

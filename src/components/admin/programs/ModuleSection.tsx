@@ -3,6 +3,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Section, Text } from "@/components/ui";
 import type { Package } from "@/domain/schemas/catalog";
+import { Gradually } from "../shared/Gradually";
 import { ModuleCard } from "./ModuleCard";
 import { ModuleSheet } from "./ModuleSheet";
 
@@ -26,9 +27,15 @@ export function ModuleSection({ authored: { program, modules, lessons } }: Modul
   return (
     <Section title={t("admin.modules.title")} count={modules.length} action={reorder}>
       {modules.length === 0 && <Text ink="faint">{t("admin.modules.empty")}</Text>}
-      {modules.map((module) => (
-        <ModuleCard key={module.id} module={module} lessons={module.lessonOrder.flatMap((id) => byId.get(id) ?? [])} />
-      ))}
+      <Gradually of="groups">
+        {modules.map((module) => (
+          <ModuleCard
+            key={module.id}
+            module={module}
+            lessons={module.lessonOrder.flatMap((id) => byId.get(id) ?? [])}
+          />
+        ))}
+      </Gradually>
       <Button variant="quiet" icon="add" label={t("admin.modules.add")} onPress={() => setAdding(true)} />
       {adding && <ModuleSheet programId={program.id} onClose={() => setAdding(false)} />}
     </Section>

@@ -10,6 +10,7 @@ import type { Module, Package } from "@/domain/schemas/catalog";
 import { useWrite } from "@/hooks/admin/useWrite";
 import { useLeaveGuard } from "@/hooks/forms/useLeaveGuard";
 import { useErrorText } from "@/hooks/useErrorText";
+import { Gradually } from "../shared/Gradually";
 import { SaveButton } from "../shared/SaveButton";
 import { OrderList } from "./OrderList";
 
@@ -80,7 +81,9 @@ export function OrderEditor({ authored: { program, modules, lessons } }: OrderEd
         footer={footer}
       >
         {section(program.id, t("admin.modules.title"), program.moduleOrder)}
-        {modules.map((module) => section(module.id, module.title, module.lessonOrder))}
+        <Gradually of="groups">
+          {modules.map((module) => section(module.id, module.title, module.lessonOrder))}
+        </Gradually>
         <DiscardSheet {...guard.question} />
       </Screen>
     </GestureHandlerRootView>

@@ -7,6 +7,7 @@ import { Card, Column, Icon, Text } from "@/components/ui";
 import { moved } from "@/domain/authoringDrafts";
 import { useMotion } from "@/hooks/layout/useMotion";
 import { theme } from "@/theme";
+import { Gradually } from "../shared/Gradually";
 import { MoveButtons } from "../shared/MoveButtons";
 
 export type OrderListProps = {
@@ -41,7 +42,12 @@ export function OrderList({ ids, titleOf, draggable, scrollRef, onChange }: Orde
     </Card>
   );
 
-  if (!draggable) return <Column gap="sm">{ids.map(row)}</Column>;
+  if (!draggable)
+    return (
+      <Column gap="sm">
+        <Gradually of="rows">{ids.map(row)}</Gradually>
+      </Column>
+    );
   return (
     <Sortable.Grid
       customHandle
