@@ -4,7 +4,8 @@ import { brotliCompress, constants, gzip } from "node:zlib";
 import type { FastifyReply, FastifyRequest } from "fastify";
 
 const compressors = {
-  br: (json: Buffer) => promisify(brotliCompress)(json, { params: { [constants.BROTLI_PARAM_QUALITY]: 5 } }),
+  // A search or a learner's progress is sent once. Quality 5 would save 4 % of the bytes, in 2.5 times the time.
+  br: (json: Buffer) => promisify(brotliCompress)(json, { params: { [constants.BROTLI_PARAM_QUALITY]: 3 } }),
   gzip: (json: Buffer) => promisify(gzip)(json),
 };
 type Encoding = keyof typeof compressors;
