@@ -1,3 +1,4 @@
+import { createProgram } from "../server/testing";
 import { enrolledLearner } from "../tests/support/enrolledLearner";
 import { startFaultyProxy } from "../tests/support/faultyProxy";
 import { browserReaching } from "./releases/origin";
@@ -62,4 +63,22 @@ test("a late 401 for an old token does not sign out the next session", async ({ 
   await expect(page.getByRole("heading", { name: "Catalog" })).toBeVisible();
   await device.reopen();
   await expect(device.page.getByText("Pick a program to start.")).toBeVisible();
+});
+
+test("Home does not miss, offline, the deadline of a program enrolled in since it was last seen", async ({
+  school,
+  device,
+}) => {
+  const { program } = await createProgram(school.admin);
+  const dueAt = new Date(Date.now() + 7 * 86_400_000).toISOString();
+  await school.admin.post(`/admin/programs/${program.id}/assignments`, { title: "Hand in the review", dueAt });
+  await device.signIn((await school.learner()).email);
+  await device.open(`/program/${program.id}`);
+  await device.page.getByRole("button", { name: "Enroll" }).click();
+  await device.page.getByRole("button", { name: "Download for offline" }).click();
+  await expect(device.page.getByText("Available offline")).toBeVisible();
+
+  await device.goOffline();
+  await device.reopen();
+  await expect(device.page.getByText("Hand in the review")).toBeVisible();
 });

@@ -16,10 +16,10 @@ export function useDeviceReminders(): void {
   const session = useSession();
   const { deadlines, events } = useProfile().profile.notificationPrefs;
   const allowed = usePushPermission().permission === "granted";
+  // Read with or without permission: that keeps Home's saved copy current after enrolling on another screen.
   const { data: agenda, dataUpdatedAt } = useQuery({
     queryKey: ["/agenda"],
     queryFn: (context) => readFromServer<Agenda>(session, context, "/agenda", { saved: true }),
-    enabled: allowed,
   });
 
   // Also when the agenda is read again unchanged: reminders that have fired make room for later ones.
