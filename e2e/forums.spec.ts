@@ -28,12 +28,11 @@ function startThread(author, forumId = "general") {
 /** Resolves once the thread's socket is live, so that what follows can only arrive through it. */
 async function openThread(device, user, thread) {
   await device.signIn(user.email);
-  const live = device.page
-    .waitForEvent("websocket")
-    .then((socket) => socket.waitForEvent("framereceived"))
-    .then(() => device.page.waitForResponse(/\/posts/));
+  const heard = [];
+  device.page.on("websocket", (socket) => socket.on("framereceived", () => heard.push("frame")));
+  device.page.on("response", (response) => response.url().includes("/posts") && heard.push("posts"));
   await device.open(`/thread/${thread.id}`);
-  await live;
+  await expect.poll(() => heard.join(" ")).toContain("frame posts");
   await expect(post(device.page, "How long may one run?")).toBeVisible();
   return device.page;
 }
