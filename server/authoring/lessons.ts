@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { limits } from "@/domain/limits";
 import type { LessonChange, LessonInput } from "@/domain/schemas/authoring";
 import type { PackagedLesson } from "@/domain/schemas/catalog";
-import { readLessons, toPackagedLesson } from "../catalog/packages";
+import { readLessonsWithId, toPackagedLesson } from "../catalog/packages";
 import type { Db } from "../db/tables";
 import { ApiError, found, invalid } from "../http/errors";
 import { sizeInWords } from "../media/refusals";
@@ -83,7 +83,7 @@ export function addLesson(school: School, moduleId: string, input: LessonInput):
 }
 
 async function readLesson(db: Db, id: string): Promise<PackagedLesson> {
-  return found((await readLessons(db, "id", id))[0], "lesson");
+  return found((await readLessonsWithId(db, id))[0], "lesson");
 }
 
 /** The version rises when, and only when, something that a learner sees changes. */

@@ -6,8 +6,10 @@ import { toAssignment, toEvent } from "./rows";
 
 type Asked = { userId: string; now: number };
 
-/** Not a parameter: SQLite plans a statement again whenever its limit is bound. */
-const SHOWN = sql.lit(50);
+// Not parameters: SQLite plans a statement again whenever its limit is bound.
+const NEXT_DEADLINES = sql.lit(50);
+/** A large school's events in a learner's areas have no end, and every device reads this at each start. */
+const NEXT_EVENTS = sql.lit(20);
 
 const findDeadlines = prepared((db, { userId, now }: Asked) =>
   db
@@ -21,7 +23,7 @@ const findDeadlines = prepared((db, { userId, now }: Asked) =>
     .where("dueAt", ">", now)
     .orderBy("dueAt")
     .orderBy("assignments.id")
-    .limit(SHOWN),
+    .limit(NEXT_DEADLINES),
 );
 
 const findEvents = prepared((db, { userId, now }: Asked) => {
@@ -30,37 +32,36 @@ const findEvents = prepared((db, { userId, now }: Asked) => {
     .select("programId")
     .where("userId", "=", userId)
     .where("status", "<>", "withdrawn");
-  const upcoming = db.selectFrom("events").selectAll("events").where("startsAt", ">", now);
+  const ownAreas = db.selectFrom("userAreas").select("areaId").where("userId", "=", userId);
+  const upcoming = db.selectFrom("events").select("id").where("startsAt", ">", now);
   // Walks the calendar from now and stops when the list is full, however many events lie further ahead.
   const inAreas = upcoming
     .where(({ exists, selectFrom }) =>
       exists(
         selectFrom("eventAreas")
-          .innerJoin("userAreas", "userAreas.areaId", "eventAreas.areaId")
           .select("eventId")
           .whereRef("eventId", "=", "events.id")
-          .where("userId", "=", userId),
+          .where("areaId", "in", ownAreas),
       ),
     )
     .orderBy("startsAt")
     .orderBy("id")
-    .limit(SHOWN);
+    .limit(NEXT_EVENTS);
+  const chosen = db
+    .selectFrom(inAreas.as("inAreas"))
+    .select("id")
+    .unionAll(upcoming.where("programId", "in", enrolled));
   return db
-    .selectFrom(
-      db
-        .selectFrom(inAreas.as("inAreas"))
-        .selectAll()
-        .union(upcoming.where("programId", "in", enrolled))
-        .as("events"),
-    )
+    .selectFrom("events")
     .leftJoin("programs", "programs.id", "events.programId")
     .selectAll("events")
     .select((row) =>
       row.or([row("programs.status", "=", "published"), row("programs.id", "in", enrolled)]).as("programVisible"),
     )
+    .where("events.id", "in", chosen)
     .orderBy("startsAt")
     .orderBy("events.id")
-    .limit(SHOWN);
+    .limit(NEXT_EVENTS);
 });
 
 /** Deadlines of active enrollments, and events of the user's areas or programs. */

@@ -87,3 +87,12 @@ test("the agenda has the coming deadlines of one's programs and the events of on
     ["Both", mine.id],
   ]);
 });
+
+test("a crowded calendar does not push the soonest events out of the agenda", async () => {
+  const learner = await school.learner({ areaIds: ["budgeting"] });
+  for (let day = 25; day > 0; day -= 1) {
+    await school.admin.post("/admin/events", { title: `${day}`, startsAt: inDays(day / 100), areaIds: ["budgeting"] });
+  }
+  const { events } = await learner.get("/agenda");
+  expect(events.map(({ title }) => Number(title))).toEqual(Array.from({ length: 20 }, (_, index) => index + 1));
+});

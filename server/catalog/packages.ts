@@ -1,5 +1,6 @@
 import type { Assignment, Lesson, Package, PackagedLesson, ProgramDetail } from "@/domain/schemas/catalog";
 import type { MediaFile } from "@/domain/schemas/media";
+import { prepared } from "../db/prepared";
 import type { Db, Row } from "../db/tables";
 import { found } from "../http/errors";
 import { toMediaFile } from "../media/ingest";
@@ -36,21 +37,41 @@ export function toPackagedLesson(row: LessonRow, filesByPath: Map<string, MediaF
   };
 }
 
-/** The current versions of the lessons, of one program or with one id, that are not deleted. */
-export async function readLessons(db: Db, column: "id" | "programId", value: string): Promise<PackagedLesson[]> {
-  const lessons = db.selectFrom("lessons").where(`lessons.${column}`, "=", value).where("deletedAt", "is", null);
-  const rows = await lessons
-    .innerJoin("lessonVersions", (join) =>
-      join.onRef("lessonId", "=", "id").onRef("lessonVersions.version", "=", "lessons.version"),
-    )
-    .select(["id", "moduleId", "programId", "type"])
-    .selectAll("lessonVersions")
-    .execute();
-  const paths = lessons.innerJoin("lessonFiles", "lessonId", "id").where("inUse", "=", 1).select("path");
-  const files = await db.selectFrom("mediaFiles").selectAll().where("path", "in", paths).execute();
-  const filesByPath = new Map(files.map((file) => [file.path, toMediaFile(file)]));
-  return rows.map((row) => toPackagedLesson(row, filesByPath));
+type ById = { id: string };
+
+/** Reads the current versions of the lessons that are not deleted and have the given id in `column`. */
+function lessonReader(column: "id" | "programId"): (db: Db, id: string) => Promise<PackagedLesson[]> {
+  const current = (db: Db, id: string) =>
+    db.selectFrom("lessons").where(`lessons.${column}`, "=", id).where("deletedAt", "is", null);
+  const findVersions = prepared((db, { id }: ById) =>
+    current(db, id)
+      .innerJoin("lessonVersions", (join) =>
+        join.onRef("lessonId", "=", "id").onRef("lessonVersions.version", "=", "lessons.version"),
+      )
+      .select(["id", "moduleId", "programId", "type"])
+      .selectAll("lessonVersions"),
+  );
+  const findFiles = prepared((db, { id }: ById) => {
+    const paths = current(db, id).innerJoin("lessonFiles", "lessonId", "id").where("inUse", "=", 1).select("path");
+    return db.selectFrom("mediaFiles").selectAll().where("path", "in", paths);
+  });
+  return async (db, id) => {
+    const rows = await findVersions(db, { id });
+    const filesByPath = new Map((await findFiles(db, { id })).map((file) => [file.path, toMediaFile(file)]));
+    return rows.map((row) => toPackagedLesson(row, filesByPath));
+  };
 }
+
+export const readLessonsWithId = lessonReader("id");
+const readLessonsOfProgram = lessonReader("programId");
+
+const findProgram = prepared((db, { id }: ById) =>
+  db.selectFrom("programs").select(programColumns).where("id", "=", id),
+);
+const findModules = prepared((db, { id }: ById) => db.selectFrom("modules").selectAll().where("programId", "=", id));
+const findAssignments = prepared((db, { id }: ById) =>
+  db.selectFrom("assignments").selectAll().where("programId", "=", id).orderBy("dueAt").orderBy("id"),
+);
 
 export function inOrder<Item extends { id: string }>(order: string[], items: Item[]): Item[] {
   const byId = new Map(items.map((item) => [item.id, item]));
@@ -63,28 +84,16 @@ export function readPackage(db: Db, programId: string): Promise<Package> {
     .transaction()
     .setIsolationLevel("repeatable read")
     .execute(async (trx) => {
-      const row = await trx
-        .selectFrom("programs")
-        .select(programColumns)
-        .where("id", "=", programId)
-        .executeTakeFirst();
+      const [row] = await findProgram(trx, { id: programId });
       const program = toProgram(found(row, "program"));
-      const moduleRows = await trx.selectFrom("modules").selectAll().where("programId", "=", programId).execute();
-      const modules = inOrder(program.moduleOrder, moduleRows).map(toModule);
+      const modules = inOrder(program.moduleOrder, await findModules(trx, { id: programId })).map(toModule);
       const lessonOrder = modules.flatMap((module) => module.lessonOrder);
-      return { program, modules, lessons: inOrder(lessonOrder, await readLessons(trx, "programId", programId)) };
+      return { program, modules, lessons: inOrder(lessonOrder, await readLessonsOfProgram(trx, programId)) };
     });
 }
 
 export async function readAssignments(db: Db, programId: string): Promise<Assignment[]> {
-  const rows = await db
-    .selectFrom("assignments")
-    .selectAll()
-    .where("programId", "=", programId)
-    .orderBy("dueAt")
-    .orderBy("id")
-    .execute();
-  return rows.map(toAssignment);
+  return (await findAssignments(db, { id: programId })).map(toAssignment);
 }
 
 /** Named field by field: whatever is added to a lesson later stays with enrolled learners until it is listed here. */

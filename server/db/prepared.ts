@@ -1,4 +1,4 @@
-import type { Compilable, CompiledQuery } from "kysely";
+import type { Compilable, CompiledQuery, DialectAdapter } from "kysely";
 import type { Db } from "./tables";
 
 class Placeholder {
@@ -17,12 +17,14 @@ const placeholders = new Proxy({}, { get: (_target, name: string) => new Placeho
 export function prepared<Values extends Record<string, string | number>, Result>(
   build: (db: Db, values: Values) => Compilable<Result>,
 ): (db: Db, values: Values) => Promise<Result[]> {
-  const compiled = new WeakMap<Db, CompiledQuery<Result>>();
+  const compiled = new WeakMap<DialectAdapter, CompiledQuery<Result>>();
   return async (db, values) => {
-    let query = compiled.get(db);
+    // A transaction is a new handle each time, but has its database's adapter.
+    const { adapter } = db.getExecutor();
+    let query = compiled.get(adapter);
     if (!query) {
       query = build(db, placeholders as Values).compile();
-      compiled.set(db, query);
+      compiled.set(adapter, query);
       if (!statementNames.has(query.sql)) statementNames.set(query.sql, `hot${statementNames.size}`);
     }
     const parameters = query.parameters.map((value) => (value instanceof Placeholder ? values[value.name] : value));
