@@ -6,7 +6,7 @@ import { createClient, createProgram, enroll, videoBytes, videoLesson } from "./
 import { scratchFolder, spawnPal } from "./testing/pal";
 import { startUpload } from "./testing/slowUpload";
 import { withSchool } from "./testing/suite";
-import { tidyUp } from "./housekeeping";
+import { tidyUp } from "./jobs/housekeeping";
 
 let school;
 withSchool("all", (started) => (school = started));

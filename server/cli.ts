@@ -1,9 +1,6 @@
-import { mkdtemp, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import { join, resolve } from "node:path";
+import { resolve } from "node:path";
 import manifest from "../package.json";
-import { buildApp } from "./app";
-import { openSchool } from "./school";
+import { openApiDocument } from "./openApiDocument";
 import { reportFailure, serve } from "./serve";
 import { environmentSchema, readSettings, SettingError } from "./settings";
 
@@ -29,24 +26,12 @@ async function backUpTo(folder: string): Promise<void> {
     throw new SettingError(`The media folder lacks these lesson files, so the backup does too:\n${missing.join("\n")}`);
 }
 
-/** Routes need a school to be registered on, so they get an empty one. */
-async function printOpenApi(): Promise<void> {
-  const folder = await mkdtemp(join(tmpdir(), "pal-"));
-  const school = await openSchool(readSettings({ DATA_DIR: folder }));
-  const app = await buildApp(school);
-  await app.ready();
-  console.log(JSON.stringify(app.swagger(), null, 2));
-  await app.close();
-  await school.db.destroy();
-  await rm(folder, { recursive: true });
-}
-
 async function run(words: string[]): Promise<void> {
   const [command, folder] = words;
   if (command === undefined) return serve(process.env);
   if (command === "help" || words.includes("--help") || words.includes("-h")) return console.log(HELP);
   if (command === "--version") return console.log(manifest.version);
-  if (command === "openapi" && words.length === 1) return printOpenApi();
+  if (command === "openapi" && words.length === 1) return console.log(JSON.stringify(await openApiDocument(), null, 2));
   if (command !== "backup") throw new SettingError(`"${words.join(" ")}" is not a command. See pal --help.`);
   if (!folder || folder.startsWith("-") || words.length > 2)
     throw new SettingError("Name one folder: pal backup <folder>");

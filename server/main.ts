@@ -1,9 +1,10 @@
 import type { AddressInfo } from "node:net";
 import { buildApp } from "./app";
-import { startHousekeeping } from "./housekeeping";
+import { startHousekeeping } from "./jobs/housekeeping";
 import type { App } from "./http/routes";
-import { createScheduler, type Scheduler } from "./notifications/scheduler";
-import { openSchool, type School, type SchoolPorts } from "./school";
+import { createScheduler, type Scheduler } from "./jobs/scheduler";
+import { openSchool, type SchoolPorts } from "./openSchool";
+import type { School } from "./school";
 import { SettingError, type Settings } from "./settings";
 
 export type RunningServer = {

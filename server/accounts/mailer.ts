@@ -1,9 +1,8 @@
 import { ApiError } from "../http/errors";
+import type { Mailer } from "../school";
 import type { Settings } from "../settings";
 
 export const CODE_MINUTES = 10;
-
-export type Mailer = { sendCode(email: string, code: string): Promise<void> };
 
 export async function createMailer(settings: Settings, print: (line: string) => void): Promise<Mailer> {
   if (!settings.SMTP_URL) return { sendCode: async (email, code) => print(`Sign-in code for ${email}: ${code}`) };

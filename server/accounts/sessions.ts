@@ -1,12 +1,11 @@
 import { hash, randomBytes, randomUUID } from "node:crypto";
-import type { Profile, SignedIn } from "@/domain/schemas/accounts";
+import type { SignedIn } from "@/domain/schemas/accounts";
 import { prepared } from "../db/prepared";
 import type { Db } from "../db/tables";
+import type { Caller } from "../http/caller";
 import { ApiError } from "../http/errors";
 import type { School } from "../school";
 import { readProfile } from "./profiles";
-
-export type Caller = Pick<Profile, "role" | "isModerator"> & { userId: string; deviceId: string; tokenHash: string };
 
 const DAY_MS = 86_400_000;
 /** A session ends after this long without use. */

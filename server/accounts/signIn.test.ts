@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 import { ADMIN_EMAIL, createClient } from "../testing";
 import { outcome, withSchool } from "../testing/suite";
 import { sign } from "../signing";
-import { tidyUp } from "../housekeeping";
+import { tidyUp } from "../jobs/housekeeping";
 
 const MINUTE = 60_000;
 const DAY = 86_400_000;

@@ -2,7 +2,8 @@ import type { EnrolledLearner, LearnerRecord, LessonResult } from "@/domain/sche
 import type { Page } from "@/domain/schemas/fields";
 import { toEnrollment } from "../catalog/rows";
 import { toCertificate } from "../certificates/issue";
-import type { Db, OutlineLesson, Row } from "../db/tables";
+import type { Db, Row } from "../db/tables";
+import type { OutlineLesson } from "../db/tables/catalog";
 import { found } from "../http/errors";
 import { readCursor, timeAndId, toPage } from "../http/paging";
 import { toLessonProgress, toQuizAttempt } from "../progress/rows";

@@ -1,6 +1,7 @@
 import { inOrder } from "../catalog/packages";
 import { markCatalogChanged } from "../catalog/published";
-import type { Db, OutlineLesson, Row } from "../db/tables";
+import type { Db, Row } from "../db/tables";
+import type { OutlineLesson } from "../db/tables/catalog";
 import { ApiError, found } from "../http/errors";
 import { startRecount } from "../progress/recounts";
 import type { School } from "../school";

@@ -1,7 +1,8 @@
 import { DEFAULT_QUIZ_SETTINGS, type LessonInput, type QuestionInput } from "@/domain/schemas/authoring";
 import type { LessonType, PackagedLesson, Question } from "@/domain/schemas/catalog";
 import type { MediaFile } from "@/domain/schemas/media";
-import type { Db, MediaKind, Row } from "../db/tables";
+import type { Db, Row } from "../db/tables";
+import type { MediaKind } from "../db/tables/media";
 import { invalid } from "../http/errors";
 import { toMediaFile } from "../media/ingest";
 

@@ -1,8 +1,8 @@
 import { sql, type RawBuilder } from "kysely";
 import type { ProgramStatus } from "@/domain/schemas/catalog";
-import type { Caller } from "../accounts/sessions";
 import { prepared } from "../db/prepared";
 import type { Db } from "../db/tables";
+import type { Caller } from "../http/caller";
 import { forbidden, notFound } from "../http/errors";
 
 export type ProgramAccess = { id: string; status: ProgramStatus; revision: number; enrolled: boolean };

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { Enrollment } from "@/domain/schemas/progress";
-import type { Caller } from "../accounts/sessions";
+import type { Caller } from "../http/caller";
 import { ApiError, forbidden, found } from "../http/errors";
 import { catchUpReminders } from "../notifications/announcements";
 import { settleEnrollments } from "../progress/recompute";

@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
 import type { Program } from "@/domain/schemas/catalog";
 import { prepared } from "../db/prepared";
-import type { Db, OutlineLesson } from "../db/tables";
+import type { Db } from "../db/tables";
+import type { OutlineLesson } from "../db/tables/catalog";
 import { indexTags, indexWords, type Marks } from "./finding";
 import { programColumns, toProgram } from "./rows";
 import { foldedWords } from "./words";

@@ -1,8 +1,8 @@
 import { expect, onTestFinished, test } from "vitest";
+import { openSchool } from "../openSchool";
 import { createClient } from "../testing";
 import { createTestDatabase } from "../testing/database";
 import { scratchFolder, spawnPal } from "../testing/pal";
-import { openSchool } from "../school";
 import { readSettings } from "../settings";
 
 async function emptySchool() {

@@ -1,7 +1,7 @@
 import { readdir } from "node:fs/promises";
 import { basename } from "node:path";
 import { afterAll, beforeAll, expect, test } from "vitest";
-import { sendRound } from "../notifications/scheduler";
+import { sendRound } from "../jobs/scheduler";
 import { SITE, SITE_SETTINGS, softwareKey } from "../passkeys/softwareKey.testing";
 import { sign } from "../signing";
 import { caseStudyLesson, createClient, createProgram, enroll, pdfBytes, quizLesson, startSchool } from "../testing";

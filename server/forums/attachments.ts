@@ -1,5 +1,5 @@
-import type { Caller } from "../accounts/sessions";
 import type { Db } from "../db/tables";
+import type { Caller } from "../http/caller";
 import { mayUseForum } from "./access";
 
 /** A forum upload of the user's own. Once a post with it is hidden, it is closed to them too. */

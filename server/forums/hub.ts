@@ -2,7 +2,7 @@ import type { FastifyBaseLogger } from "fastify";
 import type { WebSocket } from "ws";
 import { postEvent } from "@/domain/forums";
 import type { SocketMessage, ThreadEvent } from "@/domain/schemas/forums";
-import type { Caller } from "../accounts/sessions";
+import type { Caller } from "../http/caller";
 import type { School } from "../school";
 import { mayUseForum } from "./access";
 import type { FeedListener, ThreadChange } from "./changeFeed";

@@ -8,7 +8,7 @@ import {
   threadInputSchema,
   threadSchema,
 } from "@/domain/schemas/forums";
-import type { Caller } from "../accounts/sessions";
+import type { Caller } from "../http/caller";
 import { pageQuery } from "../http/paging";
 import { idParams as params, type Routes } from "../http/routes";
 import { openChangeFeed } from "./changeFeed";

@@ -1,10 +1,10 @@
 import { randomUUID } from "node:crypto";
 import { mayModerate } from "@/domain/forums";
 import type { Post, PostInput, Thread, ThreadInput } from "@/domain/schemas/forums";
-import type { Caller } from "../accounts/sessions";
 import { toFlag } from "../db/columns";
 import type { Db, Row } from "../db/tables";
-import { ApiError, forbidden, found, invalid } from "../http/errors";
+import type { Caller } from "../http/caller";
+import { ApiError, forbidden, found, invalid, type Missing } from "../http/errors";
 import { notifyOfReply } from "../notifications/replies";
 import { mayUseForum, requireForum } from "./access";
 import { isOwnUpload } from "./attachments";
@@ -17,7 +17,7 @@ export type Write = { trx: Db; caller: Caller; now: number; announce(change: Thr
 const idTaken = (): ApiError => new ApiError(409, "id_taken", "This id is in use. Send a new one, or none.");
 
 /** Every write to a thread takes its row first, so that a lock, the count and the positions hold under races. */
-async function holdThread({ trx, caller }: Write, threadId: string, what = "thread"): Promise<Row<"threads">> {
+async function holdThread({ trx, caller }: Write, threadId: string, what: Missing = "thread"): Promise<Row<"threads">> {
   const thread = await trx
     .updateTable("threads")
     .set((eb) => ({ locked: eb.ref("locked") }))

@@ -1,35 +1,61 @@
 import { STATUS_CODES } from "node:http";
 import type { Duplex } from "node:stream";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
+import { refusalOf, type Refusal, type RefusalKey, type RefusalParams } from "@/domain/refusals";
 import type { ErrorReply } from "@/domain/schemas/fields";
 import { API_VERSION, API_VERSION_HEADER } from "@/domain/wire";
 
-/** A refusal. The message names the cause, and the remedy where there is one. */
+/** A refusal on its way to the caller. `refuse` makes one. */
 export class ApiError extends Error {
   override name = "ApiError";
+  readonly refusal: Refusal;
 
   constructor(
     readonly status: number,
-    readonly code: string,
-    message: string,
+    refusal: Refusal | string,
+    /** @deprecated Use `refuse`. */
+    message = "",
     readonly headers: Record<string, string> = {},
   ) {
-    super(message);
+    const worded = typeof refusal === "string" ? { code: refusal, message } : refusal;
+    super(worded.message);
+    this.refusal = worded;
+  }
+
+  get code(): string {
+    return this.refusal.code;
+  }
+
+  withHeaders(headers: Record<string, string>): this {
+    Object.assign(this.headers, headers);
+    return this;
+  }
+
+  retryAfter(seconds: number): this {
+    return this.withHeaders({ "retry-after": String(seconds) });
   }
 }
 
-export const notFound = (what: string): ApiError => new ApiError(404, "not_found", `This ${what} does not exist.`);
-export const forbidden = (): ApiError => new ApiError(403, "forbidden", "Not allowed");
+export function refuse<Key extends RefusalKey>(status: number, key: Key, ...[params]: RefusalParams<Key>): ApiError {
+  return new ApiError(status, refusalOf(key, params));
+}
+
+/** What a 404 can name. */
+export type Missing = RefusalKey extends infer Key ? (Key extends `not_found.${infer What}` ? What : never) : never;
+
+export const notFound = (what: Missing): ApiError => new ApiError(404, refusalOf(`not_found.${what}`));
+export const forbidden = (): ApiError => refuse(403, "forbidden");
+/** @deprecated Use `refuse` with a key under `invalid_input`. */
 export const invalid = (message: string): ApiError => new ApiError(400, "invalid_input", message);
 
 /** The row, or a 404 that names what is missing. */
-export function found<Value>(value: Value | undefined, what: string): Value {
+export function found<Value>(value: Value | undefined, what: Missing): Value {
   if (value === undefined) throw notFound(what);
   return value;
 }
 
-export function errorBody({ code, message }: ApiError): ErrorReply {
-  return { error: { code, message } };
+export function errorBody({ refusal }: ApiError): ErrorReply {
+  return { error: refusal };
 }
 
 function toApiError(error: FastifyError | ApiError): ApiError {
@@ -42,10 +68,10 @@ function toApiError(error: FastifyError | ApiError): ApiError {
     return invalid(problems.join(" "));
   }
   if (error.code === "ENOSPC" || error.code === "SQLITE_FULL") {
-    return new ApiError(507, "server_disk_full", "The server's disk is full. Tell the school, then try again.");
+    return refuse(507, "server_disk_full");
   }
   const status = error.statusCode ?? 500;
-  if (status >= 500) return new ApiError(500, "server_error", "The server failed. Try again in a moment.");
+  if (status >= 500) return refuse(500, "server_error");
   return new ApiError(status, status === 413 ? "too_large" : "bad_request", error.message);
 }
 

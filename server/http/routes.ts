@@ -8,8 +8,8 @@ import type {
 import type { ZodTypeProvider } from "fastify-type-provider-zod";
 import { z } from "zod";
 import { idSchema } from "@/domain/schemas/fields";
-import type { Caller } from "../accounts/sessions";
 import type { School } from "../school";
+import type { Caller } from "./caller";
 
 export type App = FastifyInstance<
   RawServerDefault,

@@ -1,11 +1,12 @@
 import { timingSafeEqual } from "node:crypto";
 import { join } from "node:path";
 import type { MediaLink } from "@/domain/schemas/media";
-import { resumeSession, type Caller } from "../accounts/sessions";
+import { resumeSession } from "../accounts/sessions";
 import { findCertificateFile } from "../certificates/pdfFile";
 import { toIso } from "../db/columns";
 import { prepared } from "../db/prepared";
 import { mayReadAttachment } from "../forums/attachments";
+import type { Caller } from "../http/caller";
 import { ApiError, forbidden, found } from "../http/errors";
 import type { School } from "../school";
 import { sign } from "../signing";

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { MediaFile } from "@/domain/schemas/media";
-import type { MediaPurpose, Row } from "../db/tables";
+import type { Row } from "../db/tables";
+import type { MediaPurpose } from "../db/tables/media";
 import type { School } from "../school";
 import { inspect, receivingLimit } from "./inspect";
 import { keep, receive } from "./store";

@@ -1,6 +1,6 @@
 import { isUtf8 } from "node:buffer";
 import { readFile } from "node:fs/promises";
-import type { MediaKind, MediaPurpose } from "../db/tables";
+import type { MediaKind, MediaPurpose } from "../db/tables/media";
 import { refuse, sizeLimits, tooLarge, type SizeLimit } from "./refusals";
 import type { Received } from "./store";
 import { playableDuration } from "./video";

@@ -3,7 +3,7 @@ import { readdir } from "node:fs/promises";
 import { join } from "node:path";
 import { describe, expect, test, vi } from "vitest";
 import { BLOCK_BYTES, GB, MB } from "@/domain/limits";
-import { tidyUp } from "../housekeeping";
+import { tidyUp } from "../jobs/housekeeping";
 import { fixture, noise, pdfBytes, SIMULATION_HTML, videoBytes } from "../testing";
 import { startUpload } from "../testing/slowUpload";
 import { outcome, withSchool } from "../testing/suite";

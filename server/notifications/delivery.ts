@@ -1,7 +1,7 @@
 import { randomBytes } from "node:crypto";
 import { sql, type ExpressionOrFactory, type SqlBool } from "kysely";
 import type { Db, Tables } from "../db/tables";
-import type { Notice } from "./tables";
+import type { Notice } from "../db/tables/notifications";
 
 const PREFERENCE = {
   newPrograms: "notifyNewPrograms",

@@ -3,7 +3,7 @@ import { afterEach, beforeEach, expect, test } from "vitest";
 import { HOUR_MS } from "@/domain/reminders";
 import { RECONNECT } from "../forums/hub";
 import { BATCH_SIZE } from "./announcements";
-import { sendRound } from "./scheduler";
+import { sendRound } from "../jobs/scheduler";
 import { createClient, createProgram, startSchool } from "../testing";
 import { addInterestedLearners } from "../testing/crowd";
 import { eventually, replyTo, sendAll, startThread, watch } from "../../tests/forums/support";

@@ -1,8 +1,8 @@
 import { scoreAnswers } from "@/domain/learning/scoring";
 import type { AttemptItem } from "@/domain/schemas/progress";
-import type { Caller } from "../accounts/sessions";
 import { toFlag } from "../db/columns";
 import type { Db, Row } from "../db/tables";
+import type { Caller } from "../http/caller";
 import { refuse, type Judged } from "./items";
 import type { KnownLesson } from "./standing";
 

@@ -1,10 +1,10 @@
 import { applyCompletionRule } from "@/domain/learning/completion";
 import { mergeWork, NO_WORK, sameWork, type Work } from "@/domain/learning/merge";
 import type { LessonProgress, ProgressItem, Receipt } from "@/domain/schemas/progress";
-import type { Caller } from "../accounts/sessions";
 import { toEnrollment } from "../catalog/rows";
 import { toIso } from "../db/columns";
 import type { Db } from "../db/tables";
+import type { Caller } from "../http/caller";
 import type { School } from "../school";
 import { storeAttempts } from "./attempts";
 import { refuse, type Items, type Judged } from "./items";

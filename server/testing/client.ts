@@ -1,5 +1,5 @@
 import type { MediaFile } from "@/domain/schemas/media";
-import type { MediaPurpose } from "../db/tables";
+import type { MediaPurpose } from "../db/tables/media";
 
 export type Answer<Body = unknown> = { status: number; headers: Headers; body: Body; bytes: Buffer };
 

@@ -1,11 +1,11 @@
 import type { SignedIn } from "@/domain/schemas/accounts";
-import { createLink } from "@/offline/connection";
 import { createLocks } from "@/offline/locks";
 import { observable, type Observable } from "@/offline/observable";
 import { decodeStored, encodeStored } from "@/offline/storedValue";
 import { pushChannel } from "@/platform/pushChannel";
 import { secret } from "@/platform/secret";
 import { forgetOpenedFiles } from "@/platform/sharing";
+import { createApi } from "./api";
 import { connection, deviceId, wakeups, watchDevice } from "./device";
 import { readProfile, writeProfile } from "./profile";
 import { startSession, type Session } from "./session";
@@ -80,7 +80,7 @@ function restore(): void {
 export const auth = {
   state: state as Observable<AuthState>,
   /** For the calls that come before a session. */
-  link: createLink(connection),
+  api: createApi(connection),
   deviceId,
   restore,
 
@@ -104,7 +104,7 @@ export const auth = {
     const session = currentSession();
     if (!session) return;
     await end(session, { wipe: false });
-    void session.link.json("/auth/sign-out", { method: "POST" }).catch(String);
+    void session.api.json("/auth/sign-out", { method: "POST" }).catch(String);
   },
 
   /** Call once the server has deleted the account. */

@@ -17,11 +17,11 @@ export async function openStoredCertificate({ files }: Session, certificate: Cer
 
 /** Keeps a copy and opens it. A device that cannot keep one still opens the PDF. */
 export async function downloadCertificate(session: Session, certificate: Certificate): Promise<"kept" | "notKept"> {
-  const bytes = await fetchCertificate(session.link, certificate);
+  const bytes = await fetchCertificate(session.api, certificate);
   try {
     await storeCertificate(session, certificate, bytes);
   } catch {
-    await openServerFile(session.link, certificateFile(certificate));
+    await openServerFile(session.api, certificateFile(certificate));
     return "notKept";
   }
   await openStoredCertificate(session, certificate);

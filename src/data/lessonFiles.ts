@@ -33,20 +33,22 @@ export function storedFiles(stored: OpenLesson): LessonFiles {
 }
 
 export function serverFiles(session: Session): LessonFiles {
-  const { link } = session;
+  const { api } = session;
   return {
     async videoAddress({ path }) {
       // A player hides the HTTP status, so one byte is asked for here, where a 401 or a 404 is seen.
-      const firstByte = link.open(`/media/${path}`, { headers: { Range: "bytes=0-0" } }).then((reply) => reply.close());
+      const firstByte = api
+        .open("GET /media/{path}", { params: { path }, headers: { Range: "bytes=0-0" } })
+        .then((reply) => reply.close());
       const [address] = await Promise.all([streamAddress(session, path), firstByte]);
       return address;
     },
     async readText(file) {
       const decoder = new TextDecoder();
       let text = "";
-      await receiveWholeFile(link, file, (bytes) => (text += decoder.decode(bytes, { stream: true })));
+      await receiveWholeFile(api, file, (bytes) => (text += decoder.decode(bytes, { stream: true })));
       return text;
     },
-    open: (file) => openServerFile(link, file),
+    open: (file) => openServerFile(api, file),
   };
 }

@@ -5,13 +5,16 @@ import type { Session } from "./session";
 
 /** Going from one lesson to the next then costs a 304, however large the program is. */
 async function currentPackage(
-  { link, queries }: Session,
+  { api, queries }: Session,
   programId: string,
   signal: AbortSignal,
 ): Promise<Package | undefined> {
   const key = ["tagged package", programId];
   const held = queries.getQueryData<Tagged<Package>>(key);
-  const changed = await link.jsonIfChanged<Package>(`/programs/${programId}/package`, held?.etag, { signal });
+  const changed = await api.callIfChanged("GET /programs/{id}/package", held?.etag, {
+    params: { id: programId },
+    signal,
+  });
   if (changed) queries.setQueryData(key, changed);
   return (changed ?? held)?.body;
 }

@@ -1,5 +1,5 @@
 import type { Profile, ProfileChange } from "@/domain/schemas/accounts";
-import type { Link } from "@/offline/connection";
+import type { Api } from "@/offline/connection";
 import { observable, type Observable } from "@/offline/observable";
 import type { KeyValueStore } from "@/offline/ports";
 import { decodeStored, encodeStored } from "@/offline/storedValue";
@@ -21,7 +21,7 @@ export function writeProfile(store: KeyValueStore, profile: Profile): Promise<vo
 }
 
 /** The profile is kept on the device, so that the app starts without the server. */
-export function keepProfile(initial: Profile, link: Link, store: KeyValueStore): KeptProfile {
+export function keepProfile(initial: Profile, api: Api, store: KeyValueStore): KeptProfile {
   const current = observable(initial);
 
   async function adopt(profile: Profile): Promise<void> {
@@ -36,9 +36,9 @@ export function keepProfile(initial: Profile, link: Link, store: KeyValueStore):
     subscribe: current.subscribe,
     async refresh() {
       const before = current.get();
-      const profile = await link.json<Profile>("/me");
+      const profile = await api.json<Profile>("/me");
       if (current.get() === before) await adopt(profile);
     },
-    save: async (change) => adopt(await link.json<Profile>("/me", { method: "PATCH", body: change })),
+    save: async (change) => adopt(await api.json<Profile>("/me", { method: "PATCH", body: change })),
   };
 }

@@ -1,5 +1,6 @@
 import { QueryClient, type QueryFunctionContext } from "@tanstack/react-query";
-import { ServerError, type Link } from "@/offline/connection";
+import { z } from "zod";
+import { ServerError, type Api } from "@/offline/connection";
 import type { SavedReplies } from "@/offline/savedReplies";
 
 export function createQueryClient(): QueryClient {
@@ -8,35 +9,48 @@ export function createQueryClient(): QueryClient {
   return new QueryClient({ defaultOptions: { queries: { ...own, refetchOnWindowFocus: false }, mutations: own } });
 }
 
-export type ReadOptions<Body> = {
-  /** Keep a copy on the device, and show it while the server is being asked. */
-  saved?: boolean;
+export type SavedRead<Body> = {
+  savedReplies: SavedReplies;
+  address: string;
+  /** Without it, no copy is kept. */
+  saved: z.ZodType<Body> | undefined;
   /** How the query holds a reply, where that is not the reply itself. */
   asData?(body: Body): unknown;
 };
 
-export async function readFromServer<Body>(
-  { link, savedReplies }: { link: Link; savedReplies: SavedReplies },
-  { client, queryKey, signal }: Pick<QueryFunctionContext, "client" | "queryKey" | "signal">,
-  path: string,
-  { saved, asData = (body) => body }: ReadOptions<Body>,
+/** Asks the server, and meanwhile shows the copy on the device. What the server no longer gives is forgotten. */
+export async function readOrShowSaved<Body>(
+  { client, queryKey }: Pick<QueryFunctionContext, "client" | "queryKey">,
+  read: () => Promise<Body>,
+  { savedReplies, address, saved, asData = (body) => body }: SavedRead<Body>,
 ): Promise<Body> {
-  async function showSavedCopy(): Promise<void> {
-    const copy = await savedReplies.read<Body>(path);
+  async function showSavedCopy(schema: z.ZodType<Body>): Promise<void> {
+    const copy = await savedReplies.read(address, schema);
     if (copy !== undefined) client.setQueryData(queryKey, (shown) => shown ?? asData(copy));
   }
 
-  const showing = saved && client.getQueryData(queryKey) === undefined ? showSavedCopy() : undefined;
+  const showing = saved && client.getQueryData(queryKey) === undefined ? showSavedCopy(saved) : undefined;
   try {
-    const body = await link.json<Body>(path, { signal });
-    if (saved) void savedReplies.write(path, body);
+    const body = await read();
+    if (saved) void savedReplies.write(address, body);
     return body;
   } catch (error) {
     await showing;
     if (error instanceof ServerError && (error.status === 403 || error.status === 404)) {
       client.getQueryCache().find({ queryKey })?.setState({ data: undefined });
-      if (saved) await savedReplies.remove(path);
+      if (saved) await savedReplies.remove(address);
     }
     throw error;
   }
+}
+
+/** @deprecated Use `useApiQuery` or `useApiList`. */
+export function readFromServer<Body>(
+  { api, savedReplies }: { api: Api; savedReplies: SavedReplies },
+  context: Pick<QueryFunctionContext, "client" | "queryKey" | "signal">,
+  address: string,
+  { saved, asData }: { saved?: boolean; asData?(body: Body): unknown },
+): Promise<Body> {
+  const read = (): Promise<Body> => api.json(address, { signal: context.signal });
+  return readOrShowSaved(context, read, { savedReplies, address, saved: saved ? z.any() : undefined, asData });
 }

@@ -1,10 +1,11 @@
 import type { QueryClient } from "@tanstack/react-query";
 import type { Profile } from "@/domain/schemas/accounts";
-import { createLink, type Credentials, type Link } from "@/offline/connection";
+import type { Api } from "@/offline/connection";
 import { createLibrary, type Library } from "@/offline/packages";
 import { createSyncEngine, lessonStateOf, type SyncEngine } from "@/offline/sync";
 import { systemClock as clock } from "@/offline/systemClock";
 import { random, sha256 } from "@/platform/crypto";
+import { createApi, type Credentials } from "./api";
 import { keepAppOffline } from "./appFiles";
 import { cellular, connection, wakeups } from "./device";
 import { keepProfile, type KeptProfile } from "./profile";
@@ -16,7 +17,7 @@ export type Session = UserStorage & {
   userId: string;
   serverUrl: string;
   token: string;
-  link: Link;
+  api: Api;
   profile: KeptProfile;
   sync: SyncEngine;
   library: Library;
@@ -29,12 +30,12 @@ export type SessionStart = { credentials: Credentials; deviceId: string; profile
 export function startSession({ credentials, deviceId, profile: knownProfile, storage }: SessionStart): Session {
   const { store, files } = storage;
   const userId = knownProfile.id;
-  const link = createLink(connection, credentials);
-  const profile = keepProfile(knownProfile, link, store);
+  const api = createApi(connection, credentials);
+  const profile = keepProfile(knownProfile, api, store);
   const queries = createQueryClient();
-  const sync = createSyncEngine({ deviceId, link, store, clock, random });
+  const sync = createSyncEngine({ deviceId, api, store, clock, random });
   const library = createLibrary({
-    link,
+    api,
     store,
     files,
     hash: sha256,
@@ -63,7 +64,7 @@ export function startSession({ credentials, deviceId, profile: knownProfile, sto
     userId,
     serverUrl: connection.serverUrl,
     token: credentials.token,
-    link,
+    api,
     profile,
     sync,
     library,

@@ -1,16 +1,18 @@
 import { useTranslation } from "react-i18next";
+import { refusals } from "@/domain/refusals";
 import { NoAnswerError, ServerError } from "@/offline/connection";
 import { SyncError } from "@/offline/sync";
 
-/** Words for any error. A refusal's own message names its cause, and `errors.codes` can replace it by its code. */
+/** Words for any error. A refusal is worded by its code, and one that this release does not know by its own message. */
 export function useErrorText(): (error: unknown) => string {
   const { t } = useTranslation();
   return (error) => {
     if (error instanceof NoAnswerError) return t("errors.noAnswer");
     if (error instanceof SyncError) return t(`sync.errors.${error.code}`);
     if (!(error instanceof ServerError)) return t("errors.unexpected");
-    if (error.status === 403) return t("errors.notAllowed");
-    if (error.status >= 500 || !error.message) return t("errors.server");
-    return t(`errors.codes.${error.code}`, { defaultValue: "{{message}}", message: error.message });
+    const { code, reason, params, message } = error.refusal;
+    const key = reason ? `${code}.${reason}` : code;
+    if (key in refusals) return t(`refusals.${key}` as "refusals.forbidden", { replace: params });
+    return message || t("refusals.server_error");
   };
 }

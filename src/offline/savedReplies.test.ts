@@ -1,4 +1,5 @@
 import { expect, test } from "vitest";
+import { z } from "zod";
 import { createMemoryDisk } from "../../tests/support/memoryStore";
 import { aheadOfSavedReplies, createSavedReplies } from "./savedReplies";
 
@@ -7,7 +8,9 @@ const HALF_MILLION = "x".repeat(499_000);
 test("saved replies do not grow past their cap, and the stalest goes first", async () => {
   const replies = createSavedReplies(createMemoryDisk().open(), "owner");
   for (const path of ["/a", "/b", "/c", "/d", "/a", "/e"]) await replies.write(path, HALF_MILLION);
-  const kept = await Promise.all(["/a", "/b", "/c", "/d", "/e"].map(async (path) => !!(await replies.read(path))));
+  const kept = await Promise.all(
+    ["/a", "/b", "/c", "/d", "/e"].map(async (path) => !!(await replies.read(path, z.any()))),
+  );
   expect(kept).toEqual([true, false, true, true, true]);
 });
 
@@ -15,13 +18,13 @@ test("a reply too large to keep does not leave its older copy standing", async (
   const replies = createSavedReplies(createMemoryDisk().open(), "owner");
   await replies.write("/programs", "old");
   await replies.write("/programs", HALF_MILLION.repeat(2));
-  expect(await replies.read("/programs")).toBeUndefined();
+  expect(await replies.read("/programs", z.any())).toBeUndefined();
 });
 
 test("one user does not read another's saved replies", async () => {
   const store = createMemoryDisk().open();
   await createSavedReplies(store, "first").write("/certificates", ["a serial"]);
-  expect(await createSavedReplies(store, "second").read("/certificates")).toBeUndefined();
+  expect(await createSavedReplies(store, "second").read("/certificates", z.any())).toBeUndefined();
 });
 
 test("a store filled by saved replies does not refuse a learner's work", async () => {

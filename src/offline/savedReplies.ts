@@ -1,3 +1,4 @@
+import type { z } from "zod";
 import type { KeyValueStore } from "./ports";
 import { decodeStored, encodeStored } from "./storedValue";
 
@@ -11,7 +12,7 @@ type Index = [key: string, chars: number][];
 
 /** Copies of the server's replies, such as the catalog, for reading offline. Losing one loses nobody's work. */
 export type SavedReplies = {
-  read<Body>(path: string): Promise<Body | undefined>;
+  read<Body>(path: string, schema: z.ZodType<Body>): Promise<Body | undefined>;
   write(path: string, body: unknown): Promise<void>;
   remove(path: string): Promise<void>;
 };
@@ -36,10 +37,10 @@ export function createSavedReplies(store: KeyValueStore, owner: string): SavedRe
   const remove = (path: string): Promise<void> => store.remove(keyOf(path)).catch(() => undefined);
 
   return {
-    read: <Body>(path: string) =>
+    read: (path, schema) =>
       store
         .get(keyOf(path))
-        .then((text) => (text ? decodeStored<Body>(text) : undefined))
+        .then((text) => (text ? decodeStored(text, schema) : undefined))
         .catch(() => undefined),
     async write(path, body) {
       const text = encodeStored(body);

@@ -1,6 +1,6 @@
 import { isWholePdf } from "@/domain/pdf";
 import type { Certificate } from "@/domain/schemas/certificates";
-import { NoAnswerError, type Link } from "./connection";
+import { NoAnswerError, type Api } from "./connection";
 import type { FileStore } from "./fileStore";
 import type { KeyValueStore } from "./ports";
 import { decodeStored, encodeStored } from "./storedValue";
@@ -24,9 +24,9 @@ export async function listStoredCertificates({ store, files }: CertificateStorag
   return stored;
 }
 
-export async function fetchCertificate(link: Link, certificate: Certificate): Promise<Uint8Array> {
+export async function fetchCertificate(api: Api, certificate: Certificate): Promise<Uint8Array> {
   const pieces: number[][] = [];
-  await receiveWholeFile(link, { path: certificate.pdfPath }, (piece) => pieces.push(Array.from(piece)));
+  await receiveWholeFile(api, { path: certificate.pdfPath }, (piece) => pieces.push(Array.from(piece)));
   const bytes = Uint8Array.from(pieces.flat());
   if (!isWholePdf(bytes)) throw new NoAnswerError("The reply was not a whole certificate.");
   return bytes;

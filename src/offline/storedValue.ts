@@ -1,13 +1,24 @@
-/** Raise this, and migrate in `decodeStored`, when the shape of anything stored on a device changes. */
+import { z } from "zod";
+
+/** Raise this when an older release would misread what is stored. A schema accepts every released shape of its value. */
 const FORMAT = 1;
+
+const envelopeSchema = z.object({ format: z.literal(FORMAT), value: z.unknown() });
+
+/** A stored value is cut off, has the wrong shape, or comes from a newer release. */
+export class DamagedValueError extends Error {
+  override name = "DamagedValueError";
+}
 
 export function encodeStored(value: unknown): string {
   return JSON.stringify({ format: FORMAT, value });
 }
 
 /** Throws on what it cannot read, so that a damaged or newer value is never taken for an absent one. */
-export function decodeStored<Value>(text: string): Value {
-  const stored = JSON.parse(text) as { format: number; value: Value };
-  if (stored.format !== FORMAT) throw new Error(`Stored format ${stored.format} is unknown to this release.`);
-  return stored.value;
+export function decodeStored<Value>(text: string, schema: z.ZodType<Value> = z.any()): Value {
+  try {
+    return schema.parse(envelopeSchema.parse(JSON.parse(text)).value);
+  } catch (cause) {
+    throw new DamagedValueError("A stored value cannot be read.", { cause });
+  }
 }

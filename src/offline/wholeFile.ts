@@ -1,12 +1,12 @@
-import { NoAnswerError, type Link } from "./connection";
+import { NoAnswerError, type Api } from "./connection";
 
 /** Hands over a file of the server piece by piece. It rejects unless all of it came, so keep nothing until it resolves. */
 export async function receiveWholeFile(
-  link: Link,
+  api: Api,
   { path, sizeBytes }: { path: string; sizeBytes?: number },
   take: (bytes: Uint8Array) => void,
 ): Promise<void> {
-  const reply = await link.open(`/media/${path}`, { headers: { "Accept-Encoding": "identity" } });
+  const reply = await api.open("GET /media/{path}", { params: { path }, headers: { "Accept-Encoding": "identity" } });
   try {
     let received = 0;
     for (let bytes = await reply.read(); bytes; bytes = await reply.read()) {

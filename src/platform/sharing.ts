@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { outgoingFileName } from "@/domain/fileName";
-import type { Link } from "@/offline/connection";
+import type { Api } from "@/offline/connection";
 import { createLocks } from "@/offline/locks";
 import { receiveWholeFile } from "@/offline/wholeFile";
 import type { OutgoingFile } from "./sharing.types";
@@ -31,10 +31,10 @@ export function openStoredFile(address: string, file: OutgoingFile): Promise<voi
 }
 
 /** Fetches a file as the signed-in user and opens it, or rejects as `link` does. */
-export function openServerFile(link: Link, file: OutgoingFile): Promise<void> {
+export function openServerFile(api: Api, file: OutgoingFile): Promise<void> {
   return shareCopy(file, async (copy) => {
     copy.create();
     const handle = copy.open();
-    await receiveWholeFile(link, file, (bytes) => handle.writeBytes(bytes)).finally(() => handle.close());
+    await receiveWholeFile(api, file, (bytes) => handle.writeBytes(bytes)).finally(() => handle.close());
   });
 }

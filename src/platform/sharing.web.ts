@@ -1,5 +1,5 @@
 import { outgoingFileName } from "@/domain/fileName";
-import type { Link } from "@/offline/connection";
+import type { Api } from "@/offline/connection";
 import { receiveWholeFile } from "@/offline/wholeFile";
 import type { OutgoingFile } from "./sharing.types";
 
@@ -20,8 +20,8 @@ export async function openStoredFile(address: string, file: OutgoingFile): Promi
   offer([await (await fetch(address)).blob()], file);
 }
 
-export async function openServerFile(link: Link, file: OutgoingFile): Promise<void> {
+export async function openServerFile(api: Api, file: OutgoingFile): Promise<void> {
   const parts: BlobPart[] = [];
-  await receiveWholeFile(link, file, (bytes) => parts.push(bytes.slice()));
+  await receiveWholeFile(api, file, (bytes) => parts.push(bytes.slice()));
   offer(parts, file);
 }

@@ -2,11 +2,11 @@ import { MB } from "@/domain/limits";
 import type { ErrorReply } from "@/domain/schemas/fields";
 import type { MediaFile } from "@/domain/schemas/media";
 import { API_VERSION_HEADER } from "@/domain/wire";
-import { CancelledError, NoAnswerError, ServerError, SILENCE_MS, type Link } from "@/offline/connection";
+import { CancelledError, NoAnswerError, ServerError, SILENCE_MS, type Api } from "@/offline/connection";
 import type { PickedFile } from "./documentPicker";
 import { postMultipart, type MultipartReply } from "./multipart";
 
-export type Uploader = { serverUrl: string; token: string; link: Pick<Link, "json" | "probe"> };
+export type Uploader = { serverUrl: string; token: string; api: Pick<Api, "json" | "probe"> };
 export type UploadOptions = { purpose: "lesson" | "forum"; signal?: AbortSignal; onProgress?(fraction: number): void };
 
 /** iOS copies the whole file before it sends a byte, and the server inspects it after the last one. */
@@ -17,9 +17,9 @@ export async function uploadMedia(uploader: Uploader, file: PickedFile, options:
   try {
     return readMediaFile(await send(uploader, file, options));
   } catch (error) {
-    if (error instanceof NoAnswerError) void uploader.link.probe();
+    if (error instanceof NoAnswerError) void uploader.api.probe();
     // The link owns what a rejected token leads to, so let it hear the refusal for itself.
-    if (error instanceof ServerError && error.status === 401) await uploader.link.json("/me").catch(String);
+    if (error instanceof ServerError && error.status === 401) await uploader.api.json("/me").catch(String);
     throw error;
   }
 }
@@ -71,6 +71,6 @@ function readMediaFile(reply: MultipartReply): MediaFile {
   } catch (cause) {
     throw new NoAnswerError("The reply was cut off.", { cause });
   }
-  if ("error" in body) throw new ServerError(reply.status, body.error.code, body.error.message);
+  if ("error" in body) throw new ServerError(reply.status, body.error);
   return body;
 }

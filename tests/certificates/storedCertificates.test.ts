@@ -2,7 +2,8 @@ import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { afterAll, beforeAll, beforeEach, expect, test } from "vitest";
-import { createConnection, createLink, NoAnswerError } from "@/offline/connection";
+import { createApi } from "@/data/api";
+import { createConnection, NoAnswerError } from "@/offline/connection";
 import { fetchCertificate, listStoredCertificates, storeCertificate, storedPathOf } from "@/offline/storedCertificates";
 import { systemClock } from "@/offline/systemClock";
 import { receiveWholeFile } from "@/offline/wholeFile";
@@ -13,7 +14,7 @@ import { createMemoryDisk } from "../support/memoryStore";
 import { createNodeFiles } from "../support/nodeFiles";
 import { seededRandom } from "../support/seededRandom";
 
-let school, proxy, connection, link, learner, certificate, pdf, device;
+let school, proxy, connection, api, learner, certificate, pdf, device;
 
 beforeAll(async () => {
   school = await startSchool();
@@ -25,7 +26,7 @@ beforeAll(async () => {
   [certificate] = (await learner.get("/certificates")).items;
   pdf = (await learner.request("GET", `/media/${certificate.pdfPath}`)).bytes;
   connection = createConnection({ serverUrl: proxy.url, fetch, clock: systemClock, random: seededRandom("1") });
-  link = createLink(connection, { token: learner.token, onRejected() {} });
+  api = createApi(connection, { token: learner.token, onRejected() {} });
 });
 
 afterAll(async () => {
@@ -40,7 +41,7 @@ beforeEach(async () => {
   return () => rm(folder, { recursive: true });
 });
 
-const download = async () => storeCertificate(device, certificate, await fetchCertificate(link, certificate));
+const download = async () => storeCertificate(device, certificate, await fetchCertificate(api, certificate));
 const ours = { "X-Api-Version": "1" };
 
 test.each([
@@ -78,9 +79,9 @@ test("a copy whose record was not written, or whose file was lost or cut, is off
 test("an attachment that ends early is not handed on as whole", async () => {
   const attachment = await learner.upload(pdfBytes(), "note.pdf", "forum");
   proxy.fault = inTurn("/media/", { endAt: 100 });
-  await expect(receiveWholeFile(link, attachment, () => {})).rejects.toBeInstanceOf(NoAnswerError);
+  await expect(receiveWholeFile(api, attachment, () => {})).rejects.toBeInstanceOf(NoAnswerError);
 
   const pieces = [];
-  await receiveWholeFile(link, attachment, (piece) => pieces.push(piece));
+  await receiveWholeFile(api, attachment, (piece) => pieces.push(piece));
   expect(Buffer.concat(pieces)).toEqual(pdfBytes());
 });

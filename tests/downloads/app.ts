@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { readFile } from "node:fs/promises";
+import { createApi } from "@/data/api";
 import type { PackagedLesson } from "@/domain/schemas/catalog";
-import { createConnection, createLink, SILENCE_MS } from "@/offline/connection";
+import { createConnection, SILENCE_MS } from "@/offline/connection";
 import { observable } from "@/offline/observable";
 import { createLibrary, type DownloadStatus } from "@/offline/packages";
 import type { Clock } from "@/offline/ports";
@@ -60,9 +61,9 @@ export function launchApp(options: AppOptions) {
         ? Promise.reject(new TypeError("Airplane mode."))
         : fetch(url, { ...init, signal: AbortSignal.any([life.signal, init.signal!]) }),
   });
-  const link = createLink(connection, { token: options.token, onRejected: (code) => rejections.push(code) });
+  const api = createApi(connection, { token: options.token, onRejected: (code) => rejections.push(code) });
   const isLessonCompleted = (id: string) => options.completed?.includes(id) ?? false;
-  const library = createLibrary({ link, store, files, hash: nodeHash, clock, random, cellular, isLessonCompleted });
+  const library = createLibrary({ api, store, files, hash: nodeHash, clock, random, cellular, isLessonCompleted });
   library.start();
 
   // A kill in the store or in the files ends the whole process at that instant.
@@ -95,7 +96,7 @@ export function launchApp(options: AppOptions) {
     store,
     files,
     cellular,
-    link,
+    api,
     rejections,
     waits,
     fallSilent,

@@ -1,7 +1,7 @@
 import { once } from "node:events";
 import { expect } from "vitest";
 import { WebSocket } from "ws";
-import { sendRound } from "../../server/notifications/scheduler";
+import { sendRound } from "../../server/jobs/scheduler";
 
 export const startThread = (author, input = {}, forumId = "general") =>
   author.post(`/forums/${forumId}/threads`, { title: "A question", body: "Opening post", ...input });

@@ -12,9 +12,9 @@ export type AttachmentLinkProps = { file: Pick<MediaFile, "path" | "name" | "mim
 
 export function AttachmentLink({ file }: AttachmentLinkProps): ReactElement {
   const { t } = useTranslation();
-  const { link } = useSession();
+  const { api } = useSession();
   const errorText = useErrorText();
-  const open = useMutation({ mutationFn: () => openServerFile(link, file) });
+  const open = useMutation({ mutationFn: () => openServerFile(api, file) });
   return (
     <>
       <ListRow

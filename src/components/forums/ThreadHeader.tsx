@@ -15,11 +15,11 @@ export type ThreadHeaderProps = { thread: Thread; log: ThreadLog };
 
 export function ThreadHeader({ thread, log }: ThreadHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const { link } = useSession();
+  const { api } = useSession();
   const { profile } = useProfile();
   const errorText = useErrorText();
   const lock = useMutation({
-    mutationFn: (locked: boolean) => link.json<Thread>(`/threads/${thread.id}`, { method: "PATCH", body: { locked } }),
+    mutationFn: (locked: boolean) => api.json<Thread>(`/threads/${thread.id}`, { method: "PATCH", body: { locked } }),
     onSuccess: ({ id, locked }) => log.record({ type: "thread.locked", threadId: id, locked }),
   });
 

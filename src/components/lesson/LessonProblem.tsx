@@ -9,7 +9,7 @@ export type LessonProblemProps = { error: unknown; onRetry: () => void };
 /** Why a lesson, or its file, did not come from the server. It is asked for again when the connection is back. */
 export function LessonProblem({ error, onRetry }: LessonProblemProps): ReactElement {
   const { t } = useTranslation();
-  const { reachable } = useSession().link;
+  const { reachable } = useSession().api;
   useEffect(() => reachable.subscribe(() => reachable.get() && onRetry()), [reachable, onRetry]);
 
   const missing = error instanceof ServerError && error.status === 404;

@@ -46,5 +46,12 @@ export function pageOf<Item extends z.ZodType>(item: Item) {
 }
 export type Page<Item> = { items: Item[]; next: string | null };
 
-export const errorReplySchema = z.object({ error: z.object({ code: z.string(), message: z.string() }) });
+export const errorReplySchema = z.object({
+  error: z.object({
+    code: z.string(),
+    message: z.string(),
+    reason: z.string().optional(),
+    params: z.record(z.string(), z.union([z.string(), z.number()])).optional(),
+  }),
+});
 export type ErrorReply = z.infer<typeof errorReplySchema>;

@@ -7,10 +7,10 @@ export function useSignOut(): UseMutationResult<void, Error, void> {
 }
 
 export function useDeleteAccount(): UseMutationResult<void, Error, void> {
-  const { link } = useSession();
+  const { api } = useSession();
   return useMutation({
     async mutationFn() {
-      await link.json("/me", { method: "DELETE" });
+      await api.json("/me", { method: "DELETE" });
       await auth.forgetAccount();
     },
   });

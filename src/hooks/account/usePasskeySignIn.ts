@@ -6,9 +6,9 @@ import { provePasskey } from "@/platform/passkeys";
 import { usePasskeyErrorText } from "./usePasskeyErrorText";
 
 async function signInWithPasskey(): Promise<void> {
-  const options = await auth.link.json<RequestOptions>("/auth/passkey/options", { method: "POST" });
+  const options = await auth.api.json<RequestOptions>("/auth/passkey/options", { method: "POST" });
   const body = { credential: await provePasskey(options), deviceId: await auth.deviceId() };
-  await auth.begin(await auth.link.json<SignedIn>("/auth/passkey", { method: "POST", body }));
+  await auth.begin(await auth.api.json<SignedIn>("/auth/passkey", { method: "POST", body }));
 }
 
 export function usePasskeySignIn(): { signIn(): void; busy: boolean; problem?: string } {

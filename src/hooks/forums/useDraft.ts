@@ -27,7 +27,7 @@ const EMPTY: DraftValues = { title: "", body: "", attachment: null, lesson: null
 
 /** A post being written for `path`. It stays on the device until the server has it, and is never sent by itself. */
 export function useDraft<Result>(kind: keyof typeof schemas, path: string, onSent: (result: Result) => void): Draft {
-  const { link, store } = useSession();
+  const { api, store } = useSession();
   const form = useZodForm(schemas[kind], EMPTY);
   const lastTry = useRef<StoredDraft["lastTry"]>(undefined);
   const key = `forum-draft${path}`;
@@ -63,7 +63,7 @@ export function useDraft<Result>(kind: keyof typeof schemas, path: string, onSen
       await keep(values);
       const { title, body, attachment, lesson } = values;
       const input = { id: tried.id, title, body, attachmentPath: attachment?.path, lessonId: lesson?.id };
-      const result = await link.json<Result>(path, { method: "POST", body: input satisfies ThreadInput });
+      const result = await api.json<Result>(path, { method: "POST", body: input satisfies ThreadInput });
       // Also when the screen was left meanwhile, and its form no longer reports changes.
       await keep(EMPTY);
       form.reset(EMPTY);

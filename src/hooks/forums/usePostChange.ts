@@ -9,14 +9,14 @@ export function usePostChange(
   { id: postId, threadId }: Post,
   log: ThreadLog,
 ): UseMutationResult<void, Error, PostChange | "delete"> {
-  const { link } = useSession();
+  const { api } = useSession();
   return useMutation({
     async mutationFn(change) {
       const path = `/posts/${postId}`;
       if (change === "delete") {
-        await link.json(path, { method: "DELETE" });
+        await api.json(path, { method: "DELETE" });
         log.record({ type: "post.deleted", threadId, postId });
-      } else log.record(postEvent("post.updated", await link.json<Post>(path, { method: "PATCH", body: change })));
+      } else log.record(postEvent("post.updated", await api.json<Post>(path, { method: "PATCH", body: change })));
     },
   });
 }

@@ -17,13 +17,13 @@ export type Inbox = {
 };
 
 export function useInbox(): Inbox {
-  const { link, queries } = useSession();
+  const { api, queries } = useSession();
   const items = useServerList<InboxItem>(PATH);
   const markRead = useMutation({
     mutationFn: (item?: InboxItem) =>
       item
-        ? link.json(`${PATH}/${item.id}`, { method: "PATCH", body: { read: true } })
-        : link.json(`${PATH}/read`, { method: "POST" }),
+        ? api.json(`${PATH}/${item.id}`, { method: "PATCH", body: { read: true } })
+        : api.json(`${PATH}/read`, { method: "POST" }),
     onSuccess: () => queries.invalidateQueries({ queryKey: [PATH] }),
   });
 

@@ -15,12 +15,12 @@ export function useCodeSignIn(): CodeSignIn {
   return {
     sentTo,
     async sendCode(email) {
-      await auth.link.json("/auth/start", { method: "POST", body: { email } });
+      await auth.api.json("/auth/start", { method: "POST", body: { email } });
       setSentTo(email);
     },
     async submitCode(code) {
       const body = { email: sentTo, code, deviceId: await auth.deviceId() };
-      await auth.begin(await auth.link.json<SignedIn>("/auth/code", { method: "POST", body }));
+      await auth.begin(await auth.api.json<SignedIn>("/auth/code", { method: "POST", body }));
     },
     startOver: () => setSentTo(undefined),
   };

@@ -1,5 +1,5 @@
 import type { UseMutationResult } from "@tanstack/react-query";
-import { useServerAction } from "../useServerAction";
+import { useApiMutation } from "../api/useApiMutation";
 import { useSession } from "../useSession";
 
 export type EnrollmentActions = {
@@ -12,7 +12,7 @@ export type EnrollmentActions = {
 export function useEnrollmentActions(): EnrollmentActions {
   const { sync } = useSession();
   return {
-    enroll: useServerAction((_link, programId: string) => sync.enroll(programId)),
-    unenroll: useServerAction((_link, enrollmentId: string) => sync.unenroll(enrollmentId)),
+    enroll: useApiMutation((_api, programId: string) => sync.enroll(programId)),
+    unenroll: useApiMutation((_api, enrollmentId: string) => sync.unenroll(enrollmentId)),
   };
 }

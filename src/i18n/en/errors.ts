@@ -2,7 +2,6 @@ export const errors = {
   offlineBanner: "Offline – showing saved content",
   noAnswer: "This needs a connection. Try again when you are back online.",
   notAllowed: "Not allowed",
-  server: "The school's server had a problem. Try again in a moment.",
   unexpected: "Something went wrong on this device. Try again.",
   unreadable: "Your saved data could not be read",
   unreadableHint: "Nothing has been removed. Unlock the device or free some space, then try again.",
@@ -16,5 +15,4 @@ export const errors = {
   notFound: "There is no such page",
   goHome: "Go to Home",
   tryAgain: "Try again",
-  codes: {},
 } as const;

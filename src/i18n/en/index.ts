@@ -1,3 +1,4 @@
+import { refusals } from "@/domain/refusals";
 import { account } from "./account";
 import { admin } from "./admin";
 import { catalog } from "./catalog";
@@ -28,6 +29,7 @@ export const en = {
   onboarding,
   program,
   progress,
+  refusals,
   signIn,
   sync,
 } as const;

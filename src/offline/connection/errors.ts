@@ -1,3 +1,5 @@
+import type { Refusal } from "@/domain/refusals";
+
 /** Our server gave no valid answer: a drop, a stall, a redirect, a cut-off body or a stranger's reply. */
 export class NoAnswerError extends Error {
   override name = "NoAnswerError";
@@ -12,12 +14,14 @@ export class CancelledError extends Error {
 export class ServerError extends Error {
   override name = "ServerError";
 
+  readonly code: string;
+
   constructor(
     readonly status: number,
-    readonly code: string,
-    message: string,
+    readonly refusal: Refusal,
     readonly retryAfterMs?: number,
   ) {
-    super(message);
+    super(refusal.message);
+    this.code = refusal.code;
   }
 }

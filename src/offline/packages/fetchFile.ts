@@ -1,6 +1,6 @@
 import { BLOCK_BYTES } from "@/domain/limits";
 import type { MediaFile } from "@/domain/schemas/media";
-import { NoAnswerError, type Link } from "../connection";
+import { NoAnswerError, type Api } from "../connection";
 import type { Context, Position } from "./context";
 import { pathOf } from "./folder";
 import { partialName } from "./manifest";
@@ -21,16 +21,11 @@ function rangeBytes({ lostReply }: Position, bytesSinceDrop: number): number {
   return lostReply ? Math.min(RANGE_BYTES, Math.max(SHORT_RANGE_BYTES, Math.floor(bytesSinceDrop / 16))) : RANGE_BYTES;
 }
 
-async function fetchRange(
-  link: Link,
-  file: MediaFile,
-  partial: PartialFile,
-  most: number,
-  attempt: Try,
-): Promise<void> {
+async function fetchRange(api: Api, file: MediaFile, partial: PartialFile, most: number, attempt: Try): Promise<void> {
   const start = partial.position.offset;
   const length = Math.min(most, file.sizeBytes - start);
-  const reply = await link.open(`/media/${file.path}`, {
+  const reply = await api.open("GET /media/{path}", {
+    params: { path: file.path },
     signal: attempt.signal,
     headers: { Range: `bytes=${start}-${start + length - 1}`, "Accept-Encoding": "identity" },
   });
@@ -71,7 +66,7 @@ export async function fetchFile(context: Context, name: string, file: MediaFile,
   const began = position.offset;
   try {
     while (position.offset < file.sizeBytes) {
-      await fetchRange(context.link, file, partial, rangeBytes(position, position.offset - began), attempt);
+      await fetchRange(context.api, file, partial, rangeBytes(position, position.offset - began), attempt);
     }
   } finally {
     await partial.close();

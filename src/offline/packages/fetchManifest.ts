@@ -17,11 +17,11 @@ function lessonsToOffer(inventory: Inventory, request: PackageRequest, next: Man
 
 /** Asks for a package's manifest and makes it the one to follow. Resolves with whether one arrived. */
 export async function fetchManifest(context: Context, asked: PackageRequest, signal: AbortSignal): Promise<boolean> {
-  const { link, shelf, hash, activity } = context;
+  const { api, shelf, hash, activity } = context;
   const { inventory } = shelf;
   const { programId } = asked;
   const etag = inventory.manifests.has(programId) ? asked.etag : undefined;
-  const reply = await link.jsonIfChanged<Package>(`/programs/${programId}/package`, etag, { signal });
+  const reply = await api.callIfChanged("GET /programs/{id}/package", etag, { params: { id: programId }, signal });
   if (!reply && !etag) throw new NoAnswerError("The reply holds no manifest.");
   if (!reply) return false;
 

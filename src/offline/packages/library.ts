@@ -17,7 +17,7 @@ const START_DELAY_MS = 1_000;
 const OTHER_TAB_DELAY_MS = 250;
 
 export function createLibrary(options: LibraryOptions): Library {
-  const { link, store, files, clock, cellular } = options;
+  const { api, store, files, clock, cellular } = options;
   const life = new AbortController();
   const lifetime = life.signal;
   const shelf = createShelf(options, lifetime);
@@ -50,7 +50,7 @@ export function createLibrary(options: LibraryOptions): Library {
   async function askForManifest(programId: string): Promise<void> {
     const request = shelf.inventory.requests.get(programId);
     // A first manifest is the downloader's to fetch, with retries.
-    if (!request || !shelf.inventory.manifests.has(programId) || !link.reachable.get()) return;
+    if (!request || !shelf.inventory.manifests.has(programId) || !api.reachable.get()) return;
     try {
       if (await fetchManifest(context, request, lifetime)) await reconcile();
     } catch (error) {
@@ -113,7 +113,7 @@ export function createLibrary(options: LibraryOptions): Library {
       subscriptions = [
         clock.after(START_DELAY_MS, () => void load()),
         cellular.subscribe(steer),
-        link.reachable.subscribe(steer),
+        api.reachable.subscribe(steer),
         store.watch((key) => {
           if (key.startsWith(KEYS)) reconcileSoon();
         }),

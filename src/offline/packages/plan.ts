@@ -14,12 +14,12 @@ export function problemOf({ activity }: Context, request: PackageRequest, entry?
 
 /** A lesson whose files are all here, such as a quiz, needs no link. A manifest is not media, so it may use any. */
 export function holdOn(context: Context, request: PackageRequest, entry?: ManifestLesson): Hold | undefined {
-  const { activity, link, cellular, shelf } = context;
+  const { activity, api, cellular, shelf } = context;
   if (request.paused) return "paused";
   if (activity.diskFull) return "diskFull";
   if (entry && !lacksFiles(shelf.inventory, entry)) return undefined;
   if (activity.needsSignIn) return "needsSignIn";
-  if (!link.reachable.get()) return "needsConnection";
+  if (!api.reachable.get()) return "needsConnection";
   return entry && cellular.get() && shelf.inventory.wifiOnly && !request.mobileData ? "needsWifi" : undefined;
 }
 

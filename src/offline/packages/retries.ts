@@ -24,11 +24,11 @@ export function verdictOn(error: unknown): Problem | Extract<Hold, "diskFull" | 
 }
 
 /** `/health` can take as long as a silent server likes, and a pause or a delete must not wait for it. */
-function isOnline({ link }: Pick<Context, "link">, signal: AbortSignal): Promise<boolean> {
+function isOnline({ api }: Pick<Context, "api">, signal: AbortSignal): Promise<boolean> {
   return new Promise((resolve) => {
     const giveUp = (): void => resolve(false);
     signal.addEventListener("abort", giveUp);
-    void link.probe().then((online) => {
+    void api.probe().then((online) => {
       signal.removeEventListener("abort", giveUp);
       resolve(online);
     });
@@ -37,7 +37,7 @@ function isOnline({ link }: Pick<Context, "link">, signal: AbortSignal): Promise
 
 /** Rejects with the last error when the retries are used up, and at once with one that no retry can mend. */
 export async function withRetries(
-  context: Pick<Context, "link" | "clock" | "random">,
+  context: Pick<Context, "api" | "clock" | "random">,
   signal: AbortSignal,
   tryOnce: (attempt: Try) => Promise<unknown>,
 ): Promise<void> {

@@ -1,12 +1,12 @@
 import type { PackagedLesson, ProgramDetail } from "@/domain/schemas/catalog";
 import type { MediaFile } from "@/domain/schemas/media";
-import type { Link } from "../connection";
+import type { Api } from "../connection";
 import type { FileStore } from "../fileStore";
 import type { Observable } from "../observable";
 import type { Clock, Hasher, KeyValueStore, Randomness } from "../ports";
 
 export type LibraryOptions = {
-  link: Link;
+  api: Api;
   /** Only keys under `downloads/` are used. */
   store: KeyValueStore;
   /** Only the folder `packages` is used. */

@@ -12,7 +12,7 @@ export const UPLOAD_DELAY_MS = 1_500;
 const LONGEST_RETRY_AFTER_MS = 3_600_000;
 
 export function createSyncEngine(ports: SyncPorts): SyncEngine {
-  const { link, store, clock, random } = ports;
+  const { api, store, clock, random } = ports;
   const state = observable<SyncState>({
     ...emptyRecords(),
     loaded: false,
@@ -89,8 +89,8 @@ export function createSyncEngine(ports: SyncPorts): SyncEngine {
         state.subscribe(noticeWork),
         // A failed read shows in `state`, and the next round reads everything again.
         store.watch((key) => void ledger.refresh(key).catch(() => runAfter(UPLOAD_DELAY_MS))),
-        link.reachable.subscribe(() => {
-          if (link.reachable.get()) void requestFullRound();
+        api.reachable.subscribe(() => {
+          if (api.reachable.get()) void requestFullRound();
         }),
       ];
       await ledger.load().catch(String);
@@ -104,13 +104,13 @@ export function createSyncEngine(ports: SyncPorts): SyncEngine {
     },
     syncNow: async () => void (await requestFullRound()),
     async enroll(programId) {
-      await link.json("/enrollments", { method: "POST", body: { programId } });
+      await api.json("/enrollments", { method: "POST", body: { programId } });
       await readBack();
     },
     async unenroll(enrollmentId) {
       // The server allows it at 0 % only, so it must know of a lesson finished here.
       await requestRound();
-      await link.json(`/enrollments/${enrollmentId}`, { method: "DELETE" });
+      await api.json(`/enrollments/${enrollmentId}`, { method: "DELETE" });
       await readBack();
     },
   };

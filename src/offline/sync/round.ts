@@ -1,4 +1,4 @@
-import type { Receipt, Snapshot } from "@/domain/schemas/progress";
+import type { Receipt } from "@/domain/schemas/progress";
 import { NoAnswerError } from "../connection";
 import type { Observable } from "../observable";
 import { createBatcher, uploadOf, type Outgoing } from "./batcher";
@@ -14,7 +14,7 @@ export type Outcome = { failure?: unknown; read: boolean };
 export type Round = (full: boolean) => Promise<Outcome>;
 
 export function createRound(
-  { link, store, clock }: SyncPorts,
+  { api, store, clock }: SyncPorts,
   ledger: Ledger,
   state: Observable<SyncState>,
   signal: AbortSignal,
@@ -29,17 +29,17 @@ export function createRound(
 
   async function send(batch: Outgoing[], itemsLeft: number): Promise<Receipt> {
     try {
-      const receipt = await link.json<Receipt>("/progress", { method: "PUT", body: uploadOf(batch), signal });
+      const receipt = await api.call("PUT /progress", { body: uploadOf(batch), signal });
       batcher.succeeded(itemsLeft);
       return receipt;
     } catch (error) {
-      batcher.failed(batch, !(error instanceof NoAnswerError) || (await link.probe()));
+      batcher.failed(batch, !(error instanceof NoAnswerError) || (await api.probe()));
       throw error;
     }
   }
 
   async function read(): Promise<void> {
-    const changed = await link.jsonIfChanged<Snapshot>("/progress", etag(), { signal });
+    const changed = await api.callIfChanged("GET /progress", etag(), { signal });
     if (!changed) return;
     await forgetEtag();
     await takeSnapshot(ledger, state.get(), changed.body);
@@ -50,7 +50,7 @@ export function createRound(
     const note = (error: unknown): void => void failures.push(error);
     const queue = batcher.waiting(state.get());
     if (queue.length === 0 && !full) return false;
-    if (!link.reachable.get() && !(await link.probe())) throw new NoAnswerError("The server is out of reach.");
+    if (!api.reachable.get() && !(await api.probe())) throw new NoAnswerError("The server is out of reach.");
 
     let surprised = false;
     try {
@@ -64,7 +64,7 @@ export function createRound(
           .catch(note);
       }
     } catch (error) {
-      if (!link.reachable.get()) throw error;
+      if (!api.reachable.get()) throw error;
       note(error);
     }
 

@@ -3,7 +3,7 @@ import type { Seen } from "@/domain/learning/reflections";
 import type { Quiz } from "@/domain/learning/scoring";
 import type { PackagedLesson } from "@/domain/schemas/catalog";
 import type { Enrollment, Outline, QuizAttempt, RefusalCode, Span } from "@/domain/schemas/progress";
-import type { Link } from "../connection";
+import type { Api } from "../connection";
 import type { Observable } from "../observable";
 import type { Clock, KeyValueStore, Randomness } from "../ports";
 
@@ -98,4 +98,4 @@ export type SyncEngine = LearningCalls & {
   unenroll(enrollmentId: string): Promise<void>;
 };
 
-export type SyncPorts = { deviceId: string; link: Link; store: KeyValueStore; clock: Clock; random: Randomness };
+export type SyncPorts = { deviceId: string; api: Api; store: KeyValueStore; clock: Clock; random: Randomness };

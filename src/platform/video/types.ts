@@ -1,6 +1,6 @@
 import type { VideoPlayer, VideoView } from "expo-video";
 import type { Span } from "@/domain/schemas/progress";
-import type { Link } from "@/offline/connection";
+import type { Api } from "@/offline/connection";
 
 export type VideoAddress = { uri: string; headers?: Record<string, string> };
 
@@ -10,6 +10,6 @@ export type Playback = { positionSec: number; played: Span[] };
 export type CreatePlaybackMeter = (player: VideoPlayer, view: VideoView) => () => Playback;
 
 export type StreamAddress = (
-  server: { serverUrl: string; token: string; link: Link },
+  server: { serverUrl: string; token: string; api: Api },
   path: string,
 ) => Promise<VideoAddress>;

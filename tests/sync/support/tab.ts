@@ -1,4 +1,5 @@
-import { createConnection, createLink, type Connection } from "@/offline/connection";
+import { createApi } from "@/data/api";
+import { createConnection, type Connection } from "@/offline/connection";
 import type { Clock, Randomness } from "@/offline/ports";
 import { scopedStore } from "@/offline/scopedStore";
 import { createSyncEngine, type SyncEngine } from "@/offline/sync";
@@ -24,14 +25,14 @@ export function openTab({ user, disk, carry, clock: sharedClock, random }: TabSe
   const clock: Clock = { ...sharedClock, after: (ms, run) => sharedClock.after(ms, () => store.dead || run()) };
   const fetch = fetchThrough((request) => (store.dead ? silence() : carry(request)));
   const connection = createConnection({ serverUrl: SERVER_URL, fetch, clock, random });
-  const link = createLink(connection, {
+  const api = createApi(connection, {
     token: user.token,
     onRejected() {
       tab.signedOut = true;
       void tab.engine.stop();
     },
   });
-  const ports = { deviceId: user.deviceId, link, store: scopedStore(store, prefixOf(user.id)), clock, random };
+  const ports = { deviceId: user.deviceId, api, store: scopedStore(store, prefixOf(user.id)), clock, random };
   const tab: Tab = { engine: createSyncEngine(ports), store, connection, signedOut: false };
   return tab;
 }

@@ -16,11 +16,11 @@ export type CertificateCardProps = { record: LearnerRecord };
 
 export function CertificateCard({ record }: CertificateCardProps): ReactElement {
   const { t } = useTranslation();
-  const { link } = useSession();
+  const { api } = useSession();
   const write = useWrite();
   const errorText = useErrorText();
   const [asking, setAsking] = useState(false);
-  const pdf = useMutation({ mutationFn: (issued: Certificate) => openServerFile(link, certificateFile(issued)) });
+  const pdf = useMutation({ mutationFn: (issued: Certificate) => openServerFile(api, certificateFile(issued)) });
   const { id, certificate, displayName, email, percent } = record;
 
   return (

@@ -12,13 +12,13 @@ export type RemovalSheetProps = { kind: "lessons" | "modules"; id: string; title
 /** Offers to delete only once it can say how many enrollments that would complete. */
 export function RemovalSheet({ kind, id, title, onClose }: RemovalSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { link } = useSession();
+  const { api } = useSession();
   const write = useWrite();
   const path = `/admin/${kind}/${id}`;
   // Never cached: the count is only worth showing if it is today's.
   const effect = useQuery({
     queryKey: [path, "removal"],
-    queryFn: ({ signal }) => link.json<RemovalEffect>(`${path}/removal`, { signal }),
+    queryFn: ({ signal }) => api.json<RemovalEffect>(`${path}/removal`, { signal }),
     gcTime: 0,
     staleTime: "static",
   });

@@ -1,37 +1,6 @@
-import type { LessonState } from "@/domain/schemas/progress";
-import { belongsTo, required, type Flag, type Json } from "../db/columns";
-import type { Db } from "../db/tables";
+import { belongsTo, required, type AnyDb } from "./columns";
 
-export type ProgressTables = {
-  lessonProgress: {
-    userId: string;
-    lessonId: string;
-    programId: string;
-    state: LessonState;
-    positionSec: number;
-    timeSpentSec: number;
-    updatedAt: number;
-    watched: Json;
-    reflections: Json;
-  };
-  /** The id is the device's, so it is unique per user only. `at` is the device's time and `storedAt` the server's. */
-  quizAttempts: {
-    userId: string;
-    id: string;
-    lessonId: string;
-    programId: string;
-    lessonVersion: number;
-    deviceId: string;
-    scorePercent: number;
-    passed: Flag;
-    overLimit: Flag;
-    at: number;
-    storedAt: number;
-    answers: Json;
-  };
-};
-
-export async function createProgressTables({ schema }: Db): Promise<void> {
+export async function up({ schema }: AnyDb): Promise<void> {
   await schema
     .createTable("lessonProgress")
     .addColumn("userId", "text", belongsTo("users"))

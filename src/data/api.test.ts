@@ -1,14 +1,15 @@
 import { createServer } from "node:http";
 import { afterEach, expect, test } from "vitest";
-import { createVirtualClock } from "../../../tests/support/virtualClock";
-import { CancelledError, createConnection, createLink, NoAnswerError, SILENCE_MS } from ".";
+import { CancelledError, createConnection, NoAnswerError, SILENCE_MS } from "@/offline/connection";
+import { createVirtualClock } from "../../tests/support/virtualClock";
+import { createApi } from "./api";
 
 const OURS = { "X-Api-Version": "1" };
 const cleanups = [];
 afterEach(() => cleanups.splice(0).forEach((cleanup) => cleanup()));
 
 /** `routes` maps a path to its handler. `/health` answers as our server unless it is given too. */
-async function linkTo(routes) {
+async function apiTo(routes) {
   const handlers = { "/health": (response) => response.writeHead(204, OURS).end(), ...routes };
   const server = createServer((request, response) => handlers[request.url](response));
   await new Promise((resolve) => server.listen(0, "127.0.0.1", resolve));
@@ -16,9 +17,9 @@ async function linkTo(routes) {
   const serverUrl = `http://127.0.0.1:${server.address().port}`;
   const connection = createConnection({ serverUrl, fetch, clock, random: { fraction: () => 1 } });
   const rejections = [];
-  const link = createLink(connection, { token: "token", onRejected: (code) => rejections.push(code) });
+  const api = createApi(connection, { token: "token", onRejected: (code) => rejections.push(code) });
   cleanups.push(connection.stop, () => server.close().closeAllConnections());
-  return { link, clock, handlers, rejections };
+  return { api, clock, handlers, rejections };
 }
 
 test.each([
@@ -29,39 +30,39 @@ test.each([
   ["an empty 200", (response) => response.writeHead(200, OURS).end()],
   ["a dropped connection", (response) => response.destroy()],
 ])("%s is not taken for the server's answer, and signs nobody out", async (_kind, handler) => {
-  const { link, rejections } = await linkTo({ "/me": handler });
-  await expect(link.json("/me")).rejects.toBeInstanceOf(NoAnswerError);
+  const { api, rejections } = await apiTo({ "/me": handler });
+  await expect(api.call("GET /me")).rejects.toBeInstanceOf(NoAnswerError);
   expect(rejections).toEqual([]);
 });
 
 test("one failed call does not put the app offline while /health answers", async () => {
-  const { link } = await linkTo({ "/me": (response) => response.destroy() });
-  await link.json("/me").catch(String);
-  expect(await link.probe()).toBe(true);
-  expect(link.reachable.get()).toBe(true);
+  const { api } = await apiTo({ "/me": (response) => response.destroy() });
+  await api.call("GET /me").catch(String);
+  expect(await api.probe()).toBe(true);
+  expect(api.reachable.get()).toBe(true);
 });
 
 test("the app does not stay offline when the server returns without a network event", async () => {
-  const { link, clock, handlers } = await linkTo({ "/health": (response) => response.end("portal") });
-  expect(await link.probe()).toBe(false);
-  expect(link.reachable.get()).toBe(false);
+  const { api, clock, handlers } = await apiTo({ "/health": (response) => response.end("portal") });
+  expect(await api.probe()).toBe(false);
+  expect(api.reachable.get()).toBe(false);
 
   handlers["/health"] = (response) => response.writeHead(204, OURS).end();
   await clock.advance(clock.pending()[0]);
-  await expect.poll(link.reachable.get, { timeout: 20_000 }).toBe(true);
+  await expect.poll(api.reachable.get, { timeout: 20_000 }).toBe(true);
 });
 
 test("a server that accepts and never answers does not hold a call beyond 15 s", async () => {
-  const { link, clock } = await linkTo({ "/me": () => {} });
-  const outcome = link.json("/me").catch((error) => error);
+  const { api, clock } = await apiTo({ "/me": () => {} });
+  const outcome = api.call("GET /me").catch((error) => error);
   expect(clock.pending()).toEqual([15_000]);
   await clock.advance(SILENCE_MS);
   expect(await outcome).toBeInstanceOf(NoAnswerError);
 });
 
 test("a body that stalls does not hang its reader", async () => {
-  const { link, clock } = await linkTo({ "/file": (response) => response.writeHead(200, OURS).write("a") });
-  const reply = await link.open("/file");
+  const { api, clock } = await apiTo({ "/file": (response) => response.writeHead(200, OURS).write("a") });
+  const reply = await api.open("GET /file");
   await reply.read();
   const outcome = reply.read().catch((error) => error);
   await clock.advance(SILENCE_MS);
@@ -69,9 +70,9 @@ test("a body that stalls does not hang its reader", async () => {
 });
 
 test("a cancelled call is not mistaken for a lost connection", async () => {
-  const { link } = await linkTo({ "/me": () => {} });
+  const { api } = await apiTo({ "/me": () => {} });
   const controller = new AbortController();
-  const outcome = link.json("/me", { signal: controller.signal }).catch((error) => error);
+  const outcome = api.call("GET /me", { signal: controller.signal }).catch((error) => error);
   controller.abort();
   expect(await outcome).toBeInstanceOf(CancelledError);
 });
@@ -79,11 +80,11 @@ test("a cancelled call is not mistaken for a lost connection", async () => {
 test("our server's refusal does not lose its code or its Retry-After", async () => {
   const refuse = (status, code) => (response) =>
     response.writeHead(status, { ...OURS, "Retry-After": "7" }).end(JSON.stringify({ error: { code, message: "No" } }));
-  const { link, rejections } = await linkTo({
+  const { api, rejections } = await apiTo({
     "/busy": refuse(429, "slow_down"),
     "/me": refuse(401, "account_deleted"),
   });
-  await expect(link.json("/busy")).rejects.toMatchObject({ status: 429, code: "slow_down", retryAfterMs: 7_000 });
-  await expect(link.json("/me")).rejects.toMatchObject({ status: 401 });
+  await expect(api.call("GET /busy")).rejects.toMatchObject({ status: 429, code: "slow_down", retryAfterMs: 7_000 });
+  await expect(api.call("GET /me")).rejects.toMatchObject({ status: 401 });
   expect(rejections).toEqual(["account_deleted"]);
 });

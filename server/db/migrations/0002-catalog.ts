@@ -1,6 +1,4 @@
-import { belongsTo, primaryKey, refersTo, required } from "../db/columns";
-import type { Db } from "../db/tables";
-import { foldText } from "./words";
+import { belongsTo, primaryKey, refersTo, required, type AnyDb } from "./columns";
 
 const STARTER_AREAS = {
   budgeting: "Budgeting",
@@ -13,7 +11,7 @@ const STARTER_AREAS = {
   "public-policy": "Public policy",
 };
 
-export async function createCatalogTables(db: Db): Promise<void> {
+export async function up(db: AnyDb): Promise<void> {
   const { schema } = db;
   const statements = [
     // Short columns come first: SQLite reads a row from its start.
@@ -119,6 +117,6 @@ export async function createCatalogTables(db: Db): Promise<void> {
   ];
   for (const statement of statements) await statement.execute();
 
-  const areas = Object.entries(STARTER_AREAS).map(([id, name]) => ({ id, name, foldedName: foldText(name) }));
+  const areas = Object.entries(STARTER_AREAS).map(([id, name]) => ({ id, name, foldedName: name.toLowerCase() }));
   await db.insertInto("areas").values(areas).execute();
 }

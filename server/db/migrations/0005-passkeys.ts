@@ -1,22 +1,6 @@
-import { belongsTo, primaryKey, required } from "../db/columns";
-import type { Db } from "../db/tables";
+import { belongsTo, primaryKey, required, type AnyDb } from "./columns";
 
-export type PasskeyTables = {
-  passkeys: {
-    id: string;
-    userId: string;
-    credentialId: string;
-    /** COSE, in base64url. */
-    publicKey: string;
-    counter: number;
-    createdAt: number;
-    lastUsedAt: number | null;
-  };
-  /** `userId` is set for adding a passkey, and null for signing in. */
-  passkeyChallenges: { challenge: string; userId: string | null; expiresAt: number };
-};
-
-export async function createPasskeyTables({ schema }: Db): Promise<void> {
+export async function up({ schema }: AnyDb): Promise<void> {
   const statements = [
     schema
       .createTable("passkeys")

@@ -1,7 +1,7 @@
 import type { FastifyBaseLogger } from "fastify";
-import { removeUnusedAttachments } from "./media/cleanup";
-import { sweepIncoming } from "./media/store";
-import type { School } from "./school";
+import { removeUnusedAttachments } from "../media/cleanup";
+import { sweepIncoming } from "../media/store";
+import type { School } from "../school";
 
 const EVERY_MS = 3_600_000;
 

@@ -1,23 +1,6 @@
-import { belongsTo, primaryKey, required } from "../db/columns";
-import type { Db } from "../db/tables";
+import { belongsTo, primaryKey, required, type AnyDb } from "./columns";
 
-export type CertificateTables = {
-  /** The name, the title and the hours are as they were at issue. */
-  certificates: {
-    id: string;
-    userId: string;
-    programId: string;
-    serial: string;
-    learnerName: string;
-    programTitle: string;
-    hours: number;
-    issuedAt: number;
-  };
-  /** Kept apart from the certificates, so that a deleted one never frees its serial. */
-  certificateCounters: { programId: string; year: number; issued: number };
-};
-
-export async function createCertificateTables({ schema }: Db): Promise<void> {
+export async function up({ schema }: AnyDb): Promise<void> {
   await schema
     .createTable("certificates")
     .addColumn("id", "text", primaryKey)

@@ -1,7 +1,6 @@
-import { belongsTo, defaultsTo, primaryKey, refersTo, required } from "../db/columns";
-import type { Db } from "../db/tables";
+import { belongsTo, defaultsTo, primaryKey, refersTo, required, type AnyDb } from "./columns";
 
-export async function createAccountTables({ schema }: Db): Promise<void> {
+export async function up({ schema }: AnyDb): Promise<void> {
   const statements = [
     schema.createTable("facts").addColumn("name", "text", primaryKey).addColumn("value", "text", required),
     schema

@@ -1,0 +1,26 @@
+import { Migrator, type Migration } from "kysely";
+import type { Db } from "../tables";
+import * as accounts from "./0001-accounts";
+import * as catalog from "./0002-catalog";
+import * as progress from "./0003-progress";
+import * as certificates from "./0004-certificates";
+import * as passkeys from "./0005-passkeys";
+import * as forums from "./0006-forums";
+import * as notifications from "./0007-notifications";
+
+/** They run in the order of their names. A released migration never changes: add another. */
+const migrations: Record<string, Migration> = {
+  "0001-accounts": accounts,
+  "0002-catalog": catalog,
+  "0003-progress": progress,
+  "0004-certificates": certificates,
+  "0005-passkeys": passkeys,
+  "0006-forums": forums,
+  "0007-notifications": notifications,
+};
+
+/** All pending migrations run in one transaction, under a lock, so instances may start together. */
+export async function migrate(db: Db): Promise<void> {
+  const { error } = await new Migrator({ db, provider: { getMigrations: async () => migrations } }).migrateToLatest();
+  if (error) throw error;
+}

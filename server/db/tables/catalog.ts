@@ -1,0 +1,56 @@
+import type { LessonType, ProgramStatus } from "@/domain/schemas/catalog";
+import type { Level } from "@/domain/schemas/fields";
+import type { Flag, Json } from "../columns";
+
+export type OutlineLesson = { id: string; type: LessonType; title: string };
+
+export type CatalogTables = {
+  areas: { id: string; name: string; foldedName: string };
+  programs: {
+    id: string;
+    status: ProgramStatus;
+    level: Level;
+    hours: number;
+    publishedAt: number | null;
+    createdAt: number;
+    /** Rises with every edit of the program or its parts. Cached replies are keyed by it. */
+    revision: number;
+    title: string;
+    foldedTitle: string;
+    areaIds: Json;
+    moduleOrder: Json;
+    outcomes: Json;
+    description: string;
+    /** `OutlineLesson[]`: the current lessons, in the order in which they are taken. */
+    outline: Json;
+  };
+  modules: { id: string; programId: string; title: string; lessonOrder: Json; deletedAt: number | null };
+  lessons: {
+    id: string;
+    programId: string;
+    moduleId: string;
+    type: LessonType;
+    version: number;
+    /** The size of the current version in the manifest. */
+    manifestBytes: number;
+    deletedAt: number | null;
+  };
+  /** Every version that a lesson has had. `questions` is `Question[]`; it and the settings are set for quizzes. */
+  lessonVersions: {
+    lessonId: string;
+    version: number;
+    title: string;
+    passPercent: number | null;
+    maxAttempts: number | null;
+    mediaPath: string | null;
+    attachmentPaths: Json | null;
+    questions: Json | null;
+    body: string | null;
+  };
+  /** The files of every version. `inUse` marks those of a lesson's current version. */
+  lessonFiles: { lessonId: string; path: string; programId: string; inUse: Flag };
+  assignments: { id: string; programId: string; title: string; dueAt: number };
+  events: { id: string; programId: string | null; title: string; startsAt: number; areaIds: Json };
+  /** `events.areaIds` again, to join with `userAreas`. */
+  eventAreas: { areaId: string; eventId: string };
+};

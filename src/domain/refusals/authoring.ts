@@ -1,0 +1,1 @@
+export const authoringRefusals = {} as const;

@@ -1,0 +1,1 @@
+export const forumRefusals = {} as const;

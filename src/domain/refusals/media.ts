@@ -1,0 +1,1 @@
+export const mediaRefusals = {} as const;
