@@ -11,7 +11,7 @@ import { catalogRoutes } from "./catalog/routes";
 import { certificateRoutes } from "./certificates/routes";
 import { deletionRoutes } from "./deletion/routes";
 import { forumRoutes } from "./forums/routes";
-import { forbidden, notFound, sendClientError, sendError } from "./http/errors";
+import { forbidden, refuse, sendClientError, sendError } from "./http/errors";
 import { describeApi } from "./http/openApi";
 import { noContent, type App, type Routes } from "./http/routes";
 import { SocketOnlyUpgrade } from "./http/upgrades";
@@ -80,7 +80,7 @@ export async function buildApp(school: School): Promise<App> {
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(() => (data) => JSON.stringify(data));
   app.setErrorHandler(sendError);
-  app.setNotFoundHandler((request, reply) => sendError(notFound("address"), request, reply));
+  app.setNotFoundHandler((request, reply) => sendError(refuse(404, "not_found"), request, reply));
   acceptEmptyJson(app);
   app.decorateRequest("caller");
   app.addHook("onRequest", async (request, reply) => {

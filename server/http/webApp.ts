@@ -2,7 +2,7 @@ import { existsSync } from "node:fs";
 import { fileURLToPath } from "node:url";
 import fastifyStatic from "@fastify/static";
 import type { FastifyReply } from "fastify";
-import { ApiError, notFound } from "./errors";
+import { ApiError, refuse } from "./errors";
 import type { Routes } from "./routes";
 
 /** `dist/web` lies two folders up both from this file and from the bundle in `dist/server`. */
@@ -59,7 +59,7 @@ export const webAppRoutes: Routes = async (app, { webDir }) => {
     if (FILE_PATH.test(path)) return sendBuilt(reply, path);
     // At a wrong address, a browser gets the app's own page for that, and a program gets an error.
     const isScreen = SCREEN_ROOTS.includes(path.split("/")[0]!);
-    if (!isScreen && !request.headers.accept?.includes("text/html")) throw notFound("address");
+    if (!isScreen && !request.headers.accept?.includes("text/html")) throw refuse(404, "not_found");
     return sendBuilt(reply, "index.html");
   });
 };

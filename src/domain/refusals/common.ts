@@ -1,7 +1,7 @@
 export const commonRefusals = {
   forbidden: "Not allowed",
   "not_found.account": "This account does not exist.",
-  "not_found.address": "This address does not exist.",
+  not_found: "This address does not exist.",
   "not_found.assignment": "This assignment does not exist.",
   "not_found.enrollment": "This enrollment does not exist.",
   "not_found.event": "This event does not exist.",
