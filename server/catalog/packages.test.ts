@@ -150,3 +150,21 @@ test("texts cannot swell a manifest beyond what a phone can hold", async () => {
     /^409 .*32 MB of text/,
   );
 });
+
+test("opening one lesson reads that lesson alone, as the package has it, and follows an edit and a removal", async () => {
+  const saved = await createProgram(school.admin, { lessons: [videoLesson(), quizLesson(), quizLesson()] });
+  const [video, quiz] = saved.lessons;
+  const learner = await school.learner();
+  const read = ({ id }, headers) => learner.request("GET", `/lessons/${id}`, undefined, headers);
+  expect(await outcome(read(quiz))).toMatch(/^403 forbidden/);
+
+  await enroll(learner, saved.program.id);
+  expect(await learner.get(`/lessons/${video.id}`)).toEqual(video);
+  const unchanged = { "if-none-match": (await read(quiz)).headers.get("etag") };
+  expect((await read(quiz, unchanged)).status).toBe(304);
+
+  await school.admin.patch(`/admin/lessons/${quiz.id}`, { title: "Second thoughts" });
+  expect((await read(quiz, unchanged)).status).toBe(200);
+  await school.admin.delete(`/admin/lessons/${quiz.id}`);
+  expect(await outcome(read(quiz))).toMatch(/^404 not_found: This lesson/);
+});

@@ -78,18 +78,31 @@ export function inOrder<Item extends { id: string }>(order: string[], items: Ite
   return order.flatMap((id) => byId.get(id) ?? []);
 }
 
-/** Read from one snapshot, so an edit in progress never shows by halves. */
+/** An edit in progress never shows by halves. */
+function inOneSnapshot<Result>(db: Db, read: (trx: Db) => Promise<Result>): Promise<Result> {
+  return db.transaction().setIsolationLevel("repeatable read").execute(read);
+}
+
 export function readPackage(db: Db, programId: string): Promise<Package> {
-  return db
-    .transaction()
-    .setIsolationLevel("repeatable read")
-    .execute(async (trx) => {
-      const [row] = await findProgram(trx, { id: programId });
-      const program = toProgram(found(row, "program"));
-      const modules = inOrder(program.moduleOrder, await findModules(trx, { id: programId })).map(toModule);
-      const lessonOrder = modules.flatMap((module) => module.lessonOrder);
-      return { program, modules, lessons: inOrder(lessonOrder, await readLessonsOfProgram(trx, programId)) };
-    });
+  return inOneSnapshot(db, async (trx) => {
+    const [row] = await findProgram(trx, { id: programId });
+    const program = toProgram(found(row, "program"));
+    const modules = inOrder(program.moduleOrder, await findModules(trx, { id: programId })).map(toModule);
+    const lessonOrder = modules.flatMap((module) => module.lessonOrder);
+    return { program, modules, lessons: inOrder(lessonOrder, await readLessonsOfProgram(trx, programId)) };
+  });
+}
+
+const findProgramId = prepared((db, { id }: ById) =>
+  db.selectFrom("lessons").select("programId").where("id", "=", id).where("deletedAt", "is", null),
+);
+
+export async function programIdOfLesson(db: Db, lessonId: string): Promise<string> {
+  return found((await findProgramId(db, { id: lessonId }))[0], "lesson").programId;
+}
+
+export function readLesson(db: Db, lessonId: string): Promise<PackagedLesson> {
+  return inOneSnapshot(db, async (trx) => found((await readLessonsWithId(trx, lessonId))[0], "lesson"));
 }
 
 export async function readAssignments(db: Db, programId: string): Promise<Assignment[]> {

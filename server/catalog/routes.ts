@@ -1,7 +1,14 @@
 import { LRUCache } from "lru-cache";
 import { z } from "zod";
 import { MB } from "@/domain/limits";
-import { agendaSchema, areaSchema, packageSchema, programDetailSchema, programSchema } from "@/domain/schemas/catalog";
+import {
+  agendaSchema,
+  areaSchema,
+  packagedLessonSchema,
+  packageSchema,
+  programDetailSchema,
+  programSchema,
+} from "@/domain/schemas/catalog";
 import { idSchema, pageOf } from "@/domain/schemas/fields";
 import { enrollmentSchema } from "@/domain/schemas/progress";
 import { cachedReplyBytes, sendCached, toCachedReply, type CachedReply } from "../http/cachedReply";
@@ -10,7 +17,7 @@ import { studiedProgram, visibleProgram } from "./access";
 import { readAgenda } from "./agenda";
 import { listAreas } from "./areas";
 import { enroll, unenroll } from "./enrollments";
-import { readPackage, readProgramDetail } from "./packages";
+import { programIdOfLesson, readLesson, readPackage, readProgramDetail } from "./packages";
 import { watchCatalog } from "./published";
 import { recommend } from "./recommendations";
 import { catalogQuery, searchCatalog } from "./search";
@@ -76,6 +83,22 @@ export const catalogRoutes: Routes = (app, school) => {
     async (request, reply) => {
       const { id, revision } = await studiedProgram(db, request.caller, request.params.id);
       return sendCached(request, reply, await cached(`package ${id} ${revision}`, () => readPackage(db, id)));
+    },
+  );
+
+  app.get(
+    "/lessons/:id",
+    {
+      schema: {
+        summary: "Read one lesson as the manifest has it, with an ETag",
+        params: idParams,
+        response: { 200: packagedLessonSchema },
+      },
+    },
+    async (request, reply) => {
+      const { id } = request.params;
+      const { revision } = await studiedProgram(db, request.caller, await programIdOfLesson(db, id));
+      return sendCached(request, reply, await cached(`lesson ${id} ${revision}`, () => readLesson(db, id)));
     },
   );
 
