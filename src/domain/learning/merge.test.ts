@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
-import { mergeWork, NO_WORK } from "./merge";
+import { mergeAllWork, mergeWork, NO_WORK } from "./merge";
 
 const RUNS = { numRuns: 2_000 };
 
@@ -33,6 +33,10 @@ describe("the merge's laws", () => {
       fc.property(work, work, work, (a, b, c) => same(mergeWork(mergeWork(a, b), c), mergeWork(a, mergeWork(b, c)))),
       RUNS,
     );
+  });
+
+  test("merging many at once gives what merging them one by one gives", () => {
+    fc.assert(fc.property(fc.array(work), (works) => same(mergeAllWork(works), works.reduce(mergeWork, NO_WORK))));
   });
 
   test("sending anything twice changes nothing", () => {

@@ -1,5 +1,5 @@
 import type { LessonProgress, LessonState } from "../schemas/progress";
-import { mergeReflections } from "./reflections";
+import { latestReflections } from "./reflections";
 import { mergeWatched } from "./spans";
 
 /** What a learner did in one lesson. `updatedAt` is as `toISOString` writes it, so that text order is time order. */
@@ -20,16 +20,25 @@ export const NO_WORK: Work = {
 
 const RANK: Record<LessonState, number> = { notStarted: 0, inProgress: 1, completed: 2 };
 
-/** The one merge of the app and the server: commutative, associative and idempotent. No clock decides anything. */
+/**
+ * The one merge of the app and the server: commutative, associative and idempotent. No clock decides anything.
+ * Merging many at once passes over a large row once, not once for each of the others.
+ */
+export function mergeAllWork(works: readonly Work[]): Work {
+  let { state, positionSec, timeSpentSec, updatedAt } = NO_WORK;
+  for (const work of works) {
+    if (RANK[work.state] > RANK[state]) state = work.state;
+    if (work.updatedAt > updatedAt) updatedAt = work.updatedAt;
+    positionSec = Math.max(positionSec, work.positionSec);
+    timeSpentSec = Math.max(timeSpentSec, work.timeSpentSec);
+  }
+  const watched = mergeWatched(works.map((work) => work.watched));
+  const reflections = latestReflections(works.flatMap((work) => work.reflections));
+  return { state, positionSec, timeSpentSec, updatedAt, watched, reflections };
+}
+
 export function mergeWork(a: Work, b: Work): Work {
-  return {
-    state: RANK[a.state] >= RANK[b.state] ? a.state : b.state,
-    positionSec: Math.max(a.positionSec, b.positionSec),
-    timeSpentSec: Math.max(a.timeSpentSec, b.timeSpentSec),
-    updatedAt: a.updatedAt >= b.updatedAt ? a.updatedAt : b.updatedAt,
-    watched: mergeWatched(a.watched, b.watched),
-    reflections: mergeReflections(a.reflections, b.reflections),
-  };
+  return mergeAllWork([a, b]);
 }
 
 /** Whether two results of `mergeWork` hold the same learning, whatever their times. */

@@ -1,7 +1,15 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { copiesOf, mergeReflections, shownReflections, storableText, vectorOfEdit } from "./reflections";
+import {
+  copiesOf,
+  keepsMoreThan,
+  latestReflections,
+  shownReflections,
+  storableText,
+  vectorOfEdit,
+} from "./reflections";
 
+const mergeReflections = (a, b) => latestReflections([...a, ...b]);
 const texts = (held) =>
   shownReflections(held)
     .map(({ text }) => text)
@@ -61,4 +69,27 @@ test("in any history of edits and exchanges, exactly the texts that nobody typed
 
 test("a pasted NUL or broken emoji is mended, and a whole emoji is kept", () => {
   expect(storableText("a\0b\ud83d c 😀")).toBe("a\ufffdb\ufffd c 😀");
+});
+
+test("the quick merge keeps exactly what comparing every pair would keep", () => {
+  const seen = fc.dictionary(fc.constantFrom("a", "b", "7", "12", "constructor"), fc.integer({ min: 1, max: 3 }));
+  const covers = (a, b) => Object.keys(b).every((writer) => Object.hasOwn(a, writer) && a[writer] >= b[writer]);
+  fc.assert(
+    fc.property(fc.array(seen, { maxLength: 30, size: "max" }), fc.nat(8), (vectors, limit) => {
+      const all = vectors.map((vector, index) => ({ text: `text ${index}`, seen: vector }));
+      const kept = all.filter((one) => !vectors.some((other) => covers(other, one.seen) && !covers(one.seen, other)));
+      expect(texts(latestReflections(all))).toEqual(texts(kept));
+      expect(keepsMoreThan(limit, all)).toBe(kept.length > limit);
+    }),
+    { numRuns: 1_000 },
+  );
+});
+
+// Compared in pairs, each of these takes minutes.
+test("tens of thousands of reflections in one row do not stall the merge", () => {
+  const many = (seenOf) => Array.from({ length: 20_000 }, (_, index) => ({ text: "", seen: seenOf(index + 1) }));
+  expect(latestReflections(many((count) => ({ phone: count })))).toEqual([{ text: "", seen: { phone: 20_000 } }]);
+  expect(latestReflections(many((count) => ({ phone: 1, [`tablet${count}`]: 1 })))).toHaveLength(20_000);
+  const rivals = many((count) => ({ phone: count, tablet: 20_001 - count }));
+  expect(keepsMoreThan(100, rivals)).toBe(true);
 });

@@ -9,10 +9,6 @@ function editsBy(writer: string, seen: Seen): number {
   return typeof count === "number" ? count : 0;
 }
 
-function includes(a: Seen, b: Seen): boolean {
-  return Object.entries(b).every(([writer, count]) => editsBy(writer, a) >= count);
-}
-
 function join(vectors: readonly Seen[]): Seen {
   const highest = new Map<string, number>();
   for (const [writer, count] of vectors.flatMap((seen) => Object.entries(seen))) {
@@ -25,15 +21,67 @@ function byKey(a: readonly [string, unknown], b: readonly [string, unknown]): nu
   return a[0] < b[0] ? -1 : 1;
 }
 
-/** Keeps every text that no other descends from, in an order that is the same on every device. */
-export function mergeReflections(a: readonly Reflection[], b: readonly Reflection[]): Reflection[] {
-  const distinct = new Map<string, Reflection>();
-  for (const { text, seen: given } of [...a, ...b]) {
-    const seen = join([given]);
-    distinct.set(JSON.stringify(seen) + text, { text, seen });
+/** The texts that share one vector. `counts` is that vector, sorted by writer. */
+type Edit = { key: string; seen: Seen; counts: [writer: string, count: number][]; texts: Set<string> };
+
+function editsIn(reflections: readonly Reflection[]): Edit[] {
+  const edits = new Map<string, Edit>();
+  for (const reflection of reflections) {
+    const seen = join([reflection.seen]);
+    const key = JSON.stringify(seen);
+    const edit = edits.get(key) ?? { key, seen, counts: Object.entries(seen).sort(byKey), texts: new Set() };
+    edits.set(key, edit);
+    edit.texts.add(reflection.text);
   }
-  const all = [...distinct].sort(byKey).map(([, reflection]) => reflection);
-  return all.filter(({ seen }) => !all.some((other) => includes(other.seen, seen) && !includes(seen, other.seen)));
+  return [...edits.values()];
+}
+
+/** Dictionary order, highest first, in which an edit comes before all that it descends from. */
+function descendantsFirst({ counts: a }: Edit, { counts: b }: Edit): number {
+  for (let index = 0; ; index += 1) {
+    const [mine, theirs] = [a[index], b[index]];
+    if (!mine || !theirs) return b.length - a.length;
+    if (mine[0] !== theirs[0]) return byKey(mine, theirs);
+    if (mine[1] !== theirs[1]) return theirs[1] - mine[1];
+  }
+}
+
+/** The edits that no other descends from. Each is compared only with the survivors that know its rarest writer. */
+function* survivingEdits(reflections: readonly Reflection[]): Generator<Edit> {
+  const survivors: Edit[] = [];
+  const byWriter = new Map<string, Edit[]>();
+  for (const edit of editsIn(reflections).sort(descendantsFirst)) {
+    const rivals = edit.counts
+      .map(([writer]) => byWriter.get(writer) ?? [])
+      .reduce((fewest, others) => (others.length < fewest.length ? others : fewest), survivors);
+    if (rivals.some(({ seen }) => edit.counts.every(([writer, count]) => editsBy(writer, seen) >= count))) continue;
+    survivors.push(edit);
+    for (const [writer] of edit.counts) {
+      if (!byWriter.get(writer)?.push(edit)) byWriter.set(writer, [edit]);
+    }
+    yield edit;
+  }
+}
+
+/** Keeps every text that no other descends from, in an order that is the same on every device. */
+export function latestReflections(reflections: readonly Reflection[]): Reflection[] {
+  return [...survivingEdits(reflections)]
+    .flatMap(({ key, seen, texts }) => [...texts].map((text) => [key + text, { text, seen }] as const))
+    .sort(byKey)
+    .map(([, reflection]) => reflection);
+}
+
+/**
+ * Whether a merge would keep more than `limit` texts. Ask before merging what a stranger sent: thousands of rival
+ * edits by the same few writers can only be compared in pairs, and this stops at the limit.
+ */
+export function keepsMoreThan(limit: number, reflections: readonly Reflection[]): boolean {
+  let kept = 0;
+  for (const { texts } of survivingEdits(reflections)) {
+    kept += texts.size;
+    if (kept > limit) return true;
+  }
+  return false;
 }
 
 /**

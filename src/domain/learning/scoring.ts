@@ -30,3 +30,17 @@ export function resultsOf(attempts: readonly Score[]): QuizResults {
     passed: attempts.some(({ passed }) => passed),
   };
 }
+
+/**
+ * Whether `quiz` owes one attempt beyond its limit: none has passed, and one would pass today, because the school has
+ * since lowered the mark or mended the answer key.
+ */
+export function earnsExtraAttempt(quiz: Quiz, attempts: readonly (Score & { answers: number[][] })[]): boolean {
+  return (
+    !resultsOf(attempts).passed &&
+    attempts.some(
+      ({ scorePercent, answers }) =>
+        scorePercent >= quiz.quizSettings.passPercent || scoreAnswers(quiz, answers).passed,
+    )
+  );
+}

@@ -11,11 +11,27 @@ export function uniteSpans(spans: readonly Span[]): Span[] {
   return united;
 }
 
-export function mergeWatched(a: Watched, b: Watched): Watched {
+export function mergeWatched(all: readonly Watched[]): Watched {
+  const byFile = new Map<string, Span[][]>();
+  for (const [file, spans] of all.flatMap((watched) => Object.entries(watched))) {
+    if (!byFile.get(file)?.push(spans)) byFile.set(file, [spans]);
+  }
   const merged: Watched = {};
-  for (const file of Object.keys({ ...a, ...b }).sort()) {
-    const spans = uniteSpans([...(a[file] ?? []), ...(b[file] ?? [])]);
+  for (const file of [...byFile.keys()].sort()) {
+    const spans = uniteSpans(byFile.get(file)?.flat() ?? []);
     if (spans.length > 0) merged[file] = spans;
   }
   return merged;
+}
+
+/** The stretches of a video that `played`, which must be united, leaves out. */
+export function gapsIn(played: readonly Span[], durationSec: number): Span[] {
+  const gaps: Span[] = [];
+  let from = 0;
+  for (const [start, end] of [...played, [durationSec, durationSec] satisfies Span]) {
+    const to = Math.min(start, durationSec);
+    if (from < to) gaps.push([from, to]);
+    from = end;
+  }
+  return gaps;
 }

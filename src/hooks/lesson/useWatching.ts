@@ -30,7 +30,7 @@ export function useWatching(lesson: PackagedLesson): Watching {
 
   function percentWith(played: Span[]): number {
     const { watched } = lessonViewOf(sync.state.get(), lesson.id);
-    return watchedPercent(mergeWatched(watched, { [video.sha256]: played }), video);
+    return watchedPercent(mergeWatched([watched, { [video.sha256]: played }]), video);
   }
 
   function onPlayback(playback: Playback, stopped: boolean): void {

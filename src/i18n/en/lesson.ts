@@ -2,6 +2,7 @@ export const lesson = {
   title: "Lesson",
   place: "Lesson {{number}} of {{total}}",
   outline: "Lessons",
+  newerType: "Needs a newer app",
   done: "{{done}} of {{total}} done",
   completed: "Completed",
   markComplete: "Mark complete",
