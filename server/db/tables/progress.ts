@@ -1,6 +1,8 @@
+import type { Generated } from "kysely";
 import type { Enrollment, LessonState } from "@/domain/schemas/progress";
 import type { Flag, Json } from "../columns";
 
+/** A `stamp` says when its row was last written: see `progress/stamps.ts`. */
 export type ProgressTables = {
   enrollments: {
     id: string;
@@ -11,8 +13,14 @@ export type ProgressTables = {
     status: Enrollment["status"];
     percent: number;
     startedAt: number;
+    /** By the learner's device, between `startedAt` and `completionReceivedAt`. */
     completedAt: number | null;
+    completionReceivedAt: Generated<number | null>;
+    stamp: Generated<number>;
+    /** The stamp with which it last became active. */
+    startStamp: Generated<number>;
   };
+  outlineStamps: { programId: string; stamp: number };
   /** A program whose lessons have changed, and the last of its learners whose percent has followed. */
   recounts: { programId: string; lastUserId: string };
   lessonProgress: {

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { limits } from "../limits";
-import { lessonSchema } from "./catalog";
+import { assignmentSchema, lessonSchema, moduleSchema, programSchema } from "./catalog";
 import { idSchema, sha256Schema, timestampSchema, verbatimText } from "./fields";
 
 export const lessonStateSchema = z.enum(["notStarted", "inProgress", "completed"]);
@@ -46,6 +46,9 @@ export const quizAttemptSchema = z.object({
   scorePercent: z.number(),
   passed: z.boolean(),
   overLimit: z.boolean(),
+  /** The pass mark that applied, and `quizIdOf` the quiz as it was taken. Release 0.1.0 kept neither. */
+  passPercent: z.number().optional(),
+  quizId: z.string().optional(),
   at: timestampSchema,
 });
 export type QuizAttempt = z.infer<typeof quizAttemptSchema>;
@@ -116,14 +119,37 @@ const learningSchema = z.object({
 export const receiptSchema = learningSchema.extend({ results: z.array(verdictSchema) });
 export type Receipt = z.infer<typeof receiptSchema>;
 
-/** A program's current lessons, in the order in which they are taken. */
+const listedLessonSchema = lessonSchema.pick({ id: true, type: true, title: true });
+
+/** `contentId` is `contentIdOf` the current version. */
+export const outlineLessonSchema = lessonSchema
+  .omit({ programId: true, body: true, attachmentPaths: true })
+  .extend({ contentId: z.string() })
+  .partial()
+  .extend(listedLessonSchema.shape);
+export type OutlineLesson = z.infer<typeof outlineLessonSchema>;
+
+/**
+ * An enrolled program as it is now, with its lessons in the order in which they are taken. One that release 0.1.0
+ * stored has no `details`, and only the id, type and title of each lesson, until the server is next read.
+ */
 export const outlineSchema = z.object({
   programId: idSchema,
   title: z.string(),
-  lessons: z.array(lessonSchema.pick({ id: true, type: true, title: true })),
+  lessons: z.array(outlineLessonSchema),
+  details: z
+    .object({
+      program: programSchema,
+      modules: z.array(moduleSchema),
+      assignments: z.array(assignmentSchema),
+      sizeBytes: z.number(),
+    })
+    .optional(),
 });
 export type Outline = z.infer<typeof outlineSchema>;
 
-/** The reply to `GET /progress`: all of the caller's rows, and an outline for each enrollment. */
-export const snapshotSchema = learningSchema.extend({ outlines: z.array(outlineSchema) });
+/** The reply to `GET /progress`: all of the caller's rows, and a short outline for each enrollment. */
+export const snapshotSchema = learningSchema.extend({
+  outlines: z.array(z.object({ programId: idSchema, title: z.string(), lessons: z.array(listedLessonSchema) })),
+});
 export type Snapshot = z.infer<typeof snapshotSchema>;

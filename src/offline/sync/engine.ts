@@ -103,6 +103,7 @@ export function createSyncEngine(ports: SyncPorts): SyncEngine {
       await latest;
     },
     syncNow: async () => void (await requestFullRound()),
+    readChanges: async () => void (await requestFullRound()),
     async enroll(programId) {
       await api.json("/enrollments", { method: "POST", body: { programId } });
       await readBack();

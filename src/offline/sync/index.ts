@@ -1,14 +1,7 @@
-export { courseOf, coursesOf, type Course, type CourseLesson, type CourseQuiz } from "./courseViews";
+export * from "./courseViews";
 export { createSyncEngine } from "./engine";
 export { SyncError, type SyncErrorCode } from "./errors";
-export {
-  lessonStateOf,
-  lessonViewOf,
-  resumePointOf,
-  standingOf,
-  type LessonView,
-  type QuizStanding,
-} from "./lessonViews";
+export * from "./lessonViews";
 export { countWaiting, queueStatusOf, refusedItemsOf, type QueueStatus, type RefusedItem } from "./queueViews";
 export { createReflectionEditor, type ReflectionEditor, type ReflectionView } from "./reflectionEditor";
 export type { ItemRef, LessonRef, LocalAttempt, QuizDraft, SyncEngine, SyncPorts, SyncState } from "./types";

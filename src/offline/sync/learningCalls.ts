@@ -1,3 +1,4 @@
+import { quizIdOf } from "@/domain/contentId";
 import { applyCompletionRule, videoOf, type VideoFile } from "@/domain/learning/completion";
 import { mergeWork, NO_WORK, sameWork, type Work } from "@/domain/learning/merge";
 import { storableText, vectorOfEdit } from "@/domain/learning/reflections";
@@ -7,6 +8,7 @@ import type { PackagedLesson } from "@/domain/schemas/catalog";
 import type { Span } from "@/domain/schemas/progress";
 import { countChars } from "@/domain/text";
 import type { Observable } from "../observable";
+import { reportAs } from "../reportError";
 import { SyncError } from "./errors";
 import type { Ledger } from "./ledger";
 import { standingOf } from "./lessonViews";
@@ -52,7 +54,9 @@ export function createLearningCalls(
       const work = applyCompletionRule(merged, lesson.type, playback ? [playback.video] : []);
       const resume = playback ? { sec: playback.resumeSec, mergedSec: work.positionSec } : row.resume;
       if (sameWork(work, row.work)) return { ...row, resume };
-      return queued({ ...row, resume, work: { ...work, updatedAt: wallTime(clock) }, edits: row.edits + 1 });
+      const updatedAt = wallTime(clock);
+      const completedAt = work.state === "completed" && row.work.state !== "completed" ? updatedAt : row.completedAt;
+      return queued({ ...row, resume, completedAt, work: { ...work, updatedAt }, edits: row.edits + 1 });
     });
   }
 
@@ -71,8 +75,8 @@ export function createLearningCalls(
   }
 
   return {
-    addTimeSpent: (lesson, added) =>
-      record(lesson, (held) => ({ timeSpentSec: held.timeSpentSec + Math.floor(seconds(added)) })),
+    addTimeSpent: (lesson, added, sinceSec) =>
+      record(lesson, (held) => ({ timeSpentSec: (sinceSec ?? held.timeSpentSec) + Math.floor(seconds(added)) })),
 
     async savePlayback(lesson, { positionSec, played }) {
       const video = videoOf(lesson);
@@ -117,12 +121,14 @@ export function createLearningCalls(
     async submitAttempt(draft) {
       const { attemptId: id, lessonId, programId, lessonVersion, answers } = draft;
       const given = { id, lessonId, programId, lessonVersion, answers, at: wallTime(clock) };
-      let attempt: LocalAttempt = { ...given, ...scoreAnswers(draft, answers), overLimit: false, pendingSync: true };
+      const taken = { quizId: quizIdOf(draft), passPercent: draft.quizSettings.passPercent };
+      const score = { ...scoreAnswers(draft, answers), overLimit: false };
+      let attempt: LocalAttempt = { ...given, ...taken, ...score, pendingSync: true };
       await ledger.update("attempts", id, (stored) => (attempt = stored ?? attempt));
       // The attempt is safe. A draft that outlives it is recognised by its id, and the failure shows in `state`.
       await ledger
         .update("drafts", lessonId, (stored) => (stored?.attemptId === id ? undefined : stored))
-        .catch(String);
+        .catch(reportAs("removing a submitted quiz draft"));
       return attempt;
     },
 

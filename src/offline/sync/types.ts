@@ -16,6 +16,8 @@ export type LocalProgress = QueueFields & {
   work: Work;
   /** Raised by every change made here, so that a late receipt cannot clear a newer one. */
   edits: number;
+  /** When this device saw the lesson become complete. The enrollment's completion date comes from it. */
+  completedAt?: string;
   /** Where this device stopped, and the merged position at that moment. */
   resume?: { sec: number; mergedSec: number };
 };
@@ -32,6 +34,7 @@ export type QuizDraft = Quiz & {
   answers: number[][];
 };
 
+/** The one place on the device that says what an enrolled program holds. A withdrawn enrollment is kept, too. */
 export type SavedCourse = { enrollment: Enrollment; outline: Outline };
 
 /** What is stored, each value under the key `sync/<table>/<id>`. */
@@ -69,8 +72,8 @@ export type ItemRef = { kind: "progress" | "attempt"; id: string };
  * It rejects with `SyncError` if nothing was stored. The calls apply the completion rules.
  */
 export type LearningCalls = {
-  /** Adds whole seconds. Zero only marks the lesson as started. */
-  addTimeSpent(lesson: LessonRef, seconds: number): Promise<void>;
+  /** Adds whole seconds. Zero only marks the lesson as started. Counted from `sinceSec`, a repeat adds nothing. */
+  addTimeSpent(lesson: LessonRef, seconds: number, sinceSec?: number): Promise<void>;
   /** `played` are spans really played; sending one again is harmless. Pass the version that is playing. */
   savePlayback(lesson: PackagedLesson, playback: { positionSec: number; played: Span[] }): Promise<void>;
   completeSimulation(lesson: LessonRef): Promise<void>;
@@ -93,6 +96,8 @@ export type SyncEngine = LearningCalls & {
   stop(): Promise<void>;
   /** Uploads what waits, then reads the server's rows. Call it on foreground. Never rejects: see `state`. */
   syncNow(): Promise<void>;
+  /** The same, but cheap enough for whenever a screen comes into view. It keeps to a wait that the server asked for. */
+  readChanges(): Promise<void>;
   /** These two need a connection and reject as `Link` does. When they resolve, `state` shows the change. */
   enroll(programId: string): Promise<void>;
   unenroll(enrollmentId: string): Promise<void>;
