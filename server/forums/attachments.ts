@@ -1,6 +1,6 @@
 import type { Db } from "../db/tables";
 import type { Caller } from "../http/caller";
-import { mayUseForum } from "./access";
+import { mayUseForum } from "../visibility/forums";
 
 /** A forum upload of the user's own. Once a post with it is hidden, it is closed to them too. */
 export async function isOwnUpload(db: Db, userId: string, path: string): Promise<boolean> {

@@ -6,7 +6,8 @@ import type { Forum } from "@/domain/schemas/forums";
 import { toIso } from "../db/columns";
 import type { Db, Tables } from "../db/tables";
 import { readCursor, toPage, type PageQuery } from "../http/paging";
-import { isEnrolled, mayUseForum, requireForum } from "./access";
+import { isEnrolled, mayUseForum } from "../visibility/forums";
+import { requireForum } from "./access";
 
 type ForumRow = { id: string; title: string; createdAt: number; lastPostAt: number | null };
 

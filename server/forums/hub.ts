@@ -1,12 +1,13 @@
+import { setImmediate as yieldToRequests } from "node:timers/promises";
 import type { FastifyBaseLogger } from "fastify";
 import type { WebSocket } from "ws";
 import { postEvent } from "@/domain/forums";
 import type { SocketMessage, ThreadEvent } from "@/domain/schemas/forums";
 import type { Caller } from "../http/caller";
 import type { School } from "../school";
-import { mayUseForum } from "./access";
+import { mayUseForum } from "../visibility/forums";
 import type { FeedListener, ThreadChange } from "./changeFeed";
-import { findPost } from "./reading";
+import { findPost, findThread } from "./reading";
 
 export type Subscriber = { socket: WebSocket; caller: Caller; threadIds: Set<string> };
 
@@ -18,17 +19,31 @@ export const SESSION_ENDED = 4401;
 export const RECONNECT = 1012;
 
 const SWEEP_MS = 5_000;
-const CHECKED_AT_ONCE = 1_000;
+const SERVED_AT_ONCE = 250;
 const UNREAD_BYTES = 1_000_000;
 
-export function send({ socket }: Subscriber, message: SocketMessage): void {
+const encode = (message: SocketMessage): Buffer => Buffer.from(JSON.stringify(message));
+
+function sendEncoded({ socket }: Subscriber, message: Buffer): void {
   if (socket.bufferedAmount > UNREAD_BYTES) socket.terminate();
-  else socket.send(JSON.stringify(message));
+  else socket.send(message, { binary: false });
+}
+
+export function send(subscriber: Subscriber, message: SocketMessage): void {
+  sendEncoded(subscriber, encode(message));
+}
+
+/** Other requests are answered between batches. */
+async function inBatches(all: Subscriber[], serve: (batch: Subscriber[]) => Promise<unknown>): Promise<void> {
+  for (let start = 0; start < all.length; start += SERVED_AT_ONCE) {
+    await serve(all.slice(start, start + SERVED_AT_ONCE));
+    await yieldToRequests();
+  }
 }
 
 export function createHub({ db, now }: School, log: FastifyBaseLogger): Hub {
   const subscribers = new Set<Subscriber>();
-  const sweeper = setInterval(() => inTurn(() => admit([...subscribers])), SWEEP_MS);
+  const sweeper = setInterval(() => inTurn(() => inBatches([...subscribers], admit)), SWEEP_MS);
   let queue: Promise<unknown> = Promise.resolve();
 
   function onGap(): void {
@@ -44,28 +59,26 @@ export function createHub({ db, now }: School, log: FastifyBaseLogger): Hub {
   }
 
   /** Closes the sockets whose session has ended, and gives those of the rest that may read the thread now. */
-  async function admit(candidates: Subscriber[], threadId = ""): Promise<Subscriber[]> {
+  async function admit(batch: Subscriber[], threadId = ""): Promise<Subscriber[]> {
+    const sessions = await db
+      .selectFrom("sessions")
+      .leftJoin("threads", (join) =>
+        join
+          .on("threads.id", "=", threadId)
+          .on((eb) => mayUseForum(eb.ref("sessions.userId").$notNull(), eb.ref("forumId"))),
+      )
+      .select(["tokenHash", "threads.id as readable"])
+      .where("tokenHash", "in", [...new Set(batch.map(({ caller }) => caller.tokenHash))])
+      .where("userId", "is not", null)
+      .where("expiresAt", ">", now())
+      .execute();
+    const readable = new Map(sessions.map((session) => [session.tokenHash, session.readable]));
     const admitted: Subscriber[] = [];
-    for (let start = 0; start < candidates.length; start += CHECKED_AT_ONCE) {
-      const batch = candidates.slice(start, start + CHECKED_AT_ONCE);
-      const sessions = await db
-        .selectFrom("sessions")
-        .innerJoin("users", "users.id", "sessions.userId")
-        .leftJoin("threads", (join) =>
-          join.on("threads.id", "=", threadId).on((eb) => mayUseForum(eb.ref("users.id"), eb.ref("forumId"))),
-        )
-        .select(["tokenHash", "threads.id as readable"])
-        .where("tokenHash", "in", [...new Set(batch.map(({ caller }) => caller.tokenHash))])
-        .where("expiresAt", ">", now())
-        .execute();
-      const readable = new Map(sessions.map((session) => [session.tokenHash, session.readable]));
-      for (const subscriber of batch) {
-        const { tokenHash } = subscriber.caller;
-        if (!readable.has(tokenHash)) subscriber.socket.close(SESSION_ENDED);
-        else if (readable.get(tokenHash)) admitted.push(subscriber);
-        else if (subscriber.threadIds.delete(threadId))
-          send(subscriber, { type: "error", code: "not_found", threadId });
-      }
+    for (const subscriber of batch) {
+      const { tokenHash } = subscriber.caller;
+      if (!readable.has(tokenHash)) subscriber.socket.close(SESSION_ENDED);
+      else if (readable.get(tokenHash)) admitted.push(subscriber);
+      else if (subscriber.threadIds.delete(threadId)) send(subscriber, { type: "error", code: "not_found", threadId });
     }
     return admitted;
   }
@@ -78,12 +91,15 @@ export function createHub({ db, now }: School, log: FastifyBaseLogger): Hub {
   }
 
   async function deliver(change: ThreadChange): Promise<void> {
-    const audience = await admit(
-      [...subscribers].filter(({ threadIds }) => threadIds.has(change.threadId)),
-      change.threadId,
-    );
-    const event = audience.length > 0 && (await toEvent(change));
-    if (event) for (const subscriber of audience) send(subscriber, event);
+    const { threadId } = change;
+    const listeners = [...subscribers].filter(({ threadIds }) => threadIds.has(threadId));
+    const event = listeners.length > 0 && (await toEvent(change));
+    if (!event) return;
+    // With the thread in the message, no reader has to ask for its count or title.
+    const message = encode({ ...event, thread: await findThread(db, threadId) });
+    await inBatches(listeners, async (batch) => {
+      for (const subscriber of await admit(batch, threadId)) sendEncoded(subscriber, message);
+    });
   }
 
   return {

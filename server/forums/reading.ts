@@ -1,20 +1,22 @@
 import type { SelectQueryBuilder } from "kysely";
 import { z } from "zod";
-import { EDIT_WINDOW_MS } from "@/domain/forums";
+import { EDIT_WINDOW_MS, FIRST_POSITION, removedTitles } from "@/domain/forums";
 import type { Page } from "@/domain/schemas/fields";
 import type { Post, Thread } from "@/domain/schemas/forums";
-import { toIso } from "../db/columns";
+import { toIso, type Flag } from "../db/columns";
 import type { Db, Row, Tables } from "../db/tables";
 import { found } from "../http/errors";
 import { pageQuery, readCursor, timeAndId, toPage, type PageQuery } from "../http/paging";
 import type { School } from "../school";
-import { mayUseForum, requireForum } from "./access";
+import { firstPostHidden, mayUseForum } from "../visibility/forums";
+import { requireForum } from "./access";
 
 const FORMER_USER = "Former user";
 
-type ThreadRow = Row<"threads"> & { authorName: string | null };
+type ThreadRow = Row<"threads"> & { authorName: string | null; firstPostHidden: Flag | null };
 type PostRow = Row<"posts"> & {
   authorName: string | null;
+  title: string;
   fileName: string | null;
   mime: string | null;
   sizeBytes: number | null;
@@ -28,24 +30,32 @@ function selectThreads(db: Db): SelectQueryBuilder<Tables, "threads", ThreadRow>
   return db
     .selectFrom("threads")
     .selectAll("threads")
+    .select(firstPostHidden())
     .select((eb) =>
       eb.selectFrom("users").select("displayName").whereRef("users.id", "=", "authorId").as("authorName"),
     );
 }
 
 function toThread(row: ThreadRow): Thread {
-  const { id, forumId, authorId, title, postCount } = row;
-  const authorName = row.authorName ?? FORMER_USER;
+  const { id, forumId, authorId, postCount } = row;
+  const titleRemoved = row.firstPostHidden === null ? "deleted" : row.firstPostHidden ? "hidden" : undefined;
   return {
     id,
     forumId,
     authorId,
-    authorName,
-    title,
+    authorName: titleRemoved === "deleted" ? "" : (row.authorName ?? FORMER_USER),
+    title: titleRemoved ? removedTitles[titleRemoved] : row.title,
+    titleRemoved,
     locked: !!row.locked,
     lastPostAt: toIso(row.lastPostAt),
     postCount,
   };
+}
+
+/** It checks no access: the caller does. */
+export async function findThread(db: Db, threadId: string): Promise<Thread | undefined> {
+  const row = await selectThreads(db).where("threads.id", "=", threadId).executeTakeFirst();
+  return row && toThread(row);
 }
 
 export async function readThread(db: Db, userId: string, threadId: string): Promise<Thread> {
@@ -87,7 +97,7 @@ function selectPosts(db: Db): SelectQueryBuilder<Tables, "posts", PostRow> {
     )
     .selectAll("posts")
     .select(["users.displayName as authorName", "mediaFiles.name as fileName", "mime", "sizeBytes"])
-    .select(["programs.id as lessonProgramId", "lessonVersions.title as lessonTitle"]);
+    .select(["threads.title", "programs.id as lessonProgramId", "lessonVersions.title as lessonTitle"]);
 }
 
 /** Every post leaves the server through here, and a hidden one leaves without its content, whoever asks. */
@@ -100,6 +110,7 @@ function toPost(row: PostRow, now: number): Post {
     ...frame,
     hidden: false,
     editable: now - row.createdAt <= EDIT_WINDOW_MS,
+    title: position === FIRST_POSITION ? row.title : undefined,
     body: row.body,
     editedAt: row.editedAt === null ? undefined : toIso(row.editedAt),
     attachmentPath: row.attachmentPath ?? undefined,

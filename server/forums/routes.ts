@@ -102,14 +102,17 @@ export const forumRoutes: Routes = async (app, school) => {
     "/posts/:id",
     {
       schema: {
-        summary: "Edit one's own post within 30 minutes, or hide or restore any post (moderators)",
+        summary:
+          "Edit one's own post, and a first post's title, within 30 minutes, or hide or restore any post (moderators)",
         params,
         body: postChangeSchema,
         response: post,
       },
     },
-    ({ caller, params: { id }, body: { body, hidden = false } }) =>
-      asWrite(caller, (write) => (body === undefined ? setHidden(write, id, hidden) : editPost(write, id, body))),
+    ({ caller, params: { id }, body }) =>
+      asWrite(caller, (write) =>
+        body.hidden === undefined ? editPost(write, id, body) : setHidden(write, id, body.hidden),
+      ),
   );
 
   app.delete("/posts/:id", { schema: { summary: "Delete one's own post", params, response: post } }, (request) =>

@@ -53,6 +53,8 @@ export async function serveForumSocket(app: App, school: School, hub: Hub): Prom
     preClose: () => hub.stop(),
     options: {
       maxPayload: MESSAGE_BYTES,
+      // One message per turn of the event loop, however many arrive in one packet.
+      allowSynchronousEvents: false,
       // Never the one that holds the token, which would be echoed.
       handleProtocols: (offered) => offered.has(FORUM_PROTOCOL) && FORUM_PROTOCOL,
     },

@@ -1,20 +1,19 @@
 import { randomUUID } from "node:crypto";
-import { mayModerate } from "@/domain/forums";
-import type { Post, PostInput, Thread, ThreadInput } from "@/domain/schemas/forums";
+import { FIRST_POSITION, mayModerate } from "@/domain/forums";
+import type { Post, PostChange, PostInput, Thread, ThreadInput } from "@/domain/schemas/forums";
 import { toFlag } from "../db/columns";
 import type { Db, Row } from "../db/tables";
 import type { Caller } from "../http/caller";
-import { ApiError, forbidden, found, invalid, type Missing } from "../http/errors";
+import { forbidden, found, refuse, type Missing } from "../http/errors";
 import { notifyOfReply } from "../notifications/replies";
-import { mayUseForum, requireForum } from "./access";
+import { mayUseForum } from "../visibility/forums";
+import { requireForum } from "./access";
 import { isOwnUpload } from "./attachments";
 import type { ThreadChange } from "./changeFeed";
 import { findPost, readThread } from "./reading";
 
 /** One write, in one transaction. What it announces reaches the sockets only if it commits. */
 export type Write = { trx: Db; caller: Caller; now: number; announce(change: ThreadChange): Promise<void> };
-
-const idTaken = (): ApiError => new ApiError(409, "id_taken", "This id is in use. Send a new one, or none.");
 
 /** Every write to a thread takes its row first, so that a lock, the count and the positions hold under races. */
 async function holdThread({ trx, caller }: Write, threadId: string, what: Missing = "thread"): Promise<Row<"threads">> {
@@ -39,9 +38,7 @@ async function holdPost(write: Write, postId: string): Promise<Post> {
 
 async function checkLinks({ trx, caller }: Write, forumId: string, input: PostInput): Promise<void> {
   if (input.attachmentPath && !(await isOwnUpload(trx, caller.userId, input.attachmentPath))) {
-    throw invalid(
-      "The attachment is not a forum upload of yours, or has expired. Remove it and attach the file again.",
-    );
+    throw refuse(400, "invalid_input.forum_attachment");
   }
   if (!input.lessonId) return;
   const lesson = await trx
@@ -52,7 +49,7 @@ async function checkLinks({ trx, caller }: Write, forumId: string, input: PostIn
     .where("deletedAt", "is", null)
     .where((eb) => eb.or([eb("status", "=", "published"), eb("programs.id", "=", forumId)]))
     .executeTakeFirst();
-  if (!lesson) throw invalid("Only a lesson of this forum's program, or of a published one, can be linked.");
+  if (!lesson) throw refuse(400, "invalid_input.linked_lesson");
 }
 
 async function appendPost(write: Write, thread: Row<"threads">, id: string, input: PostInput): Promise<void> {
@@ -84,7 +81,7 @@ export async function createThread(write: Write, forumId: string, input: ThreadI
     .executeTakeFirst();
   if (created) await appendPost(write, created, randomUUID(), input);
   const thread = await readThread(trx, caller.userId, id);
-  if (thread.authorId !== caller.userId || thread.forumId !== forumId) throw idTaken();
+  if (thread.authorId !== caller.userId || thread.forumId !== forumId) throw refuse(409, "id_taken.post");
   return thread;
 }
 
@@ -93,10 +90,10 @@ export async function reply(write: Write, threadId: string, input: PostInput): P
   const thread = await holdThread(write, threadId);
   const sentBefore = input.id && (await findPost(trx, input.id, now));
   if (sentBefore) {
-    if (sentBefore.authorId !== caller.userId || sentBefore.threadId !== threadId) throw idTaken();
+    if (sentBefore.authorId !== caller.userId || sentBefore.threadId !== threadId) throw refuse(409, "id_taken.post");
     return sentBefore;
   }
-  if (thread.locked) throw new ApiError(409, "thread_locked", "This thread is locked, so it takes no more replies.");
+  if (thread.locked) throw refuse(409, "thread_locked");
 
   const postId = input.id ?? randomUUID();
   await appendPost(write, thread, postId, input);
@@ -130,17 +127,19 @@ export async function setHidden(write: Write, postId: string, hidden: boolean): 
   return updatePost(write, post, { hidden: toFlag(hidden) });
 }
 
-export async function editPost(write: Write, postId: string, body: string): Promise<Post> {
+export async function editPost(write: Write, postId: string, { title, body }: PostChange): Promise<Post> {
   const post = await holdPost(write, postId);
   if (post.authorId !== write.caller.userId) throw forbidden();
-  if (post.hidden) throw new ApiError(409, "post_hidden", "A moderator removed this post, so it cannot be edited.");
-  if (!post.editable) {
-    throw new ApiError(409, "edit_window_over", "A post can be edited for 30 minutes. Add a reply instead.");
+  if (post.hidden) throw refuse(409, "post_hidden");
+  if (!post.editable) throw refuse(409, "edit_window_over");
+  if (title !== undefined) {
+    if (post.position !== FIRST_POSITION) throw refuse(400, "invalid_input.reply_title");
+    await write.trx.updateTable("threads").set({ title }).where("id", "=", post.threadId).execute();
   }
   return updatePost(write, post, { body, editedAt: write.now });
 }
 
-/** A thread goes with its last post. The reply is the post without its content. */
+/** The first post takes the thread's title and author along, and the last one the thread. The reply is the post without its content. */
 export async function deletePost(write: Write, postId: string): Promise<Post> {
   const { trx, caller } = write;
   const { id, threadId, position, authorId, authorName, hidden, createdAt } = await holdPost(write, postId);
@@ -158,6 +157,7 @@ export async function deletePost(write: Write, postId: string): Promise<Post> {
     ? trx
         .updateTable("threads")
         .set((eb) => ({ postCount: eb("postCount", "-", 1), lastPostAt: latest.createdAt }))
+        .$if(position === FIRST_POSITION, (update) => update.set({ title: "", authorId: null }))
         .where("id", "=", threadId)
     : trx.deleteFrom("threads").where("id", "=", threadId);
   await settle.execute();

@@ -2,8 +2,8 @@ import { setImmediate as yieldToRequests } from "node:timers/promises";
 import type { FastifyBaseLogger } from "fastify";
 import { recountRound } from "../progress/recounts";
 import type { School } from "../school";
-import { sendBatch, unfinishedAnnouncements } from "../notifications/announcements";
-import { queueReminders } from "../notifications/reminders";
+import { sendBatch, unfinishedAnnouncements } from "./announcements";
+import { queueReminders } from "./reminders";
 
 const IDLE_MS = 2_000;
 const BUSY_MS = 5;

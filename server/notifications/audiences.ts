@@ -1,6 +1,6 @@
 import type { SelectQueryBuilder } from "kysely";
 import type { Db, Tables } from "../db/tables";
-import { mayUseForum } from "../forums/access";
+import { mayUseForum } from "../visibility/forums";
 
 /** Of the thread with this id, `before` the reply at this position. */
 type Posters = { kind: "posters"; id: string; before: number };

@@ -2,7 +2,7 @@ import { sql } from "kysely";
 import { afterEach, beforeEach, expect, test } from "vitest";
 import { HOUR_MS } from "@/domain/reminders";
 import { RECONNECT } from "../forums/hub";
-import { BATCH_SIZE } from "./announcements";
+import { BATCH_SIZE } from "../jobs/announcements";
 import { sendRound } from "../jobs/scheduler";
 import { createClient, createProgram, startSchool } from "../testing";
 import { addInterestedLearners } from "../testing/crowd";

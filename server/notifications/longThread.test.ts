@@ -3,7 +3,7 @@ import { createProgram, enroll } from "../testing";
 import { addInterestedLearners, addPosts } from "../testing/crowd";
 import { withSchool } from "../testing/suite";
 import { replyTo, sendAll, startThread } from "../../tests/forums/support";
-import { BATCH_SIZE } from "./announcements";
+import { BATCH_SIZE } from "../jobs/announcements";
 import { TOLD_AT_ONCE_POSTS } from "./replies";
 
 let school;

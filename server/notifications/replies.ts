@@ -1,5 +1,5 @@
 import type { Db, Row } from "../db/tables";
-import { mayUseForum } from "../forums/access";
+import { mayUseForum } from "../visibility/forums";
 import { queueAnnouncement } from "./announcements";
 import type { Audience } from "./audiences";
 import { deliver, newNoticeId } from "./delivery";
@@ -7,14 +7,11 @@ import { deliver, newNoticeId } from "./delivery";
 /** In a longer thread the scheduler tells the posters, so that a reply costs the same however many they are. */
 export const TOLD_AT_ONCE_POSTS = 200;
 
-/**
- * `thread` is as it was before the reply. The notice holds neither the reply's text nor its author's name, so hiding
- * the one or deleting the other leaves nothing.
- */
+/** `thread` is as it was before the reply. The notice holds no text or name, so hiding or deleting leaves nothing. */
 export async function notifyOfReply(trx: Db, thread: Row<"threads">, replierId: string, now: number): Promise<void> {
   const id = newNoticeId();
   const targetRoute = `/thread/${thread.id}?at=latest`;
-  const notice = { id, category: "replies", title: "New reply", body: thread.title, targetRoute } as const;
+  const notice = { id, category: "replies", subject: null, threadId: thread.id, targetRoute } as const;
   let toldNow = trx.selectFrom("threads").select("authorId").where("id", "=", thread.id);
   if (thread.postCount <= TOLD_AT_ONCE_POSTS) {
     toldNow = toldNow.union(trx.selectFrom("posts").select("authorId").where("threadId", "=", thread.id));

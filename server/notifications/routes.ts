@@ -1,14 +1,8 @@
+import { z } from "zod";
 import { pageOf } from "@/domain/schemas/fields";
-import { notificationChangeSchema, notificationSchema, type InboxItem } from "@/domain/schemas/notifications";
-import { toFlag, toIso } from "../db/columns";
-import type { Row } from "../db/tables";
-import { found } from "../http/errors";
-import { pageQuery, readCursor, timeAndId, toPage } from "../http/paging";
+import { notificationChangeSchema, notificationSchema } from "@/domain/schemas/notifications";
 import { idParams, noContent, type Routes } from "../http/routes";
-
-function toItem(row: Row<"notifications">): InboxItem {
-  return { ...row, read: row.read === 1, sentAt: toIso(row.sentAt) };
-}
+import { countUnread, inboxQuery, listInbox, markAllRead, setRead } from "./inbox";
 
 export const notificationRoutes: Routes = (app, { db }) => {
   app.get(
@@ -16,55 +10,42 @@ export const notificationRoutes: Routes = (app, { db }) => {
     {
       schema: {
         summary: "List the caller's inbox, newest first",
-        querystring: pageQuery,
+        querystring: inboxQuery,
         response: { 200: pageOf(notificationSchema) },
       },
     },
-    async ({ caller, query: { cursor, limit } }) => {
-      const after = readCursor(cursor, timeAndId);
-      let inbox = db.selectFrom("notifications").selectAll().where("userId", "=", caller.userId);
-      if (after) inbox = inbox.where((eb) => eb(eb.refTuple("sentAt", "id"), "<", eb.tuple(...after)));
-      const rows = await inbox
-        .orderBy("sentAt", "desc")
-        .orderBy("id", "desc")
-        .limit(limit + 1)
-        .execute();
-      return toPage(rows, limit, ({ sentAt, id }) => [sentAt, id], toItem);
+    ({ caller, query }) => listInbox(db, caller.userId, query),
+  );
+
+  app.get(
+    "/notifications/unread",
+    {
+      schema: {
+        summary: "Count the unread notifications, with the replies of one thread as one",
+        response: { 200: z.object({ count: z.number() }) },
+      },
     },
+    ({ caller }) => countUnread(db, caller.userId),
   );
 
   app.patch(
     "/notifications/:id",
     {
       schema: {
-        summary: "Mark a notification as read or unread",
+        summary: "Mark a notification as unread, or as read together with the other replies of its thread",
         params: idParams,
         body: notificationChangeSchema,
         response: { 200: notificationSchema },
       },
     },
-    async ({ caller, params, body }) => {
-      const row = await db
-        .updateTable("notifications")
-        .set({ read: toFlag(body.read) })
-        .where("id", "=", params.id)
-        .where("userId", "=", caller.userId)
-        .returningAll()
-        .executeTakeFirst();
-      return toItem(found(row, "notification"));
-    },
+    ({ caller, params, body }) => setRead(db, caller.userId, params.id, body.read),
   );
 
   app.post(
     "/notifications/read",
     { schema: { summary: "Mark the whole inbox as read", response: noContent } },
-    async ({ caller }, reply) => {
-      await db
-        .updateTable("notifications")
-        .set({ read: 1 })
-        .where("userId", "=", caller.userId)
-        .where("read", "=", 0)
-        .execute();
+    async ({ caller: { userId } }, reply) => {
+      await markAllRead(db, { userId });
       return reply.code(204).send();
     },
   );

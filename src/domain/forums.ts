@@ -3,6 +3,14 @@ import type { Post, ThreadEvent } from "./schemas/forums";
 
 export const GENERAL_FORUM_ID = "general";
 export const EDIT_WINDOW_MS = 30 * 60_000;
+/** The post at this position opens its thread and holds the title. */
+export const FIRST_POSITION = 1;
+
+/** What stands in place of a title whose post is gone. */
+export const removedTitles = {
+  hidden: "Title removed by a moderator",
+  deleted: "Title deleted by its author",
+} as const;
 
 export const FORUM_SOCKET_PATH = "/ws/forums";
 /** A browser cannot set a header on a socket, so it offers this subprotocol and a second one holding its token. */

@@ -19,18 +19,22 @@ export const threadSchema = z.object({
   forumId: idSchema,
   ...authorFields,
   title: z.string(),
+  /** The title went with the first post, and `title` only says so. A deleted one takes its author along. */
+  titleRemoved: z.enum(["hidden", "deleted"]).optional(),
   locked: z.boolean(),
   lastPostAt: timestampSchema,
   postCount: z.number(),
 });
 export type Thread = z.infer<typeof threadSchema>;
 
-/** A hidden post has an empty body and neither attachment nor lesson. `position` orders a thread and may have gaps. */
+/** A hidden post has an empty body and no title, attachment or lesson. `position` orders a thread and may have gaps. */
 export const postSchema = z.object({
   id: idSchema,
   threadId: idSchema,
   position: z.number(),
   ...authorFields,
+  /** The thread's title, on its first post only. */
+  title: z.string().optional(),
   body: z.string(),
   attachmentPath: z.string().optional(),
   attachment: z.object({ name: z.string(), mime: z.string(), sizeBytes: z.number() }).optional(),
@@ -61,9 +65,12 @@ export type ThreadInput = z.infer<typeof threadInputSchema>;
 export const threadChangeSchema = z.object({ locked: z.boolean() });
 
 export const postChangeSchema = z
-  .object({ body: bodySchema, hidden: z.boolean() })
+  .object({ title: threadInputSchema.shape.title, body: bodySchema, hidden: z.boolean() })
   .partial()
-  .refine(({ body, hidden }) => (body === undefined) !== (hidden === undefined), "Send either body or hidden.");
+  .refine(
+    ({ title, body, hidden }) => ((body ?? title) === undefined) !== (hidden === undefined),
+    "Send either body or hidden.",
+  );
 export type PostChange = z.infer<typeof postChangeSchema>;
 
 /** What a client sends on the forum socket. Messages are handled in order, so a pong confirms what came before. */
@@ -73,11 +80,12 @@ export const socketRequestSchema = z.discriminatedUnion("type", [
 ]);
 export type SocketRequest = z.infer<typeof socketRequestSchema>;
 
-/** `post.updated` is an edit, or the return of a hidden post. */
-export type ThreadEvent =
+/** `post.updated` is an edit, or the return of a hidden post. The socket adds the thread as it now stands. */
+export type ThreadEvent = { thread?: Thread } & (
   | { type: "post.created" | "post.updated" | "post.hidden"; threadId: string; postId: string; post: Post }
   | { type: "post.deleted"; threadId: string; postId: string }
-  | { type: "thread.locked"; threadId: string; locked: boolean };
+  | { type: "thread.locked"; threadId: string; locked: boolean }
+);
 
 export type SocketMessage =
   | ThreadEvent

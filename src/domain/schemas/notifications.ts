@@ -12,7 +12,16 @@ export const notificationSchema = z.object({
   category: notificationCategorySchema,
   title: z.string(),
   body: z.string(),
+  /** What `title` and `body` are worded from. Absent where only the text was stored. */
+  code: z.string().optional(),
+  params: z.record(z.string(), z.union([z.string(), z.number()])).optional(),
+  /** When a reminder's deadline or event is now. */
+  date: timestampSchema.optional(),
   targetRoute: z.string(),
+  /** The target was deleted, or this user may no longer see it. */
+  targetGone: z.boolean().optional(),
+  /** In a grouped list, how many unread replies this item stands for. */
+  unreadReplies: z.number().optional(),
   read: z.boolean(),
   sentAt: timestampSchema,
 });
