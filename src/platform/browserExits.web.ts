@@ -1,8 +1,9 @@
-let onTravel: ((event: PopStateEvent) => void) | undefined;
+/** The last one answers for all: it is the form on top. */
+const holders: ((event: PopStateEvent) => void)[] = [];
 
 /** Call before the router mounts. It obeys Back and Forward without asking, and listeners run in the order added. */
 export function watchBrowserExits(): void {
-  window.addEventListener("popstate", (event) => onTravel?.(event));
+  window.addEventListener("popstate", (event) => holders.at(-1)?.(event));
 }
 
 /** Reloading or closing gets the browser's own question, and Back or Forward gets `ask`. */
@@ -22,10 +23,10 @@ export function holdBrowserExits(ask: (leave: () => void) => void): () => void {
 
   function letGo(): void {
     window.removeEventListener("beforeunload", warn);
-    if (onTravel === undoTravel) onTravel = undefined;
+    if (holders.includes(undoTravel)) holders.splice(holders.indexOf(undoTravel), 1);
   }
 
   window.addEventListener("beforeunload", warn);
-  onTravel = undoTravel;
+  holders.push(undoTravel);
   return letGo;
 }

@@ -3,23 +3,25 @@ import type { ErrorReply } from "@/domain/schemas/fields";
 import type { MediaFile } from "@/domain/schemas/media";
 import { API_VERSION_HEADER } from "@/domain/wire";
 import { CancelledError, NoAnswerError, ServerError, SILENCE_MS, type Api } from "@/offline/connection";
+import { reportAs } from "@/offline/reportError";
 import type { PickedFile } from "./documentPicker";
 import { postMultipart, type MultipartReply } from "./multipart";
 
-export type Uploader = { serverUrl: string; token: string; api: Pick<Api, "json" | "probe"> };
+export type Uploader = { serverUrl: string; token: string; api: Pick<Api, "call" | "probe"> };
 export type UploadOptions = { purpose: "lesson" | "forum"; signal?: AbortSignal; onProgress?(fraction: number): void };
 
 /** iOS copies the whole file before it sends a byte, and the server inspects it after the last one. */
 const QUIET_MS_PER_MB = 20;
 
-/** Rejects as a `Link` call does: with `NoAnswerError`, `ServerError` or `CancelledError`. */
+/** Rejects as an `Api` call does: with `NoAnswerError`, `ServerError` or `CancelledError`. */
 export async function uploadMedia(uploader: Uploader, file: PickedFile, options: UploadOptions): Promise<MediaFile> {
   try {
     return readMediaFile(await send(uploader, file, options));
   } catch (error) {
     if (error instanceof NoAnswerError) void uploader.api.probe();
-    // The link owns what a rejected token leads to, so let it hear the refusal for itself.
-    if (error instanceof ServerError && error.status === 401) await uploader.api.json("/me").catch(String);
+    // The client owns what a rejected token leads to, so let it hear the refusal for itself.
+    if (error instanceof ServerError && error.status === 401)
+      await uploader.api.call("GET /me").catch(reportAs("checking a session"));
     throw error;
   }
 }

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useReturnFocus } from "@/hooks/layout/useFocus";
 import { useMotion } from "@/hooks/layout/useMotion";
 import { useWide } from "@/hooks/layout/useWide";
+import { acceptTap } from "@/platform/tapGuard";
 import { theme } from "@/theme";
 import { Button } from "./Button";
 import { Column } from "./Column";
@@ -60,7 +61,11 @@ function OpenSheet({ title, onClose, footer, children }: Omit<SheetProps, "visib
       <SurfaceContext value="page">
         <KeyboardFrame>
           <View style={[styles.stage, wide && styles.centered]}>
-            <View style={styles.scrim} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+            <View
+              style={styles.scrim}
+              onStartShouldSetResponder={() => true}
+              onResponderRelease={(event) => acceptTap(event) && onClose()}
+            />
             <View style={[styles.sheet, margins]}>
               <Row spread style={styles.padded}>
                 <Text variant="section" heading={2}>

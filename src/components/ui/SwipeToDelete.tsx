@@ -1,8 +1,9 @@
 import { useRef, useState, type ReactElement, type ReactNode } from "react";
-import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useMotion } from "@/hooks/layout/useMotion";
 import { theme } from "@/theme";
 import { Icon } from "./Icon";
+import { Tappable } from "./Tappable";
 
 export type SwipeToDeleteProps = { onDelete: () => void; children: ReactNode };
 
@@ -27,9 +28,9 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
       onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}
     >
       <View style={[styles.content, { width }]}>{children}</View>
-      <Pressable aria-hidden tabIndex={-1} testID="swipe-delete" style={styles.bin} onPress={press}>
+      <Tappable aria-hidden tabIndex={-1} testID="swipe-delete" style={styles.bin} onPress={press}>
         <Icon name="delete-outline" color={theme.tones.danger.ink} />
-      </Pressable>
+      </Tappable>
     </ScrollView>
   );
 }

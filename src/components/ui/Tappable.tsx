@@ -1,5 +1,6 @@
 import type { KeyboardEvent, ReactElement, ReactNode } from "react";
 import { Platform, Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
+import { acceptTap } from "@/platform/tapGuard";
 import { theme } from "@/theme";
 import { usePalette } from "./surface";
 
@@ -9,7 +10,10 @@ export type TappableProps = Omit<PressableProps, "style" | "children" | "onPress
   children: ReactNode;
 };
 
-/** The base of every control: a button unless `role` says otherwise, with press feedback and a focus ring. */
+/**
+ * The base of every control: a button unless `role` says otherwise, with press feedback and a focus ring.
+ * It ignores the second tap of a double tap, whichever control took the first.
+ */
 export function Tappable({ role = "button", style, onPress, ...rest }: TappableProps): ReactElement {
   const outlineColor = usePalette().inks.brand;
 
@@ -24,7 +28,7 @@ export function Tappable({ role = "button", style, onPress, ...rest }: TappableP
   return (
     <Pressable
       role={role}
-      onPress={() => onPress?.()}
+      onPress={(event) => acceptTap(event) && onPress?.()}
       style={({ pressed }) => [styles.target, { outlineColor }, style, pressed && styles.pressed]}
       {...keys}
       {...rest}

@@ -11,7 +11,7 @@ export type LeaveGuard = {
 };
 
 /** Holds a screen with unsaved work against every way of going back, until the user agrees to lose it. */
-export function useLeaveGuard(unsaved: boolean): LeaveGuard {
+export function useLeaveGuard(unsaved: boolean, onDiscard?: () => void): LeaveGuard {
   const navigation = useNavigation();
   const released = useRef(false);
   const [held, setHeld] = useState<{ leave(): void }>();
@@ -28,6 +28,7 @@ export function useLeaveGuard(unsaved: boolean): LeaveGuard {
       onKeep: () => setHeld(undefined),
       onDiscard() {
         setHeld(undefined);
+        onDiscard?.();
         release();
         held?.leave();
       },

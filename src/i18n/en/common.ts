@@ -23,6 +23,11 @@ export const common = {
     confirm: "Discard",
     keep: "Keep editing",
   },
+  draft: { restored: "This is what you typed earlier and did not save.", startAgain: "Start again" },
+  upload: {
+    tooLarge: "{{name}} is larger than the limit of {{max}}. Choose a smaller file.",
+    unreadable: "The file could not be read. Choose it again.",
+  },
   counter: "{{used}} / {{max}}",
   labelled: "{{label}}: {{value}}",
   percent: "{{percent}} %",

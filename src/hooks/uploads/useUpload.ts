@@ -1,0 +1,77 @@
+import { useEffect, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import type { MediaFile } from "@/domain/schemas/media";
+import { formatBytes } from "@/i18n/format";
+import { CancelledError } from "@/offline/connection";
+import { reportError } from "@/offline/reportError";
+import type { PickedFile } from "@/platform/documentPicker";
+import { uploadMedia, type UploadOptions } from "@/platform/upload";
+import { useErrorText } from "../useErrorText";
+import { useSession } from "../useSession";
+
+export type UploadRules = {
+  purpose: UploadOptions["purpose"];
+  maxBytes: number;
+  /** Replaces the usual words for a file over `maxBytes`. */
+  tooLarge?(name: string): string;
+  /** The field's own words for a file that it does not take, given what the server made of it. */
+  objection?(name: string, outcome: { stored?: MediaFile; error?: unknown }): string | undefined;
+};
+
+export type Upload = {
+  sending?: { name: string; percent: number };
+  error?: string;
+  /** Null when nothing was chosen, or the upload was cancelled, failed or refused. */
+  pickAndSend(pick: () => Promise<PickedFile | null>): Promise<MediaFile | null>;
+  cancel(): void;
+  clearError(): void;
+};
+
+/** A file is uploaded as soon as it is picked, so that a refusal comes before its form is sent. */
+export function useUpload({ purpose, maxBytes, tooLarge, objection }: UploadRules): Upload {
+  const { t } = useTranslation();
+  const session = useSession();
+  const errorText = useErrorText();
+  const [state, setState] = useState<Pick<Upload, "sending" | "error">>({});
+  const running = useRef<AbortController>(undefined);
+  useEffect(() => () => running.current?.abort(), []);
+
+  function fail(error: string | undefined): null {
+    setState({ error });
+    return null;
+  }
+
+  async function send(file: PickedFile): Promise<MediaFile | null> {
+    const { name, size = 0 } = file;
+    if (size > maxBytes)
+      return fail(tooLarge?.(name) ?? t("common.upload.tooLarge", { name, max: formatBytes(maxBytes) }));
+
+    const { signal } = (running.current = new AbortController());
+    const onProgress = (fraction: number): void => setState({ sending: { name, percent: fraction * 100 } });
+    onProgress(0);
+    try {
+      const stored = await uploadMedia(session, file, { purpose, signal, onProgress });
+      const error = objection?.(name, { stored });
+      setState({ error });
+      return error ? null : stored;
+    } catch (error) {
+      return fail(error instanceof CancelledError ? undefined : (objection?.(name, { error }) ?? errorText(error)));
+    }
+  }
+
+  async function pickAndSend(pick: () => Promise<PickedFile | null>): Promise<MediaFile | null> {
+    setState({});
+    const file = await pick().catch((error: unknown) => {
+      reportError(error, "picking a file");
+      return fail(t("common.upload.unreadable"));
+    });
+    return file && send(file);
+  }
+
+  return {
+    ...state,
+    pickAndSend,
+    cancel: () => running.current?.abort(),
+    clearError: () => setState(({ sending }) => ({ sending })),
+  };
+}
