@@ -4,6 +4,7 @@ import type { Db, Row } from "../db/tables";
 import type { OutlineLesson } from "../db/tables/catalog";
 import { ApiError, found } from "../http/errors";
 import { startRecount } from "../progress/recounts";
+import { markOutlineChanged } from "../progress/stamps";
 import type { School } from "../school";
 
 export type Edit<Result> = (trx: Db, before: Row<"programs">) => Promise<Result>;
@@ -59,6 +60,7 @@ export function editProgram<Result>(school: School, programId: string, edit: Edi
       throw new ApiError(409, "needs_lesson", `A published program needs at least one lesson. ${remedy}`);
     }
     await program.set({ outline: JSON.stringify(outline) }).execute();
+    await markOutlineChanged(trx, programId, school.now());
     if (lessonsChanged) await startRecount(trx, programId, school.now());
     if (before.status === "published" || after.status === "published") await markCatalogChanged(trx);
     return result;

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { MB } from "@/domain/limits";
 import {
   areaInputSchema,
   authoredProgramSchema,
@@ -21,6 +22,9 @@ import { readPart } from "./editing";
 import { addLesson, changeLesson, deleteLesson } from "./lessons";
 import { addModule, changeModule, deleteModule } from "./modules";
 import { changeProgram, createProgram, listPrograms } from "./programs";
+
+/** The longest quiz with six bytes to a character, which is how many JSON libraries write Chinese. */
+const LESSON_BODY_BYTES = 12 * MB;
 
 export const programAuthoringRoutes: Routes = (app, school) => {
   const { db } = school;
@@ -120,6 +124,7 @@ export const programAuthoringRoutes: Routes = (app, school) => {
   app.post(
     "/admin/modules/:id/lessons",
     {
+      bodyLimit: LESSON_BODY_BYTES,
       schema: {
         summary: "Add a lesson",
         params: idParams,
@@ -133,6 +138,7 @@ export const programAuthoringRoutes: Routes = (app, school) => {
   app.patch(
     "/admin/lessons/:id",
     {
+      bodyLimit: LESSON_BODY_BYTES,
       schema: {
         summary: "Edit a lesson",
         params: idParams,

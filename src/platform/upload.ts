@@ -1,3 +1,4 @@
+import { addressOf } from "@/domain/endpoints";
 import { MB } from "@/domain/limits";
 import type { ErrorReply } from "@/domain/schemas/fields";
 import type { MediaFile } from "@/domain/schemas/media";
@@ -8,7 +9,13 @@ import type { PickedFile } from "./documentPicker";
 import { postMultipart, type MultipartReply } from "./multipart";
 
 export type Uploader = { serverUrl: string; token: string; api: Pick<Api, "call" | "probe"> };
-export type UploadOptions = { purpose: "lesson" | "forum"; signal?: AbortSignal; onProgress?(fraction: number): void };
+export type UploadOptions = {
+  purpose: "lesson" | "forum";
+  /** Which of a lesson's fields the file is for. */
+  field?: "video" | "simulation" | "attachment";
+  signal?: AbortSignal;
+  onProgress?(fraction: number): void;
+};
 
 /** iOS copies the whole file before it sends a byte, and the server inspects it after the last one. */
 const QUIET_MS_PER_MB = 20;
@@ -48,7 +55,9 @@ function send({ serverUrl, token }: Uploader, file: PickedFile, options: UploadO
 
     postMultipart({
       // A phone's picker hands over a copy under a random name, so the real one travels beside it.
-      url: `${serverUrl}/media?purpose=${options.purpose}&name=${encodeURIComponent(file.name)}`,
+      url:
+        serverUrl +
+        addressOf("POST /media", { query: { purpose: options.purpose, field: options.field, name: file.name } }),
       headers: { Authorization: `Bearer ${token}` },
       file,
       signal: request.signal,

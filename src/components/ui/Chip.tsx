@@ -11,16 +11,23 @@ export type ChipProps = {
   label: string;
   onPress: () => void;
   active?: boolean;
+  /** Makes it a switch. */
+  checked?: boolean;
   /** After the label: "expand-more" for a chip that opens a sheet, "close" for one that removes itself. */
   icon?: IconName;
   "aria-label"?: string;
 };
 
-export function Chip({ label, onPress, active, icon, "aria-label": name }: ChipProps): ReactElement {
+export function Chip({ label, onPress, checked, active = checked, icon, "aria-label": name }: ChipProps): ReactElement {
   const { inset, inks } = usePalette();
   const { fill, ink } = active ? theme.tones.primary : { fill: inset, ink: inks.main };
   return (
-    <Tappable aria-label={name} onPress={onPress} style={styles.target}>
+    <Tappable
+      aria-label={name}
+      onPress={onPress}
+      style={styles.target}
+      {...(checked !== undefined && { role: "switch", "aria-checked": checked })}
+    >
       <Row gap="xs" style={[styles.chip, { backgroundColor: fill }]}>
         <Text variant="label" style={{ color: ink }}>
           {label}

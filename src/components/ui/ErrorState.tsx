@@ -17,5 +17,7 @@ export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
     return <EmptyState icon="cloud-off" {...words} action={action} />;
   }
   if (error instanceof ServerError && error.status === 403) return <EmptyState icon="lock" title={errorText(error)} />;
+  if (error instanceof ServerError && error.status === 404)
+    return <EmptyState icon="search-off" title={errorText(error)} />;
   return <EmptyState icon="error-outline" title={t("common.loadFailed")} message={errorText(error)} action={action} />;
 }

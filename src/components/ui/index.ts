@@ -19,6 +19,7 @@ export * from "./PagedList";
 export * from "./PageNotice";
 export * from "./ProgressBar";
 export * from "./QueryView";
+export * from "./RestoredDraft";
 export * from "./Row";
 export * from "./Screen";
 export * from "./SearchField";

@@ -9,8 +9,7 @@ import { uploadMedia, type UploadOptions } from "@/platform/upload";
 import { useErrorText } from "../useErrorText";
 import { useSession } from "../useSession";
 
-export type UploadRules = {
-  purpose: UploadOptions["purpose"];
+export type UploadRules = Pick<UploadOptions, "purpose" | "field"> & {
   maxBytes: number;
   /** Replaces the usual words for a file over `maxBytes`. */
   tooLarge?(name: string): string;
@@ -28,7 +27,7 @@ export type Upload = {
 };
 
 /** A file is uploaded as soon as it is picked, so that a refusal comes before its form is sent. */
-export function useUpload({ purpose, maxBytes, tooLarge, objection }: UploadRules): Upload {
+export function useUpload({ purpose, field, maxBytes, tooLarge, objection }: UploadRules): Upload {
   const { t } = useTranslation();
   const session = useSession();
   const errorText = useErrorText();
@@ -50,7 +49,7 @@ export function useUpload({ purpose, maxBytes, tooLarge, objection }: UploadRule
     const onProgress = (fraction: number): void => setState({ sending: { name, percent: fraction * 100 } });
     onProgress(0);
     try {
-      const stored = await uploadMedia(session, file, { purpose, signal, onProgress });
+      const stored = await uploadMedia(session, file, { purpose, field, signal, onProgress });
       const error = objection?.(name, { stored });
       setState({ error });
       return error ? null : stored;
