@@ -11,15 +11,15 @@ import { useCatalogFilters } from "@/hooks/catalog/useCatalogFilters";
 export default function CatalogScreen(): ReactElement {
   const { t } = useTranslation();
   const { filters, change, reset } = useCatalogFilters();
-  const { programs, narrowed, unfiltered } = useCatalog(filters);
+  const { programs, narrowed, partial } = useCatalog(filters);
   const { data: areas } = useAreas();
 
   const header = (
     <>
       <CatalogSearch filters={filters} areas={areas} onChange={change} />
       <SlabGap />
-      {unfiltered && <AlertPill tone="warning" message={t("catalog.unfiltered")} />}
-      <ResultCount count={programs.data?.length} more={programs.hasNextPage} onReset={narrowed ? reset : undefined} />
+      {partial && <AlertPill tone="warning" message={t("catalog.partlySaved")} />}
+      <ResultCount count={programs.data?.length} more={!!programs.hasNextPage} onReset={narrowed ? reset : undefined} />
     </>
   );
   const empty = narrowed ? (

@@ -1,32 +1,18 @@
 import { randomUUID } from "node:crypto";
-import type { Program } from "@/domain/schemas/catalog";
+import { indexCatalog, toCatalogEntry, type CatalogEntry, type CatalogIndex } from "@/domain/search/catalogIndex";
+import { createPause } from "@/domain/search/pacing";
 import { prepared } from "../db/prepared";
 import type { Db } from "../db/tables";
 import type { OutlineLesson } from "../db/tables/catalog";
-import { indexTags, indexWords, type Marks } from "./finding";
+import { listAreas } from "./areas";
 import { programColumns, toProgram } from "./rows";
-import { foldedWords } from "./words";
 
-/** `tags` are such as "area <id>", "level <level>" and "format <type>". Words are folded, and `words` has the title's too. */
-type CatalogEntry = {
-  program: Program;
-  revision: number;
-  publishedAt: number;
-  tags: string[];
-  titleWords: string[];
-  words: string[];
-};
+/** `edition` changes whenever a published program does. */
+export type Catalog = CatalogIndex & { edition: string };
 
-/** The published programs, newest first. `edition` changes whenever one of them does. */
-export type Catalog = {
-  edition: string;
-  entries: CatalogEntry[];
-  tagged(tag: string): Marks;
-  holding(text: string): Marks;
-  titled(text: string): Marks;
-};
+type KnownEntry = CatalogEntry & { revision: number };
 
-const BATCH = 200;
+const BATCH = 100;
 
 const findEdition = prepared((db) => db.selectFrom("facts").select("value").where("name", "=", "catalog"));
 
@@ -40,38 +26,30 @@ export async function markCatalogChanged(trx: Db): Promise<void> {
     .execute();
 }
 
-export function newestFirst(a: Pick<CatalogEntry, "publishedAt"> & { program: { id: string } }, b: typeof a): number {
-  return b.publishedAt - a.publishedAt || Number(a.program.id < b.program.id) - Number(a.program.id > b.program.id);
-}
-
-async function readEntries(db: Db, ids: string[]): Promise<CatalogEntry[]> {
-  const rows = await db
-    .selectFrom("programs")
-    .select([...programColumns, "revision", "outline"])
-    .where("id", "in", ids)
-    .where("status", "=", "published")
-    .execute();
-  return rows.map((row) => {
-    const program = toProgram(row);
-    const outline: OutlineLesson[] = JSON.parse(row.outline);
-    return {
-      program,
-      revision: row.revision,
-      publishedAt: row.publishedAt ?? 0,
-      tags: [
-        ...program.areaIds.map((id) => `area ${id}`),
-        `level ${program.level}`,
-        ...new Set(outline.map(({ type }) => `format ${type}`)),
-      ],
-      titleWords: foldedWords(program.title),
-      words: foldedWords([program.title, program.description, ...program.outcomes].join(" ")),
-    };
-  });
+async function readEntries(db: Db, ids: string[]): Promise<KnownEntry[]> {
+  const pause = createPause();
+  const areas = await listAreas(db);
+  const entries: KnownEntry[] = [];
+  for (let start = 0; start < ids.length; start += BATCH) {
+    const rows = await db
+      .selectFrom("programs")
+      .select([...programColumns, "revision", "outline"])
+      .where("id", "in", ids.slice(start, start + BATCH))
+      .where("status", "=", "published")
+      .execute();
+    for (const row of rows) {
+      await pause();
+      const outline: OutlineLesson[] = JSON.parse(row.outline);
+      const formats = [...new Set(outline.map(({ type }) => type))];
+      entries.push({ ...toCatalogEntry(toProgram(row), formats, areas), revision: row.revision });
+    }
+  }
+  return entries;
 }
 
 /** Keeps the catalog in memory. A request costs one look at the edition, and an edit rereads only what it changed. */
 export function watchCatalog(db: Db): () => Promise<Catalog> {
-  let known = new Map<string, CatalogEntry>();
+  let known = new Map<string, KnownEntry>();
   let current: { edition: string; catalog: Promise<Catalog> } | undefined;
 
   async function load(edition: string): Promise<Catalog> {
@@ -80,23 +58,16 @@ export function watchCatalog(db: Db): () => Promise<Catalog> {
       .select(["id", "revision"])
       .where("status", "=", "published")
       .execute();
-    const entries: CatalogEntry[] = [];
+    const unchanged: KnownEntry[] = [];
     const changed: string[] = [];
     for (const { id, revision } of published) {
       const entry = known.get(id);
-      if (entry?.revision === revision) entries.push(entry);
+      if (entry?.revision === revision) unchanged.push(entry);
       else changed.push(id);
     }
-    while (changed.length > 0) entries.push(...(await readEntries(db, changed.splice(0, BATCH))));
+    const entries = unchanged.concat(await readEntries(db, changed));
     known = new Map(entries.map((entry) => [entry.program.id, entry]));
-    entries.sort(newestFirst);
-    return {
-      edition,
-      entries,
-      tagged: indexTags(entries.map(({ tags }) => tags)),
-      holding: indexWords(entries.map(({ words }) => words)),
-      titled: indexWords(entries.map(({ titleWords }) => titleWords)),
-    };
+    return { ...(await indexCatalog(entries)), edition };
   }
 
   return async () => {

@@ -1,7 +1,7 @@
 import type { Program } from "@/domain/schemas/catalog";
+import { addPoints, bestPlaces } from "@/domain/search/ranking";
 import { prepared } from "../db/prepared";
 import type { Db } from "../db/tables";
-import { addPoints, bestPlaces } from "./finding";
 import type { Catalog } from "./published";
 
 const SHOWN = 10;

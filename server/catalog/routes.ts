@@ -8,10 +8,12 @@ import {
   packageSchema,
   programDetailSchema,
   programSchema,
+  publishedProgramSchema,
 } from "@/domain/schemas/catalog";
 import { idSchema, pageOf } from "@/domain/schemas/fields";
 import { enrollmentSchema } from "@/domain/schemas/progress";
 import { cachedReplyBytes, sendCached, toCachedReply, type CachedReply } from "../http/cachedReply";
+import { pageQuery } from "../http/paging";
 import { idParams, type Routes } from "../http/routes";
 import { studiedProgram, visibleProgram } from "./access";
 import { readAgenda } from "./agenda";
@@ -20,7 +22,7 @@ import { enroll, unenroll } from "./enrollments";
 import { programIdOfLesson, readLesson, readPackage, readProgramDetail } from "./packages";
 import { watchCatalog } from "./published";
 import { recommend } from "./recommendations";
-import { catalogQuery, searchCatalog } from "./search";
+import { catalogQuery, publishedPage, searchPage } from "./search";
 
 export const catalogRoutes: Routes = (app, school) => {
   const { db } = school;
@@ -52,7 +54,24 @@ export const catalogRoutes: Routes = (app, school) => {
     async (request, reply) => {
       const catalog = await currentCatalog();
       const key = `search ${catalog.edition} ${JSON.stringify(request.query)}`;
-      return sendCached(request, reply, await cached(key, () => searchCatalog(catalog, request.query)));
+      return sendCached(request, reply, await cached(key, () => searchPage(catalog, request.query)));
+    },
+  );
+
+  app.get(
+    "/published-programs",
+    {
+      schema: {
+        summary: "List every published program with its formats, in large pages with an ETag",
+        querystring: pageQuery.pick({ cursor: true }),
+        response: { 200: pageOf(publishedProgramSchema) },
+      },
+    },
+    async (request, reply) => {
+      const catalog = await currentCatalog();
+      const { cursor = "" } = request.query;
+      const key = `published ${catalog.edition} ${cursor}`;
+      return sendCached(request, reply, await cached(key, () => publishedPage(catalog, cursor)));
     },
   );
 

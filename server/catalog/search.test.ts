@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
+import { foldText } from "@/domain/search/words";
 import { caseStudyLesson, createClient, createProgram, quizLesson } from "../testing";
 import { outcome, withSchool } from "../testing/suite";
-import { foldText } from "./words";
 
 let school, learner;
 withSchool("all", async (started) => {

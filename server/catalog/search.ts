@@ -1,10 +1,10 @@
 import { z } from "zod";
-import { lessonTypeSchema, type Program } from "@/domain/schemas/catalog";
+import { lessonTypeSchema, type Program, type PublishedProgram } from "@/domain/schemas/catalog";
 import { idSchema, levelSchema, type Page } from "@/domain/schemas/fields";
-import { pageQuery, readCursor, toPage } from "../http/paging";
-import { addPoints, bestPlaces } from "./finding";
-import { newestFirst, type Catalog } from "./published";
-import { foldedWords } from "./words";
+import { newestFirst } from "@/domain/search/catalogIndex";
+import { searchCatalog } from "@/domain/search/searchCatalog";
+import { pageQuery, readCursor, timeAndId, toPage } from "../http/paging";
+import type { Catalog } from "./published";
 
 /** A form sends a filter that is not set as an empty value. */
 const filter = <Value extends z.ZodType>(value: Value): z.ZodOptional<z.ZodUnion<readonly [Value, z.ZodLiteral<"">]>> =>
@@ -19,47 +19,35 @@ export const catalogQuery = pageQuery.extend({
 });
 export type CatalogQuery = z.infer<typeof catalogQuery>;
 
-const FILTERS = ["area", "level", "format"] as const;
-const MAX_WORDS = 30;
 const positionSchema = z.tuple([z.int(), z.int(), idSchema]);
 
-/**
- * A word is found inside others, which serves compounds and scripts without spaces. One or two letters of an
- * alphabet would be found everywhere: they must begin a word or, in a sentence such as a goal, be one.
- */
-function toNeedle(word: string, match: CatalogQuery["match"]): string {
-  const isShort = /^[\p{Script=Latin}\p{Script=Greek}\p{Script=Cyrillic}]{1,2}$/u.test(word);
-  return isShort ? ` ${word}${match === "any" ? " " : ""}` : word;
+export async function searchPage(catalog: Catalog, query: CatalogQuery): Promise<Page<Program>> {
+  const cursor = readCursor(query.cursor, positionSchema);
+  const after = cursor && { score: cursor[0], publishedAt: cursor[1], program: { id: cursor[2] } };
+  return toPage(
+    await searchCatalog(catalog, query, { limit: query.limit + 1, after }),
+    query.limit,
+    ({ score, publishedAt, program }) => [score, publishedAt, program.id],
+    ({ program }) => program,
+  );
 }
 
-/** Best match first, then newest first. Long words weigh more than short ones, and the title more than the rest. */
-export function searchCatalog(catalog: Catalog, query: CatalogQuery): Page<Program> {
-  const { entries } = catalog;
-  const { match, limit } = query;
-  const words = foldedWords(query.q ?? "").slice(0, MAX_WORDS);
-  if (words.length === 0 && query.q?.trim()) return { items: [], next: null };
-  const cursor = readCursor(query.cursor, positionSchema);
-  const last = cursor && { score: cursor[0], publishedAt: cursor[1], program: { id: cursor[2] } };
+/** A device stores each page as one value. */
+const PAGE_CHARS = 500_000;
 
-  const required = FILTERS.flatMap((name) => (query[name] ? [catalog.tagged(`${name} ${query[name]}`)] : []));
-  const scores = new Uint32Array(entries.length);
-  for (const word of words) {
-    const needle = toNeedle(word, match);
-    const holding = catalog.holding(needle);
-    addPoints(scores, holding, word.length);
-    addPoints(scores, catalog.titled(needle), word.length);
-    if (match === "all") required.push(holding);
-  }
-
-  function accepts(place: number): boolean {
-    if (words.length > 0 && scores[place] === 0) return false;
-    for (const marks of required) if (!marks[place]) return false;
-    return !last || (last.score - scores[place]! || newestFirst(entries[place]!, last)) > 0;
-  }
+/** The whole catalog, newest first, for a device to search offline. */
+export function publishedPage({ entries }: Catalog, cursor: string | undefined): Page<PublishedProgram> {
+  const key = readCursor(cursor, timeAndId);
+  const after = key && { publishedAt: key[0], program: { id: key[1] } };
+  const rest = after ? entries.filter((entry) => newestFirst(entry, after) > 0) : entries;
+  let chars = 0;
+  const tooMany = rest.findIndex(
+    ({ program, formats }) => (chars += JSON.stringify({ ...program, formats }).length) > PAGE_CHARS,
+  );
   return toPage(
-    bestPlaces(scores, limit + 1, accepts),
-    limit,
-    (place) => [scores[place], entries[place]!.publishedAt, entries[place]!.program.id],
-    (place) => entries[place]!.program,
+    rest,
+    tooMany < 0 ? rest.length : Math.max(tooMany, 1),
+    ({ publishedAt, program }) => [publishedAt, program.id],
+    ({ program, formats }) => ({ ...program, formats }),
   );
 }

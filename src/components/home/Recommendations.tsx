@@ -2,15 +2,14 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ProgramCard } from "@/components/catalog/ProgramCard";
 import { QueryView, Section, Text } from "@/components/ui";
-import type { Program } from "@/domain/schemas/catalog";
 import { useAreas } from "@/hooks/catalog/useAreas";
-import { useServerList } from "@/hooks/useServerList";
+import { useRecommendations } from "@/hooks/home/useRecommendations";
 
 export type RecommendationsProps = { enrolledIds: string[] };
 
 export function Recommendations({ enrolledIds }: RecommendationsProps): ReactElement {
   const { t } = useTranslation();
-  const query = useServerList<Program>("/recommendations", { saved: true });
+  const query = useRecommendations();
   const { data: areas } = useAreas();
   return (
     <Section title={t("home.recommended")}>

@@ -25,6 +25,10 @@ export const programSchema = z.object({
 });
 export type Program = z.infer<typeof programSchema>;
 
+/** `formats` are the types of its lessons. */
+export const publishedProgramSchema = programSchema.extend({ formats: z.array(lessonTypeSchema) });
+export type PublishedProgram = z.infer<typeof publishedProgramSchema>;
+
 export const moduleSchema = z.object({
   id: idSchema,
   programId: idSchema,

@@ -1,16 +1,10 @@
 import type { UseInfiniteQueryResult } from "@tanstack/react-query";
-import { useEffect } from "react";
-import type { Area } from "@/domain/schemas/catalog";
-import { useServerList } from "../useServerList";
+import { areaSchema, type Area } from "@/domain/schemas/catalog";
+import { useApiList } from "../api/useApiList";
 
-/** Every area, however many pages they take. */
+/** Every area. They come as one page. */
 export function useAreas(): UseInfiniteQueryResult<Area[]> {
-  const areas = useServerList<Area>("/areas", { saved: true });
-  const { hasNextPage, isFetching, isError, fetchNextPage } = areas;
-  useEffect(() => {
-    if (hasNextPage && !isFetching && !isError) void fetchNextPage();
-  }, [hasNextPage, isFetching, isError, fetchNextPage]);
-  return areas;
+  return useApiList("GET /areas", {}, { saved: areaSchema });
 }
 
 export function nameAreas(areas: Area[] | undefined, ids: string[]): string[] {

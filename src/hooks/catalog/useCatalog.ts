@@ -1,31 +1,39 @@
-import type { UseInfiniteQueryResult } from "@tanstack/react-query";
-import type { Program } from "@/domain/schemas/catalog";
+import { programSchema, type LessonType, type Program } from "@/domain/schemas/catalog";
+import type { Match } from "@/domain/search/needles";
 import { NoAnswerError } from "@/offline/connection";
+import { useApiList } from "../api/useApiList";
 import { useSettled } from "../forms/useSettled";
-import { useServerList } from "../useServerList";
+import { useReachable } from "../useReachable";
+import { useSavedCatalog } from "./useSavedCatalog";
 
-export type CatalogFilters = { q?: string; match?: string; area?: string; level?: string; format?: string };
-
-export type Catalog = {
-  programs: UseInfiniteQueryResult<Program[]>;
-  narrowed: boolean;
-  /** The search could not reach the server, so `programs` is the whole saved catalog. */
-  unfiltered: boolean;
+export type CatalogFilters = {
+  q?: string;
+  match?: Match;
+  area?: string;
+  level?: Program["level"];
+  format?: LessonType;
 };
 
+export type Catalog = {
+  programs: { data: Program[] | undefined; error: unknown; refetch(): unknown; hasNextPage?: boolean };
+  narrowed: boolean;
+  /** `programs` come from a saved copy that lacks some of the catalog. */
+  partial: boolean;
+};
+
+/** The server's answer, and while there is none, the same search in the copy on the device. */
 export function useCatalog({ q = "", match, area, level, format }: CatalogFilters): Catalog {
   const words = useSettled(q.trim());
-  const search = Object.entries({ q: words, match: words && match, area, level, format })
-    .flatMap(([name, value]) => (value ? [`${name}=${encodeURIComponent(value)}`] : []))
-    .join("&");
-  const narrowed = search !== "";
+  const search = { ...(words && { q: words, match }), area, level, format };
+  const narrowed = Object.values(search).some(Boolean);
+  const found = useApiList(
+    "GET /programs",
+    { query: search },
+    { saved: narrowed ? undefined : programSchema, keepPrevious: true },
+  );
+  const saved = useSavedCatalog(search, !useReachable() || found.error instanceof NoAnswerError);
+  if (saved === null) return { programs: found, narrowed, partial: false };
 
-  const found = useServerList<Program>(narrowed ? `/programs?${search}` : "/programs", {
-    saved: !narrowed,
-    keepPrevious: true,
-  });
-  const unreached = narrowed && found.data === undefined && found.error instanceof NoAnswerError;
-  const all = useServerList<Program>("/programs", { saved: true, enabled: unreached });
-  const unfiltered = unreached && all.data !== undefined;
-  return { programs: unfiltered ? all : found, narrowed, unfiltered };
+  const data = saved?.programs ?? found.data;
+  return { programs: { data, error: null, refetch: found.refetch }, narrowed, partial: saved?.whole === false };
 }

@@ -1,5 +1,5 @@
-import type { Agenda } from "@/domain/schemas/catalog";
-import { useServerData } from "../useServerData";
+import { agendaSchema } from "@/domain/schemas/catalog";
+import { useApiQuery } from "../api/useApiQuery";
 
 export type AgendaEntry = {
   id: string;
@@ -12,7 +12,7 @@ export type AgendaEntry = {
 
 /** Deadlines and events in one list, soonest first. */
 export function useAgenda(): { entries: AgendaEntry[] | undefined; error: unknown } {
-  const { data, error, errorUpdatedAt } = useServerData<Agenda>("/agenda", { saved: true });
+  const { data, error, errorUpdatedAt } = useApiQuery("GET /agenda", {}, { saved: agendaSchema });
   if (!data) return { entries: undefined, error };
 
   const entries: AgendaEntry[] = [

@@ -15,5 +15,5 @@ export const catalog = {
   noMatchHint: "Try fewer words, or reset the filters.",
   empty: "No programs yet",
   emptyHint: "They appear here as soon as the school publishes them.",
-  unfiltered: "Search and filters need a connection. This is the saved catalog.",
+  partlySaved: "Only the newest programs are saved on this device. Reconnect to see them all.",
 } as const;
