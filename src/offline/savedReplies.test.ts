@@ -42,3 +42,20 @@ test("a write that fails even with room made is not reported as saved", async ()
   store.fault = ({ op }) => (op === "set" ? "fail" : undefined);
   await expect(aheadOfSavedReplies(store).set("work", "done")).rejects.toThrow("failed to set");
 });
+
+test("a damaged index does not end all saving, and the cap still holds", async () => {
+  const store = createMemoryDisk().open();
+  const replies = createSavedReplies(store, "owner");
+  for (const path of ["/a", "/b", "/c", "/d"]) await replies.write(path, HALF_MILLION);
+  await store.set("saved-index", '{"format":1,"value":[["saved/ow');
+
+  await replies.write("/e", HALF_MILLION);
+  expect(await replies.read("/e", z.string())).toBe(HALF_MILLION);
+  expect(await store.keys("saved/")).toHaveLength(4);
+});
+
+test("a copy of the wrong shape is not shown", async () => {
+  const replies = createSavedReplies(createMemoryDisk().open(), "owner");
+  await replies.write("/agenda", { evemts: [] });
+  expect(await replies.read("/agenda", z.object({ events: z.array(z.string()) }))).toBeUndefined();
+});

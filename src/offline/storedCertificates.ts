@@ -1,30 +1,54 @@
+import { z } from "zod";
 import { isWholePdf } from "@/domain/pdf";
-import type { Certificate } from "@/domain/schemas/certificates";
+import { certificateSchema, type Certificate } from "@/domain/schemas/certificates";
 import { NoAnswerError, type Api } from "./connection";
 import type { FileStore } from "./fileStore";
-import type { KeyValueStore } from "./ports";
+import type { Hasher, KeyValueStore } from "./ports";
+import { reportAs } from "./reportError";
 import { decodeStored, encodeStored } from "./storedValue";
 import { receiveWholeFile } from "./wholeFile";
 
 const PREFIX = "certificates/";
 
-export type CertificateStorage = { store: KeyValueStore; files: FileStore };
-/** It holds the whole certificate, so that a stored copy stays listed when the saved list has been dropped. */
-type StoredCopy = { certificate: Certificate; sizeBytes: number };
+export type CertificateStorage = { store: KeyValueStore; files: FileStore; hash: Hasher };
+
+/** It holds the whole certificate, so that a copy stays listed without the saved list. Release 0.1.0 kept no hash. */
+const recordSchema = z.object({ certificate: certificateSchema, sizeBytes: z.number(), sha256: z.string().optional() });
+type CopyRecord = z.infer<typeof recordSchema>;
+
+/** `whole` is false where the PDF has been lost, cut or altered since it was stored. */
+export type Copy = { certificate: Certificate; whole: boolean };
 
 export const storedPathOf = (certificate: Certificate): string => `${PREFIX}${certificate.id}.pdf`;
 
-/** The certificates whose PDF is whole on this device. */
-export async function listStoredCertificates({ store, files }: CertificateStorage): Promise<Certificate[]> {
-  const stored: Certificate[] = [];
-  for (const text of await store.getMany(await store.keys(PREFIX))) {
-    const copy = text ? decodeStored<StoredCopy>(text) : undefined;
-    if (copy && (await files.size(storedPathOf(copy.certificate))) === copy.sizeBytes) stored.push(copy.certificate);
-  }
-  return stored;
+async function isWhole({ files, hash }: CertificateStorage, record: CopyRecord): Promise<boolean> {
+  const path = storedPathOf(record.certificate);
+  if ((await files.size(path)) !== record.sizeBytes) return false;
+  const file = await files.open(path);
+  const bytes = await file.read(0, record.sizeBytes).finally(() => file.close());
+  return record.sha256 ? (await hash(bytes)) === record.sha256 : isWholePdf(bytes);
 }
 
-export async function fetchCertificate(api: Api, certificate: Certificate): Promise<Uint8Array> {
+/** What cannot be read counts as not stored, and the next download replaces it. */
+export function readCopy(storage: CertificateStorage, certificateId: string): Promise<Copy | undefined> {
+  const key = PREFIX + certificateId;
+  return storage.store
+    .exclusive(key, async () => {
+      const text = await storage.store.get(key);
+      const record = text === null ? undefined : decodeStored(text, recordSchema);
+      if (record?.certificate.id !== certificateId) return undefined;
+      return { certificate: record.certificate, whole: await isWhole(storage, record) };
+    })
+    .catch(reportAs("reading a stored certificate"));
+}
+
+export async function readCopies(storage: CertificateStorage): Promise<Copy[]> {
+  const keys = await storage.store.keys(PREFIX);
+  const copies = await Promise.all(keys.map((key) => readCopy(storage, key.slice(PREFIX.length))));
+  return copies.filter((copy) => copy !== undefined);
+}
+
+export async function fetchCertificate(api: Api, certificate: Certificate): Promise<Uint8Array<ArrayBuffer>> {
   const pieces: number[][] = [];
   await receiveWholeFile(api, { path: certificate.pdfPath }, (piece) => pieces.push(Array.from(piece)));
   const bytes = Uint8Array.from(pieces.flat());
@@ -34,13 +58,57 @@ export async function fetchCertificate(api: Api, certificate: Certificate): Prom
 
 /** The record comes last, so a write that is cut short leaves nothing that counts as stored. */
 export function storeCertificate(
-  { store, files }: CertificateStorage,
+  { store, files, hash }: CertificateStorage,
   certificate: Certificate,
-  bytes: Uint8Array,
+  bytes: Uint8Array<ArrayBuffer>,
 ): Promise<void> {
   const key = PREFIX + certificate.id;
   return store.exclusive(key, async () => {
     await files.write(storedPathOf(certificate), bytes);
-    await store.set(key, encodeStored({ certificate, sizeBytes: bytes.length } satisfies StoredCopy));
+    const record: CopyRecord = { certificate, sizeBytes: bytes.length, sha256: await hash(bytes) };
+    await store.set(key, encodeStored(record));
   });
+}
+
+/** A program has one certificate. A server that was restored from a backup issues it again, under another serial. */
+function currentOf({ certificate }: Copy, issued: Certificate[]): Certificate | undefined {
+  return issued.find(({ programId }) => programId === certificate.programId);
+}
+
+/** Fetches again each stored certificate that is damaged or was issued anew. Resolves to whether there was any. */
+export async function mendCopies(storage: CertificateStorage, api: Api, issued: Certificate[]): Promise<boolean> {
+  let mended = false;
+  for (const copy of await readCopies(storage)) {
+    const current = currentOf(copy, issued);
+    if (!current || (copy.whole && current.id === copy.certificate.id)) continue;
+    await storeCertificate(storage, current, await fetchCertificate(api, current));
+    if (current.id !== copy.certificate.id) {
+      await storage.files.remove(storedPathOf(copy.certificate));
+      await storage.store.remove(PREFIX + copy.certificate.id);
+    }
+    mended = true;
+  }
+  return mended;
+}
+
+export type ListedCertificate = {
+  certificate: Certificate;
+  copy: "whole" | "damaged" | undefined;
+  /** Only this device has it, as after a restore of the server. */
+  unknownToSchool: boolean;
+};
+
+/** The server's list joined with the device's copies, newest first. `allIssued` says that the list is complete. */
+export function listCertificates(copies: Copy[], issued: Certificate[], allIssued: boolean): ListedCertificate[] {
+  const states = new Map(
+    copies.map(({ certificate, whole }) => [certificate.id, whole ? "whole" : "damaged"] as const),
+  );
+  const onlyHere = copies.filter((copy) => !currentOf(copy, issued)).map(({ certificate }) => certificate);
+  return [...issued, ...onlyHere]
+    .sort((a, b) => Date.parse(b.issuedAt) - Date.parse(a.issuedAt) || Number(a.id < b.id) - Number(a.id > b.id))
+    .map((certificate) => ({
+      certificate,
+      copy: states.get(certificate.id),
+      unknownToSchool: allIssued && onlyHere.includes(certificate),
+    }));
 }

@@ -1,10 +1,19 @@
+import { hash } from "node:crypto";
 import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { afterAll, beforeAll, beforeEach, expect, test } from "vitest";
 import { createApi } from "@/data/api";
 import { createConnection, NoAnswerError } from "@/offline/connection";
-import { fetchCertificate, listStoredCertificates, storeCertificate, storedPathOf } from "@/offline/storedCertificates";
+import {
+  fetchCertificate,
+  listCertificates,
+  mendCopies,
+  readCopies,
+  storeCertificate,
+  storedPathOf,
+} from "@/offline/storedCertificates";
+import { encodeStored } from "@/offline/storedValue";
 import { systemClock } from "@/offline/systemClock";
 import { receiveWholeFile } from "@/offline/wholeFile";
 import { createProgram, enroll, pdfBytes, startSchool } from "../../server/testing";
@@ -37,11 +46,17 @@ afterAll(async () => {
 
 beforeEach(async () => {
   const folder = await mkdtemp(join(tmpdir(), "pal-certificates-"));
-  device = { store: createMemoryDisk().open(), files: createNodeFiles(folder) };
+  device = {
+    store: createMemoryDisk().open(),
+    files: createNodeFiles(folder),
+    hash: async (bytes) => hash("sha256", bytes),
+  };
   return () => rm(folder, { recursive: true });
 });
 
 const download = async () => storeCertificate(device, certificate, await fetchCertificate(api, certificate));
+const listStoredCertificates = async (storage) =>
+  (await readCopies(storage)).filter(({ whole }) => whole).map((copy) => copy.certificate);
 const ours = { "X-Api-Version": "1" };
 
 test.each([
@@ -84,4 +99,37 @@ test("an attachment that ends early is not handed on as whole", async () => {
   const pieces = [];
   await receiveWholeFile(api, attachment, (piece) => pieces.push(piece));
   expect(Buffer.concat(pieces)).toEqual(pdfBytes());
+});
+
+test("a PDF that rots without changing its size is noticed, and fetched again", async () => {
+  await download();
+  const rotten = Uint8Array.from(pdf);
+  rotten[2_000] ^= 1;
+  await device.files.write(storedPathOf(certificate), rotten);
+  expect(listCertificates(await readCopies(device), [certificate], true)).toMatchObject([{ copy: "damaged" }]);
+
+  expect(await mendCopies(device, api, [certificate])).toBe(true);
+  expect(await readCopies(device)).toEqual([{ certificate, whole: true }]);
+  expect(await mendCopies(device, api, [certificate])).toBe(false);
+});
+
+test("one damaged record does not hide the other stored certificates, and one from 0.1.0 still counts", async () => {
+  await download();
+  await device.store.set(`certificates/${certificate.id}`, encodeStored({ certificate, sizeBytes: pdf.length }));
+  await device.store.set("certificates/cut", '{"format":1,"value":{"certif');
+  await device.store.set("certificates/odd", encodeStored({ certificate: { id: "odd" }, sizeBytes: 1 }));
+  expect(await readCopies(device)).toEqual([{ certificate, whole: true }]);
+});
+
+test("a certificate that a restore took says so, and gives way to the one issued again without showing twice", async () => {
+  const lost = { ...certificate, id: "lost", serial: "LOST-1" };
+  await storeCertificate(device, lost, Uint8Array.from(pdf));
+  const shown = async (issued, complete = true) => listCertificates(await readCopies(device), issued, complete);
+  expect(await shown([])).toEqual([{ certificate: lost, copy: "whole", unknownToSchool: true }]);
+  expect(await shown([], false)).toMatchObject([{ unknownToSchool: false }]);
+  expect(await shown([certificate])).toEqual([{ certificate, copy: undefined, unknownToSchool: false }]);
+
+  await mendCopies(device, api, [certificate]);
+  expect(await shown([certificate])).toEqual([{ certificate, copy: "whole", unknownToSchool: false }]);
+  expect(await device.files.list("certificates")).toHaveLength(1);
 });

@@ -1,13 +1,15 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AlertPill, Badge, Button, Card, Column, Row, Text, Thumbnail } from "@/components/ui";
-import { useOpenCertificate, type ListedCertificate } from "@/hooks/certificates/useCertificates";
+import { useOpenCertificate } from "@/hooks/certificates/useCertificates";
 import { useErrorText } from "@/hooks/useErrorText";
 import { formatDate } from "@/i18n/format";
+import type { ListedCertificate } from "@/offline/storedCertificates";
 
 export type CertificateCardProps = ListedCertificate;
 
-export function CertificateCard({ certificate, stored }: CertificateCardProps): ReactElement {
+export function CertificateCard({ certificate, copy, unknownToSchool }: CertificateCardProps): ReactElement {
+  const stored = copy === "whole";
   const { t } = useTranslation();
   const errorText = useErrorText();
   const open = useOpenCertificate();
@@ -36,10 +38,12 @@ export function CertificateCard({ certificate, stored }: CertificateCardProps): 
           label={label}
           aria-label={t("common.labelled", { label, value: certificate.programTitle })}
           busy={open.isPending}
-          onPress={() => open.mutate({ certificate, stored })}
+          onPress={() => open.mutate(certificate)}
         />
         {stored && <Badge tone="success" icon="check" label={t("account.certificates.stored")} />}
       </Row>
+      {unknownToSchool && <AlertPill tone="warning" message={t("progress.certificateUnknown")} />}
+      {copy === "damaged" && <AlertPill tone="warning" message={t("progress.certificateDamaged")} />}
       {open.isError && <AlertPill tone="danger" message={errorText(open.error)} />}
       {open.data === "notKept" && <AlertPill tone="warning" message={t("account.certificates.notKept")} />}
     </Card>

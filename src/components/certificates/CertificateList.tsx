@@ -1,8 +1,11 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Card, ListRow, QueryView, Section, Skeleton } from "@/components/ui";
 import { useCertificates } from "@/hooks/certificates/useCertificates";
 import { CertificateCard } from "./CertificateCard";
+
+const AT_FIRST = 5;
+const PER_PRESS = 50;
 
 export type CertificateListProps = {
   /** For a learner without enrollments, who may still hold a certificate that was issued by hand. */
@@ -12,10 +15,17 @@ export type CertificateListProps = {
 export function CertificateList({ hideWhenEmpty }: CertificateListProps): ReactElement | null {
   const { t } = useTranslation();
   const { listed, query } = useCertificates();
+  const [limit, setLimit] = useState(AT_FIRST);
+
+  function showMore(): void {
+    setLimit(limit + PER_PRESS);
+    if (query.hasNextPage) void query.fetchNextPage();
+  }
+
   if (hideWhenEmpty && listed.length === 0) return null;
   return (
     <Section title={t("account.certificates.title")} count={(!query.hasNextPage && listed.length) || undefined}>
-      {listed.map((item) => (
+      {listed.slice(0, limit).map((item) => (
         <CertificateCard key={item.certificate.id} {...item} />
       ))}
       {listed.length === 0 && (
@@ -31,12 +41,12 @@ export function CertificateList({ hideWhenEmpty }: CertificateListProps): ReactE
           )}
         </QueryView>
       )}
-      {query.hasNextPage && (
+      {(query.hasNextPage || listed.length > limit) && (
         <Button
           variant="quiet"
           label={t("account.certificates.more")}
           busy={query.isFetchingNextPage}
-          onPress={() => void query.fetchNextPage()}
+          onPress={showMore}
         />
       )}
     </Section>

@@ -1,16 +1,16 @@
 import { useMutation, useQuery, type UseInfiniteQueryResult, type UseMutationResult } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
 import { useEffect } from "react";
-import { downloadCertificate, openStoredCertificate } from "@/data/certificates";
-import type { Certificate } from "@/domain/schemas/certificates";
-import { listStoredCertificates } from "@/offline/storedCertificates";
+import { certificateStorage, openCertificate } from "@/data/certificates";
+import { addressOf } from "@/domain/endpoints";
+import { certificateSchema, type Certificate } from "@/domain/schemas/certificates";
+import { reportAs } from "@/offline/reportError";
+import { listCertificates, mendCopies, readCopies, type ListedCertificate } from "@/offline/storedCertificates";
 import type { SyncState } from "@/offline/sync";
-import { useServerList } from "../useServerList";
+import { useApiList } from "../api/useApiList";
 import { useSession } from "../useSession";
 
-const PATH = "/certificates";
-const STORED = ["storedCertificates"];
-
-export type ListedCertificate = { certificate: Certificate; stored: boolean };
+const COPIES = { queryKey: ["stored certificates"] };
 
 function countCompleted({ courses }: SyncState): number {
   return [...courses.values()].filter(({ enrollment }) => enrollment.status === "completed").length;
@@ -26,35 +26,41 @@ function useRefetchOnCompletion(): void {
       known = countCompleted(sync.state.get());
       if (known === before) return;
       // A read already on its way may have left before the certificate existed.
-      const list = { queryKey: [PATH] };
+      const list = { queryKey: [addressOf("GET /certificates")] };
       void queries.cancelQueries(list).then(() => queries.invalidateQueries(list));
     });
   }, [sync, queries]);
 }
 
-/** The server's list joined with the copies on this device, newest first. */
-export function useCertificates(): { listed: ListedCertificate[]; query: UseInfiniteQueryResult<Certificate[]> } {
+/** Each answer of the server is a chance to replace copies that are damaged or out of date. */
+function useMending({ data: issued, isSuccess, isFetching }: UseInfiniteQueryResult<Certificate[]>): void {
   const session = useSession();
-  const query = useServerList<Certificate>(PATH, { saved: true });
-  const { data: copies = [] } = useQuery({ queryKey: STORED, queryFn: () => listStoredCertificates(session) });
-  useRefetchOnCompletion();
-
-  const storedIds = new Set(copies.map(({ id }) => id));
-  const listed = [...copies, ...(query.data ?? []).filter(({ id }) => !storedIds.has(id))]
-    .sort((a, b) => b.issuedAt.localeCompare(a.issuedAt) || b.id.localeCompare(a.id))
-    .map((certificate) => ({ certificate, stored: storedIds.has(certificate.id) }));
-  return { listed, query };
+  useEffect(() => {
+    if (!isSuccess || isFetching) return;
+    mendCopies(certificateStorage(session), session.api, issued)
+      .then((mended) => (mended ? session.queries.invalidateQueries(COPIES) : undefined))
+      .catch(reportAs("mending stored certificates"));
+  }, [session, issued, isSuccess, isFetching]);
 }
 
-export function useOpenCertificate(): UseMutationResult<"kept" | "notKept", Error, ListedCertificate> {
+export function useCertificates(): { listed: ListedCertificate[]; query: UseInfiniteQueryResult<Certificate[]> } {
+  const session = useSession();
+  const query = useApiList("GET /certificates", {}, { saved: certificateSchema });
+  const { data: copies = [] } = useQuery({
+    ...COPIES,
+    queryFn: () => readCopies(certificateStorage(session)),
+    subscribed: useIsFocused(),
+  });
+  useRefetchOnCompletion();
+  useMending(query);
+  return { listed: listCertificates(copies, query.data ?? [], !!query.data && !query.hasNextPage), query };
+}
+
+export function useOpenCertificate(): UseMutationResult<"kept" | "notKept", Error, Certificate> {
   const session = useSession();
   return useMutation({
-    async mutationFn({ certificate, stored }) {
-      if (!stored) return downloadCertificate(session, certificate);
-      await openStoredCertificate(session, certificate);
-      return "kept";
-    },
-    // Also after a failure: the system may have removed the copy.
-    onSettled: () => session.queries.invalidateQueries({ queryKey: STORED }),
+    mutationFn: (certificate) => openCertificate(session, certificate),
+    // Also after a failure: the copy may have turned out to be damaged.
+    onSettled: () => session.queries.invalidateQueries(COPIES),
   });
 }
