@@ -1,6 +1,5 @@
 import Fastify, { type FastifyRequest } from "fastify";
 import { validatorCompiler, type ZodTypeProvider } from "fastify-type-provider-zod";
-import { MB } from "@/domain/limits";
 import { API_VERSION, API_VERSION_HEADER } from "@/domain/wire";
 import { accountRoutes } from "./accounts/routes";
 import { authenticate, bearerToken } from "./accounts/sessions";
@@ -10,12 +9,16 @@ import { programAuthoringRoutes } from "./authoring/programRoutes";
 import { catalogRoutes } from "./catalog/routes";
 import { certificateRoutes } from "./certificates/routes";
 import { deletionRoutes } from "./deletion/routes";
+import { deliveryRoutes } from "./delivery/routes";
 import { forumRoutes } from "./forums/routes";
 import { forbidden, refuse, sendClientError, sendError } from "./http/errors";
+import { healthRoutes } from "./http/health";
+import { BODY_BYTES, parseJsonWithinLimits } from "./http/json";
 import { describeApi } from "./http/openApi";
-import { noContent, type App, type Routes } from "./http/routes";
+import type { App, Routes } from "./http/routes";
 import { SocketOnlyUpgrade } from "./http/upgrades";
 import { webAppRoutes } from "./http/webApp";
+import { createWriteLimit } from "./http/writeLimit";
 import { mediaRoutes } from "./media/routes";
 import { notificationRoutes } from "./notifications/routes";
 import { passkeyRoutes } from "./passkeys/routes";
@@ -23,11 +26,13 @@ import { progressRoutes } from "./progress/routes";
 import type { School } from "./school";
 
 const areas: Routes[] = [
+  healthRoutes,
   accountRoutes,
   passkeyRoutes,
   deletionRoutes,
   catalogRoutes,
   mediaRoutes,
+  deliveryRoutes,
   programAuthoringRoutes,
   calendarAuthoringRoutes,
   progressRoutes,
@@ -43,8 +48,7 @@ const COMMON_HEADERS = {
   "cache-control": "no-store",
   "x-content-type-options": "nosniff",
 };
-/** Enough for the longest lesson, in any script. */
-const BODY_BYTES = 4 * MB;
+const HTTPS_ONLY = { "strict-transport-security": "max-age=31536000" };
 const SILENT_CONNECTION_MS = 120_000;
 
 /** A query string may hold a signed link or what someone searched for, so the log has the path alone. */
@@ -54,17 +58,9 @@ const describeRequest = ({ method, url, ip }: FastifyRequest): Record<string, un
   ip,
 });
 
-/** Many clients name JSON as the type of every request, also of one without a body. */
-function acceptEmptyJson(app: App): void {
-  const parseJson = app.getDefaultJsonParser("error", "error");
-  app.addContentTypeParser<string>("application/json", { parseAs: "string" }, (request, body, done) => {
-    if (body === "") done(null, undefined);
-    else void parseJson(request, body, done);
-  });
-}
-
 export async function buildApp(school: School): Promise<App> {
-  const { LOG_LEVEL, TRUST_PROXY } = school.settings;
+  const { LOG_LEVEL, PUBLIC_URL, TRUST_PROXY } = school.settings;
+  const headers = { ...COMMON_HEADERS, ...(PUBLIC_URL?.startsWith("https:") && HTTPS_ONLY) };
   const app = Fastify({
     logger: { level: LOG_LEVEL, serializers: { req: describeRequest } },
     trustProxy: TRUST_PROXY.length > 0 && TRUST_PROXY,
@@ -81,22 +77,19 @@ export async function buildApp(school: School): Promise<App> {
   app.setSerializerCompiler(() => (data) => JSON.stringify(data));
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(refuse(404, "not_found"), request, reply));
-  acceptEmptyJson(app);
+  parseJsonWithinLimits(app);
+  const limitWrites = createWriteLimit(school.now);
   app.decorateRequest("caller");
   app.addHook("onRequest", async (request, reply) => {
-    reply.headers(COMMON_HEADERS);
+    reply.headers(headers);
     const { url, access } = request.routeOptions.config;
     if (access === "public" || request.is404) return;
     request.caller = await authenticate(school, bearerToken(request.headers.authorization));
     if (url.startsWith("/admin/") && request.caller.role !== "admin") throw forbidden();
+    limitWrites(request);
   });
 
   await describeApi(app);
-  app.get(
-    "/health",
-    { config: { access: "public" }, schema: { summary: "Show that the server answers", response: noContent } },
-    (_request, reply) => reply.code(204).send(),
-  );
   for (const routes of areas) await app.register(async (scope: App) => routes(scope, school));
   return app;
 }

@@ -4,6 +4,7 @@ import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { refusalOf, type Refusal, type RefusalKey, type RefusalParams } from "@/domain/refusals";
 import type { ErrorReply } from "@/domain/schemas/fields";
 import { API_VERSION, API_VERSION_HEADER } from "@/domain/wire";
+import { isDatabaseBusy, isDiskFull } from "../db/failures";
 
 /** A refusal on its way to the caller. `refuse` makes one. */
 export class ApiError extends Error {
@@ -58,7 +59,7 @@ export function errorBody({ refusal }: ApiError): ErrorReply {
   return { error: refusal };
 }
 
-function toApiError(error: FastifyError | ApiError): ApiError {
+function toApiError(error: FastifyError | ApiError, request: FastifyRequest): ApiError {
   if (error instanceof ApiError) return error;
   if (error.validation) {
     const problems = error.validation.slice(0, 5).map(({ instancePath, message }) => {
@@ -67,8 +68,10 @@ function toApiError(error: FastifyError | ApiError): ApiError {
     });
     return invalid(problems.join(" "));
   }
-  if (error.code === "ENOSPC" || error.code === "SQLITE_FULL") {
-    return refuse(507, "server_disk_full");
+  if (isDiskFull(error)) return refuse(507, "server_disk_full");
+  if (isDatabaseBusy(error)) return refuse(503, "server_busy").retryAfter(5);
+  if (error.code === "FST_ERR_CTP_BODY_TOO_LARGE") {
+    return refuse(413, "too_large.bytes", { kilobytes: Math.floor(request.routeOptions.bodyLimit / 1000) });
   }
   const status = error.statusCode ?? 500;
   if (status >= 500) return refuse(500, "server_error");
@@ -76,8 +79,10 @@ function toApiError(error: FastifyError | ApiError): ApiError {
 }
 
 export function sendError(error: FastifyError | ApiError, request: FastifyRequest, reply: FastifyReply): void {
-  const refusal = toApiError(error);
-  if (refusal.status >= 500) request.log.error({ req: request, err: error }, "request failed");
+  const refusal = toApiError(error, request);
+  // A busy server that logged each caller whom it asks to wait would only get busier.
+  const askedToWait = refusal === error && "retry-after" in refusal.headers;
+  if (refusal.status >= 500 && !askedToWait) request.log.error({ req: request, err: error }, "request failed");
   void reply
     .code(refusal.status)
     .headers({ ...refusal.headers, [API_VERSION_HEADER]: API_VERSION, "cache-control": "no-store" })

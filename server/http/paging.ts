@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { idSchema, type Page } from "@/domain/schemas/fields";
-import { invalid } from "./errors";
+import { refuse } from "./errors";
 
 export const pageQuery = z.object({
   cursor: z.string().max(2_000).optional(),
@@ -17,7 +17,7 @@ export function readCursor<Key>(cursor: string | undefined, keySchema: z.ZodType
   try {
     return keySchema.parse(JSON.parse(Buffer.from(cursor, "base64url").toString()));
   } catch {
-    throw invalid("cursor: Pass the `next` value of the page before.");
+    throw refuse(400, "invalid_input.cursor");
   }
 }
 

@@ -1,8 +1,12 @@
 import { sql } from "kysely";
 import type { School } from "../school";
-import { ApiError } from "./errors";
+import { refuse, type ApiError } from "./errors";
 
 export type RateLimit = { hits: number; windowMs: number };
+
+export function tooManyRequests(waitMs: number): ApiError {
+  return refuse(429, "too_many_requests", { minutes: Math.ceil(waitMs / 60_000) }).retryAfter(Math.ceil(waitMs / 1000));
+}
 
 /** Counts a hit, and refuses one too many. The count is in the database, so it holds across instances and restarts. */
 export async function spendHit(school: School, key: string, { hits, windowMs }: RateLimit): Promise<void> {
@@ -20,10 +24,5 @@ export async function spendHit(school: School, key: string, { hits, windowMs }: 
     )
     .returning(["hits", "expiresAt"])
     .executeTakeFirstOrThrow();
-  if (counted.hits <= hits) return;
-
-  const seconds = Math.ceil((counted.expiresAt - now) / 1000);
-  throw new ApiError(429, "too_many_requests", `Too many requests. Try again in ${Math.ceil(seconds / 60)} min.`, {
-    "retry-after": String(seconds),
-  });
+  if (counted.hits > hits) throw tooManyRequests(counted.expiresAt - now);
 }

@@ -10,6 +10,7 @@ import { z } from "zod";
 import { idSchema } from "@/domain/schemas/fields";
 import type { School } from "../school";
 import type { Caller } from "./caller";
+import type { RateLimit } from "./rateLimit";
 
 export type App = FastifyInstance<
   RawServerDefault,
@@ -28,6 +29,9 @@ export type Routes = (app: App, school: School) => void | Promise<void>;
 declare module "fastify" {
   interface FastifyContextConfig {
     access?: "public";
+    /** For each account, in place of the usual limit on a route that writes. */
+    rateLimit?: RateLimit;
+    maxJsonValues?: number;
   }
   interface FastifyRequest {
     /** Set on every route that is not public. */

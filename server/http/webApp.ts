@@ -2,7 +2,7 @@ import { existsSync } from "node:fs";
 import { fileURLToPath } from "node:url";
 import fastifyStatic from "@fastify/static";
 import type { FastifyReply } from "fastify";
-import { ApiError, refuse } from "./errors";
+import { refuse } from "./errors";
 import type { Routes } from "./routes";
 
 /** `dist/web` lies two folders up both from this file and from the bundle in `dist/server`. */
@@ -46,7 +46,7 @@ export const webAppRoutes: Routes = async (app, { webDir }) => {
   const route = { config: { access: "public" }, schema: { hide: true } } as const;
   if (!existsSync(webDir)) {
     app.get("/", route, async () => {
-      throw new ApiError(404, "not_built", "The web app is not built. Run `npm run build`, then start again.");
+      throw refuse(404, "not_built");
     });
     return;
   }

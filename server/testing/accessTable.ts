@@ -83,6 +83,7 @@ const program = { ...title, description: "", areaIds: [], level: "beginner", hou
 /** Every route, with the status that each of four callers gets. A new route needs a row here. */
 export const accessTable: Access[] = [
   row("GET /health", anyone(204)),
+  row("GET /ready", anyone(204)),
   // The web app's files. Beside them it has nothing to give.
   row("GET /*", anyone(404), { send: (_scene, caller) => caller.request("GET", "/school.sqlite") }),
   row("GET /openapi.json", signedIn()),
@@ -164,6 +165,7 @@ export const accessTable: Access[] = [
   row("DELETE /posts/:id", OWNER, { id: "post" }),
   row("GET /ws/forums", signedIn(101), { send: handshake }),
 
+  row("GET /notifications/unread", signedIn()),
   row("GET /notifications", signedIn()),
   row("PATCH /notifications/:id", [401, 200, 404, 404], { id: "notification", body: { read: true } }),
   row("POST /notifications/read", signedIn(204)),

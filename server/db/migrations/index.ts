@@ -1,5 +1,6 @@
 import { Migrator, type Migration } from "kysely";
 import type { Db } from "../tables";
+import { withoutTimeouts } from "../timeouts";
 import * as accounts from "./0001-accounts";
 import * as catalog from "./0002-catalog";
 import * as progress from "./0003-progress";
@@ -33,6 +34,7 @@ const migrations: Record<string, Migration> = {
 
 /** All pending migrations run in one transaction, under a lock, so instances may start together. */
 export async function migrate(db: Db): Promise<void> {
-  const { error } = await new Migrator({ db, provider: { getMigrations: async () => migrations } }).migrateToLatest();
+  const provider = { getMigrations: async () => migrations };
+  const { error } = await withoutTimeouts(db, (db) => new Migrator({ db, provider }).migrateToLatest());
   if (error) throw error;
 }

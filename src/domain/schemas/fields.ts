@@ -3,16 +3,19 @@ import { countChars } from "../text";
 
 /** PostgreSQL stores neither NUL nor half of a surrogate pair. */
 const UNSTORABLE = /[\0\p{Surrogate}]/u;
+/** No language piles more than 30 marks on a letter, and normalising a pile takes the square of its length. */
+const PILE_OF_MARKS = /(?<![\p{Mark}\uff9e\uff9f])[\p{Mark}\uff9e\uff9f]{31}/u;
+const TYPE_IT_AGAIN = {
+  message: "Holds a character that cannot be stored. Type it again instead of pasting it.",
+  params: { code: "unstorable" },
+};
 
 /** Text kept exactly as typed. A custom issue's `params.code` is the key of the app's message for it. */
 export function verbatimText(maxChars: number) {
   return z
     .string()
-    .refine((text) => !UNSTORABLE.test(text), {
-      message: "Holds a character that cannot be stored. Type it again instead of pasting it.",
-      params: { code: "unstorable" },
-    })
-    .refine((text) => text.length <= maxChars || countChars(text) <= maxChars, {
+    .refine((text) => !UNSTORABLE.test(text), TYPE_IT_AGAIN)
+    .refine((text) => text.length <= maxChars || (text.length <= 2 * maxChars && countChars(text) <= maxChars), {
       message: `Use at most ${maxChars} characters.`,
       params: { code: "tooLong", max: maxChars },
     });
@@ -22,6 +25,7 @@ export function verbatimText(maxChars: number) {
 export function paragraphs(maxChars: number) {
   return z
     .string()
+    .refine((text) => !PILE_OF_MARKS.test(text), { ...TYPE_IT_AGAIN, abort: true })
     .overwrite((text) => text.normalize("NFC").replace(/\r\n?/g, "\n").trim())
     .check(...(verbatimText(maxChars).def.checks ?? []));
 }
