@@ -5,12 +5,14 @@ import { AppFrame } from "@/components/shell/AppFrame";
 import { RouteGuard } from "@/components/shell/RouteGuard";
 import { SessionGate } from "@/components/shell/SessionGate";
 import { auth } from "@/data/auth";
+import { startErrorLog } from "@/data/errorLog";
 import { useMotion } from "@/hooks/layout/useMotion";
 import { watchBrowserExits } from "@/platform/browserExits";
 import { theme } from "@/theme";
 
 export { CrashScreen as ErrorBoundary } from "@/components/shell/CrashScreen";
 
+startErrorLog();
 auth.launch();
 watchBrowserExits();
 

@@ -37,7 +37,7 @@ test.each([
 
 test("one failed call does not put the app offline while /health answers", async () => {
   const { api } = await apiTo({ "/me": (response) => response.destroy() });
-  await api.call("GET /me").catch(String);
+  await expect(api.call("GET /me")).rejects.toBeInstanceOf(NoAnswerError);
   expect(await api.probe()).toBe(true);
   expect(api.reachable.get()).toBe(true);
 });

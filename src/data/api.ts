@@ -9,10 +9,11 @@ type Request = AnyRequest & CallOptions;
 /** The app's one client. Its types come from the server's OpenAPI document, which `npm run typecheck` reads. */
 export function createApi(connection: Connection, credentials?: Credentials): Api {
   async function send(endpoint: Endpoint, request: Request = {}): Promise<Reply> {
-    const { body, headers, signal } = request;
+    const { body, headers, signal, patienceMs } = request;
     const reply = await connection.send(addressOf(endpoint, request), {
       method: endpoint.split(" ")[0],
       signal,
+      patienceMs,
       body: body === undefined ? undefined : JSON.stringify(body),
       headers: {
         ...(credentials && { Authorization: `Bearer ${credentials.token}` }),

@@ -1,12 +1,17 @@
-import { QueryClient, type QueryFunctionContext } from "@tanstack/react-query";
+import { MutationCache, QueryCache, QueryClient, type QueryFunctionContext } from "@tanstack/react-query";
 import { z } from "zod";
 import { ServerError, type Api } from "@/offline/connection";
+import { reportAs } from "@/offline/reportError";
 import type { SavedReplies } from "@/offline/savedReplies";
 
 export function createQueryClient(): QueryClient {
   // The connection decides what offline means, and the session asks again when it is back.
   const own = { networkMode: "always", retry: false } as const;
-  return new QueryClient({ defaultOptions: { queries: { ...own, refetchOnWindowFocus: false }, mutations: own } });
+  return new QueryClient({
+    queryCache: new QueryCache({ onError: reportAs("reading for a screen") }),
+    mutationCache: new MutationCache({ onError: reportAs("acting on a tap") }),
+    defaultOptions: { queries: { ...own, refetchOnWindowFocus: false }, mutations: own },
+  });
 }
 
 export type SavedRead<Body> = {

@@ -1,6 +1,8 @@
 export const canStoreHere: boolean = window.isSecureContext;
 
 export async function storeAppFiles(): Promise<void> {
+  // Stored files would hide each edit.
+  if (__DEV__) return;
   const { active, installing, waiting } = await navigator.serviceWorker.register("/sw.js");
   const worker = installing ?? waiting;
   if (active || !worker) return;

@@ -1,7 +1,9 @@
 import * as Haptics from "expo-haptics";
+import { reportAs } from "@/offline/reportError";
 
 /** A phone without a motor rejects; the feel of a tap is never worth an error. */
 export const haptics = {
-  select: (): void => void Haptics.selectionAsync().catch(String),
-  succeed: (): void => void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success).catch(String),
+  select: (): void => void Haptics.selectionAsync().catch(reportAs("giving haptic feedback")),
+  succeed: (): void =>
+    void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success).catch(reportAs("giving haptic feedback")),
 };

@@ -30,11 +30,15 @@ export function openStoredFile(address: string, file: OutgoingFile): Promise<voi
   return shareCopy(file, (copy) => new File(address).copy(copy));
 }
 
-/** Fetches a file as the signed-in user and opens it, or rejects as `link` does. */
+/** Fetches a file as the signed-in user and opens it, or rejects as `api` does. */
 export function openServerFile(api: Api, file: OutgoingFile): Promise<void> {
   return shareCopy(file, async (copy) => {
     copy.create();
     const handle = copy.open();
     await receiveWholeFile(api, file, (bytes) => handle.writeBytes(bytes)).finally(() => handle.close());
   });
+}
+
+export function shareText(text: string, name: string): Promise<void> {
+  return shareCopy({ name, path: name, mime: "text/plain" }, async (copy) => copy.write(text));
 }

@@ -25,3 +25,7 @@ export async function openServerFile(api: Api, file: OutgoingFile): Promise<void
   await receiveWholeFile(api, file, (bytes) => parts.push(bytes.slice()));
   offer(parts, file);
 }
+
+export async function shareText(text: string, name: string): Promise<void> {
+  offer([text], { name, path: name, mime: "text/plain" });
+}

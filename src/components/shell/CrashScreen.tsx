@@ -1,11 +1,13 @@
 import type { ErrorBoundaryProps } from "expo-router";
-import type { ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { PageNotice } from "@/components/ui";
+import { reportError } from "@/offline/reportError";
 import { AppFrame } from "./AppFrame";
 
-export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
+export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
   const { t } = useTranslation();
+  useEffect(() => reportError(error, "drawing a screen"), [error]);
   return (
     <AppFrame>
       <PageNotice

@@ -14,5 +14,11 @@ export const errors = {
   crashedHint: "Your saved work is safe.",
   notFound: "There is no such page",
   goHome: "Go to Home",
+  log: {
+    share: "Share the error log",
+    hint: "For the school's IT staff. It holds nothing that you wrote.",
+    empty: "Nothing has gone wrong on this device.",
+    failed: "The log could not be shared. Try again.",
+  },
   tryAgain: "Try again",
 } as const;

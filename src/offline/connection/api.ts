@@ -2,7 +2,12 @@ import type { Endpoint, ReplyOf, RequestArgument } from "@/domain/endpoints";
 import type { Connection } from "./connection";
 import type { Reply } from "./exchange";
 
-export type CallOptions = { headers?: Record<string, string>; signal?: AbortSignal };
+export type CallOptions = {
+  headers?: Record<string, string>;
+  signal?: AbortSignal;
+  /** Added to the wait for the reply's first byte. */
+  patienceMs?: number;
+};
 
 export type Tagged<Body> = { body: Body; etag: string | undefined };
 

@@ -1,6 +1,7 @@
 import { backoffMs } from "../backoff";
 import { observable, type Observable } from "../observable";
 import type { Clock, Fetch, Randomness } from "../ports";
+import { reportAs } from "../reportError";
 import { NoAnswerError } from "./errors";
 import { exchange, readText, type Reply } from "./exchange";
 
@@ -13,7 +14,7 @@ export type Connection = {
   reachable: Observable<boolean>;
   /** Asks `/health` now. Callers at the same moment share one request. */
   probe(): Promise<boolean>;
-  send(path: string, init: RequestInit): Promise<Reply>;
+  send(path: string, init: RequestInit & { patienceMs?: number }): Promise<Reply>;
   /** Call with any error from `send` or its reply: after a non-answer, `/health` decides whether we are offline. */
   noteFailure(error: unknown): void;
   stop(): void;
@@ -28,7 +29,7 @@ export function createConnection(options: ConnectionOptions): Connection {
   let failedProbes = 0;
   let answers = 0;
 
-  async function send(path: string, init: RequestInit): Promise<Reply> {
+  async function send(path: string, init: RequestInit & { patienceMs?: number }): Promise<Reply> {
     const reply = await exchange(options, serverUrl + path, init);
     answers += 1;
     failedProbes = 0;
@@ -40,7 +41,7 @@ export function createConnection(options: ConnectionOptions): Connection {
   async function askHealth(): Promise<boolean> {
     const answersBefore = answers;
     cancelNextProbe?.();
-    await send("/health", { signal: lifetime.signal }).then(readText).catch(String);
+    await send("/health", { signal: lifetime.signal }).then(readText).catch(reportAs("asking /health"));
     probing = undefined;
     // Any answer that came meanwhile outranks a probe that was sent into the outage.
     if (answers > answersBefore) return true;

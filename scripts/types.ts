@@ -1,0 +1,3 @@
+import { writeGeneratedTypes } from "./lib/generatedTypes";
+
+await writeGeneratedTypes();
