@@ -1,6 +1,6 @@
 import { MutationCache, QueryCache, QueryClient, type QueryFunctionContext } from "@tanstack/react-query";
 import { z } from "zod";
-import { ServerError, type Api } from "@/offline/connection";
+import { NoAnswerError, reconnections, ServerError, type Api } from "@/offline/connection";
 import { reportAs } from "@/offline/reportError";
 import type { SavedReplies } from "@/offline/savedReplies";
 
@@ -36,7 +36,12 @@ export async function readOrShowSaved<Body>(
 
   const showing = saved && client.getQueryData(queryKey) === undefined ? showSavedCopy(saved) : undefined;
   try {
-    const body = await read();
+    const before = reconnections.get();
+    const body = await read().catch((error: unknown) => {
+      // It went out into an outage that has since ended.
+      if (error instanceof NoAnswerError && reconnections.get() > before) return read();
+      throw error;
+    });
     if (saved) void savedReplies.write(address, body);
     return body;
   } catch (error) {

@@ -1,13 +1,17 @@
 import { useTranslation } from "react-i18next";
 import { refusals } from "@/domain/refusals";
-import { NoAnswerError, ServerError } from "@/offline/connection";
+import { NoAnswerError, reconnections, ServerError } from "@/offline/connection";
 import { SyncError } from "@/offline/sync";
+import { useObservable } from "./useObservable";
 
 /** Words for any error. A refusal is worded by its code, and one that this release does not know by its own message. */
 export function useErrorText(): (error: unknown) => string {
   const { t } = useTranslation();
+  const reconnected = useObservable(reconnections);
   return (error) => {
-    if (error instanceof NoAnswerError) return t("errors.noAnswer");
+    if (error instanceof NoAnswerError) {
+      return t(error.reconnectionsBefore < reconnected ? "errors.backOnline" : "errors.noAnswer");
+    }
     if (error instanceof SyncError) return t(`sync.errors.${error.code}`);
     if (!(error instanceof ServerError)) return t("errors.unexpected");
     const { code, reason, params, message } = error.refusal;

@@ -1,6 +1,7 @@
 export const errors = {
   offlineBanner: "Offline – showing saved content",
   noAnswer: "This needs a connection. Try again when you are back online.",
+  backOnline: "You are back online. Try again.",
   notAllowed: "Not allowed",
   unexpected: "Something went wrong on this device. Try again.",
   unreadable: "Your saved data could not be read",

@@ -2,7 +2,7 @@ import { backoffMs } from "../backoff";
 import { observable, type Observable } from "../observable";
 import type { Clock, Fetch, Randomness } from "../ports";
 import { reportAs } from "../reportError";
-import { NoAnswerError } from "./errors";
+import { NoAnswerError, reconnections } from "./errors";
 import { exchange, readText, type Reply } from "./exchange";
 
 export type ConnectionOptions = { serverUrl: string; fetch: Fetch; clock: Clock; random: Randomness };
@@ -34,6 +34,7 @@ export function createConnection(options: ConnectionOptions): Connection {
     answers += 1;
     failedProbes = 0;
     cancelNextProbe?.();
+    if (!reachable.get()) reconnections.set(reconnections.get() + 1);
     reachable.set(true);
     return reply;
   }

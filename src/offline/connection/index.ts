@@ -1,4 +1,4 @@
 export type { Api, CallOptions, Tagged } from "./api";
 export { createConnection, type Connection, type ConnectionOptions } from "./connection";
-export { CancelledError, NoAnswerError, ServerError } from "./errors";
+export { CancelledError, NoAnswerError, reconnections, ServerError } from "./errors";
 export * from "./exchange";
