@@ -5,6 +5,7 @@ import { statementNames } from "./prepared";
 import { SET_TIMEOUTS } from "./timeouts";
 
 const CONNECT_WITHIN_MS = 10_000;
+const READING = /^(select|start transaction .*read only)/;
 
 /** Times, sizes and counts all fit a JavaScript number. */
 export function integerTypes(): pg.CustomTypesConfig {
@@ -33,11 +34,11 @@ export function postgresDialect(connectionString: string): Dialect {
   const readers = createPool(connectionString, 5);
   const writers = createPool(connectionString, 10);
 
-  /** The first statement chooses the pool, so all of a transaction runs on a writer. */
+  /** The first statement chooses the pool, so a transaction runs on a writer unless it is marked read-only. */
   function connect(): Promise<PostgresPoolClient> {
     let client: pg.PoolClient | undefined;
     async function query(text: string, values: unknown[]): Promise<unknown> {
-      client ??= await (text.startsWith("select") ? readers : writers).connect().catch((cause: Error) => {
+      client ??= await (READING.test(text) ? readers : writers).connect().catch((cause: Error) => {
         throw new DatabaseUnreachableError(cause.message || (cause as NodeJS.ErrnoException).code, { cause });
       });
       return client.query({ name: statementNames.get(text), text, values });

@@ -1,6 +1,8 @@
 import { sql } from "kysely";
 import pg from "pg";
-import { expect, onTestFinished, test, vi } from "vitest";
+import { expect, test, vi } from "vitest";
+import { enrolledIn } from "../progress/progress.testing";
+import { quizLesson } from "../testing";
 import { outcome, withSchool } from "../testing/suite";
 import { withoutTimeouts } from "./timeouts";
 
@@ -23,10 +25,9 @@ test("a server whose database is stuck is alive but not ready", async () => {
 
 if (process.env.TEST_DATABASE_URL) {
   test("while another instance is frozen on a lock, reads go on and the writers that wait are told to try again", async () => {
-    const [blocked, other] = [await school.learner(), await school.learner()];
+    const [blocked, { user: other, programId }] = [await school.learner(), await enrolledIn(school, [quizLesson()])];
     const frozen = new pg.Client(school.env.DATABASE_URL);
-    await frozen.connect();
-    onTestFinished(() => frozen.end());
+    await frozen.on("error", () => undefined).connect();
     await frozen.query(`begin; update users set level = level where id = '${blocked.id}'`);
 
     let answered = 0;
@@ -34,14 +35,24 @@ if (process.env.TEST_DATABASE_URL) {
     const writes = Array.from({ length: 15 }, write);
     const waiting = sql`select 1 from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
     await vi.waitFor(async () => expect((await waiting.execute(school.db)).rows).toHaveLength(10), 30_000);
-    for (const path of ["/me", "/programs", "/progress", "/forums", "/notifications", "/certificates", "/agenda"]) {
+    const ofProgram = [`/programs/${programId}`, `/programs/${programId}/package`];
+    for (const path of [
+      ...ofProgram,
+      "/me",
+      "/programs",
+      "/progress",
+      "/forums",
+      "/notifications",
+      "/certificates",
+      "/agenda",
+    ]) {
       expect([path, await outcome(other.request("GET", path))]).toEqual([path, "200"]);
     }
     expect(answered).toBe(0);
 
     const first = await Promise.race(writes);
     expect([first.status, first.headers.get("retry-after")]).toEqual([503, "5"]);
-    await frozen.query("rollback");
+    await frozen.end();
     await Promise.all(writes);
     expect(await outcome(write())).toBe("200");
   });
