@@ -2,7 +2,6 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Card, Skeleton, Text, type ButtonProps } from "@/components/ui";
-import type { ProgramDetail } from "@/domain/schemas/catalog";
 import { useDownloadsPhase, usePackageDownload, useUpdateCheck } from "@/hooks/downloads/useDownloads";
 import { usePackageActions } from "@/hooks/downloads/usePackageActions";
 import { joinFacts } from "@/i18n/format";
@@ -14,7 +13,9 @@ import { StatusHeader, type StatusHeaderProps } from "./StatusHeader";
 import { statusLooks } from "./statusLooks";
 import { hintFor, packageFacts, packageHeadline, sizeToFetch } from "./wording";
 
-export type PackagePanelProps = { program: ProgramDetail };
+export type PackagePanelProps = {
+  program: { id: string; title: string; modules: { lessons: unknown[] }[]; sizeBytes?: number };
+};
 
 /** For a program that the learner is enrolled in: its size and "Download for offline", then how the download stands. */
 export function PackagePanel({ program }: PackagePanelProps): ReactElement {
@@ -26,13 +27,14 @@ export function PackagePanel({ program }: PackagePanelProps): ReactElement {
   if (phase === "loading") return <Skeleton count={1} />;
 
   const count = program.modules.reduce((sum, module) => sum + module.lessons.length, 0);
-  const refused = !item && exceedsLimits(count, program.sizeBytes);
+  const { sizeBytes } = program;
+  const refused = !item && exceedsLimits(count, sizeBytes ?? 0);
   const header: StatusHeaderProps = item
     ? { ...statusLooks[item.status], headline: packageHeadline(t, item), facts: packageFacts(t, item) }
     : {
         icon: refused ? statusLooks.tooLarge.icon : "cloud-download",
         headline: t(refused ? "downloads.status.tooLarge" : "downloads.panelTitle"),
-        facts: joinFacts(t("downloads.lessonCount", { count }), sizeToFetch(t, program.sizeBytes)),
+        facts: joinFacts(t("downloads.lessonCount", { count }), sizeBytes !== undefined && sizeToFetch(t, sizeBytes)),
       };
   const button: ButtonProps = item
     ? { label: t("downloads.manage"), variant: "quiet", compact: true, onPress: () => router.push("/downloads") }
@@ -41,7 +43,7 @@ export function PackagePanel({ program }: PackagePanelProps): ReactElement {
         icon: "download",
         variant: "accent",
         compact: true,
-        onPress: () => actions.download(program.sizeBytes),
+        onPress: () => actions.download(sizeBytes ?? 0),
       };
 
   return (
