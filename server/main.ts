@@ -1,6 +1,7 @@
 import type { AddressInfo } from "node:net";
+import { setTimeout as sleep } from "node:timers/promises";
 import { buildApp } from "./app";
-import { startHousekeeping } from "./jobs/housekeeping";
+import { startHousekeeping, type Housekeeping } from "./jobs/housekeeping";
 import type { App } from "./http/routes";
 import { createScheduler, type Scheduler } from "./jobs/scheduler";
 import { openSchool, type SchoolPorts } from "./openSchool";
@@ -15,6 +16,9 @@ export type RunningServer = {
   /** Takes no new request, and gives those in progress `graceMs` to finish. */
   close(graceMs?: number): Promise<void>;
 };
+
+/** After an upgrade, housekeeping has stored files to check. A small school waits for that, a large one does not. */
+const FIRST_ROUND_MS = 10_000;
 
 /** Passkeys work on `localhost`, and on no IP address. */
 function servedAddress(host: string, port: number): string {
@@ -46,25 +50,27 @@ async function closeApp(app: App, graceMs: number): Promise<void> {
 export async function startServer(settings: Settings, ports: SchoolPorts = {}): Promise<RunningServer> {
   const school = await openSchool(settings, ports);
   let app: App | undefined;
+  let housekeeping: Housekeeping | undefined;
   try {
     app = await buildApp(school);
-    return running(school, app, await listen(app, settings));
+    housekeeping = startHousekeeping(school, app.log);
+    await Promise.race([housekeeping.done(), sleep(FIRST_ROUND_MS, undefined, { ref: false })]);
+    return running(school, app, housekeeping, await listen(app, settings));
   } catch (error) {
-    await app?.close();
+    await Promise.all([app?.close(), housekeeping?.stop()]);
     await school.db.destroy();
     throw error;
   }
 }
 
-function running(school: School, app: App, port: number): RunningServer {
+function running(school: School, app: App, housekeeping: Housekeeping, port: number): RunningServer {
   school.publicUrl ||= servedAddress(school.settings.HOST, port);
   const scheduler = createScheduler(school, app.log);
   scheduler.start();
-  const stopHousekeeping = startHousekeeping(school, app.log);
   let closing: Promise<void> | undefined;
 
   async function shutDown(graceMs: number): Promise<void> {
-    await Promise.all([closeApp(app, graceMs), scheduler.stop(), stopHousekeeping()]);
+    await Promise.all([closeApp(app, graceMs), scheduler.stop(), housekeeping.stop()]);
     await school.db.destroy();
   }
   return { school, app, scheduler, port, close: (graceMs = 0) => (closing ??= shutDown(graceMs)) };

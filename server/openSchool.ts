@@ -1,9 +1,12 @@
 import { randomBytes } from "node:crypto";
-import { mkdir } from "node:fs/promises";
+import { mkdir, statfs } from "node:fs/promises";
 import { join } from "node:path";
+import { MB } from "@/domain/limits";
 import { createMailer } from "./accounts/mailer";
 import { promoteListedAdmins } from "./accounts/sessions";
+import { currentHistory, markSqliteBackup } from "./backup/history";
 import { openDatabase } from "./db/connection";
+import { isDiskFull } from "./db/failures";
 import { migrate } from "./db/migrations";
 import type { Db } from "./db/tables";
 import { BUILT_WEB_DIR } from "./http/webApp";
@@ -19,24 +22,44 @@ export type SchoolPorts = {
   onStatement?: (sql: string) => void;
 };
 
-export async function openSchool(settings: Settings, ports: SchoolPorts = {}): Promise<School> {
+async function loadSecret(db: Db): Promise<string> {
+  const stored = await db.selectFrom("facts").select("value").where("name", "=", "secret").executeTakeFirst();
+  if (stored) return stored.value;
+  await db
+    .insertInto("facts")
+    .values({ name: "secret", value: randomBytes(32).toString("hex") })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  return loadSecret(db);
+}
+
+/** A school that has started before opens without a write that it needs, and so on a full disk too. */
+async function open(settings: Settings, ports: SchoolPorts): Promise<School> {
+  const { now = Date.now, print = console.log } = ports;
   const mediaDir = join(settings.DATA_DIR, MEDIA_FOLDER);
   await mkdir(mediaDir, { recursive: true, mode: 0o700 }).catch((error: Error) => {
     throw new SettingError(`DATA_DIR must be a folder that this user can write to (${error.message}).`);
   });
+  await markSqliteBackup(settings).catch((error: Error) => {
+    throw new SettingError(`The database in DATA_DIR cannot be opened (${error.message}).`);
+  });
   const db = await openDatabase(settings, ports.onStatement);
   try {
     await migrate(db);
-    await promoteListedAdmins(db, settings.ADMIN_EMAILS);
+    await promoteListedAdmins(db, settings.ADMIN_EMAILS).catch((error: unknown) => {
+      if (!isDiskFull(error)) throw error;
+      print("The database's disk is full. People can read and download, but nothing can be saved.");
+    });
     return {
       settings,
       db,
       mediaDir,
       webDir: ports.webDir ?? BUILT_WEB_DIR,
-      mailer: await createMailer(settings, ports.print ?? console.log),
+      mailer: await createMailer(settings, print),
       secret: await loadSecret(db),
+      historyId: await currentHistory(db, settings, now()),
       publicUrl: settings.PUBLIC_URL ?? "",
-      now: ports.now ?? Date.now,
+      now,
     };
   } catch (error) {
     await db.destroy();
@@ -44,12 +67,15 @@ export async function openSchool(settings: Settings, ports: SchoolPorts = {}): P
   }
 }
 
-async function loadSecret(db: Db): Promise<string> {
-  const { value } = await db
-    .insertInto("facts")
-    .values({ name: "secret", value: randomBytes(32).toString("hex") })
-    .onConflict((conflict) => conflict.column("name").doUpdateSet({ name: "secret" }))
-    .returning("value")
-    .executeTakeFirstOrThrow();
-  return value;
+export async function openSchool(settings: Settings, ports: SchoolPorts = {}): Promise<School> {
+  try {
+    return await open(settings, ports);
+  } catch (error) {
+    // SQLite reports some failures for want of space as plain I/O errors.
+    const disk = await statfs(settings.DATA_DIR).catch(() => undefined);
+    const dataDirFull = disk !== undefined && disk.bavail * disk.bsize < MB;
+    if (!dataDirFull && !isDiskFull(error)) throw error;
+    const place = dataDirFull || !settings.DATABASE_URL ? "DATA_DIR" : "the database in DATABASE_URL";
+    throw new SettingError(`The disk that holds ${place} is full. Free some space, then start again.`);
+  }
 }

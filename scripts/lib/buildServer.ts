@@ -7,7 +7,7 @@ const OUTPUT = "dist/server";
 export async function buildServer(): Promise<void> {
   await rm(OUTPUT, { recursive: true, force: true });
   await build({
-    entryPoints: { pal: "./server/cli.ts" },
+    entryPoints: { pal: "./server/cli.ts", worker: "./server/workerTasks.ts" },
     outdir: OUTPUT,
     outExtension: { ".js": ".mjs" },
     banner: { js: "#!/usr/bin/env node" },

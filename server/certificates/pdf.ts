@@ -2,7 +2,7 @@ import { buffer } from "node:stream/consumers";
 import PDFDocument from "pdfkit";
 import { chooseTypeface, loadTypefaces, type Typeface, type Typefaces } from "./typefaces";
 
-export type CertificateFacts = {
+export type CertificateText = {
   schoolName: string;
   serial: string;
   learnerName: string;
@@ -14,6 +14,8 @@ export type CertificateFacts = {
 const HEADING = "Certificate of attendance";
 const OMISSION = "[…]";
 const OMISSION_NOTE = `${OMISSION} stands for characters that this page cannot print. The document's properties hold the full text.`;
+const DATE = new Intl.DateTimeFormat("en-GB", { dateStyle: "long", timeZone: "UTC" });
+const HOURS = new Intl.NumberFormat("en-GB", { style: "unit", unit: "hour", unitDisplay: "long" });
 
 const color = {
   forest: "#163300",
@@ -30,36 +32,32 @@ const CARD = { y: 471, height: 100 };
 type Block = { text: string; typeface: Typeface; size: number; color: string; tag?: "H1" | "P" };
 type Page = PDFKit.PDFDocument;
 
-/**
- * Without these, "3x4" and "->" become symbols, and a letter split into parts is copied out as another.
- * `ccmp` is needed only to take the dot off an i under an accent.
- */
-function asTyped(text: string): PDFKit.Mixins.TextOptions {
-  const features = { calt: false, liga: false, ccmp: /\p{Soft_Dotted}\p{M}/u.test(text) };
-  // fontkit takes this object; pdfkit's types know only the list that switches features on.
-  return { features: features as unknown as PDFKit.Mixins.OpenTypeFeatures[] };
+/** A font for one document, made from the parsed one that all documents share. */
+function forDocument({ font }: Typeface): PDFKit.Mixins.PDFFontSource {
+  // A glyph remembers the letters that it first stood for, which would make a page depend on the pages before it.
+  Object.assign(font, { _glyphs: {} });
+  // Without these, "3x4" and "->" become symbols, and a letter split into parts is copied out as another. `ccmp` is
+  // needed only to take the dot off an i under an accent. Given to pdfkit, they would switch off its cache of words.
+  const layout = (word: string): unknown =>
+    font.layout(word, { calt: false, liga: false, ccmp: /\p{Soft_Dotted}\p{M}/u.test(word) });
+  return new Proxy(font, {
+    get: (shared, name) => (name === "layout" ? layout : Reflect.get(shared, name)),
+  }) as unknown as PDFKit.Mixins.PDFFontSource;
 }
 
 function measure(page: Page, block: Block, width: number): number {
-  return page
-    .font(block.typeface.name)
-    .fontSize(block.size)
-    .heightOfString(block.text, { width, ...asTyped(block.text) });
+  return page.font(block.typeface.name).fontSize(block.size).heightOfString(block.text, { width });
 }
 
 function write(page: Page, block: Block, x: number, y: number, width: number): void {
   page.font(block.typeface.name).fontSize(block.size).fillColor(block.color);
-  page.addStructure(
-    page.struct(block.tag ?? "P", {}, [() => void page.text(block.text, x, y, { width, ...asTyped(block.text) })]),
-  );
+  page.addStructure(page.struct(block.tag ?? "P", {}, [() => void page.text(block.text, x, y, { width })]));
 }
 
 /** Shrinks a block until it fits its height, and until no word is split unless that would make it tiny. */
 function fitted(page: Page, block: Block, height: number): Block {
   const tooTall = measure(page, block, COLUMN.width) > height;
-  const splitsWord = block.text
-    .split(/[ -]/)
-    .some((word) => page.widthOfString(`${word} `, asTyped(block.text)) > COLUMN.width);
+  const splitsWord = block.text.split(/[ -]/).some((word) => page.widthOfString(`${word} `) > COLUMN.width);
   return tooTall || (splitsWord && block.size > 16)
     ? fitted(page, { ...block, size: block.size * 0.92 }, height)
     : block;
@@ -101,18 +99,18 @@ function drawShapes(page: Page): void {
   page.endMarkedContent();
 }
 
-function writeHeading(page: Page, facts: CertificateFacts, typefaces: Typefaces): void {
+function writeHeading(page: Page, certificate: CertificateText, typefaces: Typefaces): void {
   const [x, y, width] = [PANEL.x + 28, PANEL.y + 32, PANEL.width - 48];
-  const school = { ...printable(facts.schoolName, typefaces), size: 12, color: color.white };
+  const school = { ...printable(certificate.schoolName, typefaces), size: 12, color: color.white };
   const heading = { text: HEADING, typeface: typefaces.strong, size: 30, color: color.lime, tag: "H1" } as const;
   write(page, school, x, y, width);
   write(page, heading, x, y + measure(page, school, width) + 12, width);
 }
 
-function writeStatement(page: Page, facts: CertificateFacts, typefaces: Typefaces): void {
+function writeStatement(page: Page, certificate: CertificateText, typefaces: Typefaces): void {
   const lead = { typeface: typefaces.regular, size: 15, color: color.quiet };
-  const name = fitted(page, { ...printable(facts.learnerName, typefaces), size: 40, color: color.ink }, 125);
-  const title = fitted(page, { ...printable(facts.programTitle, typefaces), size: 26, color: color.forest }, 155);
+  const name = fitted(page, { ...printable(certificate.learnerName, typefaces), size: 40, color: color.ink }, 125);
+  const title = fitted(page, { ...printable(certificate.programTitle, typefaces), size: 26, color: color.forest }, 155);
   const lines: [Block, gapAfter: number][] = [
     [{ ...lead, text: "This certifies that" }, 8],
     [name, 28],
@@ -129,14 +127,11 @@ function writeStatement(page: Page, facts: CertificateFacts, typefaces: Typeface
   });
 }
 
-function writeDetails(page: Page, facts: CertificateFacts, { regular, strong }: Typefaces): void {
+function writeDetails(page: Page, certificate: CertificateText, { regular, strong }: Typefaces): void {
   const rows = [
-    ["Issued", new Intl.DateTimeFormat("en-GB", { dateStyle: "long", timeZone: "UTC" }).format(facts.issuedAt)],
-    [
-      "Duration",
-      new Intl.NumberFormat("en-GB", { style: "unit", unit: "hour", unitDisplay: "long" }).format(facts.hours),
-    ],
-    ["Serial", facts.serial],
+    ["Issued", DATE.format(certificate.issuedAt)],
+    ["Duration", HOURS.format(certificate.hours)],
+    ["Serial", certificate.serial],
   ] as const;
   rows.forEach(([label, value], index) => {
     const y = CARD.y + 21 + index * 22;
@@ -145,8 +140,8 @@ function writeDetails(page: Page, facts: CertificateFacts, { regular, strong }: 
   });
 }
 
-/** One tagged A4 page. The same facts give the same bytes, on any instance and at any time. */
-export async function renderCertificate(facts: CertificateFacts): Promise<Buffer> {
+/** One tagged A4 page. The same text gives the same bytes, on any instance and at any time. */
+export async function renderCertificate(certificate: CertificateText): Promise<Buffer> {
   const typefaces = await loadTypefaces();
   const page = new PDFDocument({
     size: "A4",
@@ -158,18 +153,18 @@ export async function renderCertificate(facts: CertificateFacts): Promise<Buffer
     lang: "en",
     displayTitle: true,
     info: {
-      Title: `${HEADING}: ${facts.programTitle}`,
-      Subject: facts.learnerName,
-      Author: facts.schoolName,
-      CreationDate: new Date(facts.issuedAt),
+      Title: `${HEADING}: ${certificate.programTitle}`,
+      Subject: certificate.learnerName,
+      Author: certificate.schoolName,
+      CreationDate: new Date(certificate.issuedAt),
     },
   });
-  for (const { name, bytes } of Object.values(typefaces)) page.registerFont(name, bytes);
+  for (const typeface of Object.values(typefaces)) page.registerFont(typeface.name, forDocument(typeface));
 
   drawShapes(page);
-  writeHeading(page, facts, typefaces);
-  writeStatement(page, facts, typefaces);
-  writeDetails(page, facts, typefaces);
+  writeHeading(page, certificate, typefaces);
+  writeStatement(page, certificate, typefaces);
+  writeDetails(page, certificate, typefaces);
   page.end();
   return buffer(page);
 }

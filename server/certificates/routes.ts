@@ -1,6 +1,6 @@
 import { certificateSchema, type Certificate } from "@/domain/schemas/certificates";
 import { pageOf } from "@/domain/schemas/fields";
-import { ApiError, found } from "../http/errors";
+import { found, refuse } from "../http/errors";
 import { pageQuery, readCursor, timeAndId, toPage } from "../http/paging";
 import { idParams, type Routes } from "../http/routes";
 import type { School } from "../school";
@@ -16,7 +16,7 @@ function issueManually(school: School, enrollmentId: string): Promise<Certificat
       .returning(["userId", "programId", "status"])
       .executeTakeFirst();
     const { status, ...recipient } = found(enrollment, "enrollment");
-    if (status === "withdrawn") throw new ApiError(409, "not_enrolled", "This learner has left the program.");
+    if (status === "withdrawn") throw refuse(409, "not_enrolled.left");
 
     await issueCertificates(trx, [recipient], school.now());
     const issued = trx

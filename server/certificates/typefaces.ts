@@ -1,7 +1,8 @@
 import { readFile } from "node:fs/promises";
 import { createRequire } from "node:module";
+import type { Font } from "fontkit";
 
-export type Typeface = { name: string; bytes: Buffer; characters: Set<number> };
+export type Typeface = { name: string; font: Font; characters: Set<number> };
 export type Typefaces = Record<"regular" | "strong" | "fallback", Typeface>;
 
 /** Soft hyphens, direction marks and the like, which come along when text is pasted. */
@@ -14,19 +15,22 @@ async function readTypeface(name: string, file: string): Promise<Typeface> {
   const bytes = await readFile(createRequire(import.meta.url).resolve(`@expo-google-fonts/${file}`));
   const font = create(bytes);
   if (!("characterSet" in font)) throw new Error(`${file} is not a single font.`);
-  return { name, bytes, characters: new Set(font.characterSet.filter((code) => font.hasGlyphForCodePoint(code))) };
+  return { name, font, characters: new Set(font.characterSet.filter((code) => font.hasGlyphForCodePoint(code))) };
 }
 
-let loaded: Typefaces | undefined;
-
-export async function loadTypefaces(): Promise<Typefaces> {
-  return (loaded ??= {
+async function readTypefaces(): Promise<Typefaces> {
+  return {
     regular: await readTypeface("regular", "inter/400Regular/Inter_400Regular.ttf"),
     strong: await readTypeface("strong", "inter/600SemiBold/Inter_600SemiBold.ttf"),
     // Inter lacks letters of Abkhaz, Kurdish and Khanty, and many combining marks.
     fallback: await readTypeface("fallback", "noto-sans/600SemiBold/NotoSans_600SemiBold.ttf"),
-  });
+  };
 }
+
+let loaded: Promise<Typefaces> | undefined;
+
+/** Parsing the fonts costs more than many pages do, so a thread does it once. */
+export const loadTypefaces = (): Promise<Typefaces> => (loaded ??= readTypefaces());
 
 export type Typesetting = { text: string; typeface: Typeface; missing: string[] };
 

@@ -2,6 +2,7 @@ import { hash } from "node:crypto";
 import { promisify } from "node:util";
 import { brotliCompress, constants, gzip } from "node:zlib";
 import type { FastifyReply, FastifyRequest } from "fastify";
+import Negotiator from "negotiator";
 
 const compressors = {
   // A search or a learner's progress is sent once. Quality 5 would save 4 % of the bytes, in 2.5 times the time.
@@ -29,9 +30,9 @@ export function holdsEtag(request: FastifyRequest, etag: string): boolean {
   return held !== undefined && (held === "*" || held.includes(etag.replace("W/", "")));
 }
 
-function acceptedEncoding(header = ""): Encoding | undefined {
-  if (/\bbr\b(?!;\s*q=0(\.0*)?\s*(,|$))/.test(header)) return "br";
-  return /\bgzip\b(?!;\s*q=0(\.0*)?\s*(,|$))/.test(header) ? "gzip" : undefined;
+function acceptedEncoding({ headers }: FastifyRequest): Encoding | undefined {
+  const accepted = new Negotiator({ headers }).encodings();
+  return (["br", "gzip"] as const).find((encoding) => accepted.includes(encoding));
 }
 
 export async function sendCached(request: FastifyRequest, reply: FastifyReply, cached: CachedReply): Promise<void> {
@@ -40,7 +41,7 @@ export async function sendCached(request: FastifyRequest, reply: FastifyReply, c
   if (holdsEtag(request, etag)) return reply.code(304).send();
 
   reply.type("application/json; charset=utf-8");
-  const encoding = json.length >= WORTH_COMPRESSING_BYTES && acceptedEncoding(request.headers["accept-encoding"]);
+  const encoding = json.length >= WORTH_COMPRESSING_BYTES && acceptedEncoding(request);
   if (!encoding) return reply.send(json);
   const bytes = await (compressed[encoding] ??= compressors[encoding](json));
   return reply.header("content-encoding", encoding).send(bytes);

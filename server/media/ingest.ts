@@ -1,30 +1,34 @@
 import { randomUUID } from "node:crypto";
-import type { MediaFile } from "@/domain/schemas/media";
+import { createReadStream } from "node:fs";
+import type { MediaFile, UploadField } from "@/domain/schemas/media";
 import type { Row } from "../db/tables";
 import type { MediaPurpose } from "../db/tables/media";
 import type { School } from "../school";
-import { inspect, receivingLimit } from "./inspect";
-import { keep, receive } from "./store";
+import { receivingLimit, SIZE_LIMITS, type Destination } from "./refusals";
+import { hashBlocks, keep, storedName, withDraft, writeHashed, type Bytes, type Hashes } from "./store";
+import { inUploadWorker } from "./worker";
 
 export type Upload = {
-  content: AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
+  content: Bytes;
   name: string;
   purpose: MediaPurpose;
+  field?: UploadField;
   uploaderId: string | null;
 };
 
 const NAME_CHARS = 255;
 
-export function toMediaFile({
-  path,
-  name,
-  mime,
-  sizeBytes,
-  durationSec,
-  sha256,
-  blocks,
-}: Row<"mediaFiles">): MediaFile {
+export function toMediaFile(row: Omit<Row<"mediaFiles">, "checked">): MediaFile {
+  const { path, name, mime, sizeBytes, durationSec, sha256, blocks } = row;
   return { path, name, mime, sizeBytes, durationSec: durationSec ?? undefined, sha256, blocks: JSON.parse(blocks) };
+}
+
+export function hashColumns(hashes: Hashes): Pick<Row<"mediaFiles">, keyof Hashes> {
+  return { ...hashes, blocks: JSON.stringify(hashes.blocks) };
+}
+
+export function destinationOf({ purpose, field }: Pick<Upload, "purpose" | "field">): Destination {
+  return (purpose === "lesson" && field) || purpose;
 }
 
 /** Without control characters, and without the direction marks that can disguise an extension. */
@@ -36,10 +40,16 @@ function displayName(name: string, ext: string): string {
   return Array.from(plain).slice(0, NAME_CHARS).join("") || `file.${ext}`;
 }
 
-export function ingest(school: School, { content, name, purpose, uploaderId }: Upload): Promise<MediaFile> {
-  const maxBytes = (head: Buffer): number => receivingLimit(purpose, head).bytes;
-  return receive(school.mediaDir, content, maxBytes, async (received) => {
-    const { kind, ext, mime, durationSec } = await inspect(received, purpose);
+/** Stores an upload, or refuses it and leaves nothing. */
+export function ingest(school: School, upload: Upload): Promise<MediaFile> {
+  const { mediaDir } = school;
+  const { content, name, purpose, uploaderId } = upload;
+  const destination = destinationOf(upload);
+
+  async function store(received: string, cleaned: string): Promise<MediaFile> {
+    const hashes = await writeHashed(received, content, (head) => SIZE_LIMITS[receivingLimit(destination, head)]);
+    const { kind, ext, mime, durationSec } = await inUploadWorker("inspect", received, name, destination);
+    const wasCleaned = kind === "image" && (await inUploadWorker("stripMetadata", received, cleaned, mime));
     const row: Row<"mediaFiles"> = {
       path: `${randomUUID()}.${ext}`,
       name: displayName(name, ext),
@@ -48,13 +58,14 @@ export function ingest(school: School, { content, name, purpose, uploaderId }: U
       kind,
       mime,
       durationSec: durationSec ?? null,
-      sizeBytes: received.sizeBytes,
-      sha256: received.sha256,
-      blocks: JSON.stringify(received.blocks),
+      ...hashColumns(wasCleaned ? await hashBlocks(createReadStream(cleaned)) : hashes),
+      checked: 1,
       createdAt: school.now(),
     };
-    await keep(school.mediaDir, received, row);
+    await keep(mediaDir, wasCleaned ? cleaned : received, storedName(row));
     await school.db.insertInto("mediaFiles").values(row).execute();
     return toMediaFile(row);
-  });
+  }
+
+  return withDraft(mediaDir, (received) => withDraft(mediaDir, (cleaned) => store(received, cleaned)));
 }

@@ -1,14 +1,32 @@
-import { isUtf8 } from "node:buffer";
-import { readFile } from "node:fs/promises";
-import type { MediaKind, MediaPurpose } from "../db/tables/media";
-import { refuse, sizeLimits, tooLarge, type SizeLimit } from "./refusals";
-import type { Received } from "./store";
+import { fileTypeFromFile } from "file-type";
+import type { MediaKind } from "../db/tables/media";
+import { refuse } from "../http/errors";
+import { withReader, type FileReader } from "./fileReader";
+import { SIZE_LIMITS, tooLarge, type Destination, type SizeLimit } from "./refusals";
+import { assertUtf8, isPlainText, looksLikeHtml } from "./text";
 import { playableDuration } from "./video";
 
-export type FileFacts = { kind: MediaKind; ext: string; mime: string; durationSec?: number };
+export type FileType = { ext: string; mime: string };
+export type Inspection = FileType & { kind: MediaKind; durationSec?: number };
+type Family = MediaKind | "archive" | "unknown";
 
-const IMAGES = ["jpg", "png", "apng", "gif", "webp"];
-const OFFICE_DOCUMENTS = ["docx", "xlsx", "pptx", "ppsx", "odt", "ods", "odp", "odg", "rtf"];
+const IMAGES = ["jpg", "png", "gif", "webp"];
+const DOCUMENTS = [
+  "docx",
+  "xlsx",
+  "pptx",
+  "ppsx",
+  "odt",
+  "ods",
+  "odp",
+  "odg",
+  "rtf",
+  "doc",
+  "xls",
+  "ppt",
+  "csv",
+  "txt",
+];
 const ARCHIVES = ["zip", "jar", "7z", "rar", "gz", "tar", "tar.gz"];
 const VIDEOS = ["mp4", "m4v", "mov", "f4v", "3gp"];
 const VIDEO_FORMAT_NAMES: Record<string, string> = { webm: "WebM", mkv: "Matroska (MKV)" };
@@ -18,79 +36,69 @@ const OLD_OFFICE_DOCUMENTS = [
   { stream: "WordDocument", ext: "doc", mime: "application/msword" },
   { stream: "Workbook", ext: "xls", mime: "application/vnd.ms-excel" },
 ];
+const UNKNOWN = { ext: "", mime: "" };
 
-/** How much of an upload is worth receiving, judged by its first bytes. Only an MP4 or MOV may be large. */
-export function receivingLimit(purpose: MediaPurpose, head?: Buffer): SizeLimit {
-  if (purpose === "forum") return sizeLimits.forum;
-  return !head || head.toString("latin1", 4, 8) === "ftyp" ? sizeLimits.video : sizeLimits.attachment;
+/** What a destination takes, or at least refuses with a remedy of its own. */
+const EXPECTED: Record<Destination, Family[]> = {
+  lesson: ["video", "simulation", "pdf", "image", "document", "archive"],
+  video: ["video"],
+  simulation: ["simulation", "archive"],
+  attachment: ["pdf", "image", "document", "archive"],
+  forum: ["pdf", "image"],
+};
+
+/** The bytes decide. The name only chooses between kinds of text, where either would be harmless. */
+async function fileType(file: string, reader: FileReader, name: string, destination: Destination): Promise<FileType> {
+  const calledText = destination === "attachment" && /\.(csv|txt)$/i.test(name);
+  if (!calledText && looksLikeHtml(reader)) return { ext: "html", mime: "text/html" };
+  // Before the signatures, of which some are ordinary letters: a table may well begin with "BM".
+  if (isPlainText(reader))
+    return /\.csv$/i.test(name) ? { ext: "csv", mime: "text/csv" } : { ext: "txt", mime: "text/plain" };
+
+  const type = (await fileTypeFromFile(file).catch(() => undefined)) ?? UNKNOWN;
+  if (type.ext === "apng") return { ext: "png", mime: "image/png" };
+  if (type.ext !== "mov" && VIDEOS.includes(type.ext)) return { ext: "mp4", mime: "video/mp4" };
+  if (type.ext !== "cfb") return type;
+  return OLD_OFFICE_DOCUMENTS.find(({ stream }) => reader.lastIndexOf(`${stream}\0`, "utf16le") >= 0) ?? UNKNOWN;
 }
 
-function checkSize({ sizeBytes }: Received, limit: SizeLimit): void {
-  if (sizeBytes > limit.bytes) throw tooLarge(limit);
+function familyOf({ ext, mime }: FileType): Family {
+  if (mime.startsWith("video/")) return "video";
+  if (mime.startsWith("image/")) return "image";
+  if (ext === "html") return "simulation";
+  if (ext === "pdf") return "pdf";
+  if (DOCUMENTS.includes(ext)) return "document";
+  return ARCHIVES.includes(ext) ? "archive" : "unknown";
 }
 
-function looksLikeHtml(text: string): boolean {
-  return (
-    /^\s*<(?!svg)/i.test(text) && /<(!doctype html|html|head|body|script|div|p|h1|button|main|form)[\s>]/i.test(text)
-  );
+function checkSize({ size }: FileReader, limit: SizeLimit): void {
+  if (size > SIZE_LIMITS[limit]) throw tooLarge(limit);
 }
 
-async function inspectHtml(received: Received): Promise<FileFacts | undefined> {
-  const { head } = received;
-  if (
-    looksLikeHtml(head.toString("latin1").replace(/^(\xff\xfe|\xfe\xff)|\0/g, "")) &&
-    head.subarray(0, 4).includes(0)
-  ) {
-    throw refuse.encoding();
+function check(reader: FileReader, { ext, mime }: FileType, destination: Destination): Inspection {
+  const kind = familyOf({ ext, mime });
+  if (kind === "unknown" || !EXPECTED[destination].includes(kind)) throw refuse(415, `unsupported_file.${destination}`);
+  if (kind === "archive") {
+    const ownRemedy = destination === "simulation" || destination === "attachment";
+    throw refuse(415, ownRemedy ? `zipped_file.${destination}` : "zipped_file");
   }
-  if (
-    !looksLikeHtml(head.toString()) ||
-    /<\?xml[^>]*>\s*(<!--[^>]*>\s*|<!doctype svg[^>]*>\s*)*<svg/i.test(head.toString("latin1", 0, 2048))
-  )
-    return undefined;
-  checkSize(received, sizeLimits.simulation);
-  if (!isUtf8(await readFile(received.file))) throw refuse.encoding();
-  return { kind: "simulation", ext: "html", mime: "text/html" };
+  if (kind === "image" && !IMAGES.includes(ext))
+    throw refuse(415, "unsupported_file.imageFormat", { format: ext.toUpperCase() });
+  if (kind === "video" && !VIDEOS.includes(ext))
+    throw refuse(415, "unsupported_video.format", { format: VIDEO_FORMAT_NAMES[ext] ?? ext.toUpperCase() });
+
+  checkSize(reader, kind === "video" || kind === "simulation" ? kind : "attachment");
+  if (kind === "simulation") assertUtf8(reader);
+  if (kind === "pdf" && reader.lastIndexOf("%%EOF") < reader.lastIndexOf("endobj"))
+    throw refuse(400, "damaged_file.pdf");
+  return { kind, ext, mime, durationSec: kind === "video" ? playableDuration(reader) : undefined };
 }
 
-async function inspectPdf({ file }: Received): Promise<FileFacts> {
-  const bytes = await readFile(file);
-  if (bytes.lastIndexOf("%%EOF") < bytes.lastIndexOf("endobj")) throw refuse.damaged("PDF");
-  return { kind: "pdf", ext: "pdf", mime: "application/pdf" };
-}
-
-async function inspectOldOffice({ file }: Received): Promise<FileFacts> {
-  const bytes = await readFile(file);
-  const match = OLD_OFFICE_DOCUMENTS.find(({ stream }) => bytes.includes(`${stream}\0`, 0, "utf16le"));
-  if (!match) throw refuse.lessonFile();
-  return { kind: "document", ext: match.ext, mime: match.mime };
-}
-
-/** What an upload is, by its bytes alone. One that cannot serve the purpose is refused with cause and remedy. */
-export async function inspect(received: Received, purpose: MediaPurpose): Promise<FileFacts> {
-  if (received.sizeBytes === 0) throw refuse.empty();
-  if (purpose === "forum") checkSize(received, sizeLimits.forum);
-  const html = purpose === "lesson" && (await inspectHtml(received));
-  if (html) return html;
-
-  const { fileTypeFromFile } = await import("file-type");
-  const { ext, mime } = (await fileTypeFromFile(received.file).catch(() => undefined)) ?? { ext: "", mime: "" };
-  if (mime.startsWith("image/") && !IMAGES.includes(ext)) throw refuse.imageFormat(ext.toUpperCase());
-  if (purpose === "forum" && ext !== "pdf" && !IMAGES.includes(ext)) throw refuse.forumFile();
-
-  if (VIDEOS.includes(ext)) {
-    checkSize(received, sizeLimits.video);
-    const durationSec = await playableDuration(received.file, received.sizeBytes);
-    return { kind: "video", durationSec, ...(ext === "mov" ? { ext, mime } : { ext: "mp4", mime: "video/mp4" }) };
-  }
-  if (mime.startsWith("video/")) throw refuse.videoFormat(`the ${VIDEO_FORMAT_NAMES[ext] ?? ext.toUpperCase()} format`);
-
-  checkSize(received, sizeLimits.attachment);
-  if (ARCHIVES.includes(ext)) throw refuse.archive();
-  if (ext === "pdf") return inspectPdf(received);
-  if (ext === "cfb") return inspectOldOffice(received);
-  if (ext === "apng") return { kind: "image", ext: "png", mime: "image/png" };
-  if (IMAGES.includes(ext)) return { kind: "image", ext, mime };
-  if (OFFICE_DOCUMENTS.includes(ext)) return { kind: "document", ext, mime };
-  throw refuse.lessonFile();
+/** What an upload is. One that cannot serve its destination is refused with the cause and the remedy. */
+export function inspect(file: string, name: string, destination: Destination): Promise<Inspection> {
+  return withReader(file, async (reader) => {
+    if (reader.size === 0) throw refuse(400, "empty_file");
+    if (destination === "forum") checkSize(reader, "forum");
+    return check(reader, await fileType(file, reader, name, destination), destination);
+  });
 }

@@ -1,2 +1,2 @@
-/** A file that the caller may read. `file` is its place on disk, and `etag` has no quotes. */
-export type ServedFile = { file: string; name: string; mime: string; etag: string; durationSec?: number };
+/** A file that the caller may read. `source` is its place on disk, or its bytes if it has none. `etag` has no quotes. */
+export type ServedFile = { source: string | Buffer; name: string; mime: string; etag: string; durationSec?: number };

@@ -4,8 +4,8 @@ import { dirname, join } from "node:path";
 import { BLOCK_BYTES } from "@/domain/limits";
 import type { Row } from "../db/tables";
 
-/** An upload in its temporary file. `head` is its first block. */
-export type Received = { file: string; head: Buffer; sizeBytes: number; sha256: string; blocks: string[] };
+export type Bytes = AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
+export type Hashes = { sizeBytes: number; sha256: string; blocks: string[] };
 
 const INCOMING_FOLDER = "incoming";
 export const ABANDONED_MS = 86_400_000;
@@ -18,8 +18,9 @@ export function storedName({ path, purpose, sha256 }: StoredFile): string {
   return `${purpose}/${name.slice(0, 2)}/${name}`;
 }
 
-async function* inBlocks(source: AsyncIterable<Uint8Array> | Iterable<Uint8Array>): AsyncGenerator<Buffer> {
-  let block = Buffer.allocUnsafe(BLOCK_BYTES);
+/** Each block is the same buffer, filled again. */
+async function* inBlocks(source: Bytes): AsyncGenerator<Buffer> {
+  const block = Buffer.allocUnsafe(BLOCK_BYTES);
   let filled = 0;
   for await (const chunk of source) {
     for (let offset = 0; offset < chunk.length;) {
@@ -29,44 +30,39 @@ async function* inBlocks(source: AsyncIterable<Uint8Array> | Iterable<Uint8Array
       filled += part.length;
       if (filled < BLOCK_BYTES) continue;
       yield block;
-      block = Buffer.allocUnsafe(BLOCK_BYTES);
       filled = 0;
     }
   }
   if (filled > 0) yield block.subarray(0, filled);
 }
 
-/**
- * Streams an upload to disk, hashing it on the way, and hands it to `work`; what `work` does not keep is removed.
- * Reading stops in the block that passes `maxBytes`, so `work` sees a size beyond the limit.
- */
-export async function receive<Result>(
-  mediaDir: string,
-  source: AsyncIterable<Uint8Array> | Iterable<Uint8Array>,
-  maxBytes: (head: Buffer) => number,
-  work: (received: Received) => Promise<Result>,
-): Promise<Result> {
-  const file = join(mediaDir, INCOMING_FOLDER, randomUUID());
-  await mkdir(dirname(file), { recursive: true });
-  const handle = await open(file, "wx");
-  try {
-    const whole = createHash("sha256");
-    const blocks: string[] = [];
-    let head: Buffer | undefined;
-    let sizeBytes = 0;
-    for await (const block of inBlocks(source)) {
-      const written = handle.appendFile(block);
-      whole.update(block);
-      blocks.push(hash("sha256", block));
-      await written;
-      sizeBytes += block.length;
-      if (sizeBytes > maxBytes((head ??= block))) break;
-    }
-    return await work({ file, head: head ?? Buffer.alloc(0), sizeBytes, sha256: whole.digest("hex"), blocks });
-  } finally {
-    await handle.close();
-    await rm(file, { force: true });
+/** Hashes the whole and each block. It stops early once `eachBlock` answers false. */
+export async function hashBlocks(source: Bytes, eachBlock?: (block: Buffer) => Promise<boolean>): Promise<Hashes> {
+  const whole = createHash("sha256");
+  const blocks: string[] = [];
+  let sizeBytes = 0;
+  for await (const block of inBlocks(source)) {
+    const goesOn = eachBlock?.(block);
+    whole.update(block);
+    blocks.push(hash("sha256", block));
+    sizeBytes += block.length;
+    if ((await goesOn) === false) break;
   }
+  return { sizeBytes, sha256: whole.digest("hex"), blocks };
+}
+
+/**
+ * Streams bytes to a new file, hashing them on the way. `maxBytes` sees the first block. Reading stops in the block
+ * that passes the limit, so the size is then beyond it.
+ */
+export async function writeHashed(file: string, source: Bytes, maxBytes?: (head: Buffer) => number): Promise<Hashes> {
+  const handle = await open(file, "wx");
+  let room: number | undefined;
+  return hashBlocks(source, async (block) => {
+    room = (room ?? maxBytes?.(block) ?? Infinity) - block.length;
+    await handle.appendFile(block);
+    return room >= 0;
+  }).finally(() => handle.close());
 }
 
 export async function flush(path: string, flags = "r+"): Promise<void> {
@@ -74,15 +70,26 @@ export async function flush(path: string, flags = "r+"): Promise<void> {
   await handle.sync().finally(() => handle.close());
 }
 
-/** Returns once the file would survive a power cut, so that no row ever names a missing one. */
-export async function keep(mediaDir: string, { file }: Received, stored: StoredFile): Promise<void> {
-  const target = join(mediaDir, storedName(stored));
+export async function flushFolder(folder: string): Promise<void> {
+  // Windows cannot flush a folder.
+  if (process.platform !== "win32") await flush(folder, "r");
+}
+
+/** Returns once the file would survive a power cut in its new place, so that no row ever names a missing one. */
+export async function keep(mediaDir: string, file: string, name: string): Promise<void> {
+  const target = join(mediaDir, name);
   const folder = dirname(target);
   await flush(file);
   await mkdir(folder, { recursive: true });
   await rename(file, target);
-  // Windows cannot flush a folder.
-  if (process.platform !== "win32") await Promise.all([flush(folder, "r"), flush(dirname(folder), "r")]);
+  await Promise.all([flushFolder(folder), flushFolder(dirname(folder))]);
+}
+
+/** Gives `work` a name for a file in the making, and removes what it does not `keep`. */
+export async function withDraft<Result>(mediaDir: string, work: (file: string) => Promise<Result>): Promise<Result> {
+  const file = join(mediaDir, INCOMING_FOLDER, randomUUID());
+  await mkdir(dirname(file), { recursive: true });
+  return work(file).finally(() => rm(file, { force: true }));
 }
 
 /** Removes what a killed server left. A recent file may be another instance's upload in progress. */

@@ -4,7 +4,8 @@ import { join } from "node:path";
 import { describe, expect, test, vi } from "vitest";
 import { BLOCK_BYTES, GB, MB } from "@/domain/limits";
 import { tidyUp } from "../jobs/housekeeping";
-import { fixture, noise, pdfBytes, SIMULATION_HTML, videoBytes } from "../testing";
+import { createProgram, fixture, noise, pdfBytes, SIMULATION_HTML, videoBytes } from "../testing";
+import { fragmentedVideoBytes } from "../testing/files";
 import { startUpload } from "../testing/slowUpload";
 import { outcome, withSchool } from "../testing/suite";
 
@@ -23,6 +24,7 @@ describe("for a lesson", () => {
     ["plain.mp4", "video/mp4", 10],
     ["index-at-end.mp4", "video/mp4", 2],
     ["fragmented.mp4", "video/mp4", 2.4],
+    ["long-subtitles.mp4", "video/mp4", 2],
     ["portrait.mov", "video/quicktime", 2],
     ["picture.png", "image/png", undefined],
     ["letter.docx", "application/vnd.openxmlformats-officedocument.wordprocessingml.document", undefined],
@@ -91,6 +93,43 @@ describe("for a lesson", () => {
       });
     },
   );
+
+  test("a video of 324,000 fragments is measured", async () => {
+    expect((await school.admin.upload(fragmentedVideoBytes(324_000), "a.mp4")).durationSec).toBe(324_000 / 8);
+  });
+
+  test.each([
+    ["budget.csv", "BMW,Ελλάδα\n1,2\n", "text/csv"],
+    ["BUDGET.CSV", Buffer.from("sep=;\r\nMarché;1,5\r\n\x1a", "latin1"), "text/csv"],
+    ["notes.txt", Buffer.from("\ufeffΣημειώσεις\t1\r\n", "utf16le"), "text/plain"],
+    ["notes.html", "Type <script>alert(1)</script> here", "text/plain"],
+  ])("the text file %s can be attached, and is handed on unchanged and inert", async (name, content, mime) => {
+    const file = await school.admin.upload(content, name);
+    const { modules } = await createProgram(school.admin);
+    const lesson = { type: "caseStudy", title: "Figures", body: "Read them.", attachmentPaths: [file.path] };
+    expect((await school.admin.post(`/admin/modules/${modules[0].id}/lessons`, lesson)).files).toMatchObject([
+      { mime },
+    ]);
+    const { bytes, headers } = await school.admin.request("GET", `/media/${file.path}`);
+    expect(bytes).toEqual(Buffer.from(content));
+    expect(Object.fromEntries(headers)).toMatchObject({
+      "content-type": mime,
+      "content-disposition": expect.stringMatching(/^attachment/),
+      "content-security-policy": "sandbox; default-src 'none'",
+      "x-content-type-options": "nosniff",
+    });
+  });
+
+  test.each([
+    ["video", /MP4 or MOV/, /HTML|PDF/, [pdfBytes(), SIMULATION_HTML]],
+    ["simulation", /HTML/, /MP4|PDF/, [pdfBytes(), fixture("vp8.webm")]],
+    ["attachment", /CSV|Unzip/, /MP4|HTML/, [videoBytes(), fixture("vp8.webm"), SIMULATION_HTML]],
+  ])("a refusal for the %s field names only what that field takes", async (field, named, unnamed, misfits) => {
+    for (const content of [...misfits, noise(5_000), fixture("simulation.zip")]) {
+      const refusal = await outcome(school.admin.tryUpload(content, "file", `lesson&field=${field}`));
+      expect([refusal.slice(0, 3), named.test(refusal), unnamed.test(refusal)], refusal).toEqual(["415", true, false]);
+    }
+  });
 
   test("a simulation may be 20 MB and not a byte more", async () => {
     expect(await outcome(school.admin.tryUpload(padded(SIMULATION_HTML, 20 * MB), "a.html"))).toBe("200");

@@ -56,3 +56,25 @@ export const SIMULATION_HTML = `<!doctype html>
 <main><h1>Award the contract</h1>
 <button onclick="(window.ReactNativeWebView || window.parent).postMessage(JSON.stringify({ type: 'complete' }), '*')">Finish</button>
 </main></html>`;
+
+/** fragmented.mp4 with its fragments replaced by any number of tiny ones, of one frame each. */
+export function fragmentedVideoBytes(fragments: number): Buffer {
+  const box = (type: string, ...parts: (Buffer | number)[]): Buffer => {
+    const word = (value: number): Buffer => Buffer.from(value.toString(16).padStart(8, "0"), "hex");
+    const content = Buffer.concat(parts.map((part) => (typeof part === "number" ? word(part) : part)));
+    return Buffer.concat([word(content.length + 8), Buffer.from(type), content]);
+  };
+  const video = fixture("fragmented.mp4");
+  const ticksPerSecond = video.readUInt32BE(video.indexOf("mdhd") + 16);
+  const traf = box(
+    "traf",
+    box("tfhd", 0x20008, 1, ticksPerSecond / 8),
+    box("tfdt", 0, 0),
+    box("trun", 0x201, 1, 100, 11),
+  );
+  const fragment = Buffer.concat([box("moof", box("mfhd", 0, 1), traf), box("mdat", Buffer.alloc(11))]);
+  return Buffer.concat([
+    video.subarray(0, video.indexOf("moof") - 4),
+    Buffer.alloc(fragments * fragment.length, fragment),
+  ]);
+}

@@ -1,4 +1,4 @@
-import type { Json } from "../columns";
+import type { Flag, Json } from "../columns";
 
 export type MediaPurpose = "lesson" | "forum";
 export type MediaKind = "video" | "simulation" | "pdf" | "image" | "document";
@@ -16,5 +16,7 @@ export type MediaTables = {
     sha256: string;
     createdAt: number;
     blocks: Json;
+    /** 0 for a picture or video that release 0.1.0 stored, until it has lost its metadata or been measured again. */
+    checked: Flag;
   };
 };

@@ -18,3 +18,7 @@ export const mediaPathSchema = z.string().regex(/^[\w./-]{1,200}$/, "This is not
 /** `url` has no origin, and needs no bearer header. */
 export const mediaLinkSchema = z.object({ url: z.string(), expiresAt: timestampSchema });
 export type MediaLink = z.infer<typeof mediaLinkSchema>;
+
+/** The field of a lesson that an upload is meant for. */
+export const uploadFieldSchema = z.enum(["video", "simulation", "attachment"]);
+export type UploadField = z.infer<typeof uploadFieldSchema>;

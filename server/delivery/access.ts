@@ -7,18 +7,18 @@ import { toIso } from "../db/columns";
 import { prepared } from "../db/prepared";
 import { mayReadAttachment } from "../forums/attachments";
 import type { Caller } from "../http/caller";
-import { ApiError, forbidden, found } from "../http/errors";
+import { forbidden, found, refuse } from "../http/errors";
 import type { School } from "../school";
 import { sign } from "../signing";
-import type { ServedFile } from "./servedFile";
-import { storedName } from "./store";
+import type { ServedFile } from "../media/servedFile";
+import { storedName } from "../media/store";
 
 const LINK_MS = 15 * 60_000;
 
 const findFile = prepared((db, { path, userId }: { path: string; userId: string }) =>
   db
     .selectFrom("mediaFiles")
-    .select(["path", "name", "mime", "sha256", "durationSec", "purpose"])
+    .select(["path", "name", "mime", "sha256", "durationSec", "purpose", "kind", "checked"])
     .select(({ exists, selectFrom }) =>
       exists(
         selectFrom("lessonFiles")
@@ -39,9 +39,11 @@ export async function readableFile(school: School, caller: Caller, path: string)
   const allowed =
     file.purpose === "forum" ? await mayReadAttachment(db, caller, path) : file.enrolled || caller.role === "admin";
   if (!allowed) throw forbidden();
+  // It may still say where it was taken.
+  if (file.kind === "image" && !file.checked) throw refuse(503, "server_busy").retryAfter(30);
   const { name, mime, sha256, durationSec } = file;
   return {
-    file: join(school.mediaDir, storedName(file)),
+    source: join(school.mediaDir, storedName(file)),
     name,
     mime,
     etag: sha256,
@@ -65,7 +67,6 @@ export async function callerOfLink(school: School, path: string, link: string): 
   const given = Buffer.from(signature);
   const expected = Buffer.from(sign(school, "media", path, tokenHash, Number(expiresAt)));
   if (given.length !== expected.length || !timingSafeEqual(given, expected)) throw forbidden();
-  if (Number(expiresAt) <= school.now())
-    throw new ApiError(403, "link_expired", "This address has expired. Open the lesson again.");
+  if (Number(expiresAt) <= school.now()) throw refuse(403, "link_expired");
   return resumeSession(school, tokenHash);
 }

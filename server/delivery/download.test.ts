@@ -3,7 +3,7 @@ import { join } from "node:path";
 import { expect, test } from "vitest";
 import { createClient, createProgram, enroll, simulationLesson, videoBytes, videoLesson } from "../testing";
 import { outcome, withSchool } from "../testing/suite";
-import { storedName } from "./store";
+import { storedName } from "../media/store";
 
 const video = videoBytes({ sizeBytes: 20_000, seed: 1 });
 let school, saved, learner, file, address;

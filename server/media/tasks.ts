@@ -1,0 +1,3 @@
+// What the uploads' worker thread does.
+export { inspect } from "./inspect";
+export { stripMetadata } from "./pictures";

@@ -1,0 +1,5 @@
+import { createPool } from "../workers/pool";
+import type * as tasks from "./tasks";
+
+/** One thread, so that only one picture is in memory at a time. */
+export const inUploadWorker = createPool<typeof tasks>("uploads", 1, 100);
