@@ -31,7 +31,11 @@ launch(["node_modules/tsx/dist/cli.mjs", "watch", "--clear-screen=false", "scrip
   PORT: String(port + 1),
   PUBLIC_URL: address,
 });
-launch(["node_modules/expo/bin/cli", "start", "--port", String(port + 2)], { EXPO_PUBLIC_SERVER_URL: "" });
+launch(["node_modules/expo/bin/cli", "start", "--localhost", "--port", String(port + 2)], {
+  EXPO_PUBLIC_SERVER_URL: "",
+  // Otherwise it fetches a debugger for phones.
+  EXPO_UNSTABLE_HEADLESS: "1",
+});
 
 const rootOf = (path = ""): string | undefined => path.split(/[/?]/)[1];
 const { paths } = (await openApiDocument()) as { paths: object };

@@ -4,7 +4,7 @@ import type { App } from "./routes";
 
 /** What a route takes unless it sets `bodyLimit` or `config.maxJsonValues`. */
 export const BODY_BYTES = 256_000;
-const JSON_VALUES = 20_000;
+export const JSON_VALUES = 20_000;
 
 const [QUOTE, BACKSLASH, COMMA, BRACKET, BRACE] = Buffer.from('"\\,[{');
 
