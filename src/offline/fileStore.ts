@@ -3,6 +3,11 @@ export class DiskFullError extends Error {
   override name = "DiskFullError";
 }
 
+/** This browser window keeps no files at all, as a private one may not. */
+export class NoFileStorageError extends Error {
+  override name = "NoFileStorageError";
+}
+
 export type FileEntry = { name: string; sizeBytes: number };
 
 /** A file that is read and written at offsets. It cannot be made shorter. */
@@ -28,6 +33,8 @@ export type FileStore = {
   list(folder: string): Promise<FileEntry[]>;
   size(path: string): Promise<number | null>;
   readText(path: string): Promise<string | null>;
+  /** Needs no `open`, so it works beside a player or a writer. Fewer bytes at the end. Rejects if the file is absent. */
+  readBytes(path: string, offset: number, length: number): Promise<Uint8Array<ArrayBuffer>>;
   /** Replaces the content, not atomically: write under another name and rename where that matters. */
   write(path: string, bytes: Uint8Array): Promise<void>;
   /** Creates the file if it is absent, and keeps what it holds otherwise. */

@@ -1,4 +1,8 @@
-import { NoAnswerError, type Api } from "./connection";
+import { MB } from "@/domain/limits";
+import { NoAnswerError, patiently, type Api, type Reply } from "./connection";
+
+/** Stands in for the size of a file that has none stated, such as a certificate. */
+const LIKELY_BYTES = 2 * MB;
 
 /** Hands over a file of the server piece by piece. It rejects unless all of it came, so keep nothing until it resolves. */
 export async function receiveWholeFile(
@@ -6,10 +10,15 @@ export async function receiveWholeFile(
   { path, sizeBytes }: { path: string; sizeBytes?: number },
   take: (bytes: Uint8Array) => void,
 ): Promise<void> {
-  const reply = await api.open("GET /media/{path}", { params: { path }, headers: { "Accept-Encoding": "identity" } });
+  // A proxy may hold back the headers, or only the body, so it is the first bytes that are asked for twice.
+  const [reply, first] = await patiently(api, sizeBytes ?? LIKELY_BYTES, async (patienceMs) => {
+    const headers = { "Accept-Encoding": "identity" };
+    const opened = await api.open("GET /media/{path}", { params: { path }, headers, patienceMs });
+    return [opened, await firstBytes(opened)] as const;
+  });
   try {
     let received = 0;
-    for (let bytes = await reply.read(); bytes; bytes = await reply.read()) {
+    for (let bytes = first; bytes; bytes = await reply.read()) {
       take(bytes);
       received += bytes.length;
     }
@@ -21,4 +30,10 @@ export async function receiveWholeFile(
   } finally {
     reply.close();
   }
+}
+
+/** Phones begin with an empty piece. */
+async function firstBytes(reply: Reply): Promise<Uint8Array | null> {
+  const bytes = await reply.read();
+  return bytes?.length === 0 ? firstBytes(reply) : bytes;
 }

@@ -1,4 +1,5 @@
 import { Directory, File, FileMode, Paths } from "expo-file-system";
+import { AppState } from "react-native";
 import { MB } from "@/domain/limits";
 import { DiskFullError, type FileEntry, type FileStore, type OpenFile } from "@/offline/fileStore";
 
@@ -8,10 +9,24 @@ const TURN_MS = 10;
 
 let turnBeganAt = 0;
 
+/** Android fires no timer while its activity is paused, as behind a fullscreen video. No screen waits then either. */
+function letScreenDraw(): Promise<void> {
+  if (AppState.currentState === "background") return Promise.resolve();
+  return new Promise((resolve) => {
+    function goOn(): void {
+      clearTimeout(timer);
+      watcher.remove();
+      resolve();
+    }
+    const timer = setTimeout(goOn, 0);
+    const watcher = AppState.addEventListener("change", goOn);
+  });
+}
+
 /** The native calls are synchronous. A long run of them would freeze the screen, so it is cut into turns. */
 async function inTurn<Result>(work: () => Result): Promise<Awaited<Result>> {
   if (performance.now() - turnBeganAt > TURN_MS) {
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await letScreenDraw();
     turnBeganAt = performance.now();
   }
   return await work();
@@ -82,6 +97,16 @@ export function createFileStore(folder: string): FileStore {
       const file = fileAt(path);
       return file.exists ? file.text() : null;
     },
+    readBytes: (path, offset, length) =>
+      inTurn(() => {
+        const handle = fileAt(path).open(FileMode.ReadOnly);
+        try {
+          handle.offset = offset;
+          return handle.readBytes(length);
+        } finally {
+          handle.close();
+        }
+      }),
     write: (path, bytes) => writing(() => created(fileAt(path)).write(bytes)),
     open: (path) => writing(() => openForUpdate(fileAt(path))),
     rename: (path, newName) =>

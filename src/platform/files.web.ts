@@ -1,4 +1,4 @@
-import type { FileEntry, FileStore } from "@/offline/fileStore";
+import { NoFileStorageError, type FileEntry, type FileStore } from "@/offline/fileStore";
 import { inWorker } from "./opfs/inWorker";
 import { directoryAt, handleAt, placeOf } from "./opfs/locate";
 
@@ -52,15 +52,17 @@ export function createFileStore(folder: string): FileStore {
     },
     size: (path) => fileAt(path).then((file) => file.size, nullIfAbsent),
     readText: (path) => fileAt(path).then((file) => file.text(), nullIfAbsent),
-    write: (path, bytes) => inWorker("replace", full(path), bytes),
+    readBytes: async (path, offset, length) =>
+      new Uint8Array(await (await fileAt(path)).slice(offset, offset + length).arrayBuffer()),
+    write: (path, bytes) => inWorker((it) => it.replace(full(path), bytes)),
     open: async (path) => ({
-      sizeBytes: await inWorker("open", full(path)),
-      read: (offset, length) => inWorker("read", full(path), offset, length),
+      sizeBytes: await inWorker((it) => it.open(full(path))),
+      read: (offset, length) => inWorker((it) => it.read(full(path), offset, length)),
       // A view would take its whole buffer along to the worker.
-      write: (offset, bytes) => inWorker("write", full(path), offset, bytes.slice()),
-      close: () => inWorker("close", full(path)),
+      write: (offset, bytes) => inWorker((it) => it.write(full(path), offset, bytes.slice())),
+      close: () => inWorker((it) => it.close(full(path))),
     }),
-    rename: (path, newName) => inWorker("rename", full(path), newName),
+    rename: (path, newName) => inWorker((it) => it.rename(full(path), newName)),
     async remove(path) {
       await navigator.locks.request(`file:${full(path)}`, { ifAvailable: true }, (lock) => {
         if (!lock) throw new Error(`${path} is in use.`);
@@ -81,9 +83,13 @@ export function createFileStore(folder: string): FileStore {
       };
     },
     async freeBytes() {
-      const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
+      // Safari has no estimate before version 17.
+      const { quota = Infinity, usage = 0 } = (await navigator.storage?.estimate?.()) ?? {};
       return Math.max(0, quota - usage);
     },
-    clear: () => removeEntry(folder),
+    clear: () =>
+      removeEntry(folder).catch((error: unknown) => {
+        if (!(error instanceof NoFileStorageError)) throw error;
+      }),
   };
 }

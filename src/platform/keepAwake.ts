@@ -1,11 +1,12 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { AppState } from "react-native";
+import { reportAs } from "@/offline/reportError";
 
 let calls: Promise<unknown> = Promise.resolve();
 
 /** In order, so that the end of one download cannot undo the start of the next. The system may refuse. */
 function inOrder(call: (tag: string) => Promise<void>, tag: string): void {
-  calls = calls.then(() => call(tag)).catch(String);
+  calls = calls.then(() => call(tag)).catch(reportAs("keeping the screen on"));
 }
 
 /** Keeps the screen on until the returned function is called. */

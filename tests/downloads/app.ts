@@ -4,7 +4,7 @@ import { createApi } from "@/data/api";
 import type { PackagedLesson } from "@/domain/schemas/catalog";
 import { createConnection, SILENCE_MS } from "@/offline/connection";
 import { observable } from "@/offline/observable";
-import { createLibrary, type DownloadStatus } from "@/offline/packages";
+import { createDownloads, type DownloadStatus } from "@/offline/packages";
 import type { Clock } from "@/offline/ports";
 import { systemClock } from "@/offline/systemClock";
 import type { MemoryDisk } from "../support/memoryStore";
@@ -63,8 +63,8 @@ export function launchApp(options: AppOptions) {
   });
   const api = createApi(connection, { token: options.token, onRejected: (code) => rejections.push(code) });
   const isLessonCompleted = (id: string) => options.completed?.includes(id) ?? false;
-  const library = createLibrary({ api, store, files, hash: nodeHash, clock, random, cellular, isLessonCompleted });
-  library.start();
+  const downloads = createDownloads({ api, store, files, hash: nodeHash, clock, random, cellular, isLessonCompleted });
+  downloads.start();
 
   // A kill in the store or in the files ends the whole process at that instant.
   const killStore = store.kill;
@@ -76,23 +76,23 @@ export function launchApp(options: AppOptions) {
     quiet ??= files.kill();
   };
 
-  /** Resolves once `holds` is true of the library's state. */
-  function until(holds: (state: ReturnType<typeof library.state.get>) => unknown): Promise<void> {
+  /** Resolves once `holds` is true of the downloads's state. */
+  function until(holds: (state: ReturnType<typeof downloads.state.get>) => unknown): Promise<void> {
     return new Promise((resolve) => {
       const look = () => {
-        if (!holds(library.state.get())) return;
+        if (!holds(downloads.state.get())) return;
         stops.forEach((stop) => stop());
         resolve();
       };
-      const stops = [library.state.subscribe(look), library.busy.subscribe(look)];
+      const stops = [downloads.state.subscribe(look), downloads.busy.subscribe(look)];
       look();
     });
   }
 
-  const packageOf = (id: string) => library.state.get().packages.find((item) => item.programId === id);
+  const packageOf = (id: string) => downloads.state.get().packages.find((item) => item.programId === id);
 
   return {
-    library,
+    downloads,
     store,
     files,
     cellular,
@@ -104,14 +104,14 @@ export function launchApp(options: AppOptions) {
     packageOf,
     /** Waits until nothing more can be done, and gives the program's status then. */
     async settled(id: string): Promise<DownloadStatus | undefined> {
-      await until(({ phase }) => phase !== "loading" && !library.busy.get());
+      await until(({ phase }) => phase !== "loading" && !downloads.busy.get());
       return packageOf(id)?.status;
     },
     reaches: (id: string, status: DownloadStatus) =>
-      until(() => packageOf(id)?.status === status && !library.busy.get()),
+      until(() => packageOf(id)?.status === status && !downloads.busy.get()),
     /** The lesson as it opens, or null. Throws if one of its files is not what it says. */
     async read(lessonId: string): Promise<PackagedLesson | null> {
-      const open = await library.openLesson(lessonId);
+      const open = await downloads.openLesson(lessonId);
       for (const file of open?.lesson.files ?? []) {
         if (sha256(await readFile(new URL(open!.uriOf(file)))) !== file.sha256)
           throw new Error(`${file.name} is broken.`);

@@ -13,9 +13,9 @@ it("opens every type of lesson, never opened before, on a cold start in airplane
 
   const app = world.launch({ offline: true });
   await world.expectExactly(app, made.id);
-  const simulation = (await app.library.openLesson(made.lessons[2]!.id))!;
+  const simulation = (await app.downloads.openLesson(made.lessons[2]!.id))!;
   expect(await simulation.readText(simulation.lesson.files[0]!)).toContain("complete");
-  const outline = await app.library.savedProgram(made.id);
+  const outline = await app.downloads.savedProgram(made.id);
   expect(outline?.modules[0]?.lessons.map(({ id }) => id)).toEqual(made.lessons.map(({ id }) => id));
 });
 
@@ -34,7 +34,7 @@ it("fetches lessons without large files first, then from the next unfinished one
   const app = world.launch({ completed: [lessons[0]!.id, lessons[1]!.id] });
   const opened: string[] = [];
   app.files.fault = ({ op, path }) => void (op === "size" && path.endsWith(".part") && opened.push(path));
-  await app.library.download(program);
+  await app.downloads.download(program);
   await app.settled(program.id);
   const order = opened.map((path) => lessons.findIndex(({ files }) => path.includes(files[0]!.sha256)));
   expect(order).toEqual([4, 2, 3, 0, 1]);
@@ -45,10 +45,10 @@ it("makes each lesson usable as it arrives", async () => {
   const { id, program, lessons, paths } = await world.program(video(50_000), video(50_000));
   world.proxy.fault = always(paths[0]!, { stallAt: 0 });
   const app = world.launch();
-  await app.library.download(program);
+  await app.downloads.download(program);
   await app.until(() => app.packageOf(id)?.savedLessons === 1);
   expect(app.packageOf(id)?.status).toBe("downloading");
-  expect(app.library.busy.get()).toBe(true);
+  expect(app.downloads.busy.get()).toBe(true);
   expect(await app.read(lessons[1]!.id)).toEqual(lessons[1]);
 });
 
@@ -56,16 +56,16 @@ it("stays paused over a restart, and resumes from the same byte", async () => {
   const { id, program } = await world.program(video(2 * MiB));
   world.proxy.fault = inTurn("/media/", { stallAt: 1_300_000 });
   const first = world.launch();
-  await first.library.download(program);
+  await first.downloads.download(program);
   await first.until(() => first.packageOf(id)?.doneBytes === 1_300_000);
-  await first.library.pause(id);
+  await first.downloads.pause(id);
   expect(await first.settled(id)).toBe("paused");
   await first.kill();
 
   const app = world.launch();
   expect(await app.settled(id)).toBe("paused");
   expect(app.packageOf(id)?.doneBytes).toBe(1_300_000);
-  await app.library.resume(id);
+  await app.downloads.resume(id);
   expect(await app.settled(id)).toBe("done");
   expect(world.sentFor("/media/")).toBe(2 * MiB);
 });
@@ -74,7 +74,7 @@ describe("Wi-Fi only", () => {
   it("holds back media on a cellular link, but neither the manifest nor a quiz", async () => {
     const { id, program, lessons } = await world.program(video(50_000), quizLesson());
     const app = world.launch({ cellular: true });
-    await app.library.download(program);
+    await app.downloads.download(program);
     expect(await app.settled(id)).toBe("needsWifi");
     expect(await app.read(lessons[1]!.id)).toEqual(lessons[1]);
     expect(world.callsFor("/media/")).toEqual([]);
@@ -86,7 +86,7 @@ describe("Wi-Fi only", () => {
     const { id, program } = await world.program(video(MiB));
     world.proxy.fault = inTurn("/media/", { stallAt: 1000 });
     const app = world.launch();
-    await app.library.download(program);
+    await app.downloads.download(program);
     await app.until(() => app.packageOf(id)?.doneBytes === 1000);
     app.cellular.set(true);
     expect(await app.settled(id)).toBe("needsWifi");
@@ -96,15 +96,15 @@ describe("Wi-Fi only", () => {
   it("lets one tap spend mobile data on this download, not on later updates", async () => {
     const { id, program, lessons } = await world.program(video(50_000));
     const app = world.launch({ cellular: true });
-    await app.library.download(program);
-    await app.library.allowMobileData(id);
+    await app.downloads.download(program);
+    await app.downloads.allowMobileData(id);
     expect(await app.settled(id)).toBe("done");
 
     await world.replaceVideo(lessons[0]!.id, 60_000);
-    await app.library.refresh();
-    await app.library.update(id);
+    await app.downloads.refresh();
+    await app.downloads.update(id);
     expect(await app.settled(id)).toBe("needsWifi");
-    await app.library.setWifiOnly(false);
+    await app.downloads.setWifiOnly(false);
     expect(await app.settled(id)).toBe("done");
   });
 });
@@ -112,8 +112,8 @@ describe("Wi-Fi only", () => {
 it("warns below the package's size plus 200 MB, and not at it", async () => {
   const app = world.launch();
   app.files.free = 250 * MB;
-  expect(await app.library.shortOfSpace(50 * MB)).toBeNull();
-  expect(await app.library.shortOfSpace(50 * MB + 1)).toBe(250 * MB);
+  expect(await app.downloads.shortOfSpace(50 * MB)).toBeNull();
+  expect(await app.downloads.shortOfSpace(50 * MB + 1)).toBe(250 * MB);
 });
 
 describe.each(["cancel", "removeAll"] as const)("%s racing with a late reply", (command) => {
@@ -122,10 +122,10 @@ describe.each(["cancel", "removeAll"] as const)("%s racing with a late reply", (
     let resume = () => {};
     world.proxy.fault = always(late, { stallAt: 200, resume: new Promise<void>((resolve) => (resume = resolve)) });
     const app = world.launch();
-    await app.library.download(program);
+    await app.downloads.download(program);
     await eventually(() => world.sentFor(late) === 200);
 
-    const ended = app.library[command](id);
+    const ended = app.downloads[command](id);
     resume();
     await ended;
     expect(await app.settled(id)).toBeUndefined();
@@ -140,12 +140,12 @@ it("does not let a late answer to an update check bring back a deleted package, 
   await world.replaceVideo(lessons[0]!.id, 60_000);
   let resume = () => {};
   world.proxy.fault = inTurn("/package", { stallAt: 10, resume: new Promise<void>((resolve) => (resume = resolve)) });
-  const checked = app.library.refresh();
+  const checked = app.downloads.refresh();
   await eventually(() => world.callsFor("/package").some(({ sent }) => sent === 10));
 
-  await app.library.removeAll();
+  await app.downloads.removeAll();
   await world.replaceVideo(lessons[0]!.id, 70_000);
-  await app.library.download(program);
+  await app.downloads.download(program);
   await app.reaches(id, "done");
   resume();
   await checked;
@@ -158,7 +158,7 @@ describe("two tabs", () => {
     const { id, program } = await world.program(video(2 * MiB));
     world.proxy.fault = inTurn("/media/", { stallAt: 700_000 });
     const first = world.launch();
-    await first.library.download(program);
+    await first.downloads.download(program);
     await first.until(() => first.packageOf(id)?.doneBytes === 700_000);
     const second = world.launch();
     await second.until(() => second.packageOf(id)?.doneBytes === 700_000);
@@ -172,11 +172,11 @@ describe("two tabs", () => {
     const { id, program } = await world.program(video(2 * MiB), quizLesson());
     world.proxy.fault = always("/media/", { stallAt: 700_000 });
     const first = world.launch();
-    await first.library.download(program);
+    await first.downloads.download(program);
     await first.until(() => first.packageOf(id)?.doneBytes === 700_000);
     const second = world.launch();
-    await second.library.remove(id);
-    await first.until(({ packages }) => packages.length === 0 && !first.library.busy.get());
+    await second.downloads.remove(id);
+    await first.until(({ packages }) => packages.length === 0 && !first.downloads.busy.get());
     await world.expectExactly(first);
   });
 });

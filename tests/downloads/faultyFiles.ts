@@ -61,6 +61,7 @@ export function faultyFiles(real: FileStore, onKill: () => void): FaultyFiles {
     list: (folder) => run(reading("list", folder), () => real.list(folder)),
     size: (path) => run(reading("size", path), () => real.size(path)),
     readText: (path) => run(reading("readText", path), () => real.readText(path)),
+    readBytes: (path, ...part) => run(reading("readBytes", path), () => real.readBytes(path, ...part)),
     freeBytes: async () => files.free ?? real.freeBytes(),
     open: (path) => run(writing("open", path), () => open(path)),
     rename: (path, newName) => run(writing("rename", path), () => real.rename(path, newName)),

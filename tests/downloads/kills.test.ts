@@ -48,12 +48,12 @@ async function killAtEveryWrite(moment: Moment, { act, allowed, endsWith }: Stor
       expect(versions, `after write ${target}`).toContainEqual(opened.get(lessonId));
     }
     await offline.settled("");
-    for (const { lessons } of offline.library.state.get().packages) {
+    for (const { lessons } of offline.downloads.state.get().packages) {
       for (const [lessonId, { saved }] of Object.entries(lessons)) {
         if (saved) expect(await offline.read(lessonId), `shown as saved after write ${target}`).not.toBeNull();
       }
     }
-    await offline.library.stop();
+    await offline.downloads.stop();
     await offline.kill();
 
     const app = world.launch();
@@ -77,7 +77,7 @@ describe.each<Moment>(["killBefore", "killMidway", "killAfter"])("%s each write 
   it("of a download leaves each lesson whole or absent, and no stray file at the end", async () => {
     const { kept, changed, allowed } = await twoPrograms();
     for (const lesson of changed.lessons) allowed.set(lesson.id, [null, lesson]);
-    const act = (app: App) => app.library.download(changed.program).then(() => app.reaches(changed.id, "done"));
+    const act = (app: App) => app.downloads.download(changed.program).then(() => app.reaches(changed.id, "done"));
     expect(await killAtEveryWrite(moment, { act, allowed, endsWith: [kept.id, changed.id] })).toBeGreaterThan(25);
   });
 
@@ -96,8 +96,8 @@ describe.each<Moment>(["killBefore", "killMidway", "killAfter"])("%s each write 
     allowed.set(removed!.id, [removed!, null]);
 
     async function act(app: App) {
-      await app.library.refresh();
-      await app.library.update(changed.id);
+      await app.downloads.refresh();
+      await app.downloads.update(changed.id);
       await app.reaches(changed.id, "done");
     }
     expect(await killAtEveryWrite(moment, { act, allowed, endsWith: [kept.id, changed.id] })).toBeGreaterThan(20);
@@ -107,7 +107,7 @@ describe.each<Moment>(["killBefore", "killMidway", "killAfter"])("%s each write 
     const { kept, changed, allowed } = await twoPrograms();
     await (await world.appWith(changed.program)).kill();
     for (const lesson of changed.lessons) allowed.set(lesson.id, [null, lesson]);
-    const act = (app: App) => app.library.remove(changed.id);
+    const act = (app: App) => app.downloads.remove(changed.id);
     expect(await killAtEveryWrite(moment, { act, allowed, endsWith: [kept.id] })).toBeGreaterThan(10);
   });
 });

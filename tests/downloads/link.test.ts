@@ -21,7 +21,7 @@ describe("a link that is cut, stalls or flaps", () => {
     const { id, program } = await world.program(video(2 * MiB));
     world.proxy.fault = inTurn("/media/", { stallAt: 1_500_000 });
     const app = world.launch();
-    await app.library.download(program);
+    await app.downloads.download(program);
     await app.until(() => app.packageOf(id)?.doneBytes === 1_500_000);
     expect(app.packageOf(id)).toMatchObject({ status: "downloading", totalBytes: 2 * MiB, savedLessons: 0 });
     app.fallSilent();
@@ -35,7 +35,7 @@ describe("a link that is cut, stalls or flaps", () => {
     const { id, program, lessons } = await world.program(video(MiB));
     world.proxy.fault = always("/media/", { stallAt: 0 });
     const app = world.launch();
-    await app.library.download(program);
+    await app.downloads.download(program);
     for (let outage = 1; outage <= 6; outage++) {
       await eventually(() => world.callsFor("/media/").some(({ ended, status }) => status && !ended));
       world.proxy.down = true;
@@ -92,7 +92,7 @@ describe("a wrong reply", () => {
     const { id, program, lessons, paths } = await world.program(video(8 * MiB + 1), video(50_000));
     world.proxy.fault = always(paths[0]!, wrong[kind]!);
     const app = world.launch();
-    await app.library.download(program);
+    await app.downloads.download(program);
 
     expect(await app.settled(id)).toBe("failed");
     expect(world.callsFor(paths[0]!)).toHaveLength(4);
@@ -100,7 +100,7 @@ describe("a wrong reply", () => {
     expect(await app.read(lessons[0]!.id)).toBeNull();
 
     world.proxy.fault = () => undefined;
-    await app.library.retry(id);
+    await app.downloads.retry(id);
     expect(await app.settled(id)).toBe("done");
     await world.expectExactly(app, id);
   });
@@ -124,7 +124,7 @@ describe("a wrong reply", () => {
     const { id, program } = await world.program(video(MiB));
     world.proxy.fault = ({ from }) => (from === 0 ? { flipAt: 10, cutAt: 500_000 } : undefined);
     const app = world.launch();
-    await app.library.download(program);
+    await app.downloads.download(program);
     expect(await app.settled(id)).toBe("failed");
     expect(world.callsFor("/media/").filter(({ from }) => from === 0)).toHaveLength(4);
   });
@@ -151,7 +151,7 @@ describe("a sign-in portal, or a server that never answers", () => {
     const wanted = await world.program(video(200_000));
     const first = await world.appWith(saved.program);
     first.cellular.set(true);
-    await first.library.download(wanted.program);
+    await first.downloads.download(wanted.program);
     await first.reaches(wanted.id, "needsWifi");
     await first.kill();
     const before = new Map(world.device.disk.data);
@@ -177,13 +177,13 @@ describe("a sign-in portal, or a server that never answers", () => {
     world.proxy.fault = () => ({ silent: true });
     const app = world.launch();
     for (const lesson of saved.lessons) expect(await app.read(lesson.id)).toEqual(lesson);
-    expect((await app.library.savedProgram(saved.id))?.modules[0]?.lessons).toHaveLength(4);
-    await app.library.download(wanted.program);
+    expect((await app.downloads.savedProgram(saved.id))?.modules[0]?.lessons).toHaveLength(4);
+    await app.downloads.download(wanted.program);
     await eventually(() => {
       app.fallSilent();
       return app.packageOf(wanted.id)?.status === "needsConnection";
     });
-    await app.library.removeAll();
+    await app.downloads.removeAll();
     expect(await world.stored()).toEqual([]);
   });
 });

@@ -25,7 +25,7 @@ it("does not fetch for ever when the device refuses every write", async () => {
   const { id, program } = await world.program(video(50_000));
   const app = world.launch();
   app.files.fault = ({ op }) => (op === "append" ? "fail" : undefined);
-  await app.library.download(program);
+  await app.downloads.download(program);
   expect(await app.settled(id)).toBe("failed");
   expect(world.callsFor("/media/")).toHaveLength(4);
 });
@@ -34,12 +34,12 @@ it("fails a package whose manifest never comes, and fetches it on retry", async 
   const { id, program } = await world.program(quizLesson());
   world.proxy.fault = always("/package", serverRefusal(500));
   const app = world.launch();
-  await app.library.download(program);
+  await app.downloads.download(program);
   expect(await app.settled(id)).toBe("failed");
   expect(world.callsFor("/package")).toHaveLength(4);
 
   world.proxy.fault = () => undefined;
-  await app.library.retry(id);
+  await app.downloads.retry(id);
   expect(await app.settled(id)).toBe("done");
 });
 
@@ -47,7 +47,7 @@ it("marks only the lesson of a 404, asks once, remembers it, and asks again on r
   const { id, program, lessons, paths } = await world.program(video(50_000), video(50_000));
   world.proxy.fault = always(paths[0]!, serverRefusal(404));
   const first = world.launch();
-  await first.library.download(program);
+  await first.downloads.download(program);
   expect(await first.settled(id)).toBe("unavailable");
   await first.kill();
 
@@ -57,7 +57,7 @@ it("marks only the lesson of a 404, asks once, remembers it, and asks again on r
   expect(world.callsFor(paths[0]!)).toHaveLength(1);
 
   world.proxy.fault = () => undefined;
-  await app.library.retry(id);
+  await app.downloads.retry(id);
   expect(await app.settled(id)).toBe("done");
 });
 
@@ -65,11 +65,11 @@ it("fetches an unavailable lesson when it gets a new version", async () => {
   const { id, program, lessons, paths } = await world.program(video(50_000));
   world.proxy.fault = always(paths[0]!, serverRefusal(404));
   const app = world.launch();
-  await app.library.download(program);
+  await app.downloads.download(program);
   await app.reaches(id, "unavailable");
 
   await world.replaceVideo(lessons[0]!.id, 60_000);
-  await app.library.refresh();
+  await app.downloads.refresh();
   expect(await app.settled(id)).toBe("done");
   await world.expectExactly(app, id);
 });
@@ -79,8 +79,8 @@ it("keeps a good local copy playing when the file of its update is a 404", async
   const app = await world.appWith(program);
   await world.replaceVideo(lessons[0]!.id, 60_000);
   world.proxy.fault = always("/media/", serverRefusal(404));
-  await app.library.refresh();
-  await app.library.update(id);
+  await app.downloads.refresh();
+  await app.downloads.update(id);
 
   expect(await app.settled(id)).toBe("unavailable");
   expect(app.packageOf(id)?.lessons[lessons[0]!.id]?.saved).toBe(true);
@@ -91,13 +91,13 @@ it("waits for sign-in after a 401, and the same user goes on from the same byte"
   const { id, program } = await world.program(video(2 * MiB));
   world.proxy.fault = inTurn("/media/", { stallAt: 1_200_000 });
   const first = world.launch();
-  await first.library.download(program);
+  await first.downloads.download(program);
   await first.until(() => first.packageOf(id)?.doneBytes === 1_200_000);
   await world.learner.post("/auth/sign-out");
   first.fallSilent();
   expect(await first.settled(id)).toBe("needsSignIn");
   expect(first.rejections).toHaveLength(1);
-  await first.library.stop();
+  await first.downloads.stop();
 
   world.learner = await world.school.signIn(world.learner.email);
   const app = world.launch();
@@ -112,7 +112,7 @@ it("waits for sign-in after a 401, and the same user goes on from the same byte"
 it("says that a learner who is not enrolled is not allowed, without retrying", async () => {
   const { id, program } = await world.program(quizLesson());
   const app = world.launch({ token: (await world.school.learner()).token });
-  await app.library.download(program);
+  await app.downloads.download(program);
   expect(await app.settled(id)).toBe("notAllowed");
   expect(world.callsFor("/package")).toHaveLength(1);
 });
@@ -127,7 +127,7 @@ it.each([
   const body = JSON.stringify({ program, modules, lessons: many });
   world.proxy.fault = always("/package", { answer: { status: 200, headers: { "X-Api-Version": "1" }, body } });
   const app = world.launch();
-  await app.library.download(program);
+  await app.downloads.download(program);
   expect(await app.settled(id)).toBe("tooLarge");
   expect(world.callsFor("/media/")).toEqual([]);
 });

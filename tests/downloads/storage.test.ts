@@ -23,7 +23,7 @@ async function stalledPartWay(sizeBytes: number, stallAt: number) {
   const made = await world.program(video(sizeBytes));
   world.proxy.fault = inTurn("/media/", { stallAt });
   const app = world.launch();
-  await app.library.download(made.program);
+  await app.downloads.download(made.program);
   await app.until(() => app.packageOf(made.id)?.doneBytes === stallAt);
   return { ...made, app, part: world.pathOf((await storedLike(".part"))[0]!) };
 }
@@ -32,14 +32,14 @@ describe("a full disk", () => {
   it.each(["append", "write", "open", "rename", "set"])("at %s pauses, uses no retry, and resumes", async (where) => {
     const { id, program } = await world.program(video(2 * MiB));
     const app = world.launch();
-    await app.library.download(program);
+    await app.downloads.download(program);
     app.files.fault = ({ op }) => (op === where ? "diskFull" : undefined);
     app.store.fault = ({ op }) => (op === where ? "fail" : undefined);
     expect(await app.settled(id)).toBe("diskFull");
     expect(world.callsFor("/media/").length).toBeLessThan(2);
 
     app.files.fault = app.store.fault = () => undefined;
-    await app.library.resume(id);
+    await app.downloads.resume(id);
     expect(await app.settled(id)).toBe("done");
     await world.expectExactly(app, id);
   });
@@ -53,7 +53,7 @@ describe("a full disk", () => {
         (it) => it.size,
         () => 0,
       ));
-    await app.library.download(program);
+    await app.downloads.download(program);
     expect(await app.settled(id)).toBe("diskFull");
     expect(app.packageOf(id)?.doneBytes).toBe(2 * MiB);
   });
@@ -62,7 +62,7 @@ describe("a full disk", () => {
     const { id, program } = await world.program(quizLesson());
     const app = world.launch();
     app.store.fault = ({ op }) => (op === "set" ? "fail" : undefined);
-    await expect(app.library.download(program)).rejects.toThrow();
+    await expect(app.downloads.download(program)).rejects.toThrow();
     expect(await app.settled(id)).toBeUndefined();
   });
 });
@@ -91,7 +91,7 @@ describe("a system that meddles", () => {
     const app = await world.appWith(program);
     await rm(world.pathOf((await storedLike(".mp4"))[0]!));
     expect(await app.read(lessons[0]!.id)).toBeNull();
-    await app.library.refresh();
+    await app.downloads.refresh();
     await app.reaches(id, "done");
     await world.expectExactly(app, id);
   });
@@ -169,11 +169,11 @@ describe("the sweep", () => {
     const app = world.launch({ offline: true });
     app.store.fault = app.files.fault = ({ op }) => (op === where ? "fail" : undefined);
     await app.settled(id);
-    expect(app.library.state.get().phase).toBe(where === "readText" ? "ready" : "unreadable");
+    expect(app.downloads.state.get().phase).toBe(where === "readText" ? "ready" : "unreadable");
     expect(await world.stored()).toEqual(before);
 
     app.store.fault = app.files.fault = () => undefined;
-    await app.library.refresh();
+    await app.downloads.refresh();
     await world.expectExactly(app, id);
   });
 
@@ -185,7 +185,7 @@ describe("the sweep", () => {
     const app = world.launch();
     await app.settled(id);
     expect(await world.stored()).toEqual(before);
-    await app.library.removeAll();
+    await app.downloads.removeAll();
     await world.expectExactly(app);
   });
 
@@ -194,10 +194,10 @@ describe("the sweep", () => {
     const app = await world.appWith(program);
     await app.files.write("certificates/2027-1.pdf", Buffer.from("%PDF"));
     await app.store.set("progress/lesson", "kept");
-    await app.library.removeAll();
+    await app.downloads.removeAll();
     expect(await readFile(`${world.device.folder}/certificates/2027-1.pdf`, "utf8")).toBe("%PDF");
     expect([...world.device.disk.data]).toEqual([["progress/lesson", "kept"]]);
-    expect(app.library.state.get().diskBytes).toBe(0);
+    expect(app.downloads.state.get().diskBytes).toBe(0);
   });
 });
 
@@ -223,16 +223,16 @@ it("fetches and stores a shared file once, and keeps it until the last program t
   const shared = video(500_000);
   const [first, second] = [await world.program(shared, shared), await world.program(shared)];
   const app = world.launch();
-  await Promise.all([app.library.download(first.program), app.library.download(second.program)]);
+  await Promise.all([app.downloads.download(first.program), app.downloads.download(second.program)]);
   await app.reaches(first.id, "done");
   await world.expectExactly(app, first.id, second.id);
   expect(world.callsFor("/media/").filter(({ from }) => from === 0).length).toBeLessThan(3);
 
   const sizes = await Promise.all((await world.stored()).map(async (name) => (await stat(world.pathOf(name))).size));
-  expect(app.library.state.get().diskBytes).toBe(sizes.reduce((sum, size) => sum + size));
-  await app.library.remove(first.id);
+  expect(app.downloads.state.get().diskBytes).toBe(sizes.reduce((sum, size) => sum + size));
+  await app.downloads.remove(first.id);
   await world.expectExactly(app, second.id);
-  expect(app.packageOf(second.id)?.diskBytes).toBe(app.library.state.get().diskBytes);
-  await app.library.remove(second.id);
+  expect(app.packageOf(second.id)?.diskBytes).toBe(app.downloads.state.get().diskBytes);
+  await app.downloads.remove(second.id);
   await world.expectExactly(app);
 });

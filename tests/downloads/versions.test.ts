@@ -18,7 +18,7 @@ it("spends one 304 on an unchanged package, at launch and on each refresh", asyn
   const app = world.launch();
   await eventually(() => answers().length === 1);
   expect(answers()).toEqual([304]);
-  await app.library.refresh();
+  await app.downloads.refresh();
   expect(answers().every((status) => status === 304)).toBe(true);
   expect(world.sentFor("/")).toBe(0);
 });
@@ -32,7 +32,7 @@ it("offers changed and added lessons with their size, fetches nothing unasked, a
   await addLesson(world.school.admin, replaced!.moduleId, video(60_000));
   world.proxy.calls.length = 0;
 
-  await app.library.refresh();
+  await app.downloads.refresh();
   expect(await app.settled(id)).toBe("updateAvailable");
   expect(app.packageOf(id)?.updateBytes).toBe(160_000);
   expect(Object.values(app.packageOf(id)!.lessons).map(({ status, saved }) => [status, saved])).toEqual([
@@ -44,7 +44,7 @@ it("offers changed and added lessons with their size, fetches nothing unasked, a
   expect(await app.read(renamed!.id)).toEqual(renamed);
   expect(world.callsFor("/media/")).toEqual([]);
 
-  await app.library.update(id);
+  await app.downloads.update(id);
   expect(app.packageOf(id)?.totalBytes).toBe(160_000);
   expect(await app.settled(id)).toBe("done");
   expect(world.sentFor("/media/")).toBe(160_000);
@@ -56,7 +56,7 @@ it("still offers the update after a restart without a connection", async () => {
   const { id, program, lessons } = await world.program(video(50_000));
   const first = await world.appWith(program);
   await world.replaceVideo(lessons[0]!.id, 60_000);
-  await first.library.refresh();
+  await first.downloads.refresh();
   await first.kill();
 
   const app = world.launch({ offline: true });
@@ -68,7 +68,7 @@ it("drops a deleted lesson and its file", async () => {
   const { id, program, lessons } = await world.program(video(50_000), quizLesson());
   const app = await world.appWith(program);
   await world.school.admin.delete(`/admin/lessons/${lessons[0]!.id}`);
-  await app.library.refresh();
+  await app.downloads.refresh();
   expect(await app.settled(id)).toBe("done");
   await world.expectExactly(app, id);
 });
@@ -77,7 +77,7 @@ it.each(["noticed", "unnoticed"])("mixes no bytes of a same-sized video swapped 
   const { id, program, lessons } = await world.program(video(2 * MiB));
   world.proxy.fault = inTurn("/media/", { stallAt: 1_500_000 });
   const app = world.launch();
-  await app.library.download(program);
+  await app.downloads.download(program);
   await app.until(() => app.packageOf(id)?.doneBytes === 1_500_000);
   await world.replaceVideo(lessons[0]!.id, 2 * MiB);
 
@@ -85,10 +85,10 @@ it.each(["noticed", "unnoticed"])("mixes no bytes of a same-sized video swapped 
     app.fallSilent();
     expect(await app.settled(id)).toBe("done");
     expect(await app.read(lessons[0]!.id)).toEqual(lessons[0]);
-    await app.library.refresh();
-    await app.library.update(id);
+    await app.downloads.refresh();
+    await app.downloads.update(id);
   } else {
-    await app.library.refresh();
+    await app.downloads.refresh();
   }
   expect(await app.settled(id)).toBe("done");
   await world.expectExactly(app, id);
@@ -97,17 +97,17 @@ it.each(["noticed", "unnoticed"])("mixes no bytes of a same-sized video swapped 
 it.each(["an update", "a delete"])("keeps the files of an open lesson through %s until it closes", async (change) => {
   const { id, program, lessons } = await world.program(video(50_000));
   const app = await world.appWith(program);
-  const open = (await app.library.openLesson(lessons[0]!.id))!;
+  const open = (await app.downloads.openLesson(lessons[0]!.id))!;
   const file = open.lesson.files[0]!;
 
   if (change === "an update") {
     await world.replaceVideo(lessons[0]!.id, 60_000);
-    await app.library.refresh();
-    await app.library.update(id);
+    await app.downloads.refresh();
+    await app.downloads.update(id);
     await app.reaches(id, "done");
     expect((await app.read(lessons[0]!.id))?.version).toBe(open.lesson.version + 1);
   } else {
-    await app.library.remove(id);
+    await app.downloads.remove(id);
   }
   expect(sha256(await readFile(new URL(open.uriOf(file))))).toBe(file.sha256);
 
@@ -120,12 +120,12 @@ it("keeps the old version when an update is cancelled, and offers it again", asy
   const app = await world.appWith(program);
   await world.replaceVideo(lessons[0]!.id, MiB);
   world.proxy.fault = always("/media/", { stallAt: 400_000 });
-  await app.library.refresh();
-  await app.library.update(id);
+  await app.downloads.refresh();
+  await app.downloads.update(id);
   await app.until(() => app.packageOf(id)?.doneBytes === 400_000);
   expect(await app.read(lessons[0]!.id)).toEqual(lessons[0]);
 
-  await app.library.cancel(id);
+  await app.downloads.cancel(id);
   expect(app.packageOf(id)).toMatchObject({ status: "updateAvailable", updateBytes: MiB });
   expect(await app.read(lessons[0]!.id)).toEqual(lessons[0]);
   expect((await world.stored()).filter((name) => name.endsWith(".part"))).toEqual([]);
@@ -135,13 +135,13 @@ it("never deletes a package by cancelling its update, even if one lesson has alw
   const { id, program, lessons, paths } = await world.program(video(50_000), video(50_000));
   world.proxy.fault = always(paths[0]!, serverRefusal(404));
   const app = world.launch();
-  await app.library.download(program);
+  await app.downloads.download(program);
   await app.reaches(id, "unavailable");
   await world.replaceVideo(lessons[1]!.id, 60_000);
-  await app.library.refresh();
+  await app.downloads.refresh();
   world.proxy.fault = always("/media/", { stallAt: 0 });
-  await app.library.update(id);
-  await app.library.cancel(id);
+  await app.downloads.update(id);
+  await app.downloads.cancel(id);
   expect(await app.read(lessons[1]!.id)).toEqual(lessons[1]);
 });
 
@@ -149,7 +149,7 @@ it("keeps a withdrawn program on the device", async () => {
   const { id, program, lessons } = await world.program(video(50_000));
   const app = await world.appWith(program);
   await world.school.admin.patch(`/admin/programs/${id}`, { status: "archived" });
-  await app.library.refresh();
+  await app.downloads.refresh();
   expect(await app.settled(id)).toBe("done");
   expect(await app.read(lessons[0]!.id)).toEqual(lessons[0]);
 });

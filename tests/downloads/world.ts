@@ -41,7 +41,7 @@ export function setUpWorld() {
     /** A launched app that holds the whole program. */
     async appWith(program: Package["program"]): Promise<App> {
       const app = world.launch();
-      await app.library.download(program);
+      await app.downloads.download(program);
       expect(await app.settled(program.id)).toBe("done");
       return app;
     },

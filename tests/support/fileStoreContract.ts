@@ -33,6 +33,16 @@ export const fileStoreContract: ContractCase[] = [
     },
   },
   {
+    name: "a part of a file is read without opening it, and reading makes no file",
+    expected: ["cd", "ef", true, null],
+    async run(files) {
+      await files.write("a/x", bytesOf("abcdef"));
+      const textAt = async (offset: number, length: number) =>
+        new TextDecoder().decode(await files.readBytes("a/x", offset, length));
+      return [await textAt(2, 2), await textAt(4, 9), await rejects(files.readBytes("a/y", 0, 1)), await files.size("a/y")];
+    },
+  },
+  {
     name: "a shorter content leaves nothing of the longer one",
     expected: "ab",
     async run(files) {

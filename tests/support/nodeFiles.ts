@@ -40,6 +40,11 @@ export function createNodeFiles(root: string): FileStore {
     },
     size,
     readText: (path) => readFile(join(root, path), "utf8").catch(nullIfAbsent),
+    async readBytes(path, offset, length) {
+      const handle = await open(join(root, path));
+      const bytes = new Uint8Array(length);
+      return bytes.subarray(0, (await handle.read(bytes, 0, length, offset).finally(() => handle.close())).bytesRead);
+    },
     write: async (path, bytes) => writeFile(await prepared(path), bytes).catch(nameFullDisk),
     async open(path) {
       const handle = await open(await prepared(path), constants.O_RDWR | constants.O_CREAT);

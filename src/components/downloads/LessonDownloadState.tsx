@@ -12,11 +12,11 @@ export type LessonDownloadStateProps = { programId: string; lessonId: string };
 export function LessonDownloadState({ programId, lessonId }: LessonDownloadStateProps): ReactElement | null {
   const { t } = useTranslation();
   const lesson = useLessonDownload(programId, lessonId);
-  const known = useDownloadsPhase() === "ready";
+  const known = ["ready", "noStorage"].includes(useDownloadsPhase());
   const reachable = useReachable();
   if (!lesson && (reachable || !known)) return null;
 
-  const { icon, ink } = statusLooks[lesson?.status ?? "needsConnection"];
+  const { icon, ink } = statusLooks[lesson?.damaged ? "failed" : (lesson?.status ?? "needsConnection")];
   return (
     <Row gap="xs">
       <Icon name={icon} size="small" ink={ink} />

@@ -10,24 +10,27 @@ import { RemoveSheet } from "./RemoveSheet";
 
 export function PackageList(): ReactElement {
   const { t } = useTranslation();
-  const { library } = useSession();
+  const { library: downloads } = useSession();
   const { phase, packages, diskBytes } = useDownloads();
   const [removing, setRemoving] = useState<{ item?: PackageDownload }>();
   useUpdateCheck();
 
   if (phase === "loading") return <Skeleton shape="row" />;
+  if (phase === "noStorage") {
+    return <EmptyState icon="block" title={t("downloads.noStorage")} message={t("downloads.noStorageHint")} />;
+  }
   if (phase === "unreadable") {
     return (
       <EmptyState
         icon="error-outline"
         title={t("downloads.unreadable")}
         message={t("errors.unreadableHint")}
-        action={{ label: t("common.tryAgain"), onPress: () => void library.refresh() }}
+        action={{ label: t("common.tryAgain"), onPress: () => void downloads.refresh() }}
       />
     );
   }
 
-  // Files of a record too damaged to list can still be deleted.
+  // Files that no package names can still be deleted.
   const removeAll = (packages.length > 0 || diskBytes > 0) && (
     <Button compact variant="quietDanger" label={t("downloads.remove.all")} onPress={() => setRemoving({})} />
   );

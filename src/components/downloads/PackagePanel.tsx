@@ -25,6 +25,13 @@ export function PackagePanel({ program }: PackagePanelProps): ReactElement {
   const phase = useDownloadsPhase();
   useUpdateCheck(program.id);
   if (phase === "loading") return <Skeleton count={1} />;
+  if (phase === "noStorage") {
+    return (
+      <Card testID="package-panel">
+        <StatusHeader icon="block" headline={t("downloads.noStorage")} facts={t("downloads.noStorageHint")} />
+      </Card>
+    );
+  }
 
   const count = program.modules.reduce((sum, module) => sum + module.lessons.length, 0);
   const { sizeBytes } = program;

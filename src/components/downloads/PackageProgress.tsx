@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ProgressBar, Text } from "@/components/ui";
+import { AlertPill, ProgressBar, Text } from "@/components/ui";
 import type { PackageDownload } from "@/offline/packages";
 import { statusLooks } from "./statusLooks";
 import { bytesDone, hintFor } from "./wording";
@@ -13,8 +13,15 @@ export function PackageProgress({ item }: PackageProgressProps): ReactElement {
   const hint = hintFor(t, item.status);
   return (
     <>
+      {item.damagedLessons > 0 && (
+        <AlertPill
+          tone="warning"
+          message={t("downloads.damagedLessons", { count: item.damagedLessons })}
+          detail={t("downloads.damagedHint")}
+        />
+      )}
       {/* There from the first moment, so that a double tap on Download meets the bar and not Cancel. */}
-      {statusLooks[item.status].underWay && (
+      {statusLooks[item.status].underWay && !item.onlyRepair && (
         <ProgressBar
           label={item.totalBytes > 0 ? bytesDone(t, item) : t("downloads.preparing")}
           percent={(item.doneBytes / item.totalBytes) * 100}

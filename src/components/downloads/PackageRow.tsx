@@ -14,7 +14,8 @@ export type PackageRowProps = { item: PackageDownload; onDelete: () => void };
 
 export function PackageRow({ item, onDelete }: PackageRowProps): ReactElement {
   const { t } = useTranslation();
-  const { programId, title, status, updateBytes } = item;
+  const { programId, status, updateBytes } = item;
+  const title = item.title || t("downloads.untitled");
   const actions = usePackageActions({ id: programId, title }, item);
   const { icon, tone } = statusLooks[status];
   const deleteLabel = t("downloads.remove.named", { title });

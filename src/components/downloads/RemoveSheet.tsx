@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ConfirmSheet } from "@/components/ui";
 import { useDownloads } from "@/hooks/downloads/useDownloads";
-import { useLibraryCommand } from "@/hooks/downloads/useLibraryCommand";
+import { useDownloadCommand } from "@/hooks/downloads/useDownloadCommand";
 import { formatBytes } from "@/i18n/format";
 import type { PackageDownload } from "@/offline/packages";
 
@@ -14,12 +14,12 @@ export type RemoveSheetProps = {
 
 export function RemoveSheet({ item, onClose }: RemoveSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { run, busy, error } = useLibraryCommand();
+  const { run, busy, error } = useDownloadCommand();
   const everything = useDownloads();
   const size = formatBytes((item ?? everything).diskBytes);
 
   async function remove(): Promise<void> {
-    if (await run((library) => (item ? library.remove(item.programId) : library.removeAll()))) onClose();
+    if (await run((downloads) => (item ? downloads.remove(item.programId) : downloads.removeAll()))) onClose();
   }
 
   return (

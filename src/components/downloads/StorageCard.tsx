@@ -2,14 +2,14 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AlertPill, Card, Column, HeroCard, Skeleton, SwitchRow } from "@/components/ui";
 import { useDownloads } from "@/hooks/downloads/useDownloads";
-import { useLibraryCommand } from "@/hooks/downloads/useLibraryCommand";
+import { useDownloadCommand } from "@/hooks/downloads/useDownloadCommand";
 import { formatBytes } from "@/i18n/format";
 
 /** The space that downloads take and that is left, and the Wi-Fi switch. */
 export function StorageCard(): ReactElement | null {
   const { t } = useTranslation();
   const { phase, diskBytes, freeBytes, wifiOnly } = useDownloads();
-  const { run, error } = useLibraryCommand();
+  const { run, error } = useDownloadCommand();
   if (phase !== "ready") return phase === "loading" ? <Skeleton count={1} /> : null;
 
   return (
@@ -24,7 +24,7 @@ export function StorageCard(): ReactElement | null {
           label={t("downloads.storage.wifiOnly")}
           hint={t("downloads.storage.wifiOnlyHint")}
           value={wifiOnly}
-          onChange={(value) => void run((library) => library.setWifiOnly(value))}
+          onChange={(value) => void run((downloads) => downloads.setWifiOnly(value))}
         />
         {!!error && <AlertPill tone="danger" message={error} />}
       </Card>

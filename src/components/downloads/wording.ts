@@ -12,8 +12,9 @@ export function bytesDone(t: TFunction, { doneBytes, totalBytes }: LessonDownloa
   return t("downloads.bytesOf", { done: formatBytes(doneBytes), total: formatBytes(totalBytes) });
 }
 
-export function packageHeadline(t: TFunction, { status, established }: PackageDownload): string {
-  return status === "downloading" && established ? t("downloads.updating") : t(`downloads.status.${status}`);
+export function packageHeadline(t: TFunction, { status, established, onlyRepair }: PackageDownload): string {
+  if (status !== "downloading" || !established) return t(`downloads.status.${status}`);
+  return t(onlyRepair ? "downloads.repairing" : "downloads.updating");
 }
 
 export function updateLine(t: TFunction, bytes: number): string {
@@ -41,7 +42,8 @@ export function hintFor(t: TFunction, status: DownloadStatus): string | undefine
 }
 
 export function lessonLine(t: TFunction, lesson: LessonDownload): string {
-  const { status, saved, doneBytes, totalBytes } = lesson;
+  const { status, saved, damaged, doneBytes, totalBytes } = lesson;
+  if (damaged) return joinFacts(t("downloads.lesson.damaged"), t(`downloads.status.${status}`));
   if (status === "done") return t("downloads.lesson.done");
   if (status === "updateAvailable") return updateLine(t, totalBytes - doneBytes);
   if (status === "failed" || status === "unavailable") {

@@ -1,17 +1,17 @@
 import { useFocusEffect } from "expo-router";
 import { useCallback } from "react";
-import type { LessonDownload, LibraryState, PackageDownload } from "@/offline/packages";
+import type { LessonDownload, DownloadsState, PackageDownload } from "@/offline/packages";
 import { useObservable } from "../useObservable";
 import { useSession } from "../useSession";
 
-const packageOf = (state: LibraryState, programId: string): PackageDownload | undefined =>
+const packageOf = (state: DownloadsState, programId: string): PackageDownload | undefined =>
   state.packages.find((item) => item.programId === programId);
 
-export function useDownloads(): LibraryState {
+export function useDownloads(): DownloadsState {
   return useObservable(useSession().library.state);
 }
 
-export function useDownloadsPhase(): LibraryState["phase"] {
+export function useDownloadsPhase(): DownloadsState["phase"] {
   return useObservable(useSession().library.state, (state) => state.phase);
 }
 
@@ -25,6 +25,6 @@ export function useLessonDownload(programId: string, lessonId: string): LessonDo
 
 /** Looks for updates, of one program or all, whenever the screen comes into view. */
 export function useUpdateCheck(programId?: string): void {
-  const { library } = useSession();
-  useFocusEffect(useCallback(() => void library.refresh(programId), [library, programId]));
+  const { library: downloads } = useSession();
+  useFocusEffect(useCallback(() => void downloads.refresh(programId), [downloads, programId]));
 }

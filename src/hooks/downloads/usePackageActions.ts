@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { MB } from "@/domain/limits";
-import type { DownloadStatus, Library, PackageDownload } from "@/offline/packages";
-import { useLibraryCommand } from "./useLibraryCommand";
+import type { DownloadStatus, Downloads, PackageDownload } from "@/offline/packages";
+import { useDownloadCommand } from "./useDownloadCommand";
 
 /** Cancelling a first download that has come this far is asked about like a delete. */
 const WORTH_ASKING_BYTES = 50 * MB;
@@ -36,8 +36,14 @@ const ACTIONS: Record<DownloadStatus, PackageAction[]> = {
   done: [],
 };
 
+function actionsFor({ status, updateBytes, onlyRepair }: PackageDownload): PackageAction[] {
+  // A repair can be paused, but there is nothing in it to cancel.
+  const actions = ACTIONS[status].filter((action) => action !== "cancel" || !onlyRepair);
+  return updateBytes === null ? actions : [...actions, "update"];
+}
+
 export function usePackageActions(program: { id: string; title: string }, item?: PackageDownload): PackageActions {
-  const { run, error } = useLibraryCommand();
+  const { run, error } = useDownloadCommand();
   const [shortage, setShortage] = useState<Shortage>();
   const [confirmingCancel, setConfirmingCancel] = useState(false);
 
@@ -46,29 +52,29 @@ export function usePackageActions(program: { id: string; title: string }, item?:
     setConfirmingCancel(false);
   }
 
-  function afterSpaceCheck(sizeBytes: number, command: (library: Library) => Promise<void>): void {
+  function afterSpaceCheck(sizeBytes: number, command: (downloads: Downloads) => Promise<void>): void {
     function goOn(): void {
       dismiss();
       void run(command);
     }
-    void run(async (library) => {
-      const freeBytes = await library.shortOfSpace(sizeBytes);
-      if (freeBytes === null) await command(library);
+    void run(async (downloads) => {
+      const freeBytes = await downloads.shortOfSpace(sizeBytes);
+      if (freeBytes === null) await command(downloads);
       else setShortage({ sizeBytes, freeBytes, goOn });
     });
   }
 
   function take(action: PackageAction): void {
     const costly = item && !item.established && item.doneBytes >= WORTH_ASKING_BYTES;
-    if (action === "update") afterSpaceCheck(item?.updateBytes ?? 0, (library) => library.update(program.id));
+    if (action === "update") afterSpaceCheck(item?.updateBytes ?? 0, (downloads) => downloads.update(program.id));
     else if (action === "cancel" && costly) setConfirmingCancel(true);
-    else void run((library) => library[action === "checkAgain" ? "retry" : action](program.id));
+    else void run((downloads) => downloads[action === "checkAgain" ? "retry" : action](program.id));
   }
 
   return {
-    offered: item ? [...ACTIONS[item.status], ...(item.updateBytes === null ? [] : (["update"] as const))] : [],
+    offered: item ? actionsFor(item) : [],
     take,
-    download: (sizeBytes) => afterSpaceCheck(sizeBytes, (library) => library.download(program)),
+    download: (sizeBytes) => afterSpaceCheck(sizeBytes, (downloads) => downloads.download(program)),
     shortage,
     confirmingCancel,
     dismiss,

@@ -12,6 +12,14 @@ export const downloads = {
   textOnlySize: "0 kB, text only",
   preparing: "Preparing",
   updating: "Updating",
+  repairing: "Repairing",
+  untitled: "A downloaded program",
+  damagedLessons_one: "{{count}} lesson is damaged on this device",
+  damagedLessons_other: "{{count}} lessons are damaged on this device",
+  damagedHint: "Only the damaged part is fetched again, and that needs a connection. Your progress is safe.",
+  noStorage: "This window cannot keep downloads",
+  noStorageHint:
+    "A private window gives the app no room for files. Lessons open here while you are online. To download, use an ordinary window.",
   status: {
     queued: "Waiting for its turn",
     downloading: "Downloading",
@@ -40,6 +48,7 @@ export const downloads = {
     done: "Downloaded",
     failed: "Download failed – retry",
     unavailable: "Unavailable",
+    damaged: "Damaged on this device",
     absent: "Not downloaded",
     olderOpens: "the saved version still opens",
   },

@@ -1,84 +1,66 @@
-import { jobKey, type Context } from "./context";
-import { heldBytes, isCurrent, pendingLessons } from "./inventory";
+import { heldBytes, isCurrent, pendingLessons } from "./contents";
+import type { Engine } from "./engine";
 import { filesOf, sumBytes } from "./manifest";
-import { LESSONS, REQUESTS, WIFI_ONLY, writeRecord } from "./records";
-import type { Library } from "./types";
+import { manifestKey } from "./plan";
+import { newRequest, SETTLED } from "./records";
+import type { Downloads } from "./types";
 
 type Name = "download" | "update" | "pause" | "resume" | "retry" | "allowMobileData" | "setWifiOnly";
-export type Commands = Pick<Library, Name | "cancel" | "remove" | "removeAll">;
+export type Commands = Pick<Downloads, Name | "cancel" | "remove" | "removeAll">;
 
 /** Each stores what the learner asked for, in one write per package. Fetching and sweeping follow from the records. */
-export function createCommands(context: Context): Commands {
-  const { shelf, store, activity, random } = context;
-  const { inventory } = shelf;
-
-  function forgetProblems(programId: string): void {
-    activity.diskFull = false;
-    activity.vanished.clear();
-    for (const key of activity.problems.keys()) if (key.startsWith(jobKey(programId))) activity.problems.delete(key);
-  }
-
-  async function dropRequest(programId: string): Promise<void> {
-    await store.remove(REQUESTS + programId);
-    inventory.requests.delete(programId);
-    forgetProblems(programId);
-  }
+export function createCommands({ storage, activity, random }: Engine): Commands {
+  const { contents } = storage;
+  const forgetProblems = (programId: string): void => activity.forgetProblems(manifestKey(programId));
 
   return {
     download: ({ id: programId, title }) =>
-      shelf.withRequest(programId, async (request) => {
+      storage.withRequest(programId, async (request, writer) => {
         if (request) return;
-        const position = Math.max(0, ...[...inventory.requests.values()].map((other) => other.position)) + 1;
-        const untouched = { offered: [], unavailable: {}, paused: false, mobileData: false };
-        await shelf.putRequest({ id: random.uuid(), programId, title, position, ...untouched });
+        const position = Math.max(0, ...[...contents.requests.values()].map((other) => other.position)) + 1;
+        await writer.putRequest(newRequest({ id: random.uuid(), programId, title, position }));
         forgetProblems(programId);
       }),
 
     update: (programId) =>
-      shelf.editRequest(programId, (request) => {
-        const files = filesOf(inventory.manifests.get(programId)?.lessons ?? []);
-        const held = sumBytes(files, (name, file) => heldBytes(inventory, name, file));
-        const mobileData = request.mobileData && pendingLessons(inventory, request).length > 0;
-        return { offered: [], paused: false, mobileData, keptBytes: held };
+      storage.editRequest(programId, (request) => {
+        const files = filesOf(contents.manifests.get(programId)?.lessons ?? []);
+        const keptBytes = sumBytes(files, (name, file) => heldBytes(contents, name, file));
+        const mobileData = request.mobileData && pendingLessons(contents, request).length > 0;
+        return { phase: "updating", keptBytes, offered: [], paused: false, mobileData };
       }),
 
-    pause: (programId) => shelf.editRequest(programId, () => ({ paused: true })),
+    pause: (programId) => storage.editRequest(programId, () => ({ paused: true })),
 
     async resume(programId) {
-      await shelf.editRequest(programId, ({ paused }) => (paused ? { paused: false } : null));
-      activity.diskFull = false;
+      await storage.editRequest(programId, ({ paused }) => (paused ? { paused: false } : null));
+      activity.assumeRoom();
     },
 
     async retry(programId) {
       // Without its ETag the manifest is fetched afresh, in case it was the manifest that arrived damaged.
-      await shelf.editRequest(programId, () => ({ unavailable: {}, paused: false, etag: undefined }));
+      await storage.editRequest(programId, () => ({ unavailable: {}, paused: false, etag: undefined }));
       forgetProblems(programId);
     },
 
-    allowMobileData: (programId) => shelf.editRequest(programId, () => ({ mobileData: true })),
+    allowMobileData: (programId) => storage.editRequest(programId, () => ({ mobileData: true })),
 
-    setWifiOnly: (wifiOnly) =>
-      shelf.locked(async () => {
-        await writeRecord(store, WIFI_ONLY, wifiOnly);
-        inventory.wifiOnly = wifiOnly;
-      }),
+    setWifiOnly: (wifiOnly) => storage.locked((writer) => writer.setWifiOnly(wifiOnly)),
 
     cancel: (programId) =>
-      shelf.withRequest(programId, async (request) => {
-        if (request?.keptBytes === undefined) return dropRequest(programId);
-        const unfinished = inventory.manifests.get(programId)?.lessons.filter((entry) => !isCurrent(inventory, entry));
-        const offered = unfinished?.map(({ lesson }) => lesson.id) ?? request.offered;
-        await shelf.putRequest({ ...request, offered, keptBytes: 0, paused: false, mobileData: false });
+      storage.withRequest(programId, async (request, writer) => {
+        if (!request || request.phase === "firstDownload") await writer.removeRequest(programId);
+        else {
+          const unfinished = contents.manifests.get(programId)?.lessons.filter((entry) => !isCurrent(contents, entry));
+          const offered = unfinished?.map(({ lesson }) => lesson.id) ?? request.offered;
+          await writer.putRequest({ ...request, ...SETTLED, offered });
+        }
         forgetProblems(programId);
       }),
 
-    remove: (programId) => shelf.locked(() => dropRequest(programId)),
+    remove: (programId) =>
+      storage.locked((writer) => writer.removeRequest(programId)).then(() => forgetProblems(programId)),
 
-    removeAll: () =>
-      shelf.locked(async () => {
-        // From the store and not the inventory, so that records too damaged to read go as well.
-        for (const key of await store.keys(REQUESTS)) await dropRequest(key.slice(REQUESTS.length));
-        for (const key of await store.keys(LESSONS)) await store.remove(key);
-      }),
+    removeAll: () => storage.locked((writer) => writer.removeAll()).then(() => activity.forgetProblems("")),
   };
 }

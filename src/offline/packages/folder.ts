@@ -1,3 +1,4 @@
+import type { z } from "zod";
 import type { FileStore } from "../fileStore";
 import type { Hasher } from "../ports";
 
@@ -16,12 +17,14 @@ export async function toJsonFile(value: unknown, hash: Hasher): Promise<JsonFile
   return { name: `${await hash(bytes)}.json`, bytes };
 }
 
-/** Null if the file is gone, or no longer holds what its name says. */
+/** Null if the file is gone, no longer holds what its name says, or has another shape. Unknown fields are kept. */
 export async function readJsonFile<Value>(
   { files, hash }: { files: FileStore; hash: Hasher },
   path: string,
+  schema: z.ZodType<Value>,
 ): Promise<Value | null> {
   const text = await files.readText(path);
   if (text === null || path !== pathOf(`${await hash(new TextEncoder().encode(text))}.json`)) return null;
-  return JSON.parse(text) as Value;
+  const value: unknown = JSON.parse(text);
+  return schema.safeParse(value).success ? (value as Value) : null;
 }

@@ -1,10 +1,11 @@
+import { contentIdOf } from "@/domain/contentId";
 import { BLOCK_BYTES, limits } from "@/domain/limits";
 import type { Package, PackagedLesson, ProgramDetail } from "@/domain/schemas/catalog";
 import type { MediaFile } from "@/domain/schemas/media";
 
 /** Media files by the name that they have on the device. */
-export type NamedFiles = Map<string, MediaFile>;
-export type ManifestLesson = { lesson: PackagedLesson; files: NamedFiles };
+export type NamedFiles = ReadonlyMap<string, MediaFile>;
+export type ManifestLesson = { lesson: PackagedLesson; contentId: string; files: NamedFiles };
 
 /** A package as the server described it. `name` is the file that holds this description. */
 export type Manifest = { name: string; content: Package; lessons: ManifestLesson[] };
@@ -28,17 +29,23 @@ export function isLarge(file: MediaFile): boolean {
   return file.sizeBytes > BLOCK_BYTES;
 }
 
+/** What a lesson needs on the device. Everything that fetches, checks, opens or sweeps files goes by this. */
+export function filesOfLesson(lesson: PackagedLesson): NamedFiles {
+  return new Map(lesson.files.map((file) => [storedName(file), file]));
+}
+
 export function indexManifest(name: string, content: Package): Manifest {
   const lessons = content.lessons.map((lesson) => ({
     lesson,
-    files: new Map(lesson.files.map((file) => [storedName(file), file])),
+    contentId: contentIdOf(lesson),
+    files: filesOfLesson(lesson),
   }));
   return { name, content, lessons };
 }
 
 /** A file that several of the lessons use counts once. */
-export function filesOf(lessons: ManifestLesson[]): NamedFiles {
-  const all: NamedFiles = new Map();
+export function filesOf(lessons: { files: NamedFiles }[]): NamedFiles {
+  const all = new Map<string, MediaFile>();
   for (const { files } of lessons) for (const [name, file] of files) all.set(name, file);
   return all;
 }

@@ -1,61 +1,106 @@
-import type { PackagedLesson } from "@/domain/schemas/catalog";
+import { packagedLessonSchema, type PackagedLesson } from "@/domain/schemas/catalog";
 import type { MediaFile } from "@/domain/schemas/media";
+import { CancelledError } from "../connection";
 import type { FileAddress } from "../fileStore";
-import { decodeStored } from "../storedValue";
-import type { Context } from "./context";
+import { reportError } from "../reportError";
+import { checkFile } from "./checkFiles";
+import type { Engine } from "./engine";
 import { pathOf, readJsonFile } from "./folder";
-import { storedName } from "./manifest";
-import { LESSONS, REQUESTS, type DownloadRecord } from "./records";
+import { filesOfLesson, storedName } from "./manifest";
+import { manifestKey } from "./plan";
+import { decodeRecord, downloadRecordSchema, LESSONS, REQUESTS, type DownloadRecord } from "./records";
 import type { OpenLesson } from "./types";
 
-async function readRecord({ store }: Context, lessonId: string): Promise<DownloadRecord | null> {
-  const text = await store.get(LESSONS + lessonId);
-  const record = text === null ? null : decodeStored<DownloadRecord>(text);
-  return record && (await store.get(REQUESTS + record.programId)) !== null ? record : null;
+/** A stored file has bad blocks that cannot be fetched now. */
+export class DamagedFileError extends Error {
+  override name = "DamagedFileError";
 }
 
-async function readWhole(context: Context, record: DownloadRecord): Promise<PackagedLesson | null> {
+/** Neither rejects. Both read the device again first. */
+export type Upkeep = {
+  reconcile(): Promise<void>;
+  /** Resolves when the lesson is committed again, if that needs no link. */
+  recommit(lessonId: string): Promise<void>;
+  /** Resolves when the file is mended, or cannot be now. */
+  mend(name: string): Promise<void>;
+};
+
+async function readWhole(engine: Engine, record: DownloadRecord): Promise<PackagedLesson | null> {
   for (const [name, size] of Object.entries(record.files)) {
-    if ((await context.files.size(pathOf(name))) !== size) return null;
+    if ((await engine.files.size(pathOf(name))) !== size) return null;
   }
-  return readJsonFile<PackagedLesson>(context, record.localUri);
+  return readJsonFile(engine, record.localUri, packagedLessonSchema);
 }
 
-/**
- * Reads this one lesson from the device, so that it opens before the start-up checks are through.
- * `tidy` is called when a lesson turns out to be broken, and when files are released that nothing else needs.
- */
-export function openLesson(context: Context, lessonId: string, tidy: () => Promise<void>): Promise<OpenLesson | null> {
-  const { shelf, files, store } = context;
-  return shelf.locked(async () => {
-    const record = await readRecord(context, lessonId);
-    if (!record) return null;
-    const lesson = await readWhole(context, record);
-    if (!lesson) {
-      await store.remove(LESSONS + lessonId);
-      void tidy();
-      return null;
-    }
+async function hold(engine: Engine, upkeep: Upkeep, record: DownloadRecord, lesson: PackagedLesson): Promise<OpenLesson> {
+  const { storage, files, activity } = engine;
+  const addresses = new Map<string, FileAddress>();
+  for (const [name, file] of filesOfLesson(lesson)) addresses.set(name, await files.address(pathOf(name), file.mime));
+  const unpin = storage.pin([...addresses.keys()]);
+  /** In a browser, the address of a file ends when the file is written to. */
+  const stale = new Set([...addresses.keys()].filter((name) => storage.contents.damage.has(name)));
+  let released = false;
 
-    const addresses = new Map<string, FileAddress>();
-    for (const file of lesson.files) {
-      const name = storedName(file);
-      if (!addresses.has(name)) addresses.set(name, await files.address(pathOf(name), file.mime));
+  async function repair(file: MediaFile): ReturnType<OpenLesson["repair"]> {
+    const name = storedName(file);
+    if (!(await checkFile(engine, name, file, () => released))) {
+      stale.add(name);
+      activity.forgetProblems(manifestKey(record.programId), "failed");
+      await upkeep.mend(name);
+      if (storage.contents.damage.has(name)) return "damaged";
     }
-    const pin = [...addresses.keys()];
-    shelf.pins.add(pin);
+    if (!stale.has(name)) return "intact";
+    const fresh = await files.address(pathOf(name), file.mime);
+    const unused = released ? fresh : addresses.get(name);
+    if (!released) addresses.set(name, fresh);
+    stale.delete(name);
+    await unused?.release();
+    return "mended";
+  }
 
-    return {
-      lesson,
-      uriOf: (file) => addresses.get(storedName(file))?.uri ?? missing(file),
-      readText: async (file) => (await files.readText(pathOf(storedName(file)))) ?? missing(file),
-      async release() {
-        if (!shelf.pins.delete(pin)) return;
-        await Promise.all([...addresses.values()].map((address) => address.release()));
-        if (shelf.inventory.downloads.get(lessonId)?.localUri !== record.localUri) await tidy();
-      },
-    };
-  });
+  const opened: OpenLesson = {
+    lesson,
+    uriOf: (file) => addresses.get(storedName(file))?.uri ?? missing(file),
+    async readText(file) {
+      if ((await opened.repair(file)) === "damaged") throw new DamagedFileError("A file of this lesson is damaged.");
+      return (await files.readText(pathOf(storedName(file)))) ?? missing(file);
+    },
+    repair: (file) =>
+      repair(file).catch((error: unknown) => {
+        if (!(error instanceof CancelledError)) reportError(error, "mending a downloaded file");
+        return "damaged";
+      }),
+    async release() {
+      if (released) return;
+      released = true;
+      unpin();
+      await Promise.all([...addresses.values()].map((address) => address.release()));
+      if (storage.contents.downloads.get(lesson.id)?.localUri !== record.localUri) await upkeep.reconcile();
+    },
+  };
+  return opened;
+}
+
+/** Reads this one lesson from the device, so that it opens before the start-up checks are through. */
+export async function openLesson(engine: Engine, upkeep: Upkeep, lessonId: string): Promise<OpenLesson | null> {
+  const { storage, store } = engine;
+  const tryOpening = (): Promise<OpenLesson | "broken" | null> =>
+    storage.locked(async (writer) => {
+      const text = await store.get(LESSONS + lessonId);
+      if (text === null) return null;
+      const record = decodeRecord(text, downloadRecordSchema);
+      const lesson = record && (await store.get(REQUESTS + record.programId)) && (await readWhole(engine, record));
+      if (record && lesson) return hold(engine, upkeep, record, lesson);
+      await writer.removeLesson(lessonId);
+      return "broken";
+    });
+
+  const first = await tryOpening();
+  if (first !== "broken") return first;
+  // A record and a lesson's JSON can be written again from the manifest.
+  await upkeep.recommit(lessonId);
+  const second = await tryOpening();
+  return second === "broken" ? null : second;
 }
 
 function missing(file: MediaFile): never {

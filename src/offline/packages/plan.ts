@@ -1,51 +1,75 @@
-import { jobKey, type Context } from "./context";
-import { lacksFiles, pendingLessons, requestsInOrder } from "./inventory";
-import { isLarge, type ManifestLesson } from "./manifest";
+import { damagedFiles, lacksFiles, pendingLessons, requestsInOrder, type Contents } from "./contents";
+import type { Engine } from "./engine";
+import { isLarge, type ManifestLesson, type NamedFiles } from "./manifest";
 import type { PackageRequest } from "./records";
 import type { Hold, Problem } from "./types";
 
-/** Fetches and commits one lesson or, without `entry`, fetches the manifest. */
-export type Job = { key: string; request: PackageRequest; entry?: ManifestLesson };
+/** A "lesson" job fetches its files and commits it. A "repair" only fetches the bad blocks of its saved version. */
+export type Job = { key: string; request: PackageRequest } & (
+  { kind: "manifest" } | { kind: "lesson" | "repair"; entry: ManifestLesson; files: NamedFiles }
+);
 
-export function problemOf({ activity }: Context, request: PackageRequest, entry?: ManifestLesson): Problem | undefined {
-  if (entry && request.unavailable[entry.lesson.id] === entry.lesson.version) return "unavailable";
-  return activity.problems.get(jobKey(request.programId, entry?.lesson));
+/** The keys of a program's other jobs begin with it. */
+export const manifestKey = (programId: string): string => `${programId}/`;
+
+/** All that is left to do for a package, in the order of its lessons, whether or not it can go on now. */
+export function jobsOf(contents: Contents, request: PackageRequest): Job[] {
+  const prefix = manifestKey(request.programId);
+  const manifest = contents.manifests.get(request.programId);
+  if (!manifest) return [{ kind: "manifest", key: prefix, request }];
+  const pending = new Set(pendingLessons(contents, request));
+  if (pending.size === 0 && contents.damage.size === 0) return [];
+
+  return manifest.lessons.flatMap((entry): Job[] => {
+    const { id, version } = entry.lesson;
+    if (pending.has(entry)) {
+      return [{ kind: "lesson", key: `${prefix}${id}/${version}/${entry.contentId}`, request, entry, files: entry.files }];
+    }
+    const files = damagedFiles(contents, id);
+    return files.size > 0 ? [{ kind: "repair", key: `${prefix}${id}/repair`, request, entry, files }] : [];
+  });
 }
 
-/** A lesson whose files are all here, such as a quiz, needs no link. A manifest is not media, so it may use any. */
-export function holdOn(context: Context, request: PackageRequest, entry?: ManifestLesson): Hold | undefined {
-  const { activity, api, cellular, shelf } = context;
-  if (request.paused) return "paused";
-  if (activity.diskFull) return "diskFull";
-  if (entry && !lacksFiles(shelf.inventory, entry)) return undefined;
-  if (activity.needsSignIn) return "needsSignIn";
+function holdOn({ activity, api, cellular, storage: { contents } }: Engine, job: Job): Hold | undefined {
+  if (job.request.paused) return "paused";
+  if (activity.halts.has("diskFull")) return "diskFull";
+  // A lesson whose files are all here, such as a quiz, needs no link. A manifest is not media, so it may use any.
+  if (job.kind !== "manifest" && !lacksFiles(contents, job.files)) return undefined;
+  if (activity.halts.has("needsSignIn")) return "needsSignIn";
   if (!api.reachable.get()) return "needsConnection";
-  return entry && cellular.get() && shelf.inventory.wifiOnly && !request.mobileData ? "needsWifi" : undefined;
+  const wifiOnly = job.kind !== "manifest" && contents.wifiOnly && !job.request.mobileData;
+  return wifiOnly && cellular.get() ? "needsWifi" : undefined;
+}
+
+/** Why a job cannot go on now, if it cannot. */
+export function obstacleTo(engine: Engine, job: Job): Problem | Hold | undefined {
+  const lesson = job.kind === "lesson" ? job.entry.lesson : undefined;
+  if (lesson && job.request.unavailable[lesson.id] === lesson.version) return "unavailable";
+  return engine.activity.problems.get(job.key) ?? holdOn(engine, job);
 }
 
 /** From the learner's next unfinished lesson onward, then what lies before it. */
-function inLearningOrder(context: Context, request: PackageRequest, all: ManifestLesson[]): ManifestLesson[] {
-  const pending = new Set(pendingLessons(context.shelf.inventory, request));
-  if (pending.size === 0) return [];
-  const next = Math.max(
-    0,
-    all.findIndex(({ lesson }) => !context.isLessonCompleted(lesson.id)),
-  );
-  return [...all.slice(next), ...all.slice(0, next)].filter((entry) => pending.has(entry));
+function inLearningOrder(engine: Engine, request: PackageRequest, jobs: Job[]): Job[] {
+  if (jobs.length < 2) return jobs;
+  const all = engine.storage.contents.manifests.get(request.programId)?.lessons ?? [];
+  const next = all.findIndex(({ lesson }) => !engine.isLessonCompleted(lesson.id));
+  const behind = new Set(all.slice(0, Math.max(0, next)));
+  const isBehind = (job: Job): boolean => job.kind !== "manifest" && behind.has(job.entry);
+  return [...jobs.filter((job) => !isBehind(job)), ...jobs.filter(isBehind)];
 }
 
-/** The work that can go on now, in order: whatever has no large file comes first. */
-export function plan(context: Context): Job[] {
-  const { inventory } = context.shelf;
+/** The work that can go on now, in order: repairs, then whatever has no large file, then the rest. */
+export function plan(engine: Engine): Job[] {
+  const { contents } = engine.storage;
+  const repairs: Job[] = [];
   const light: Job[] = [];
   const heavy: Job[] = [];
-  for (const request of requestsInOrder(inventory)) {
-    const manifest = inventory.manifests.get(request.programId);
-    for (const entry of manifest ? inLearningOrder(context, request, manifest.lessons) : [undefined]) {
-      if (problemOf(context, request, entry) ?? holdOn(context, request, entry)) continue;
-      const job = { key: jobKey(request.programId, entry?.lesson), request, entry };
-      (entry?.lesson.files.some(isLarge) ? heavy : light).push(job);
+  for (const request of requestsInOrder(contents)) {
+    for (const job of inLearningOrder(engine, request, jobsOf(contents, request))) {
+      if (obstacleTo(engine, job)) continue;
+      if (job.kind === "repair") repairs.push(job);
+      else (job.kind === "lesson" && [...job.files.values()].some(isLarge) ? heavy : light).push(job);
     }
   }
-  return [...light, ...heavy];
+  return [...repairs, ...light, ...heavy];
 }

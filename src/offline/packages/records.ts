@@ -1,73 +1,76 @@
+import { z } from "zod";
+import { mediaFileSchema } from "@/domain/schemas/media";
 import { DiskFullError } from "../fileStore";
 import type { KeyValueStore } from "../ports";
+import { reportError } from "../reportError";
 import { decodeStored, encodeStored } from "../storedValue";
 
 /** The learner's request to keep a program on the device. Removing it is what deletes the package. */
-export type PackageRequest = {
-  /** Tells this request from an earlier one for the same program, whose replies may still arrive. */
-  id: string;
-  programId: string;
-  title: string;
-  position: number;
-  /** The file with the newest manifest seen, and its ETag. */
-  manifest?: string;
-  etag?: string;
-  /** Changed and added lessons that wait for the learner to ask. Every other lesson is fetched unasked. */
-  offered: string[];
-  /** By lesson, the version whose file the server did not have. */
-  unavailable: Record<string, number>;
-  paused: boolean;
-  mobileData: boolean;
-  /** Absent during the first download. Afterwards, the bytes that the present update found already there. */
-  keptBytes?: number;
-};
+export const requestSchema = z
+  .object({
+    /** Tells this request from an earlier one for the same program, whose replies may still arrive. */
+    id: z.string(),
+    programId: z.string(),
+    title: z.string(),
+    position: z.number(),
+    /** The file with the newest manifest seen, and its ETag. */
+    manifest: z.string().optional(),
+    etag: z.string().optional(),
+    /** Changed and added lessons that wait for the learner to ask. Every other lesson is fetched unasked. */
+    offered: z.array(z.string()),
+    /** By lesson, the version whose file the server did not have. */
+    unavailable: z.record(z.string(), z.number()),
+    paused: z.boolean(),
+    mobileData: z.boolean(),
+    phase: z.enum(["firstDownload", "updating", "settled"]).optional(),
+    /** The bytes that the present update found already there. */
+    keptBytes: z.number().optional(),
+  })
+  // Release 0.1.0 stored no phase, and left `keptBytes` out during the first download.
+  .transform(({ phase, keptBytes, ...request }) => ({
+    ...request,
+    phase: phase ?? (keptBytes === undefined ? "firstDownload" : "updating"),
+    keptBytes: keptBytes ?? 0,
+  }));
+export type PackageRequest = Readonly<z.output<typeof requestSchema>>;
 
 /** Writing this commits a lesson. Paths are relative, because iOS moves the app's folder. */
-export type DownloadRecord = {
-  lessonId: string;
-  programId: string;
+export const downloadRecordSchema = z.object({
+  lessonId: z.string(),
+  programId: z.string(),
   /** The lesson's JSON. */
-  localUri: string;
-  version: number;
-  sizeBytes: number;
-  downloadedAt: string;
+  localUri: z.string(),
+  version: z.number(),
+  /** Release 0.1.0 stored none. */
+  contentId: z.string().optional(),
+  sizeBytes: z.number(),
+  downloadedAt: z.string(),
+  /** When its files were last hashed, if since then. */
+  checkedAt: z.string().optional(),
   /** The size of every file that this version needs, its JSON included. */
-  files: Record<string, number>;
-};
+  files: z.record(z.string(), z.number()),
+});
+export type DownloadRecord = Readonly<z.output<typeof downloadRecordSchema>>;
 
-export type Records = {
-  requests: Map<string, PackageRequest>;
-  downloads: Map<string, DownloadRecord>;
-  wifiOnly: boolean;
-  /** False if a value could not be read, and so may name files that seem to be nobody's. */
-  whole: boolean;
-};
+/** The blocks of a stored file that no longer match. It carries the file, which the newest manifest may not list. */
+export const damageSchema = z.object({ file: mediaFileSchema, badBlocks: z.array(z.int().nonnegative()) });
+export type Damage = Readonly<z.output<typeof damageSchema>>;
 
 export const KEYS = "downloads/";
 export const REQUESTS = `${KEYS}request/`;
 export const LESSONS = `${KEYS}lesson/`;
+export const DAMAGE = `${KEYS}damage/`;
 export const WIFI_ONLY = `${KEYS}wifiOnly`;
+export const RECORDS_LOCK = `${KEYS}records`;
 
-export function noRecords(): Records {
-  return { requests: new Map(), downloads: new Map(), wifiOnly: true, whole: true };
-}
-
-export async function readRecords(store: KeyValueStore): Promise<Records> {
-  const keys = await store.keys(KEYS);
-  const texts = await store.getMany(keys);
-  const records = noRecords();
-  keys.forEach((key, index) => {
-    const text = texts[index];
-    if (typeof text !== "string") return;
-    try {
-      if (key.startsWith(REQUESTS)) records.requests.set(key.slice(REQUESTS.length), decodeStored(text));
-      else if (key.startsWith(LESSONS)) records.downloads.set(key.slice(LESSONS.length), decodeStored(text));
-      else if (key === WIFI_ONLY) records.wifiOnly = decodeStored(text);
-    } catch {
-      records.whole = false;
-    }
-  });
-  return records;
+/** Null for a value that cannot be read. No record holds a learner's work, so each can be made again. */
+export function decodeRecord<Value>(text: string, schema: z.ZodType<Value>): Value | null {
+  try {
+    return decodeStored(text, schema);
+  } catch (error) {
+    reportError(error, "reading a download record");
+    return null;
+  }
 }
 
 /** The key-value stores give no usable cause, and lack of space is the one that a learner can mend. */
@@ -76,3 +79,11 @@ export function writeRecord(store: KeyValueStore, key: string, value: unknown): 
     throw new DiskFullError("A download record could not be stored.", { cause });
   });
 }
+
+export function newRequest(asked: Pick<PackageRequest, "id" | "programId" | "title" | "position">): PackageRequest {
+  const untouched = { offered: [], unavailable: {}, paused: false, mobileData: false };
+  return { ...asked, ...untouched, phase: "firstDownload", keptBytes: 0 };
+}
+
+/** The change to a request whose download or update is over. */
+export const SETTLED = { phase: "settled", keptBytes: 0, paused: false, mobileData: false } as const;

@@ -1,10 +1,12 @@
 import type { MediaFile } from "@/domain/schemas/media";
+import { patienceFor } from "../connection";
+import { reportError } from "../reportError";
 import { commitLesson } from "./commitLesson";
-import type { Context } from "./context";
-import { fetchFile } from "./fetchFile";
-import { fetchManifest } from "./fetchManifest";
-import { isHeld } from "./inventory";
-import { isLarge, type ManifestLesson } from "./manifest";
+import { isHeld } from "./contents";
+import type { Engine } from "./engine";
+import { fetchManifest, MANIFEST_BYTES } from "./fetchManifest";
+import { receiveFile } from "./incomingFile";
+import { isLarge, type NamedFiles } from "./manifest";
 import type { Job } from "./plan";
 import { verdictOn, withRetries } from "./retries";
 
@@ -26,8 +28,8 @@ export type Run = {
 const identity = ({ key, request }: Job): string => `${key} ${request.id} ${request.manifest}`;
 
 /** One pass over a plan. When the plan changes the run is replaced, which costs little: files go on from their last byte. */
-export function startRun(context: Context, jobs: Job[], onJobEnd: (job: Job) => void): Run {
-  const { shelf, activity } = context;
+export function startRun(engine: Engine, jobs: Job[], onJobEnd: (job: Job) => void): Run {
+  const { storage, activity } = engine;
   const controller = new AbortController();
   const { signal } = controller;
   const open = new Set(jobs.map(identity));
@@ -37,26 +39,22 @@ export function startRun(context: Context, jobs: Job[], onJobEnd: (job: Job) => 
 
   async function transfer(name: string, file: MediaFile): Promise<void> {
     lanesTaken += lanesFor(file);
-    activity.inFlight.add(name);
-    context.progressed();
+    activity.noteTransfer(name, true);
+    engine.progressed();
     try {
-      await withRetries(context, signal, (attempt) => fetchFile(context, name, file, attempt));
-    } catch (error) {
-      // The learner's retry gets four checks of a block again.
-      if (!signal.aborted) delete activity.positions.get(name)?.badBlock;
-      throw error;
+      await withRetries(engine, signal, (attempt, onBytes) => receiveFile(engine, [name, file], attempt, onBytes));
     } finally {
-      activity.inFlight.delete(name);
+      activity.noteTransfer(name, false);
       lanesTaken -= lanesFor(file);
       onLaneFree?.();
     }
   }
 
   /** Resolves once each missing file of the lesson has been given a lane, with the promises of their arrival. */
-  async function dispatch(job: Job, entry: ManifestLesson): Promise<Promise<void>[]> {
+  async function dispatch(job: Job, files: NamedFiles): Promise<Promise<void>[]> {
     const arrivals: Promise<void>[] = [];
-    for (const [name, file] of entry.files) {
-      if (isHeld(shelf.inventory, name, file)) continue;
+    for (const [name, file] of files) {
+      if (isHeld(storage.contents, name, file)) continue;
       if (!transfers.has(name)) {
         while (lanesTaken + lanesFor(file) > LANES) await new Promise<void>((resolve) => (onLaneFree = resolve));
         transfers.set(name, transfer(name, file));
@@ -68,20 +66,21 @@ export function startRun(context: Context, jobs: Job[], onJobEnd: (job: Job) => 
     return arrivals;
   }
 
-  async function finishLesson(job: Job, entry: ManifestLesson, arrivals: Promise<void>[]): Promise<void> {
+  async function finishLesson(job: Job, arrivals: Promise<void>[]): Promise<void> {
     const outcomes = await Promise.allSettled(arrivals);
-    if (outcomes.some(({ status }) => status === "rejected")) return;
-    await commitLesson(context, job.request, entry);
+    if (job.kind !== "lesson" || outcomes.some(({ status }) => status === "rejected")) return;
+    await commitLesson(engine, job.request, job.entry);
   }
 
   function noteFailure(job: Job, error: unknown): void {
     if (signal.aborted) return;
     const verdict = verdictOn(error);
     if (verdict === "diskFull" || verdict === "needsSignIn") {
-      activity[verdict] = true;
+      activity.halt(verdict);
       controller.abort();
     } else {
-      activity.problems.set(job.key, verdict);
+      activity.noteProblem(job.key, verdict);
+      if (verdict === "failed") reportError(error, "downloading");
     }
   }
 
@@ -89,9 +88,9 @@ export function startRun(context: Context, jobs: Job[], onJobEnd: (job: Job) => 
     const working: Promise<void>[] = [];
     for (const job of jobs) {
       if (signal.aborted) break;
-      const work = job.entry
-        ? finishLesson(job, job.entry, await dispatch(job, job.entry))
-        : withRetries(context, signal, () => fetchManifest(context, job.request, signal));
+      const work = job.kind === "manifest"
+        ? withRetries(engine, signal, ({ isLast }) => fetchManifest(engine, job.request, { signal, patienceMs: isLast ? patienceFor(MANIFEST_BYTES) : 0 }))
+        : finishLesson(job, await dispatch(job, job.files));
       working.push(
         work
           .catch((error: unknown) => noteFailure(job, error))

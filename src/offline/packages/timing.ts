@@ -14,15 +14,15 @@ export function sleep(clock: Clock, ms: number, signal: AbortSignal): Promise<vo
   });
 }
 
-/** Returns a function that has `ring` called after `ms`, once however often it is called meanwhile. */
-export function alarm(clock: Clock, lifetime: AbortSignal, ms: number, ring: () => void): () => void {
-  let set = false;
+/** Returns a function that has `run` called after `ms`, once however often it is called meanwhile. */
+export function throttled(clock: Clock, lifetime: AbortSignal, ms: number, run: () => void): () => void {
+  let waiting = false;
   return () => {
-    if (set) return;
-    set = true;
+    if (waiting) return;
+    waiting = true;
     void sleep(clock, ms, lifetime).then(() => {
-      set = false;
-      if (!lifetime.aborted) ring();
+      waiting = false;
+      if (!lifetime.aborted) run();
     });
   };
 }

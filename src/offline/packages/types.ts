@@ -5,7 +5,30 @@ import type { FileStore } from "../fileStore";
 import type { Observable } from "../observable";
 import type { Clock, Hasher, KeyValueStore, Randomness } from "../ports";
 
-export type LibraryOptions = {
+/** From `start` up to, but not including, `end`. */
+export type ByteRange = { start: number; end: number };
+
+/** A file on its way to the device, or being mended there. Nothing gets into it past the check of its blocks. */
+export type IncomingFile = {
+  file: MediaFile;
+  /** What it still lacks, in order. */
+  gaps(): readonly ByteRange[];
+  /** Takes bytes that belong at `offset`, and skips those that it has. Rejects when they finish a block that is wrong. */
+  accept(offset: number, bytes: Uint8Array): Promise<void>;
+};
+
+export type Attempt = {
+  signal: AbortSignal;
+  /** Why the try before this one failed. */
+  lastError?: unknown;
+  /** The lesson fails if this one does. */
+  isLast: boolean;
+};
+
+/** One try at filling a file's gaps, from the first onward. The engine does the retrying. */
+export type FileFetcher = (incoming: IncomingFile, attempt: Attempt) => Promise<void>;
+
+export type DownloadsOptions = {
   api: Api;
   /** Only keys under `downloads/` are used. */
   store: KeyValueStore;
@@ -17,6 +40,8 @@ export type LibraryOptions = {
   /** True only on a link known to be cellular. */
   cellular: Observable<boolean>;
   isLessonCompleted(lessonId: string): boolean;
+  /** By default, ranges through `api`. */
+  fetchFile?: FileFetcher;
 };
 
 /** Why work that is asked for does not go on. None of these uses a retry. */
@@ -31,6 +56,8 @@ export type LessonDownload = {
   status: DownloadStatus;
   /** A whole version, perhaps an older one, opens without a connection. */
   saved: boolean;
+  /** A file of the saved version has bad blocks. `status` is that of their repair. */
+  damaged: boolean;
   doneBytes: number;
   totalBytes: number;
 };
@@ -48,13 +75,16 @@ export type PackageDownload = {
   updateBytes: number | null;
   diskBytes: number;
   savedLessons: number;
+  damagedLessons: number;
+  /** All that is left to do is to fetch bad blocks again. */
+  onlyRepair: boolean;
   lessonCount: number;
   lessons: Record<string, LessonDownload>;
 };
 
-export type LibraryState = {
-  /** "unreadable": the device's storage could not be read, and `refresh` tries again. */
-  phase: "loading" | "ready" | "unreadable";
+export type DownloadsState = {
+  /** "unreadable": the device's storage could not be read, and `refresh` tries again. "noStorage": a private window. */
+  phase: "loading" | "ready" | "unreadable" | "noStorage";
   /** In the order in which they were asked for. */
   packages: PackageDownload[];
   /** A file that two packages share counts once. */
@@ -68,14 +98,20 @@ export type OpenLesson = {
   lesson: PackagedLesson;
   /** For one of `lesson.files`: a `file:` address on a phone, a `blob:` address in a browser. */
   uriOf(file: MediaFile): string;
+  /** Checks and mends the file first. Rejects with `DamagedFileError` if that cannot be done now. */
   readText(file: MediaFile): Promise<string>;
+  /**
+   * Checks a file's blocks and fetches the bad ones. After "mended", `uriOf` gives a fresh address. "damaged" means
+   * that they cannot be fetched now, and will be later. Never rejects.
+   */
+  repair(file: MediaFile): Promise<"intact" | "mended" | "damaged">;
   release(): Promise<void>;
 };
 
 /** A command resolves once it is stored, not when the download ends, and rejects if it could not be stored. */
-export type Library = {
+export type Downloads = {
   /** The first subscriber starts the start-up checks at once, so the first screen should not subscribe. */
-  state: Observable<LibraryState>;
+  state: Observable<DownloadsState>;
   /** Whether bytes are being fetched. Subscribing starts nothing. */
   busy: Observable<boolean>;
   /** Returns at once. A moment later it checks the records, goes on with downloads and looks for updates. */

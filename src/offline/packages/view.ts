@@ -1,48 +1,48 @@
 import { observable, type Observable } from "../observable";
-import type { Context } from "./context";
-import { requestsInOrder } from "./inventory";
+import { requestsInOrder } from "./contents";
+import type { Engine } from "./engine";
 import { describePackage } from "./status";
-import { alarm } from "./timing";
-import type { LibraryState } from "./types";
+import { throttled } from "./timing";
+import type { DownloadsState } from "./types";
 
 const REDRAW_MS = 200;
 
-type Facts = Pick<LibraryState, "phase" | "freeBytes">;
+type DeviceState = Pick<DownloadsState, "phase" | "freeBytes">;
 
-/** The library as screens see it. It is worked out only when somebody looks. */
-export type View = Observable<LibraryState> & {
-  changed(facts?: Partial<Facts>): void;
+/** The downloads as screens see them. They are worked out only when somebody looks. */
+export type View = Observable<DownloadsState> & {
+  changed(change?: Partial<DeviceState>): void;
   /** Like `changed`, but at most five times a second, and only for packages that are under way. */
   progressed(): void;
 };
 
-export function createView(context: () => Context, clock: Context["clock"], lifetime: AbortSignal): View {
-  const facts = observable<Facts>({ phase: "loading", freeBytes: null });
-  let last: { facts: Facts; state: LibraryState } | undefined;
+export function createView(engine: () => Engine, clock: Engine["clock"], lifetime: AbortSignal): View {
+  const device = observable<DeviceState>({ phase: "loading", freeBytes: null });
+  let last: { device: DeviceState; state: DownloadsState } | undefined;
   let onlyProgress = false;
 
-  function describe(): LibraryState {
-    const { inventory } = context().shelf;
+  function describe(): DownloadsState {
+    const { contents } = engine().storage;
     const earlier = new Map(last?.state.packages.map((item) => [item.programId, item]));
-    const packages = requestsInOrder(inventory).map((request) => {
+    const packages = requestsInOrder(contents).map((request) => {
       const before = earlier.get(request.programId);
-      return onlyProgress && before?.status === "done" ? before : describePackage(context(), request, before);
+      return onlyProgress && before?.status === "done" ? before : describePackage(engine(), request, before);
     });
     onlyProgress = true;
-    const diskBytes = [...inventory.disk.values()].reduce((sum, size) => sum + size, 0);
-    return { ...facts.get(), packages, diskBytes, wifiOnly: inventory.wifiOnly };
+    const diskBytes = [...contents.sizes.values()].reduce((sum, size) => sum + size, 0);
+    return { ...device.get(), packages, diskBytes, wifiOnly: contents.wifiOnly };
   }
 
   return {
-    subscribe: facts.subscribe,
+    subscribe: device.subscribe,
     get() {
-      if (last?.facts !== facts.get()) last = { facts: facts.get(), state: describe() };
+      if (last?.device !== device.get()) last = { device: device.get(), state: describe() };
       return last.state;
     },
     changed(change) {
       onlyProgress = false;
-      facts.set({ ...facts.get(), ...change });
+      device.set({ ...device.get(), ...change });
     },
-    progressed: alarm(clock, lifetime, REDRAW_MS, () => facts.set({ ...facts.get() })),
+    progressed: throttled(clock, lifetime, REDRAW_MS, () => device.set({ ...device.get() })),
   };
 }

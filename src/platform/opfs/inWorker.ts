@@ -1,37 +1,35 @@
-import { DiskFullError } from "@/offline/fileStore";
-import type { Call, Operations, Outcome } from "./worker";
+import { wrap, type Remote } from "comlink";
+import { DiskFullError, NoFileStorageError } from "@/offline/fileStore";
+import { reportAs } from "@/offline/reportError";
+import type { Operations } from "./worker";
 
-const waiting = new Map<number, (outcome: Omit<Outcome, "id">) => void>();
-let worker: Worker | undefined;
-let calls = 0;
+/** `waiting` holds a rejection for each call under way, since a worker that fails to load answers none. */
+let worker: { operations: Remote<Operations>; waiting: Set<(error: Error) => void> } | undefined;
 
-function startWorker(): Worker {
+function startWorker(): NonNullable<typeof worker> {
   // The first write is the moment to ask that the browser not evict these files. It may say no.
-  navigator.storage.persist().catch(String);
+  navigator.storage?.persist().catch(reportAs("asking to keep files"));
   // Metro recognises exactly this form, and bundles the worker apart.
   const started = new Worker(new URL("./worker", window.location.href));
-  started.onmessage = ({ data }: MessageEvent<Outcome>) => waiting.get(data.id)?.(data);
+  const waiting = new Set<(error: Error) => void>();
   started.onerror = () => {
     started.terminate();
     worker = undefined;
-    for (const settle of waiting.values()) settle({ error: { name: "Error", message: "The file worker failed." } });
+    for (const reject of waiting) reject(new Error("The file worker failed."));
   };
-  return started;
+  return { operations: wrap(started), waiting };
 }
 
-/** Runs one of the worker's operations, starting the worker on first use. */
-export function inWorker<Name extends keyof Operations>(
-  name: Name,
-  ...args: Parameters<Operations[Name]>
-): Promise<Awaited<ReturnType<Operations[Name]>>> {
-  return new Promise((resolve, reject) => {
-    const id = ++calls;
-    waiting.set(id, ({ result, error }) => {
-      waiting.delete(id);
-      if (!error) resolve(result as Awaited<ReturnType<Operations[Name]>>);
-      else if (error.name === "QuotaExceededError") reject(new DiskFullError(error.message));
-      else reject(new DOMException(error.message, error.name));
-    });
-    (worker ??= startWorker()).postMessage({ id, name, args } satisfies Call);
+/** Runs one of the worker's operations, starting the worker on first use. Its errors keep only their names. */
+export function inWorker<Result>(call: (operations: Remote<Operations>) => Promise<Result>): Promise<Result> {
+  const { operations, waiting } = (worker ??= startWorker());
+  return new Promise<Result>((resolve, reject) => {
+    waiting.add(reject);
+    void call(operations)
+      .then(resolve, reject)
+      .finally(() => waiting.delete(reject));
+  }).catch((error: Error) => {
+    if (error.name === "QuotaExceededError") throw new DiskFullError(error.message);
+    throw error.name === "NoFileStorageError" ? new NoFileStorageError(error.message) : error;
   });
 }

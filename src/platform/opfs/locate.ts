@@ -1,7 +1,18 @@
+import { NoFileStorageError } from "@/offline/fileStore";
+
 export type Place = { directory: FileSystemDirectoryHandle; name: string };
 
+/** Private windows of Firefox and Safari refuse it, and a page without HTTPS has none. */
+async function rootDirectory(): Promise<FileSystemDirectoryHandle> {
+  try {
+    return await navigator.storage.getDirectory();
+  } catch (cause) {
+    throw new NoFileStorageError("This window keeps no files.", { cause });
+  }
+}
+
 export async function directoryAt(path: string, create = false): Promise<FileSystemDirectoryHandle> {
-  let directory = await navigator.storage.getDirectory();
+  let directory = await rootDirectory();
   for (const name of path.split("/").filter(Boolean)) directory = await directory.getDirectoryHandle(name, { create });
   return directory;
 }

@@ -1,5 +1,6 @@
 // Only a worker can write into a file in place. A page's `createWritable` copies the whole file first,
 // and loses everything written since if the tab closes.
+import { expose } from "comlink";
 import { handleAt, placeOf } from "./locate";
 
 type AccessHandle = {
@@ -64,14 +65,5 @@ const operations = {
 };
 
 export type Operations = typeof operations;
-export type Call = { id: number; name: keyof Operations; args: unknown[] };
-export type Outcome = { id: number; result?: unknown; error?: { name: string; message: string } };
 
-self.onmessage = async ({ data: { id, name, args } }: MessageEvent<Call>): Promise<void> => {
-  try {
-    self.postMessage({ id, result: await Reflect.apply(operations[name], undefined, args) } satisfies Outcome);
-  } catch (cause) {
-    const error = cause as Error;
-    self.postMessage({ id, error: { name: error.name, message: error.message } } satisfies Outcome);
-  }
-};
+expose(operations);

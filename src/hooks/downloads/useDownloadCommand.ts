@@ -1,25 +1,26 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import type { Library } from "@/offline/packages";
+import type { Downloads } from "@/offline/packages";
+import { reportError } from "@/offline/reportError";
 import { useSession } from "../useSession";
 
-export type LibraryCommand = {
+export type DownloadCommand = {
   /** Resolves with whether the command was stored. */
-  run(command: (library: Library) => Promise<void>): Promise<boolean>;
+  run(command: (downloads: Downloads) => Promise<void>): Promise<boolean>;
   busy: boolean;
   error: string | undefined;
 };
 
-export function useLibraryCommand(): LibraryCommand {
+export function useDownloadCommand(): DownloadCommand {
   const { t } = useTranslation();
-  const { library } = useSession();
+  const { library: downloads } = useSession();
   const [outcome, setOutcome] = useState<"busy" | "failed">();
 
-  async function run(command: (library: Library) => Promise<void>): Promise<boolean> {
+  async function run(command: (downloads: Downloads) => Promise<void>): Promise<boolean> {
     setOutcome("busy");
-    const stored = await command(library).then(
+    const stored = await command(downloads).then(
       () => true,
-      () => false,
+      (error: unknown) => (reportError(error, "storing a download command"), false),
     );
     setOutcome(stored ? undefined : "failed");
     return stored;

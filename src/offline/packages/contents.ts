@@ -1,0 +1,72 @@
+import { BLOCK_BYTES } from "@/domain/limits";
+import type { MediaFile } from "@/domain/schemas/media";
+import { filesOf, partialName, type Manifest, type ManifestLesson, type NamedFiles } from "./manifest";
+import type { Damage, DownloadRecord, PackageRequest } from "./records";
+
+/** What the device holds, to be read. `storage.ts` is its only writer. */
+export type Contents = Readonly<{
+  /** By program. */
+  requests: ReadonlyMap<string, PackageRequest>;
+  /** By program. Absent until it has arrived, and again if the system removes its file. */
+  manifests: ReadonlyMap<string, Manifest>;
+  /** By lesson. Only the records that are backed by their files. */
+  downloads: ReadonlyMap<string, DownloadRecord>;
+  /** By file name, like `damage`. */
+  sizes: ReadonlyMap<string, number>;
+  damage: ReadonlyMap<string, Damage>;
+  wifiOnly: boolean;
+}>;
+
+export function isHeld({ sizes, damage }: Contents, name: string, file: MediaFile): boolean {
+  return sizes.get(name) === file.sizeBytes && !damage.has(name);
+}
+
+export function heldBytes({ sizes, damage }: Contents, name: string, file: MediaFile): number {
+  if (sizes.get(name) !== file.sizeBytes) return Math.min(file.sizeBytes, sizes.get(partialName(name)) ?? 0);
+  return Math.max(0, file.sizeBytes - (damage.get(name)?.badBlocks.length ?? 0) * BLOCK_BYTES);
+}
+
+export function lacksFiles(contents: Contents, files: NamedFiles): boolean {
+  return [...files].some(([name, file]) => !isHeld(contents, name, file));
+}
+
+/** The number alone does not do: a school restored from a backup gives it out again, for other content. */
+export function isCurrent({ downloads }: Contents, { lesson, contentId, files }: ManifestLesson): boolean {
+  const record = downloads.get(lesson.id);
+  if (record?.version !== lesson.version || record.contentId !== contentId) return false;
+  return [...files.keys()].every((name) => name in record.files);
+}
+
+/** The lessons that are asked for and not yet committed. */
+export function pendingLessons(contents: Contents, request: PackageRequest): ManifestLesson[] {
+  const offered = new Set(request.offered);
+  const lessons = contents.manifests.get(request.programId)?.lessons ?? [];
+  return lessons.filter((entry) => !offered.has(entry.lesson.id) && !isCurrent(contents, entry));
+}
+
+/** Of the saved version of a lesson, which may be older than the manifest's. */
+export function damagedFiles({ downloads, damage }: Contents, lessonId: string): NamedFiles {
+  const saved = downloads.get(lessonId)?.files ?? {};
+  return new Map([...damage].filter(([name]) => name in saved).map(([name, { file }]) => [name, file]));
+}
+
+export function recordsOf({ downloads, manifests }: Contents, programId: string): DownloadRecord[] {
+  const lessons = manifests.get(programId)?.lessons;
+  if (lessons) return lessons.flatMap(({ lesson }) => downloads.get(lesson.id) ?? []);
+  return [...downloads.values()].filter((record) => record.programId === programId);
+}
+
+/** Every file that a request or its records refer to, whether or not it is there yet. */
+export function namesOf(contents: Contents, request: PackageRequest): Set<string> {
+  const names = new Set(filesOf(contents.manifests.get(request.programId)?.lessons ?? []).keys());
+  if (request.manifest) names.add(request.manifest);
+  for (const [name, file] of filesOf(pendingLessons(contents, request))) {
+    if (!isHeld(contents, name, file)) names.add(partialName(name));
+  }
+  for (const { files } of recordsOf(contents, request.programId)) for (const name in files) names.add(name);
+  return names;
+}
+
+export function requestsInOrder({ requests }: Contents): PackageRequest[] {
+  return [...requests.values()].sort((a, b) => a.position - b.position);
+}

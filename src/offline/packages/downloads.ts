@@ -1,0 +1,201 @@
+import { limits } from "@/domain/limits";
+import { CancelledError, NoAnswerError, patiently } from "../connection";
+import { NoFileStorageError } from "../fileStore";
+import { reportError } from "../reportError";
+import { createActivity } from "./activity";
+import { createIdleCheck } from "./checkFiles";
+import { createCommands } from "./commands";
+import { lacksFiles, requestsInOrder } from "./contents";
+import { createDownloader } from "./downloader";
+import type { Engine } from "./engine";
+import { fetchManifest, MANIFEST_BYTES } from "./fetchManifest";
+import { outlineOf, TooLargeError } from "./manifest";
+import { openLesson, type Upkeep } from "./openLesson";
+import { manifestKey, plan, type Job } from "./plan";
+import { createRangeFetcher } from "./rangeFetcher";
+import { KEYS, RECORDS_LOCK } from "./records";
+import { createStorage } from "./storage";
+import { throttled } from "./timing";
+import type { Downloads, DownloadsOptions } from "./types";
+import { createView } from "./view";
+
+/** The start-up checks grow with what is saved, so they let the first screen go first. */
+const START_DELAY_MS = 1_000;
+const OTHER_TAB_DELAY_MS = 250;
+
+export function createDownloads(options: DownloadsOptions): Downloads {
+  const { api, store, files, clock, cellular, fetchFile = createRangeFetcher(api, clock) } = options;
+  const life = new AbortController();
+  const lifetime = life.signal;
+  const storage = createStorage(options, lifetime);
+  const { contents } = storage;
+  const activity = createActivity();
+  const view = createView(() => engine, clock, lifetime);
+  const engine: Engine = { ...options, fetchFile, storage, activity, progressed: view.progressed };
+  const downloader = createDownloader(engine, lifetime, reconcile);
+  const commands = createCommands(engine);
+  const checkWhenIdle = createIdleCheck(engine, { lifetime, isBusy: downloader.busy.get, afterwards: reconcile });
+  const checking = new Map<string, Promise<void>>();
+  let loading: Promise<void> | undefined;
+  let loaded = false;
+  let subscriptions: (() => void)[] = [];
+
+  function replan(): void {
+    downloader.replan();
+    view.changed();
+  }
+
+  /** A failed read leaves the last inventory standing, and nothing is swept. */
+  async function reconcile(): Promise<void> {
+    const [read, free] = await Promise.allSettled([storage.reconcile(), files.freeBytes()]);
+    loaded ||= read.status === "fulfilled";
+    const error: unknown = read.status === "rejected" && read.reason;
+    if (error && !lifetime.aborted) reportError(error, "reading the downloads");
+    if (loaded) downloader.replan();
+    checkWhenIdle();
+    view.changed({
+      phase: loaded ? "ready" : error instanceof NoFileStorageError ? "noStorage" : "unreadable",
+      freeBytes: free.status === "fulfilled" && Number.isFinite(free.value) ? free.value : null,
+    });
+  }
+
+  async function askForManifest(programId: string): Promise<void> {
+    const request = contents.requests.get(programId);
+    // A first manifest is the downloader's to fetch, with retries.
+    if (!request || !contents.manifests.has(programId) || !api.reachable.get()) return;
+    try {
+      const ask = (patienceMs: number): Promise<boolean> => fetchManifest(engine, request, { signal: lifetime, patienceMs });
+      if (await patiently(api, MANIFEST_BYTES, ask)) await reconcile();
+    } catch (error) {
+      // What is saved stands whatever the server says, and the next check asks again.
+      if (error instanceof TooLargeError) activity.noteProblem(manifestKey(programId), "tooLarge");
+      else if (!(error instanceof NoAnswerError || error instanceof CancelledError)) reportError(error, "looking for updates");
+      view.changed();
+    }
+  }
+
+  function checkForUpdate(programId: string): Promise<void> {
+    const check = checking.get(programId) ?? askForManifest(programId).finally(() => checking.delete(programId));
+    checking.set(programId, check);
+    return check;
+  }
+
+  async function checkAll(): Promise<void> {
+    for (const { programId } of requestsInOrder(contents)) await checkForUpdate(programId);
+  }
+
+  function load(): Promise<void> {
+    return (loading ??= reconcile().then(() => {
+      if (loaded) void checkAll();
+      else loading = undefined;
+    }));
+  }
+
+  async function whenLoaded(): Promise<void> {
+    await load();
+    if (!loaded) throw new Error("The downloads on this device could not be read.");
+  }
+
+  function command<Args extends unknown[]>(write: (...args: Args) => Promise<void>): (...args: Args) => Promise<void> {
+    return async (...args) => {
+      await whenLoaded();
+      await write(...args).finally(replan);
+    };
+  }
+
+  /** A command that frees files. They are swept once no transfer can write to them any more. */
+  function freeing<Args extends unknown[]>(write: (...args: Args) => Promise<void>): (...args: Args) => Promise<void> {
+    return async (...args) => {
+      await command(write)(...args);
+      await downloader.windDown();
+      await reconcile();
+    };
+  }
+
+  /** Resolves when no such job can go on any more: it is done, has failed or is held. */
+  async function afterJobs(matches: (job: Exclude<Job, { kind: "manifest" }>) => boolean): Promise<void> {
+    await (loaded ? reconcile() : load());
+    await new Promise<void>((resolve) => {
+      function look(): void {
+        if (downloader.busy.get() && plan(engine).some((job) => job.kind !== "manifest" && matches(job))) return;
+        for (const end of ends) end();
+        resolve();
+      }
+      const ends = [view.subscribe(look), downloader.busy.subscribe(look)];
+      look();
+    });
+  }
+
+  const upkeep: Upkeep = {
+    reconcile,
+    recommit: (lessonId) => afterJobs((job) => job.entry.lesson.id === lessonId && !lacksFiles(contents, job.files)),
+    mend: (name) => afterJobs((job) => job.files.has(name) && contents.damage.has(name)),
+  };
+
+  return {
+    state: {
+      get: view.get,
+      subscribe(listener) {
+        void load();
+        return view.subscribe(listener);
+      },
+    },
+    busy: downloader.busy,
+
+    start() {
+      const reconcileSoon = throttled(clock, lifetime, OTHER_TAB_DELAY_MS, () => void reconcile());
+      subscriptions = [
+        clock.after(START_DELAY_MS, () => void load()),
+        cellular.subscribe(replan),
+        api.reachable.subscribe(replan),
+        store.watch((key) => {
+          if (key.startsWith(KEYS)) reconcileSoon();
+        }),
+      ];
+    },
+
+    async stop() {
+      life.abort();
+      for (const end of subscriptions) end();
+      downloader.replan();
+      await downloader.windDown();
+      // Whatever holds the lock finishes first. Everything after it is refused.
+      await store.exclusive(RECORDS_LOCK, () => Promise.resolve());
+    },
+
+    async refresh(programId) {
+      activity.assumeRoom();
+      // The learner may have enrolled again.
+      activity.forgetProblems(programId ? manifestKey(programId) : "", "notAllowed");
+      await (loaded ? reconcile() : load());
+      await (programId ? checkForUpdate(programId) : checkAll());
+    },
+
+    async savedProgram(programId) {
+      await whenLoaded();
+      const manifest = contents.manifests.get(programId);
+      return manifest ? outlineOf(manifest) : null;
+    },
+
+    openLesson: (lessonId) => openLesson(engine, upkeep, lessonId),
+
+    async shortOfSpace(sizeBytes) {
+      const free = await files.freeBytes();
+      return free < sizeBytes + limits.freeSpaceMarginBytes ? free : null;
+    },
+
+    download: command(commands.download),
+    update: command(commands.update),
+    pause: command(commands.pause),
+    resume: command(commands.resume),
+    allowMobileData: command(commands.allowMobileData),
+    setWifiOnly: command(commands.setWifiOnly),
+    async retry(programId) {
+      await command(commands.retry)(programId);
+      void checkForUpdate(programId);
+    },
+    cancel: freeing(commands.cancel),
+    remove: freeing(commands.remove),
+    removeAll: freeing(commands.removeAll),
+  };
+}

@@ -1,0 +1,124 @@
+import { z } from "zod";
+import { contentIdOf } from "@/domain/contentId";
+import { packagedLessonSchema, packageSchema } from "@/domain/schemas/catalog";
+import { reportError } from "../reportError";
+import { FOLDER, pathOf, readJsonFile } from "./folder";
+import { indexManifest, type Manifest } from "./manifest";
+import { DAMAGE, KEYS, LESSONS, REQUESTS, SETTLED, WIFI_ONLY } from "./records";
+import { damageSchema, decodeRecord, downloadRecordSchema, newRequest, requestSchema } from "./records";
+import type { Damage, DownloadRecord, PackageRequest } from "./records";
+import type { DownloadsOptions } from "./types";
+
+export type DevicePorts = Pick<DownloadsOptions, "store" | "files" | "hash">;
+
+/** The device as it was read, with what must be written to put its records right. */
+export type Reading = {
+  requests: Map<string, PackageRequest>;
+  manifests: Map<string, Manifest>;
+  downloads: Map<string, DownloadRecord>;
+  sizes: Map<string, number>;
+  damage: Map<string, Damage>;
+  wifiOnly: boolean;
+  /** Each value as it is stored, by key. */
+  texts: Map<string, string>;
+  /** By key, the value to store instead, or null for a record that no longer stands. */
+  corrections: Map<string, object | null>;
+  /** False if a file could not be read, and so may name others that seem to be nobody's. */
+  whole: boolean;
+};
+
+export function emptyReading(): Reading {
+  const records = { requests: new Map(), downloads: new Map(), damage: new Map(), wifiOnly: true };
+  return { ...records, manifests: new Map(), sizes: new Map(), texts: new Map(), corrections: new Map(), whole: true };
+}
+
+function decodeAll<Value>(reading: Reading, prefix: string, schema: z.ZodType<Value>): Map<string, Value> {
+  const values = new Map<string, Value>();
+  for (const [key, text] of reading.texts) {
+    if (!key.startsWith(prefix)) continue;
+    const value = decodeRecord(text, schema);
+    if (value === null) reading.corrections.set(key, null);
+    else values.set(key.slice(prefix.length), value);
+  }
+  return values;
+}
+
+/** The key still says which program was asked for, and its manifest is among the JSON that no record names. */
+async function rebuildRequest(ports: DevicePorts, reading: Reading, programId: string): Promise<PackageRequest> {
+  const records = [...reading.downloads.values()];
+  const named = new Set(records.flatMap(({ files }) => Object.keys(files)));
+  const settled = records.some((record) => record.programId === programId) && SETTLED;
+  const request = { ...newRequest({ id: programId, programId, title: "", position: 0 }), ...settled };
+  for (const name of reading.sizes.keys()) {
+    if (!name.endsWith(".json") || named.has(name)) continue;
+    const program = (await readJsonFile(ports, pathOf(name), packageSchema))?.program;
+    if (program?.id === programId) return { ...request, title: program.title, manifest: name };
+  }
+  return request;
+}
+
+async function readPackage(ports: DevicePorts, reading: Reading, programId: string, known?: Manifest): Promise<void> {
+  let request = reading.requests.get(programId);
+  if (request?.programId !== programId) {
+    reading.requests.delete(programId);
+    request = await rebuildRequest(ports, reading, programId);
+    reading.requests.set(programId, request);
+    reading.corrections.set(REQUESTS + programId, request);
+  }
+  const name = request.manifest;
+  if (!name || !reading.sizes.has(name)) return;
+  if (known?.name === name) return void reading.manifests.set(programId, known);
+  const content = await readJsonFile(ports, pathOf(name), packageSchema);
+  if (content) reading.manifests.set(programId, indexManifest(name, content));
+}
+
+/** Null if the record no longer stands. One from release 0.1.0 gets its content's id here. */
+async function upheld(
+  ports: DevicePorts,
+  { sizes }: Reading,
+  record: DownloadRecord,
+): Promise<DownloadRecord | null> {
+  if (Object.entries(record.files).some(([name, size]) => sizes.get(name) !== size)) return null;
+  if (record.contentId) return record;
+  const lesson = await readJsonFile(ports, record.localUri, packagedLessonSchema);
+  return lesson && { ...record, contentId: contentIdOf(lesson) };
+}
+
+/** Validates every record and checks it against the files. `known` spares reading unchanged manifests again. */
+export async function readDevice(ports: DevicePorts, known: ReadonlyMap<string, Manifest>): Promise<Reading> {
+  const reading = emptyReading();
+  const { manifests, sizes, texts, corrections } = reading;
+  const failed = (error: unknown): undefined => {
+    reportError(error, "reading a downloaded file");
+    reading.whole = false;
+  };
+
+  const keys = await ports.store.keys(KEYS);
+  (await ports.store.getMany(keys)).forEach((text, index) => text !== null && texts.set(keys[index] ?? "", text));
+  for (const { name, sizeBytes } of await ports.files.list(FOLDER)) sizes.set(name, sizeBytes);
+  reading.requests = decodeAll(reading, REQUESTS, requestSchema);
+  reading.downloads = decodeAll(reading, LESSONS, downloadRecordSchema);
+  reading.damage = decodeAll(reading, DAMAGE, damageSchema);
+  reading.wifiOnly = decodeAll(reading, WIFI_ONLY, z.boolean()).get("") ?? true;
+
+  for (const programId of keys.filter((key) => key.startsWith(REQUESTS)).map((key) => key.slice(REQUESTS.length))) {
+    if (texts.has(REQUESTS + programId)) await readPackage(ports, reading, programId, known.get(programId)).catch(failed);
+  }
+
+  const listed = new Set([...manifests.values()].flatMap(({ content }) => content.lessons.map(({ id }) => id)));
+  for (const [lessonId, record] of reading.downloads) {
+    const { programId } = record;
+    const wanted = manifests.has(programId) ? listed.has(lessonId) : reading.requests.has(programId);
+    const kept = wanted ? await upheld(ports, reading, record).catch((error: unknown) => failed(error) ?? record) : null;
+    if (kept !== record) corrections.set(LESSONS + lessonId, kept);
+    if (kept) reading.downloads.set(lessonId, kept);
+    else reading.downloads.delete(lessonId);
+  }
+
+  for (const [name, { file }] of reading.damage) {
+    if (sizes.get(name) === file.sizeBytes) continue;
+    reading.damage.delete(name);
+    corrections.set(DAMAGE + name, null);
+  }
+  return reading;
+}
