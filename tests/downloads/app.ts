@@ -4,7 +4,7 @@ import { createApi } from "@/data/api";
 import type { PackagedLesson } from "@/domain/schemas/catalog";
 import { createConnection, SILENCE_MS } from "@/offline/connection";
 import { observable } from "@/offline/observable";
-import { createDownloads, type DownloadStatus } from "@/offline/packages";
+import { createDownloads, type DownloadStatus, type FileFetcher } from "@/offline/packages";
 import type { Clock } from "@/offline/ports";
 import { systemClock } from "@/offline/systemClock";
 import type { MemoryDisk } from "../support/memoryStore";
@@ -21,30 +21,45 @@ export type AppOptions = {
   offline?: boolean;
   cellular?: boolean;
   completed?: string[];
+  /** How far the date is ahead. */
+  laterMs?: number;
+  fetchFile?: FileFetcher;
 };
 
-/** Waits pass quickly and are noted. The 15 s of silence pass only on `fallSilent`, so a slow machine causes none. */
-function hastyClock() {
+/** Waits pass quickly and are noted. A silence ends a call only on `fallSilent`, so a slow machine causes none. */
+function hastyClock(laterMs: number) {
   const waits: number[] = [];
-  const silences = new Set<() => void>();
+  const silences = new Map<() => void, number>();
   let stopped = false;
+  let skippedMs = 0;
   const clock: Clock = {
-    ...systemClock,
+    now: () => Date.now() + laterMs,
+    monotonic: () => skippedMs,
     after(ms, run) {
-      if (ms === SILENCE_MS) {
-        silences.add(run);
-        return () => void silences.delete(run);
-      }
       waits.push(ms);
       return systemClock.after(ms / SPEED, () => stopped || run());
     },
   };
-  return { clock, waits, fallSilent: () => [...silences].forEach((run) => run()), stopClock: () => (stopped = true) };
+  const connectionClock: Clock = {
+    ...clock,
+    after(ms, run) {
+      // The waits between probes are random fractions.
+      if (ms < SILENCE_MS || !Number.isInteger(ms)) return clock.after(ms, run);
+      silences.set(run, ms);
+      return () => void silences.delete(run);
+    },
+  };
+  /** Nothing arrives for this long, or for longer than any call waits. */
+  function fallSilent(ms = Infinity) {
+    skippedMs += Number.isFinite(ms) ? ms : SILENCE_MS;
+    for (const [run, limit] of [...silences]) if (limit <= ms) run();
+  }
+  return { clock, connectionClock, waits, fallSilent, stopClock: () => (stopped = true) };
 }
 
 /** One run of the app: the real engine on a real folder, over real sockets. */
 export function launchApp(options: AppOptions) {
-  const { clock, waits, fallSilent, stopClock } = hastyClock();
+  const { clock, connectionClock, waits, fallSilent, stopClock } = hastyClock(options.laterMs ?? 0);
   const random = { uuid: randomUUID, fraction: Math.random };
   const life = new AbortController();
   const store = options.disk.open();
@@ -54,7 +69,7 @@ export function launchApp(options: AppOptions) {
 
   const connection = createConnection({
     serverUrl: options.serverUrl,
-    clock,
+    clock: connectionClock,
     random,
     fetch: (url, init) =>
       options.offline
@@ -63,7 +78,17 @@ export function launchApp(options: AppOptions) {
   });
   const api = createApi(connection, { token: options.token, onRejected: (code) => rejections.push(code) });
   const isLessonCompleted = (id: string) => options.completed?.includes(id) ?? false;
-  const downloads = createDownloads({ api, store, files, hash: nodeHash, clock, random, cellular, isLessonCompleted });
+  const downloads = createDownloads({
+    api,
+    store,
+    files,
+    hash: nodeHash,
+    clock,
+    random,
+    cellular,
+    isLessonCompleted,
+    fetchFile: options.fetchFile,
+  });
   downloads.start();
 
   // A kill in the store or in the files ends the whole process at that instant.

@@ -15,8 +15,8 @@ it("opens every type of lesson, never opened before, on a cold start in airplane
   await world.expectExactly(app, made.id);
   const simulation = (await app.downloads.openLesson(made.lessons[2]!.id))!;
   expect(await simulation.readText(simulation.lesson.files[0]!)).toContain("complete");
-  const outline = await app.downloads.savedProgram(made.id);
-  expect(outline?.modules[0]?.lessons.map(({ id }) => id)).toEqual(made.lessons.map(({ id }) => id));
+  await app.settled(made.id);
+  expect(Object.keys(app.packageOf(made.id)!.lessons)).toEqual(made.lessons.map(({ id }) => id));
 });
 
 it("reads nothing at the start, and opens a lesson without the start-up checks", async () => {

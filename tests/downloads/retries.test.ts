@@ -1,6 +1,6 @@
 import { expect, it } from "vitest";
 import { limits } from "@/domain/limits";
-import { quizLesson } from "../../server/testing";
+import { enroll, quizLesson } from "../../server/testing";
 import { always, inTurn, serverRefusal } from "../support/faultyProxy";
 import { video } from "./programs";
 import { MiB, setUpWorld } from "./world";
@@ -115,6 +115,17 @@ it("says that a learner who is not enrolled is not allowed, without retrying", a
   await app.downloads.download(program);
   expect(await app.settled(id)).toBe("notAllowed");
   expect(world.callsFor("/package")).toHaveLength(1);
+});
+
+it.each(["refresh", "enrollmentsChanged"] as const)("stops saying so on %s, once she has enrolled", async (event) => {
+  const { id, program } = await world.program(quizLesson());
+  const learner = await world.school.learner();
+  const app = world.launch({ token: learner.token });
+  await app.downloads.download(program);
+  await app.reaches(id, "notAllowed");
+  await enroll(learner, id);
+  await app.downloads[event]();
+  expect(await app.settled(id)).toBe("done");
 });
 
 it.each([

@@ -8,6 +8,10 @@ import { eventually, MiB, setUpWorld } from "./world";
 
 const world = setUpWorld();
 
+const ownReply = (body: unknown) => ({
+  answer: { status: 200, headers: { "X-Api-Version": "1" }, body: JSON.stringify(body) },
+});
+
 it("spends one 304 on an unchanged package, at launch and on each refresh", async () => {
   const { program } = await world.program(video(50_000), quizLesson());
   await (await world.appWith(program)).kill();
@@ -152,4 +156,39 @@ it("keeps a withdrawn program on the device", async () => {
   await app.downloads.refresh();
   expect(await app.settled(id)).toBe("done");
   expect(await app.read(lessons[0]!.id)).toEqual(lessons[0]);
+});
+
+it.each(["this release", "release 0.1.0"])(
+  "offers other content under a reused number, stored by %s",
+  async (release) => {
+    const { id, program, lessons } = await world.program(quizLesson(), quizLesson());
+    await (await world.appWith(program)).kill();
+    const { data } = world.device.disk;
+    for (const [key, text] of release === "release 0.1.0" ? data : []) {
+      data.set(key, text.replace(/"(contentId|phase)":"\w+",|,"phase":"\w+"/, ""));
+    }
+    const restored = await world.manifest(id);
+    restored.lessons[0]!.questions![0]!.text = "Written after the restore";
+    world.proxy.fault = always("/package", ownReply(restored));
+
+    const app = world.launch();
+    await app.reaches(id, "updateAvailable");
+    expect(Object.values(app.packageOf(id)!.lessons).map(({ status }) => status)).toEqual(["updateAvailable", "done"]);
+    expect(await app.read(lessons[0]!.id)).toEqual(lessons[0]);
+    await app.downloads.update(id);
+    await app.reaches(id, "done");
+    expect(await app.read(lessons[0]!.id)).toEqual(restored.lessons[0]);
+  },
+);
+
+it("downloads and keeps a package with a lesson of a type that this app does not know", async () => {
+  const { id, program } = await world.program(video(50_000), quizLesson());
+  const newer = await world.manifest(id);
+  Object.assign(newer.lessons[0]!, { type: "hologram", depth: 3 });
+  world.proxy.fault = always("/package", ownReply(newer));
+  await (await world.appWith(program)).kill();
+
+  const app = world.launch({ offline: true });
+  expect(await app.settled(id)).toBe("done");
+  for (const lesson of newer.lessons) expect(await app.read(lesson.id)).toEqual(lesson);
 });

@@ -1,5 +1,5 @@
 import { mkdtempSync } from "node:fs";
-import { readdir, rm } from "node:fs/promises";
+import { open, readdir, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { afterAll, afterEach, beforeAll, beforeEach, expect } from "vitest";
@@ -88,4 +88,11 @@ export function setUpWorld() {
 /** Waits, without a time limit of its own, for something that the engine does not announce. */
 export function eventually(holds: () => unknown): Promise<void> {
   return expect.poll(async () => Boolean(await holds()), { timeout: 100_000, interval: 5 }).toBe(true);
+}
+
+export async function flipByte(path: string, at: number) {
+  const file = await open(path, "r+");
+  const { buffer } = await file.read(Buffer.alloc(1), 0, 1, at);
+  await file.write(Buffer.of(buffer[0]! ^ 1), 0, 1, at);
+  await file.close();
 }

@@ -1,7 +1,10 @@
 import { once } from "node:events";
 import { createServer, request, type IncomingMessage, type ServerResponse } from "node:http";
 import type { AddressInfo, Socket } from "node:net";
+import { Readable } from "node:stream";
+import { buffer } from "node:stream/consumers";
 import { setTimeout as sleep } from "node:timers/promises";
+import { gzipSync } from "node:zlib";
 
 const PIECE_BYTES = 65_536;
 
@@ -15,6 +18,11 @@ export type Fault = {
   /** Accepts the request and never replies. */
   silent?: boolean;
   ignoreRange?: boolean;
+  /** Takes in the whole reply, and passes none of it on until this resolves. With `headersFirst`, none of its body. */
+  hold?: (bodyBytes: number) => Promise<unknown>;
+  headersFirst?: boolean;
+  /** Compresses the body, whatever the request allows. */
+  gzip?: boolean;
   flipAt?: number;
   /** Drops the connection. */
   cutAt?: number;
@@ -82,8 +90,24 @@ export async function startFaultyProxy(serverUrl: string): Promise<FaultyProxy> 
   async function relay(upstream: IncomingMessage, reply: ServerResponse, call: Call, fault: Fault): Promise<void> {
     const { flipAt = -1, cutAt, endAt, stallAt, resume } = fault;
     if (endAt !== undefined) delete upstream.headers["content-length"];
-    reply.writeHead((call.status = upstream.statusCode ?? 502), upstream.headers).flushHeaders();
-    for await (let rest of upstream as AsyncIterable<Buffer>) {
+    const sendHeaders = (): void =>
+      void (
+        reply.headersSent ||
+        reply.writeHead((call.status = upstream.statusCode ?? 502), upstream.headers).flushHeaders()
+      );
+    let body: AsyncIterable<Buffer> = upstream;
+    if (fault.hold || fault.gzip) {
+      let whole: Buffer = await buffer(upstream);
+      if (fault.gzip && whole.length > 0 && !upstream.headers["content-encoding"]) {
+        whole = gzipSync(whole, { level: 1 });
+        Object.assign(upstream.headers, { "content-encoding": "gzip", "content-length": String(whole.length) });
+      }
+      if (fault.headersFirst) sendHeaders();
+      await fault.hold?.(whole.length);
+      body = Readable.from([whole]);
+    }
+    sendHeaders();
+    for await (let rest of body) {
       while (rest.length > 0) {
         if (call.sent === stallAt) await (resume ?? once(reply, "close"));
         if (call.sent === cutAt) cut(reply);
@@ -171,6 +195,11 @@ export function serverRefusal(status: number, headers: Record<string, string> = 
   return {
     answer: { status, body, headers: { "X-Api-Version": "1", "Content-Type": "application/json", ...headers } },
   };
+}
+
+/** An office proxy that scans each reply whole, which reaches it at this speed. */
+export function holdsReplies(bitsPerSec: number): Fault {
+  return { hold: (bodyBytes) => sleep((bodyBytes * 8 * 1000) / bitsPerSec, undefined, { ref: false }) };
 }
 
 /** Applies the faults in turn to the requests whose path holds `match`, and lets everything else through. */

@@ -39,7 +39,12 @@ export const fileStoreContract: ContractCase[] = [
       await files.write("a/x", bytesOf("abcdef"));
       const textAt = async (offset: number, length: number) =>
         new TextDecoder().decode(await files.readBytes("a/x", offset, length));
-      return [await textAt(2, 2), await textAt(4, 9), await rejects(files.readBytes("a/y", 0, 1)), await files.size("a/y")];
+      return [
+        await textAt(2, 2),
+        await textAt(4, 9),
+        await rejects(files.readBytes("a/y", 0, 1)),
+        await files.size("a/y"),
+      ];
     },
   },
   {

@@ -3,9 +3,14 @@ import { useObservable } from "@/hooks/useObservable";
 import { useSession } from "@/hooks/useSession";
 import { keepAwake } from "@/platform/keepAwake";
 
-/** Keeps the screen on while a download runs, because a phone that locks suspends the app. */
 export function DownloadEffects(): null {
-  const busy = useObservable(useSession().library.busy);
+  const { library: downloads, sync } = useSession();
+  const busy = useObservable(downloads.busy);
+  const enrollments = useObservable(sync.state, ({ courses }) =>
+    [...courses.values()].map(({ enrollment }) => `${enrollment.id} ${enrollment.status}`).join(),
+  );
+  useEffect(() => downloads.enrollmentsChanged(), [downloads, enrollments]);
+  // A phone that locks suspends the app.
   useEffect(() => (busy ? keepAwake("downloads") : undefined), [busy]);
   return null;
 }

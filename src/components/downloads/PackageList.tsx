@@ -3,6 +3,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, EmptyState, Section, Skeleton } from "@/components/ui";
 import { useDownloads, useUpdateCheck } from "@/hooks/downloads/useDownloads";
+import { useChangesOnFocus } from "@/hooks/sync/useChangesOnFocus";
 import { useSession } from "@/hooks/useSession";
 import type { PackageDownload } from "@/offline/packages";
 import { PackageRow } from "./PackageRow";
@@ -14,6 +15,7 @@ export function PackageList(): ReactElement {
   const { phase, packages, diskBytes } = useDownloads();
   const [removing, setRemoving] = useState<{ item?: PackageDownload }>();
   useUpdateCheck();
+  useChangesOnFocus();
 
   if (phase === "loading") return <Skeleton shape="row" />;
   if (phase === "noStorage") {

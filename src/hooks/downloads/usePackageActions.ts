@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { MB } from "@/domain/limits";
 import type { DownloadStatus, Downloads, PackageDownload } from "@/offline/packages";
+import { useSession } from "../useSession";
 import { useDownloadCommand } from "./useDownloadCommand";
 
 /** Cancelling a first download that has come this far is asked about like a delete. */
@@ -44,6 +45,7 @@ function actionsFor({ status, updateBytes, onlyRepair }: PackageDownload): Packa
 
 export function usePackageActions(program: { id: string; title: string }, item?: PackageDownload): PackageActions {
   const { run, error } = useDownloadCommand();
+  const { sync } = useSession();
   const [shortage, setShortage] = useState<Shortage>();
   const [confirmingCancel, setConfirmingCancel] = useState(false);
 
@@ -66,8 +68,11 @@ export function usePackageActions(program: { id: string; title: string }, item?:
 
   function take(action: PackageAction): void {
     const costly = item && !item.established && item.doneBytes >= WORTH_ASKING_BYTES;
-    if (action === "update") afterSpaceCheck(item?.updateBytes ?? 0, (downloads) => downloads.update(program.id));
-    else if (action === "cancel" && costly) setConfirmingCancel(true);
+    if (action === "update") {
+      // The outline that screens show is sync's, and must not lag behind the lessons when the link goes.
+      void sync.readChanges();
+      afterSpaceCheck(item?.updateBytes ?? 0, (downloads) => downloads.update(program.id));
+    } else if (action === "cancel" && costly) setConfirmingCancel(true);
     else void run((downloads) => downloads[action === "checkAgain" ? "retry" : action](program.id));
   }
 

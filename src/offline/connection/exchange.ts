@@ -43,7 +43,11 @@ export type Reply = {
 };
 
 /** One request, in which every wait is bounded and every kind of non-answer is a `NoAnswerError`. */
-export async function exchange(ports: { fetch: Fetch; clock: Clock }, url: string, { patienceMs = 0, ...init }: RequestInit & { patienceMs?: number }): Promise<Reply> {
+export async function exchange(
+  ports: { fetch: Fetch; clock: Clock },
+  url: string,
+  { patienceMs = 0, ...init }: RequestInit & { patienceMs?: number },
+): Promise<Reply> {
   let silenceMs = SILENCE_MS + patienceMs;
   const controller = new AbortController();
   let interrupt: ((reason: Error) => void) | undefined;

@@ -22,7 +22,9 @@ function outcomeOf({ storage, activity }: Engine, request: PackageRequest): Part
   const jobs = jobsOf(storage.contents, request);
   if (jobs.length === 0) return request.phase === "settled" && !request.mobileData && !request.paused ? null : SETTLED;
   const missing = jobs
-    .flatMap((job) => (job.kind === "lesson" && activity.problems.get(job.key) === "unavailable" ? job.entry.lesson : []))
+    .flatMap((job) =>
+      job.kind === "lesson" && activity.problems.get(job.key) === "unavailable" ? job.entry.lesson : [],
+    )
     .filter(({ id, version }) => request.unavailable[id] !== version);
   if (missing.length === 0) return null;
   return { unavailable: { ...request.unavailable, ...Object.fromEntries(missing.map((it) => [it.id, it.version])) } };

@@ -64,12 +64,14 @@ export function createDownloads(options: DownloadsOptions): Downloads {
     // A first manifest is the downloader's to fetch, with retries.
     if (!request || !contents.manifests.has(programId) || !api.reachable.get()) return;
     try {
-      const ask = (patienceMs: number): Promise<boolean> => fetchManifest(engine, request, { signal: lifetime, patienceMs });
+      const ask = (patienceMs: number): Promise<boolean> =>
+        fetchManifest(engine, request, { signal: lifetime, patienceMs });
       if (await patiently(api, MANIFEST_BYTES, ask)) await reconcile();
     } catch (error) {
       // What is saved stands whatever the server says, and the next check asks again.
       if (error instanceof TooLargeError) activity.noteProblem(manifestKey(programId), "tooLarge");
-      else if (!(error instanceof NoAnswerError || error instanceof CancelledError)) reportError(error, "looking for updates");
+      else if (!(error instanceof NoAnswerError || error instanceof CancelledError))
+        reportError(error, "looking for updates");
       view.changed();
     }
   }
@@ -169,6 +171,11 @@ export function createDownloads(options: DownloadsOptions): Downloads {
       activity.forgetProblems(programId ? manifestKey(programId) : "", "notAllowed");
       await (loaded ? reconcile() : load());
       await (programId ? checkForUpdate(programId) : checkAll());
+    },
+
+    enrollmentsChanged() {
+      activity.forgetProblems("", "notAllowed");
+      replan();
     },
 
     async savedProgram(programId) {

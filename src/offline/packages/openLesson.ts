@@ -32,7 +32,12 @@ async function readWhole(engine: Engine, record: DownloadRecord): Promise<Packag
   return readJsonFile(engine, record.localUri, packagedLessonSchema);
 }
 
-async function hold(engine: Engine, upkeep: Upkeep, record: DownloadRecord, lesson: PackagedLesson): Promise<OpenLesson> {
+async function hold(
+  engine: Engine,
+  upkeep: Upkeep,
+  record: DownloadRecord,
+  lesson: PackagedLesson,
+): Promise<OpenLesson> {
   const { storage, files, activity } = engine;
   const addresses = new Map<string, FileAddress>();
   for (const [name, file] of filesOfLesson(lesson)) addresses.set(name, await files.address(pathOf(name), file.mime));

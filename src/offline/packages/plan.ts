@@ -23,7 +23,9 @@ export function jobsOf(contents: Contents, request: PackageRequest): Job[] {
   return manifest.lessons.flatMap((entry): Job[] => {
     const { id, version } = entry.lesson;
     if (pending.has(entry)) {
-      return [{ kind: "lesson", key: `${prefix}${id}/${version}/${entry.contentId}`, request, entry, files: entry.files }];
+      return [
+        { kind: "lesson", key: `${prefix}${id}/${version}/${entry.contentId}`, request, entry, files: entry.files },
+      ];
     }
     const files = damagedFiles(contents, id);
     return files.size > 0 ? [{ kind: "repair", key: `${prefix}${id}/repair`, request, entry, files }] : [];

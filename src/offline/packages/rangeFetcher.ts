@@ -18,27 +18,31 @@ function extentOf({ status, headers }: Reply, asked: ByteRange, sizeBytes: numbe
   throw new ForeignReplyError("The reply is not the range that was asked for.");
 }
 
-  async function readInto(incoming: IncomingFile, reply: Reply, { extent, clock, onBytes }: { extent: ByteRange; clock: Clock; onBytes(): unknown }): Promise<void> {
-    const isFilled = (): boolean => incoming.gaps().length === 0;
-    let offset = extent.start;
-    // The rest of a whole file is not needed once its last gap is filled.
-    const afterWrite = (failed: boolean): void => void ((failed || (isFilled() && offset < extent.end)) && reply.close());
-    const writes = gatherWrites(incoming, offset, { clock, afterWrite });
-    try {
-      for (let bytes = await reply.read(); bytes; bytes = await reply.read()) {
-        if (bytes.length === 0) continue;
-        onBytes();
-        offset += bytes.length;
-        if (offset > extent.end) throw new NoAnswerError("The reply is longer than the range.");
-        await writes.add(bytes);
-      }
-      if (offset < extent.end) throw new NoAnswerError("The reply was cut off.");
-    } catch (error) {
-      await writes.flush();
-      if (!isFilled()) throw error;
+async function readInto(
+  incoming: IncomingFile,
+  reply: Reply,
+  { extent, clock, onBytes }: { extent: ByteRange; clock: Clock; onBytes(): unknown },
+): Promise<void> {
+  const isFilled = (): boolean => incoming.gaps().length === 0;
+  let offset = extent.start;
+  // The rest of a whole file is not needed once its last gap is filled.
+  const afterWrite = (failed: boolean): void => void ((failed || (isFilled() && offset < extent.end)) && reply.close());
+  const writes = gatherWrites(incoming, offset, { clock, afterWrite });
+  try {
+    for (let bytes = await reply.read(); bytes; bytes = await reply.read()) {
+      if (bytes.length === 0) continue;
+      onBytes();
+      offset += bytes.length;
+      if (offset > extent.end) throw new NoAnswerError("The reply is longer than the range.");
+      await writes.add(bytes);
     }
+    if (offset < extent.end) throw new NoAnswerError("The reply was cut off.");
+  } catch (error) {
     await writes.flush();
+    if (!isFilled()) throw error;
   }
+  await writes.flush();
+}
 
 /** Fetches a file's gaps by one range after another, and learns what the link and its proxies let through. */
 export function createRangeFetcher(api: Api, clock: Clock): FileFetcher {

@@ -73,11 +73,7 @@ async function readPackage(ports: DevicePorts, reading: Reading, programId: stri
 }
 
 /** Null if the record no longer stands. One from release 0.1.0 gets its content's id here. */
-async function upheld(
-  ports: DevicePorts,
-  { sizes }: Reading,
-  record: DownloadRecord,
-): Promise<DownloadRecord | null> {
+async function upheld(ports: DevicePorts, { sizes }: Reading, record: DownloadRecord): Promise<DownloadRecord | null> {
   if (Object.entries(record.files).some(([name, size]) => sizes.get(name) !== size)) return null;
   if (record.contentId) return record;
   const lesson = await readJsonFile(ports, record.localUri, packagedLessonSchema);
@@ -102,14 +98,17 @@ export async function readDevice(ports: DevicePorts, known: ReadonlyMap<string, 
   reading.wifiOnly = decodeAll(reading, WIFI_ONLY, z.boolean()).get("") ?? true;
 
   for (const programId of keys.filter((key) => key.startsWith(REQUESTS)).map((key) => key.slice(REQUESTS.length))) {
-    if (texts.has(REQUESTS + programId)) await readPackage(ports, reading, programId, known.get(programId)).catch(failed);
+    if (texts.has(REQUESTS + programId))
+      await readPackage(ports, reading, programId, known.get(programId)).catch(failed);
   }
 
   const listed = new Set([...manifests.values()].flatMap(({ content }) => content.lessons.map(({ id }) => id)));
   for (const [lessonId, record] of reading.downloads) {
     const { programId } = record;
     const wanted = manifests.has(programId) ? listed.has(lessonId) : reading.requests.has(programId);
-    const kept = wanted ? await upheld(ports, reading, record).catch((error: unknown) => failed(error) ?? record) : null;
+    const kept = wanted
+      ? await upheld(ports, reading, record).catch((error: unknown) => failed(error) ?? record)
+      : null;
     if (kept !== record) corrections.set(LESSONS + lessonId, kept);
     if (kept) reading.downloads.set(lessonId, kept);
     else reading.downloads.delete(lessonId);

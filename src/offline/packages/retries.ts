@@ -60,8 +60,7 @@ export async function withRetries(
       const checks = error instanceof BadBlockError ? badBlocks.filter((index) => index === error.index).length : 0;
       const strikes = Math.max(1, failures, checks);
       if (strikes > RETRIES) throw error;
-      const backoff =
-        added && dropped ? AFTER_BYTES_MS * engine.random.fraction() : backoffMs(strikes, engine.random);
+      const backoff = added && dropped ? AFTER_BYTES_MS * engine.random.fraction() : backoffMs(strikes, engine.random);
       const asked = error instanceof ServerError ? (error.retryAfterMs ?? 0) : 0;
       await sleep(engine.clock, Math.max(backoff, asked), signal);
     }

@@ -88,9 +88,12 @@ export function startRun(engine: Engine, jobs: Job[], onJobEnd: (job: Job) => vo
     const working: Promise<void>[] = [];
     for (const job of jobs) {
       if (signal.aborted) break;
-      const work = job.kind === "manifest"
-        ? withRetries(engine, signal, ({ isLast }) => fetchManifest(engine, job.request, { signal, patienceMs: isLast ? patienceFor(MANIFEST_BYTES) : 0 }))
-        : finishLesson(job, await dispatch(job, job.files));
+      const work =
+        job.kind === "manifest"
+          ? withRetries(engine, signal, ({ isLast }) =>
+              fetchManifest(engine, job.request, { signal, patienceMs: isLast ? patienceFor(MANIFEST_BYTES) : 0 }),
+            )
+          : finishLesson(job, await dispatch(job, job.files));
       working.push(
         work
           .catch((error: unknown) => noteFailure(job, error))

@@ -115,7 +115,8 @@ export function createStorage(ports: DevicePorts, lifetime: AbortSignal): Downlo
     const corrections = [...state.corrections];
     await Promise.all(corrections.flatMap(([key, value]) => (value ? [] : put(key, null))));
     // A full disk must not stop the sweep that would make room.
-    for (const [key, value] of corrections) if (value) await put(key, value).catch(reportAs("mending a download record"));
+    for (const [key, value] of corrections)
+      if (value) await put(key, value).catch(reportAs("mending a download record"));
     const requested = [...state.requests.values()].flatMap((request) => [...namesOf(state, request)]);
     const named = new Set([...requested, ...[...pins].flat()]);
     const strays = [...state.sizes.keys()].filter((name) => !named.has(name));

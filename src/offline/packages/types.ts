@@ -120,6 +120,8 @@ export type Downloads = {
   stop(): Promise<void>;
   /** For the foreground and reconnects: checks the files again, and one package or all for updates. Never rejects. */
   refresh(programId?: string): Promise<void>;
+  /** Tries again whatever the server did not allow. */
+  enrollmentsChanged(): void;
 
   /** The outline of a program that was asked for, without assignments. Needs no connection. */
   savedProgram(programId: string): Promise<ProgramDetail | null>;

@@ -1,6 +1,12 @@
 import { request } from "node:http";
 
-/** The native half of Expo's fetch on real sockets: no timeout, no backpressure, and Android's silent short body. */
+/** OkHttp reads one segment of this size at a time, and each becomes an event. */
+const ANDROID_EVENT_BYTES = 8192;
+
+/**
+ * The native half of Expo's fetch on real sockets, with no timeout and no backpressure. A drop is reported once
+ * streaming has begun. Before that, Android ends the body as if it were whole, and iOS never ends it.
+ */
 export function fetchModule(phone) {
   const { SharedObject } = globalThis.expo;
   const { launch } = phone;
@@ -23,14 +29,17 @@ export function fetchModule(phone) {
     receive(message) {
       this.message = message;
       message.on("data", (chunk) => {
-        if (this.streaming) this.emit("didReceiveResponseData", new Uint8Array(chunk));
-        else this.queued.push(chunk);
+        if (!this.streaming) return void this.queued.push(chunk);
+        const step = phone.android ? ANDROID_EVENT_BYTES : chunk.length;
+        for (let at = 0; at < chunk.length; at += step) {
+          this.emit("didReceiveResponseData", new Uint8Array(chunk.subarray(at, at + step)));
+        }
       });
       this.whole = new Promise((resolve) => {
         message.on("close", () => {
           if (!alive()) return;
           this.ended = true;
-          this.failed = !message.complete && !phone.android;
+          this.failed = !message.complete && (this.streaming || !phone.android);
           if (this.streaming) this.emit(this.failed ? "didFailWithError" : "didComplete", "The connection was lost.");
           resolve();
         });
@@ -41,7 +50,8 @@ export function fetchModule(phone) {
       return new Uint8Array(Buffer.concat(this.queued.splice(0)));
     }
     async startStreaming() {
-      if (this.ended) return this.takeQueued();
+      await phone.beforeFirstRead?.(this.whole);
+      if (this.ended) return this.failed ? null : this.takeQueued();
       this.streaming = true;
       this.emit("didReceiveResponseData", this.takeQueued());
       return null;

@@ -35,6 +35,7 @@ export function fileSystemModule(phone) {
     writeBytes(bytes) {
       if (this.mode === "r") throw new Error("Cannot write. File opened in read-only mode.");
       spend(bytes.length);
+      phone.onWrite?.(bytes.length);
       this.offset += fs.writeSync(this.descriptor, bytes, 0, bytes.length, this.offset);
     }
     close() {
