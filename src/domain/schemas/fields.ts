@@ -10,33 +10,36 @@ const TYPE_IT_AGAIN = {
   params: { code: "unstorable" },
 };
 
+const tooLong = (max: number) => ({ message: `Use at most ${max} characters.`, params: { code: "tooLong", max } });
+
 /** Text kept exactly as typed. A custom issue's `params.code` is the key of the app's message for it. */
-export function verbatimText(maxChars: number) {
-  return z
-    .string()
-    .refine((text) => !UNSTORABLE.test(text), TYPE_IT_AGAIN)
+export function verbatimText(maxChars: number, text = z.string()) {
+  return text
     .refine((text) => text.length <= maxChars || (text.length <= 2 * maxChars && countChars(text) <= maxChars), {
-      message: `Use at most ${maxChars} characters.`,
-      params: { code: "tooLong", max: maxChars },
-    });
+      ...tooLong(maxChars),
+      abort: true,
+    })
+    .refine((text) => !UNSTORABLE.test(text), TYPE_IT_AGAIN);
+}
+
+/** Tidying shortens a text, but not by this much, so one that is far too long is refused before any work on it. */
+function tidiedText(maxChars: number, tidy: (text: string) => string) {
+  const tidied = z
+    .string()
+    .refine((text) => text.length <= 4 * maxChars + 1_000, { ...tooLong(maxChars), abort: true })
+    .refine((text) => !PILE_OF_MARKS.test(text), { ...TYPE_IT_AGAIN, abort: true })
+    .overwrite((text) => tidy(text.normalize("NFC")).trim());
+  return verbatimText(maxChars, tidied);
 }
 
 /** Text of several lines, with one kind of line break and no space around it. */
 export function paragraphs(maxChars: number) {
-  return z
-    .string()
-    .refine((text) => !PILE_OF_MARKS.test(text), { ...TYPE_IT_AGAIN, abort: true })
-    .overwrite((text) => text.normalize("NFC").replace(/\r\n?/g, "\n").trim())
-    .check(...(verbatimText(maxChars).def.checks ?? []));
+  return tidiedText(maxChars, (text) => text.replace(/\r\n?/g, "\n"));
 }
 
 /** A required single line, such as a title or a name. Pasted line breaks and runs of spaces become one space. */
 export function singleLine(maxChars: number) {
-  return z
-    .string()
-    .overwrite((text) => text.replace(/\s+/g, " "))
-    .check(...(paragraphs(maxChars).def.checks ?? []))
-    .min(1, "This is required.");
+  return tidiedText(maxChars, (text) => text.replace(/\s{2,}|[^\S ]/g, " ")).min(1, "This is required.");
 }
 
 export const idSchema = z.string().regex(/^[\w-]{1,64}$/, "This is not an id.");
