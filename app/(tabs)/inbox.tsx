@@ -13,7 +13,7 @@ export default function InboxScreen(): ReactElement {
   const wide = useWide();
   const settings = (
     <Column>
-      <NotificationSwitches />
+      <NotificationSwitches compact={!wide} />
       <PermissionHint />
     </Column>
   );

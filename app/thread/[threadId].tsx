@@ -3,20 +3,17 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ThreadView } from "@/components/forums/ThreadView";
 import { EmptyState, QueryView, Screen } from "@/components/ui";
-import type { Thread } from "@/domain/schemas/forums";
 import { useLiveThread } from "@/hooks/forums/useLiveThread";
-import { useServerData } from "@/hooks/useServerData";
 import { ServerError } from "@/offline/connection";
 
 export default function ThreadScreen(): ReactElement {
   const { threadId, at } = useLocalSearchParams<{ threadId: string; at?: string }>();
-  return <LiveThread key={threadId} threadId={encodeURIComponent(threadId)} startAtLatest={at === "latest"} />;
+  return <LiveThread key={threadId} threadId={threadId} startAtLatest={at === "latest"} />;
 }
 
 function LiveThread({ threadId, startAtLatest }: { threadId: string; startAtLatest: boolean }): ReactElement {
   const { t } = useTranslation();
-  const log = useLiveThread(threadId);
-  const thread = useServerData<Thread>(`/threads/${threadId}`);
+  const { thread, log } = useLiveThread(threadId);
   if (thread.data) return <ThreadView thread={thread.data} log={log} startAtLatest={startAtLatest} />;
 
   return (

@@ -13,6 +13,9 @@ export const REMINDER_HOURS: Record<ReminderCategory, readonly [number, ...numbe
 /** iOS keeps no more scheduled notifications than this. */
 export const DEVICE_REMINDER_LIMIT = 64;
 
+/** The type of the message by which the service worker tells a page that a reminder was tapped. */
+export const REMINDER_OPENED = "reminder.opened";
+
 /** The reminder whose window `now` is in. A nearer window ends the one before, and the date ends them all. */
 export function openReminderHours(category: ReminderCategory, date: number, now: number): number | undefined {
   if (date <= now) return undefined;

@@ -68,10 +68,10 @@ export const pushChannel: PushChannel = {
     exclusive(ANDROID_CHANNEL, async () => {
       await ensureChannel();
       await Notifications.cancelAllScheduledNotificationsAsync();
-      for (const { id, title, body, fireAt, targetRoute } of reminders) {
+      for (const { id, title, subtitle, body, fireAt, targetRoute } of reminders) {
         await Notifications.scheduleNotificationAsync({
           identifier: id,
-          content: { title, body, data: { targetRoute } },
+          content: { title, subtitle, body, data: { targetRoute } },
           trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: fireAt, channelId: ANDROID_CHANNEL },
         });
       }

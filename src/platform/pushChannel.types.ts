@@ -1,6 +1,14 @@
 export type PushPermission = "granted" | "denied" | "unasked";
 
-export type DeviceReminder = { id: string; title: string; body: string; fireAt: number; targetRoute: string };
+/** A browser's notifications have no `subtitle`. */
+export type DeviceReminder = {
+  id: string;
+  title: string;
+  subtitle: string;
+  body: string;
+  fireAt: number;
+  targetRoute: string;
+};
 
 /** `opened` is true when the user tapped the notification, and false when it has only just appeared. */
 export type ReceivedPush = { targetRoute: string; opened: boolean };

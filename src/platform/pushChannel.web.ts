@@ -1,3 +1,5 @@
+import { REMINDER_OPENED } from "@/domain/reminders";
+import { reportAs } from "@/offline/reportError";
 import {
   LOCAL_PUSH_TOKEN,
   type DeviceReminder,
@@ -18,16 +20,33 @@ function permission(): PushPermission {
   return Notification.permission === "default" ? "unasked" : Notification.permission;
 }
 
-function show({ id, title, body, targetRoute }: DeviceReminder): void {
-  const tell = (opened: boolean): void => listeners.forEach((listener) => listener({ targetRoute, opened }));
-  tell(false);
-  const notification = new Notification(title, { body, tag: id });
+const workers = (): ServiceWorkerContainer | undefined => navigator.serviceWorker;
+
+function tell(push: ReceivedPush): void {
+  for (const listener of listeners) listener(push);
+}
+
+/** Chrome on Android has only the service worker's way, and a page without a worker only the constructor. */
+async function show({ id, title, body, targetRoute }: DeviceReminder): Promise<void> {
+  tell({ targetRoute, opened: false });
+  const options = { body, tag: id, data: { targetRoute } };
+  const registration = await workers()?.getRegistration();
+  const shown = await registration
+    ?.showNotification(title, options)
+    .then(() => true, reportAs("showing a reminder through the service worker"));
+  if (shown) return;
+
+  const notification = new Notification(title, options);
   onShow.add(notification);
   notification.onclose = () => onShow.delete(notification);
   notification.onclick = () => {
     window.focus();
-    tell(true);
+    tell({ targetRoute, opened: true });
   };
+}
+
+function hearWorker({ data }: MessageEvent<{ type?: string; targetRoute: string } | null>): void {
+  if (data?.type === REMINDER_OPENED) tell({ targetRoute: data.targetRoute, opened: true });
 }
 
 export const pushChannel: PushChannel = {
@@ -42,6 +61,7 @@ export const pushChannel: PushChannel = {
 
   onReceive(callback) {
     listeners.add(callback);
+    workers()?.addEventListener("message", hearWorker);
     return () => void listeners.delete(callback);
   },
 
@@ -50,13 +70,17 @@ export const pushChannel: PushChannel = {
     clearInterval(timer);
     timer = setInterval(() => {
       for (const reminder of waiting) {
-        if (reminder.fireAt <= Date.now() && waiting.delete(reminder)) show(reminder);
+        if (reminder.fireAt <= Date.now() && waiting.delete(reminder))
+          show(reminder).catch(reportAs("showing a reminder"));
       }
     }, CHECK_EVERY_MS);
   },
 
   async clear() {
     clearInterval(timer);
-    onShow.forEach((notification) => notification.close());
+    const registration = await workers()?.getRegistration();
+    // Safari has no notifications for a site that is not on the Home Screen.
+    const fromWorker = (await registration?.getNotifications?.()) ?? [];
+    for (const notification of [...onShow, ...fromWorker]) notification.close();
   },
 };

@@ -4,18 +4,15 @@ import { useTranslation } from "react-i18next";
 import { ConnectionNeeded } from "@/components/forums/ConnectionNeeded";
 import { ThreadCard } from "@/components/forums/ThreadCard";
 import { Button, EmptyState, PagedList, Screen, Text } from "@/components/ui";
-import type { Forum, Thread } from "@/domain/schemas/forums";
+import { useForum, useThreads } from "@/hooks/forums/useForums";
 import { useForumWords } from "@/hooks/forums/useForumWords";
-import { useServerData } from "@/hooks/useServerData";
-import { useServerList } from "@/hooks/useServerList";
 
 export default function ForumScreen(): ReactElement {
   const { t } = useTranslation();
   const { forumId } = useLocalSearchParams<{ forumId: string }>();
   const { titleOf } = useForumWords();
-  const path = `/forums/${encodeURIComponent(forumId)}`;
-  const { data: forum } = useServerData<Forum>(path);
-  const threads = useServerList<Thread>(`${path}/threads`);
+  const { data: forum } = useForum(forumId);
+  const threads = useThreads(forumId);
 
   const start = forum && (
     <Button icon="add" label={t("forums.newThread")} onPress={() => router.push(`/forum/${forum.id}/new`)} />

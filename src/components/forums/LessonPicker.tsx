@@ -2,9 +2,9 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { lessonIcons, ListRow, QueryView, Sheet, Skeleton, Text } from "@/components/ui";
 import { GENERAL_FORUM_ID } from "@/domain/forums";
-import type { Lesson, ProgramDetail } from "@/domain/schemas/catalog";
+import type { Lesson } from "@/domain/schemas/catalog";
+import { useLinkableProgram } from "@/hooks/forums/useForums";
 import { useCourses } from "@/hooks/sync/useCourses";
-import { useServerData } from "@/hooks/useServerData";
 
 export type LessonPickerProps = { forumId: string; onPick: (lesson: Lesson) => void; onClose: () => void };
 
@@ -13,7 +13,7 @@ export function LessonPicker({ forumId, onPick, onClose }: LessonPickerProps): R
   const { t } = useTranslation();
   const [programId, setProgramId] = useState(forumId === GENERAL_FORUM_ID ? undefined : forumId);
   const courses = useCourses();
-  const program = useServerData<ProgramDetail>(`/programs/${programId}`, { enabled: !!programId });
+  const program = useLinkableProgram(programId);
   const skeleton = <Skeleton shape="row" />;
 
   function pick(lesson: Lesson): void {

@@ -2,11 +2,11 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AlertPill, Button, ConfirmSheet, Row } from "@/components/ui";
 import type { ThreadLog } from "@/data/forums/threadLog";
-import { mayModerate } from "@/domain/forums";
+import { FIRST_POSITION, mayModerate } from "@/domain/forums";
 import type { Post } from "@/domain/schemas/forums";
+import { useActionErrorText } from "@/hooks/forums/useActionErrorText";
 import { useForumWords } from "@/hooks/forums/useForumWords";
 import { usePostChange } from "@/hooks/forums/usePostChange";
-import { useErrorText } from "@/hooks/useErrorText";
 import { useProfile } from "@/hooks/useProfile";
 import { PostEditor } from "./PostEditor";
 
@@ -16,40 +16,31 @@ export function PostActions({ post, log }: PostActionsProps): ReactElement | nul
   const { t } = useTranslation();
   const { profile } = useProfile();
   const { authorOf } = useForumWords();
-  const errorText = useErrorText();
   const change = usePostChange(post, log);
-  const [sheet, setSheet] = useState<"edit" | "delete">();
+  const error = useActionErrorText(change.error);
+  const [deleting, setDeleting] = useState(false);
   const own = post.authorId === profile.id;
   const moderator = mayModerate(profile);
   if (!own && !moderator) return null;
 
-  const error = change.error ? errorText(change.error) : undefined;
   const verb = post.hidden ? "restore" : "hide";
 
-  function show(next?: typeof sheet): void {
+  function ask(visible: boolean): void {
     change.reset();
-    setSheet(next);
+    setDeleting(visible);
   }
 
   return (
     <>
       <Row wrap>
-        {own && post.editable && (
-          <Button
-            compact
-            variant="quiet"
-            label={t("common.edit")}
-            aria-label={t("forums.post.edit")}
-            onPress={() => show("edit")}
-          />
-        )}
+        {own && <PostEditor post={post} log={log} />}
         {own && (
           <Button
             compact
             variant="quietDanger"
             label={t("common.delete")}
             aria-label={t("forums.post.delete")}
-            onPress={() => show("delete")}
+            onPress={() => ask(true)}
           />
         )}
         {moderator && (
@@ -58,32 +49,22 @@ export function PostActions({ post, log }: PostActionsProps): ReactElement | nul
             variant="quiet"
             label={t(`forums.post.${verb}`)}
             aria-label={t(`forums.post.${verb}Named`, { name: authorOf(post) })}
-            busy={change.isPending && !sheet}
+            busy={change.isPending && !deleting}
             onPress={() => change.mutate({ hidden: !post.hidden })}
           />
         )}
       </Row>
-      {!!error && !sheet && <AlertPill tone="danger" message={error} />}
-      {own && (
-        <PostEditor
-          visible={sheet === "edit"}
-          body={post.body}
-          busy={change.isPending}
-          error={error}
-          onSave={(body) => change.mutate({ body }, { onSuccess: () => show() })}
-          onClose={() => show()}
-        />
-      )}
+      {!!error && !deleting && <AlertPill tone="danger" message={error} />}
       <ConfirmSheet
         destructive
-        visible={sheet === "delete"}
+        visible={deleting}
         title={t("forums.post.deleteTitle")}
-        message={t("forums.post.deleteText")}
+        message={t(post.position === FIRST_POSITION ? "forums.post.deleteFirstText" : "forums.post.deleteText")}
         confirmLabel={t("common.delete")}
         busy={change.isPending}
         error={error}
         onConfirm={() => change.mutate("delete")}
-        onClose={() => show()}
+        onClose={() => ask(false)}
       />
     </>
   );

@@ -1,38 +1,62 @@
-import { useEffect, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AlertPill, Button, FormTextField, Sheet } from "@/components/ui";
+import { Badge, Button, FormTextField, Sheet } from "@/components/ui";
+import type { ThreadLog } from "@/data/forums/threadLog";
+import { FIRST_POSITION } from "@/domain/forums";
 import { limits } from "@/domain/limits";
-import { postInputSchema } from "@/domain/schemas/forums";
-import { useZodForm } from "@/hooks/forms/useZodForm";
+import type { Post } from "@/domain/schemas/forums";
+import { usePostChange } from "@/hooks/forums/usePostChange";
+import { usePostEdit } from "@/hooks/forums/usePostEdit";
+import { ActionError } from "./ActionError";
 
-export type PostEditorProps = {
-  visible: boolean;
-  body: string;
-  busy: boolean;
-  error?: string;
-  onSave: (body: string) => void;
-  onClose: () => void;
-};
+export type PostEditorProps = { post: Post; log: ThreadLog };
 
-const schema = postInputSchema.pick({ body: true });
-
-/** It stays mounted while closed, so that a stray tap outside the sheet does not lose what was typed. */
-export function PostEditor({ visible, body, busy, error, onSave, onClose }: PostEditorProps): ReactElement {
+/** The Edit button and its sheet. Closing keeps what was typed, and it stays in reach after the time to edit is over. */
+export function PostEditor({ post, log }: PostEditorProps): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit, reset } = useZodForm(schema, { body });
-  useEffect(() => reset({ body }), [body, reset]);
+  const { form, unsaved, finish } = usePostEdit(post);
+  const change = usePostChange(post, log);
+  const [open, setOpen] = useState(false);
 
-  const save = <Button label={t("common.save")} busy={busy} onPress={handleSubmit((values) => onSave(values.body))} />;
+  function close(): void {
+    change.reset();
+    setOpen(false);
+  }
+
+  function leave(saved?: Parameters<typeof finish>[0]): void {
+    finish(saved);
+    close();
+  }
+
+  const save = form.handleSubmit((values) => change.mutate(values, { onSuccess: () => leave(values) }));
+  const footer = (
+    <>
+      <Button label={t("common.save")} busy={change.isPending} onPress={() => void save()} />
+      {unsaved && !change.isPending && (
+        <Button variant="quietDanger" label={t("forums.post.discard")} onPress={() => leave()} />
+      )}
+    </>
+  );
+  const opener = { compact: true, variant: "quiet", onPress: () => setOpen(true) } as const;
+
   return (
-    <Sheet visible={visible} title={t("forums.post.edit")} onClose={onClose} footer={save}>
-      <FormTextField
-        multiline
-        control={control}
-        name="body"
-        label={t("forums.composer.body")}
-        maxChars={limits.postChars}
-      />
-      {!!error && <AlertPill tone="danger" message={error} />}
-    </Sheet>
+    <>
+      {post.editable && <Button {...opener} label={t("common.edit")} aria-label={t("forums.post.edit")} />}
+      {unsaved && post.editable && <Badge tone="warning" label={t("forums.post.unsaved")} />}
+      {unsaved && !post.editable && <Button {...opener} label={t("forums.post.unsaved")} />}
+      <Sheet visible={open} title={t("forums.post.edit")} onClose={close} footer={footer}>
+        {post.position === FIRST_POSITION && (
+          <FormTextField control={form.control} name="title" label={t("forums.composer.title")} />
+        )}
+        <FormTextField
+          multiline
+          control={form.control}
+          name="body"
+          label={t("forums.composer.body")}
+          maxChars={limits.postChars}
+        />
+        <ActionError error={change.error} />
+      </Sheet>
+    </>
   );
 }

@@ -2,14 +2,14 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Column, FormTextField } from "@/components/ui";
 import type { Post, Thread } from "@/domain/schemas/forums";
-import { useDraft } from "@/hooks/forums/useDraft";
+import { useReplyDraft } from "@/hooks/forums/useDraft";
 import { DraftControls } from "./DraftControls";
 
-export type ReplyBoxProps = { thread: Thread; onSent: (post: Post) => void };
+export type ReplyBoxProps = { thread: Thread; posts: Post[]; onSent: (post: Post) => void };
 
-export function ReplyBox({ thread: { id, forumId, locked }, onSent }: ReplyBoxProps): ReactElement {
+export function ReplyBox({ thread: { id, forumId, locked }, posts, onSent }: ReplyBoxProps): ReactElement {
   const { t } = useTranslation();
-  const draft = useDraft("reply", `/threads/${id}/posts`, onSent);
+  const draft = useReplyDraft(id, posts, onSent);
   return (
     <Column gap="sm">
       <FormTextField

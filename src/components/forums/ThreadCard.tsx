@@ -12,14 +12,18 @@ export type ThreadCardProps = { thread: Thread };
 
 export function ThreadCard({ thread }: ThreadCardProps): ReactElement {
   const { t } = useTranslation();
-  const { authorOf } = useForumWords();
+  const { authorOf, threadTitleOf } = useForumWords();
   return (
     <Card style={styles.card} onPress={() => router.push(`/thread/${thread.id}`)}>
       <Column gap="xs">
-        <Text variant="section">{thread.title}</Text>
-        <Text variant="detail" ink="secondary">
-          {t("forums.startedBy", { name: authorOf(thread) })}
+        <Text variant="section" ink={thread.titleRemoved && "faint"}>
+          {threadTitleOf(thread)}
         </Text>
+        {thread.titleRemoved !== "deleted" && (
+          <Text variant="detail" ink="secondary">
+            {t("forums.startedBy", { name: authorOf(thread) })}
+          </Text>
+        )}
       </Column>
       <Row spread wrap>
         <ThreadBadges thread={thread} />

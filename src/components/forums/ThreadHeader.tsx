@@ -1,13 +1,13 @@
-import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AlertPill, Button, Row, Text } from "@/components/ui";
+import { Button, Row, Text } from "@/components/ui";
 import type { ThreadLog } from "@/data/forums/threadLog";
 import { mayModerate } from "@/domain/forums";
 import type { Thread } from "@/domain/schemas/forums";
-import { useErrorText } from "@/hooks/useErrorText";
+import { useForumWords } from "@/hooks/forums/useForumWords";
+import { useThreadLock } from "@/hooks/forums/useThreadLock";
 import { useProfile } from "@/hooks/useProfile";
-import { useSession } from "@/hooks/useSession";
+import { ActionError } from "./ActionError";
 import { ConnectionNeeded } from "./ConnectionNeeded";
 import { ThreadBadges } from "./ThreadBadges";
 
@@ -15,18 +15,14 @@ export type ThreadHeaderProps = { thread: Thread; log: ThreadLog };
 
 export function ThreadHeader({ thread, log }: ThreadHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const { api } = useSession();
   const { profile } = useProfile();
-  const errorText = useErrorText();
-  const lock = useMutation({
-    mutationFn: (locked: boolean) => api.json<Thread>(`/threads/${thread.id}`, { method: "PATCH", body: { locked } }),
-    onSuccess: ({ id, locked }) => log.record({ type: "thread.locked", threadId: id, locked }),
-  });
+  const { threadTitleOf } = useForumWords();
+  const lock = useThreadLock(thread.id, log);
 
   return (
     <>
-      <Text variant="cardTitle" heading={2}>
-        {thread.title}
+      <Text variant="cardTitle" heading={2} ink={thread.titleRemoved && "faint"}>
+        {threadTitleOf(thread)}
       </Text>
       <Row spread wrap>
         <ThreadBadges thread={thread} />
@@ -41,7 +37,7 @@ export function ThreadHeader({ thread, log }: ThreadHeaderProps): ReactElement {
           />
         )}
       </Row>
-      {lock.error && <AlertPill tone="danger" message={errorText(lock.error)} />}
+      <ActionError error={lock.error} />
       <ConnectionNeeded message={t("forums.offline")} />
     </>
   );

@@ -21,7 +21,9 @@ export function ThreadView({ thread, log, startAtLatest }: ThreadViewProps): Rea
   const { userId } = useSession();
   const long = thread.postCount > POSTS_PER_PAGE;
   const { order, setOrder, listRef, listProps, seenUpTo, showLatest } = useLatestPost(long, startAtLatest);
-  const { query, posts, arrival } = useThreadPosts(thread.id, order, log);
+  const { query, posts, known, arrival } = useThreadPosts(thread.id, order, log);
+  // The count and the posts come in separate replies, so a thread that is all on screen is counted here.
+  const postCount = posts && !query.hasNextPage ? posts.length : thread.postCount;
   const unseen = useUnseen(arrival, seenUpTo);
 
   function showOwnReply(post: Post): void {
@@ -34,12 +36,12 @@ export function ThreadView({ thread, log, startAtLatest }: ThreadViewProps): Rea
       {arrival && unseen && arrival.authorId !== userId && (
         <ArrivedReply post={arrival} quoted={!posts?.includes(arrival)} onShow={showLatest} />
       )}
-      <ReplyBox thread={thread} onSent={showOwnReply} />
+      <ReplyBox thread={thread} posts={known} onSent={showOwnReply} />
     </>
   );
   const header = (
     <>
-      <ThreadHeader thread={thread} log={log} />
+      <ThreadHeader thread={{ ...thread, postCount }} log={log} />
       {(long || order === "newest") && (
         <SegmentedControl
           label={t("forums.order.label")}

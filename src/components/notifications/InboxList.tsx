@@ -1,16 +1,15 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { ActionError } from "@/components/forums/ActionError";
 import { ConnectionNeeded } from "@/components/forums/ConnectionNeeded";
-import { AlertPill, Button, EmptyState, PagedList, Section } from "@/components/ui";
+import { Button, EmptyState, PagedList, Section } from "@/components/ui";
 import { useInbox } from "@/hooks/notifications/useInbox";
-import { useErrorText } from "@/hooks/useErrorText";
 import { InboxRow } from "./InboxRow";
 
 export type InboxListProps = { above: ReactNode };
 
 export function InboxList({ above }: InboxListProps): ReactElement {
   const { t } = useTranslation();
-  const errorText = useErrorText();
   const { items, markRead, open } = useInbox();
 
   const markAll = items.data?.some((item) => !item.read) && (
@@ -21,7 +20,7 @@ export function InboxList({ above }: InboxListProps): ReactElement {
       {above}
       <Section title={t("notifications.inbox")} action={markAll}>
         {items.data && <ConnectionNeeded message={t("notifications.offline")} />}
-        {markRead.error && <AlertPill tone="danger" message={errorText(markRead.error)} />}
+        <ActionError error={markRead.error} />
       </Section>
     </>
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Badge, ListRow, Row, Text, type IconName } from "@/components/ui";
 import type { InboxItem, NotificationCategory } from "@/domain/schemas/notifications";
+import { useNoticeWords } from "@/hooks/notifications/useNoticeWords";
 import { formatDateTime } from "@/i18n/format";
 
 export type InboxRowProps = { item: InboxItem; onOpen: (item: InboxItem) => void };
@@ -15,17 +16,19 @@ const ICONS: Record<NotificationCategory, IconName> = {
 
 export function InboxRow({ item, onOpen }: InboxRowProps): ReactElement {
   const { t } = useTranslation();
+  const { title, body, status } = useNoticeWords(item);
   return (
     <ListRow
       icon={ICONS[item.category]}
       iconTone={item.read ? undefined : "accent"}
-      title={item.title}
-      detail={item.body}
-      onPress={() => onOpen(item)}
+      title={title}
+      detail={body}
+      onPress={item.read && item.targetGone ? undefined : () => onOpen(item)}
     >
+      {!!status && <Text variant="label">{status}</Text>}
       <Row wrap>
         <Text variant="caption" ink="faint">
-          {formatDateTime(item.sentAt)}
+          {t("notifications.sent", { date: formatDateTime(item.sentAt) })}
         </Text>
         {!item.read && <Badge tone="success" label={t("notifications.unread")} />}
       </Row>

@@ -1,40 +1,41 @@
-import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AlertPill, Card, Column, SwitchRow, Text } from "@/components/ui";
-import type { NotificationPrefs } from "@/domain/schemas/accounts";
+import { ActionError } from "@/components/forums/ActionError";
+import { Card, Chip, Column, Row, SwitchRow, Text } from "@/components/ui";
 import { notificationCategorySchema } from "@/domain/schemas/notifications";
-import { useErrorText } from "@/hooks/useErrorText";
-import { useProfile } from "@/hooks/useProfile";
+import { useNotificationPrefs } from "@/hooks/notifications/useNotificationPrefs";
 
-export function NotificationSwitches(): ReactElement {
+export type NotificationSwitchesProps = {
+  /** As chips, which leave a small screen to the inbox. */
+  compact: boolean;
+};
+
+export function NotificationSwitches({ compact }: NotificationSwitchesProps): ReactElement {
   const { t } = useTranslation();
-  const { profile, saveProfile } = useProfile();
-  const errorText = useErrorText();
-  const save = useMutation({
-    // In turn, so that quick taps reach the server in the order in which they were made.
-    scope: { id: "notification-preferences" },
-    mutationFn: (notificationPrefs: Partial<NotificationPrefs>) => saveProfile({ notificationPrefs }),
+  const { prefs, toggle, error } = useNotificationPrefs();
+  const switches = notificationCategorySchema.options.map((category) => {
+    const [label, on, flip] = [t(`notifications.categories.${category}`), prefs[category], () => toggle(category)];
+    return compact ? (
+      <Chip key={category} label={label} checked={on} icon={on ? "check" : "notifications-off"} onPress={flip} />
+    ) : (
+      <SwitchRow key={category} label={label} value={on} onChange={flip} />
+    );
   });
-  const unsaved = save.isPending ? save.variables : {};
-  const shown = { ...profile.notificationPrefs, ...unsaved };
 
-  return (
-    <Card>
-      <Column gap="none">
-        <Text variant="label" ink="secondary" heading={2}>
-          {t("notifications.preferences")}
-        </Text>
-        {notificationCategorySchema.options.map((category) => (
-          <SwitchRow
-            key={category}
-            label={t(`notifications.categories.${category}`)}
-            value={shown[category]}
-            onChange={(on) => save.mutate({ ...unsaved, [category]: on })}
-          />
-        ))}
-      </Column>
-      {save.error && <AlertPill tone="danger" message={errorText(save.error)} />}
-    </Card>
+  const content = (
+    <Column gap="none">
+      <Text variant="label" ink="secondary" heading={2}>
+        {t("notifications.preferences")}
+      </Text>
+      {compact ? (
+        <Row wrap gap="xs">
+          {switches}
+        </Row>
+      ) : (
+        switches
+      )}
+      <ActionError error={error} />
+    </Column>
   );
+  return compact ? content : <Card>{content}</Card>;
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AlertPill, Button } from "@/components/ui";
 import { usePushPermission } from "@/hooks/notifications/usePushPermission";
+import { reportAs } from "@/offline/reportError";
 import { pushChannel } from "@/platform/pushChannel";
 
 export function PermissionHint(): ReactElement | null {
@@ -24,7 +25,12 @@ export function PermissionHint(): ReactElement | null {
       message={t(`notifications.permission.${openSettings ? "denied" : "deniedInBrowser"}`)}
     >
       {openSettings && (
-        <Button compact variant="quiet" label={t("notifications.permission.openSettings")} onPress={openSettings} />
+        <Button
+          compact
+          variant="quiet"
+          label={t("notifications.permission.openSettings")}
+          onPress={() => void openSettings().catch(reportAs("opening the settings"))}
+        />
       )}
     </AlertPill>
   );

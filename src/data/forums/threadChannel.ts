@@ -7,6 +7,8 @@ export type ThreadListener = {
   onEvent(event: ThreadEvent): void;
   /** The subscription has just begun or resumed. Whatever happened before it has to be fetched. */
   onLive(): void;
+  /** Nothing will be heard until the next `onLive`. */
+  onLost?(): void;
 };
 
 /** Live news of one thread. `subscribe` returns the function that ends it. */
@@ -48,6 +50,7 @@ export function createSocketChannel({ open, clock, random }: SocketChannelOption
 
     function retry(): void {
       disconnect();
+      listener.onLost?.();
       failures += 1;
       wait(backoffMs(failures, random), connect);
     }

@@ -10,24 +10,46 @@ export type ThreadLog = {
   events: Observable<ThreadEvent[]>;
   /** Adds what the user has just done, which the socket may be too late or too broken to report. */
   record(event: ThreadEvent): void;
-  /** Listens until the returned function is called. `refetch` resolves to whether it succeeded. */
-  follow(channel: ThreadChannel, threadId: string, refetch: () => Promise<boolean>): () => void;
+  /** Listens until the returned function is called. */
+  follow(channel: ThreadChannel, threadId: string, refetch: Refetch): () => void;
+  /** Fetches the thread, unless the socket is keeping it current. */
+  poll(refetch: Refetch): Promise<void>;
 };
 
-export function createThreadLog(): ThreadLog {
+/** Resolves to whether it succeeded. */
+type Refetch = () => Promise<boolean>;
+
+export function createThreadLog(onRecorded?: (event: ThreadEvent) => void): ThreadLog {
   const events = observable<ThreadEvent[]>([]);
-  const record = (event: ThreadEvent): void => events.set([...events.get(), event]);
+  let socket: "down" | "catching up" | "live" = "down";
+
+  function record(event: ThreadEvent): void {
+    events.set([...events.get(), event]);
+    onRecorded?.(event);
+  }
+
+  async function catchUp(refetch: Refetch): Promise<void> {
+    const outdated = new Set(events.get());
+    const listening = socket !== "down";
+    if (!(await refetch())) return;
+    events.set(events.get().filter((event) => !outdated.has(event)));
+    if (listening && socket !== "down") socket = "live";
+  }
 
   return {
     events,
     record,
-    follow: (channel, threadId, refetch) =>
-      channel.subscribe(threadId, {
+    poll: async (refetch) => (socket === "live" ? undefined : catchUp(refetch)),
+    follow(channel, threadId, refetch) {
+      socket = "down";
+      return channel.subscribe(threadId, {
         onEvent: record,
-        async onLive() {
-          const outdated = new Set(events.get());
-          if (await refetch()) events.set(events.get().filter((event) => !outdated.has(event)));
+        onLost: () => void (socket = "down"),
+        onLive() {
+          socket = "catching up";
+          void catchUp(refetch);
         },
-      }),
+      });
+    },
   };
 }

@@ -1,80 +1,99 @@
 import { useMutation } from "@tanstack/react-query";
-import { useCallback, useEffect, useRef } from "react";
-import type { UseFormReturn } from "react-hook-form";
-import { z } from "zod";
-import { postInputSchema, threadInputSchema, type ThreadInput } from "@/domain/schemas/forums";
-import { decodeStored, encodeStored } from "@/offline/storedValue";
+import { useEffect } from "react";
+import { useWatch, type UseFormReturn } from "react-hook-form";
+import {
+  draftFields,
+  EMPTY_DRAFT,
+  isPostedAs,
+  replyTarget,
+  sendDraft,
+  takeOlderDraft,
+  threadTarget,
+  type DraftTarget,
+  type DraftValues,
+} from "@/data/forums/drafts";
+import type { Post, Thread } from "@/domain/schemas/forums";
+import { reportAs } from "@/offline/reportError";
 import { random } from "@/platform/crypto";
+import { showEdits, useKeptDraft } from "../forms/useKeptDraft";
 import { useZodForm } from "../forms/useZodForm";
 import { useSession } from "../useSession";
 
-const replyDraftSchema = z.object({
-  title: z.string(),
-  body: postInputSchema.shape.body,
-  attachment: z.object({ path: z.string(), name: z.string() }).nullable(),
-  lesson: z.object({ id: z.string(), title: z.string() }).nullable(),
-});
-const schemas = { reply: replyDraftSchema, thread: replyDraftSchema.extend({ title: threadInputSchema.shape.title }) };
+export type Draft = {
+  form: UseFormReturn<DraftValues, unknown, DraftValues>;
+  send(): void;
+  sending: boolean;
+  error: Error | null;
+  clearError(): void;
+  discard(): void;
+};
 
-export type DraftValues = z.infer<typeof replyDraftSchema>;
-export type DraftForm = UseFormReturn<DraftValues, unknown, DraftValues>;
-export type Draft = { form: DraftForm; send(): void; sending: boolean; error: Error | null };
+const fields = draftFields.partial();
 
-/** With the id of its last sending, so that a draft whose answer was never heard is not posted twice after a restart. */
-type StoredDraft = { values: DraftValues; lastTry?: { content: string; id: string } };
-
-const EMPTY: DraftValues = { title: "", body: "", attachment: null, lesson: null };
-
-/** A post being written for `path`. It stays on the device until the server has it, and is never sent by itself. */
-export function useDraft<Result>(kind: keyof typeof schemas, path: string, onSent: (result: Result) => void): Draft {
+/** A post being written. It stays on the device until the server has it, and is never sent by itself. */
+function useDraft<Result>(target: DraftTarget<Result>, onSent: (result: Result) => void): Draft {
   const { api, store } = useSession();
-  const form = useZodForm(schemas[kind], EMPTY);
-  const lastTry = useRef<StoredDraft["lastTry"]>(undefined);
-  const key = `forum-draft${path}`;
-
-  const keep = useCallback(
-    (values: DraftValues): Promise<unknown> => {
-      if (isEmpty(values)) lastTry.current = undefined;
-      const text = encodeStored({ values, lastTry: lastTry.current } satisfies StoredDraft);
-      const write = isEmpty(values) ? () => store.remove(key) : () => store.set(key, text);
-      // The draft is still on screen when the device cannot store it.
-      return store.exclusive(key, write).catch(String);
-    },
-    [key, store],
-  );
+  const { path, schema } = target;
+  const form = useZodForm(schema, EMPTY_DRAFT);
+  const kept = useKeptDraft(form, `forum${path}`, { fields });
 
   useEffect(() => {
-    async function restore(): Promise<void> {
-      const text = await store.get(key);
-      if (!text || !isEmpty(form.getValues())) return;
-      const stored = decodeStored<StoredDraft>(text);
-      lastTry.current = stored.lastTry;
-      form.reset(stored.values);
-    }
-    store.exclusive(key, restore).catch(String);
-    return form.subscribe({ formState: { values: true }, callback: ({ values }) => void keep(values) });
-  }, [form, keep, key, store]);
+    takeOlderDraft(store, path, (draft) => {
+      if (form.getValues("body")) return false;
+      showEdits(form, EMPTY_DRAFT, draft);
+      return true;
+    }).catch(reportAs("reading a draft"));
+    // What is typed into an emptied field is another post.
+    return form.subscribe({
+      formState: { values: true },
+      callback: ({ values }) => values.id && !values.body && form.setValue("id", ""),
+    });
+  }, [form, path, store]);
 
-  const { mutate, isPending, error } = useMutation({
-    async mutationFn(values: DraftValues) {
-      const content = JSON.stringify(values);
-      const tried = lastTry.current?.content === content ? lastTry.current : { content, id: random.uuid() };
-      lastTry.current = tried;
-      await keep(values);
-      const { title, body, attachment, lesson } = values;
-      const input = { id: tried.id, title, body, attachmentPath: attachment?.path, lessonId: lesson?.id };
-      const result = await api.json<Result>(path, { method: "POST", body: input satisfies ThreadInput });
-      // Also when the screen was left meanwhile, and its form no longer reports changes.
-      await keep(EMPTY);
-      form.reset(EMPTY);
-      return result;
-    },
+  function newId(): string {
+    const id = random.uuid();
+    form.setValue("id", id);
+    return id;
+  }
+
+  const { mutate, isPending, error, reset } = useMutation({
+    mutationFn: (values: DraftValues) => sendDraft(api, target, values, newId),
+    // Here it also runs when the screen was left meanwhile.
+    onSuccess: kept.startAgain,
   });
 
-  const send = (): void => void form.handleSubmit((values) => mutate(values, { onSuccess: onSent }))();
-  return { form, send, sending: isPending, error };
+  return {
+    form,
+    send: () => void form.handleSubmit((values) => mutate(values, { onSuccess: onSent }))(),
+    sending: isPending,
+    error,
+    clearError: reset,
+    discard() {
+      kept.startAgain();
+      reset();
+    },
+  };
 }
 
-function isEmpty({ title, body, attachment, lesson }: DraftValues): boolean {
-  return !title && !body && !attachment && !lesson;
+export function useThreadDraft(forumId: string, onSent: (thread: Thread) => void): Draft {
+  return useDraft(threadTarget(forumId), onSent);
+}
+
+/** A reply that is among `posts` has arrived, even if the server's answer did not. */
+export function useReplyDraft(threadId: string, posts: Post[], onSent: (post: Post) => void): Draft {
+  const target = replyTarget(threadId);
+  const draft = useDraft(target, onSent);
+  const id = useWatch({ control: draft.form.control, name: "id" });
+  const arrived = draft.sending ? undefined : posts.find((post) => post.id === id);
+
+  useEffect(() => {
+    if (!arrived) return;
+    const typed = target.schema.safeParse(draft.form.getValues()).data;
+    if (typed && isPostedAs(typed, arrived)) return draft.discard();
+    // What she has typed since stays, as a new reply.
+    draft.form.setValue("id", "");
+    draft.clearError();
+  });
+
+  return draft;
 }

@@ -3,8 +3,8 @@ import { useMemo } from "react";
 import type { ThreadLog } from "@/data/forums/threadLog";
 import { applyEvents } from "@/domain/forums";
 import type { Post } from "@/domain/schemas/forums";
+import { useApiList } from "../api/useApiList";
 import { useObservable } from "../useObservable";
-import { useServerList } from "../useServerList";
 
 export type PostOrder = "oldest" | "newest";
 
@@ -14,17 +14,22 @@ export type ThreadPosts = {
   query: UseInfiniteQueryResult<Post[]>;
   /** What the list shows, in the order asked for. */
   posts: Post[] | undefined;
+  /** Every post that the screen has heard of, shown or not. */
+  known: Post[];
   /** The last reply that arrived while the screen was open, also when it belongs beyond the loaded pages. */
   arrival: Post | undefined;
 };
 
 export function useThreadPosts(threadId: string, order: PostOrder, log: ThreadLog): ThreadPosts {
-  const query = useServerList<Post>(`/threads/${threadId}/posts?order=${order}&limit=${POSTS_PER_PAGE}`);
+  const query = useApiList("GET /threads/{id}/posts", {
+    params: { id: threadId },
+    query: { order, limit: POSTS_PER_PAGE },
+  });
   const events = useObservable(log.events);
   const { data: fetched, hasNextPage } = query;
 
   const view = useMemo(() => {
-    if (!fetched) return { posts: undefined, arrival: undefined };
+    if (!fetched) return { posts: undefined, known: [], arrival: undefined };
     const all = applyEvents(fetched, events);
     const created = new Set(events.map((event) => event.type === "post.created" && event.postId));
     const arrival = all.filter((post) => created.has(post.id)).at(-1);
@@ -34,7 +39,7 @@ export function useThreadPosts(threadId: string, order: PostOrder, log: ThreadLo
       order === "oldest"
         ? all.filter(({ position }) => position <= (edge ?? Infinity))
         : all.filter(({ position }) => position >= (edge ?? 0)).reverse();
-    return { posts, arrival };
+    return { posts, known: all, arrival };
   }, [fetched, hasNextPage, events, order]);
 
   return { query, ...view };

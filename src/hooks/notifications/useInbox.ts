@@ -1,13 +1,19 @@
-import { useMutation, type UseInfiniteQueryResult, type UseMutationResult } from "@tanstack/react-query";
-import { router, useFocusEffect, type Href } from "expo-router";
-import { useCallback } from "react";
-import { AppState } from "react-native";
+import {
+  useMutation,
+  type QueryClient,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+} from "@tanstack/react-query";
+import { router, type Href } from "expo-router";
+import { useEffect } from "react";
 import type { InboxItem } from "@/domain/schemas/notifications";
-import { useServerList } from "../useServerList";
+import { useApiList } from "../api/useApiList";
+import { useApiQuery } from "../api/useApiQuery";
+import { usePolling } from "../usePolling";
 import { useSession } from "../useSession";
 
-const PATH = "/notifications";
-const REFRESH_MS = 20_000;
+/** Nothing pushes to the app, so it asks. */
+const POLL_MS = 20_000;
 
 export type Inbox = {
   items: UseInfiniteQueryResult<InboxItem[]>;
@@ -16,31 +22,38 @@ export type Inbox = {
   open(item: InboxItem): void;
 };
 
+/** Reads the inbox and its unread count again, together, so that they agree. */
+export function refreshInbox(queries: QueryClient, options?: { cancelRefetch: boolean }): Promise<void> {
+  return queries.invalidateQueries(
+    { predicate: ({ queryKey }) => String(queryKey[0]).startsWith("/notifications") },
+    options,
+  );
+}
+
 export function useInbox(): Inbox {
   const { api, queries } = useSession();
-  const items = useServerList<InboxItem>(PATH);
+  const items = useApiList("GET /notifications", { query: { group: "thread" } });
   const markRead = useMutation({
-    mutationFn: (item?: InboxItem) =>
+    mutationFn: (item?: InboxItem): Promise<unknown> =>
       item
-        ? api.json(`${PATH}/${item.id}`, { method: "PATCH", body: { read: true } })
-        : api.json(`${PATH}/read`, { method: "POST" }),
-    onSuccess: () => queries.invalidateQueries({ queryKey: [PATH] }),
+        ? api.call("PATCH /notifications/{id}", { params: { id: item.id }, body: { read: true } })
+        : api.call("POST /notifications/read"),
+    onSuccess: () => refreshInbox(queries),
   });
-
-  // Nothing pushes to the app, so an inbox that is being looked at asks by itself.
-  const { refetch } = items;
-  useFocusEffect(
-    useCallback(() => {
-      const refresh = (): unknown => AppState.currentState === "active" && refetch({ cancelRefetch: false });
-      const timer = setInterval(refresh, REFRESH_MS);
-      return () => clearInterval(timer);
-    }, [refetch]),
-  );
 
   function open(item: InboxItem): void {
     if (!item.read) markRead.mutate(item);
-    router.navigate(item.targetRoute as Href);
+    if (!item.targetGone) router.navigate(item.targetRoute as Href);
   }
 
   return { items, markRead, open };
+}
+
+/** For the tab bar. It asks at intervals and whenever the tab changes, which also keeps an open inbox current. */
+export function useUnreadCount(tab: string | undefined): number {
+  const { queries } = useSession();
+  const { data } = useApiQuery("GET /notifications/unread", {});
+  useEffect(() => void refreshInbox(queries, { cancelRefetch: false }), [queries, tab]);
+  usePolling(() => refreshInbox(queries, { cancelRefetch: false }), POLL_MS);
+  return data?.count ?? 0;
 }

@@ -1,3 +1,5 @@
+import { removedTitles } from "@/domain/forums";
+
 export const forums = {
   title: "Forums",
   forum: "Forum",
@@ -13,6 +15,8 @@ export const forums = {
   offline: "Forums need a connection. New posts appear when you are back online.",
   newThread: "New thread",
   startedBy: "Started by {{name}}",
+  removedTitles,
+  unanswered: "The school did not confirm this. Try again.",
   locked: "Locked",
   gone: "This thread is no longer here",
   lock: "Lock thread",
@@ -28,6 +32,10 @@ export const forums = {
     restoreNamed: "Restore post by {{name}}",
     deleteTitle: "Delete this post?",
     deleteText: "It is removed for everyone and cannot be brought back.",
+    deleteFirstText:
+      "It is removed for everyone, with the thread's title, and cannot be brought back. The replies stay.",
+    unsaved: "Unsaved changes",
+    discard: "Discard changes",
     linkedLesson: "Lesson",
     lessonGone: "The linked lesson is no longer available.",
   },
@@ -45,7 +53,10 @@ export const forums = {
     lesson: "Link a lesson",
     remove: "Remove {{name}}",
     tooLarge: "{{name}} is larger than 10 MB. Attach a smaller image or PDF.",
-    unreadable: "That file could not be read. Attach an image or a PDF.",
+    replaceTitle: "Replace the attachment?",
+    replaceText: "A post has one attachment. {{second}} would take the place of {{first}}.",
+    replace: "Replace",
+    discard: "Discard draft",
     uploading: "Uploading {{name}}",
     kept: "Your draft is kept.",
     chooseProgram: "Choose a program",

@@ -1,7 +1,18 @@
+import { notices } from "@/domain/notices";
+
 export const notifications = {
   title: "Notifications",
   inbox: "Inbox",
   unread: "Unread",
+  unreadCount: "{{count}} unread",
+  notices,
+  newReplies_one: "{{count}} new reply",
+  newReplies_other: "{{count}} new replies",
+  due: "Due {{date}}",
+  starts: "Starts {{date}}",
+  sent: "Sent {{date}}",
+  programGone: "This program is no longer offered.",
+  threadGone: "This thread is no longer here.",
   markAllRead: "Mark all as read",
   emptyTitle: "Nothing here yet",
   emptyText: "New programs in your areas, deadlines, events and forum replies arrive here.",

@@ -1,0 +1,24 @@
+import { useTranslation } from "react-i18next";
+import { isNoticeCode } from "@/domain/notices";
+import type { InboxItem } from "@/domain/schemas/notifications";
+import { formatDateTime } from "@/i18n/format";
+
+/** `status` is a reminder's date, or that the item leads nowhere any more. */
+export type NoticeWords = { title: string; body?: string; status?: string };
+
+/** An item is worded by its code. Without one that this release knows, it keeps the server's English. */
+export function useNoticeWords(item: InboxItem): NoticeWords {
+  const { t } = useTranslation();
+  const { code, params, category, date, targetGone, unreadReplies: count = 0 } = item;
+  const word = (part: "title" | "body"): string =>
+    isNoticeCode(code)
+      ? t(`notifications.notices.${code}.${part}` as "notifications.title", { replace: params })
+      : item[part];
+
+  const title = count > 1 ? t("notifications.newReplies", { count }) : word("title");
+  if (targetGone && category === "replies") return { title, status: t("notifications.threadGone") };
+  if (targetGone) return { title, body: word("body"), status: t("notifications.programGone") };
+  const status =
+    date && t(category === "deadlines" ? "notifications.due" : "notifications.starts", { date: formatDateTime(date) });
+  return { title, body: word("body"), status };
+}
