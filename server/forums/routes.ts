@@ -18,6 +18,9 @@ import { listPosts, listThreads, postsQuery, readThread } from "./reading";
 import { serveForumSocket } from "./socket";
 import { createThread, deletePost, editPost, reply, setHidden, setLocked, type Write } from "./writing";
 
+/** Each post may notify hundreds of people. This is one every two seconds, kept up for ten minutes. */
+export const POSTING_LIMIT = { hits: 300, windowMs: 600_000 };
+
 export const forumRoutes: Routes = async (app, school) => {
   const { db } = school;
   const hub = createHub(school, app.log);
@@ -29,6 +32,7 @@ export const forumRoutes: Routes = async (app, school) => {
     return feed.transact((trx, announce) => work({ trx, caller, announce, now: school.now() }));
   }
 
+  const config = { rateLimit: POSTING_LIMIT };
   const thread = { 200: threadSchema };
   const post = { 200: postSchema };
 
@@ -65,7 +69,10 @@ export const forumRoutes: Routes = async (app, school) => {
 
   app.post(
     "/forums/:id/threads",
-    { schema: { summary: "Start a thread with its first post", params, body: threadInputSchema, response: thread } },
+    {
+      config,
+      schema: { summary: "Start a thread with its first post", params, body: threadInputSchema, response: thread },
+    },
     ({ caller, params: { id }, body }) => asWrite(caller, (write) => createThread(write, id, body)),
   );
 
@@ -94,7 +101,7 @@ export const forumRoutes: Routes = async (app, school) => {
 
   app.post(
     "/threads/:id/posts",
-    { schema: { summary: "Reply to a thread", params, body: postInputSchema, response: post } },
+    { config, schema: { summary: "Reply to a thread", params, body: postInputSchema, response: post } },
     ({ caller, params: { id }, body }) => asWrite(caller, (write) => reply(write, id, body)),
   );
 

@@ -57,6 +57,34 @@ test("the tap on a reminder that starts the app opens its target", async () => {
   expect(mockLastTap).toBeNull();
 });
 
+test("a draft of release 0.1.0 comes back, and damaged drafts or a damaged agenda stop nothing", async () => {
+  const { app, program } = await signedIn();
+  const body = { title: "Report", dueAt: new Date(Date.now() + 100 * 3_600_000).toISOString() };
+  await school.adminPost({ path: `/admin/programs/${program.id}/assignments`, body });
+  const stored = (value) => JSON.stringify({ format: 1, value });
+  const keyOf = (pattern) => [...phone.storage.keys()].findLast((key) => pattern.test(key));
+  await app.eventually(() => expect(keyOf(/\/agenda$/)).toBeDefined());
+  const user = /^user\/\w+\//.exec(keyOf(/^user\//))[0];
+  killApp();
+  const values = { title: "Lots", body: "Typed last year", attachment: null, lesson: null };
+  phone.storage.set(`${user}forum-draft/forums/general/threads`, stored({ values }));
+  phone.storage.set(`${user}forum-draft/forums/${program.id}/threads`, stored({ values: { body: 7 } }));
+  phone.storage.set(`${user}draft/forum/forums/${program.id}/threads`, '{"format":1,"val');
+  phone.storage.set(keyOf(/\/agenda$/), stored({ assignments: null }));
+  mockPermission = { status: "granted", granted: true, canAskAgain: true };
+
+  const restarted = launchApp("/forum/general/new");
+  await restarted.eventually(() => restarted.screen.getByDisplayValue("Typed last year"));
+  await restarted.eventually(() => expect(phone.reminders).toHaveLength(2));
+
+  const again = launchApp(`/forum/${program.id}/new`);
+  await again.type("Title", "Thresholds");
+  await again.type("Message", "Which apply?");
+  await again.press("Post thread");
+  await again.see("1 post");
+  expect(phone.storage.get(`${user}draft/forum/forums/general/threads`)).toContain("Typed last year");
+});
+
 test("a thread's socket carries the token as a header, and what it hears is shown", async () => {
   const sockets = [];
   globalThis.WebSocket = function (url, _protocols, { headers }) {

@@ -61,14 +61,16 @@ export function DraftControls({ draft, forumId, sendLabel, disabled }: DraftCont
         </Row>
         <Button compact icon="send" label={sendLabel} busy={draft.sending} disabled={blocked} onPress={send} />
       </Row>
-      <ConfirmSheet
-        visible={!!replacement}
-        title={t("forums.composer.replaceTitle")}
-        message={t("forums.composer.replaceText", { first: attachment?.name, second: replacement?.name })}
-        confirmLabel={t("forums.composer.replace")}
-        onConfirm={() => answer(true)}
-        onClose={() => answer(false)}
-      />
+      {attachment && replacement && (
+        <ConfirmSheet
+          visible
+          title={t("forums.composer.replaceTitle")}
+          message={t("forums.composer.replaceText", { first: attachment.name, second: replacement.name })}
+          confirmLabel={t("forums.composer.replace")}
+          onConfirm={() => answer(true)}
+          onClose={() => answer(false)}
+        />
+      )}
       {pickingLesson && (
         <LessonPicker
           forumId={forumId}

@@ -31,7 +31,7 @@ export function usePostEdit({ id, title, body }: Post): PostEdit {
     const typed = schema.safeParse(form.getValues()).data;
     if (!unsaved || (typed?.title === title && typed?.body === body)) form.reset({ title, body });
   });
-  useEffect(() => follow(), [title, body]);
+  useEffect(() => follow(), [title, body, kept.restored]);
 
   return { form, unsaved, finish };
 }
