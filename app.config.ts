@@ -1,13 +1,12 @@
 import type { ExpoConfig } from "expo/config";
-import { withGradleProperties } from "expo/config-plugins";
 import { version } from "./package.json";
-
-/** Android caps AsyncStorage at 6 MB unless told otherwise, and a full store could not take unsent work. */
-const ANDROID_STORE_MB = "256";
 
 const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
 const passkeyHost = serverUrl?.startsWith("https://") ? new URL(serverUrl).hostname : undefined;
 const appId = process.env.APP_ID ?? "org.example.learning";
+const buildNumber = process.env.BUILD_NUMBER ?? "1";
+const permissions = (...names: string[]): string[] => names.map((name) => `android.permission.${name}`);
+const DARK_GREEN = "#163300";
 
 const config: ExpoConfig = {
   name: "Public Administration Learning",
@@ -20,13 +19,27 @@ const config: ExpoConfig = {
   experiments: { typedRoutes: true },
   ios: {
     bundleIdentifier: appId,
+    buildNumber,
     supportsTablet: true,
     associatedDomains: passkeyHost ? [`webcredentials:${passkeyHost}`] : [],
   },
-  // A restored backup would give two devices one id, and the merge tells devices apart by it.
-  android: { package: appId, allowBackup: false },
+  android: {
+    package: appId,
+    versionCode: Number(buildNumber),
+    adaptiveIcon: { foregroundImage: "./assets/emblem.png", backgroundColor: DARK_GREEN },
+    // A restored backup would give two devices one id, and the merge tells devices apart by it.
+    allowBackup: false,
+    permissions: permissions("FOREGROUND_SERVICE_DATA_SYNC", "WAKE_LOCK"),
+    // The template and libraries ask for these. The system's pickers need none of them.
+    blockedPermissions: permissions("SYSTEM_ALERT_WINDOW", "READ_EXTERNAL_STORAGE", "WRITE_EXTERNAL_STORAGE"),
+  },
   web: { output: "single", lang: "en", favicon: "./assets/favicon.png" },
   plugins: [
+    "./plugins/withoutRemotePush.ts",
+    "./plugins/withAndroidSettings.ts",
+    "./plugins/withServerOnlyDependencies.ts",
+    ["expo-splash-screen", { image: "./assets/emblem.png", imageWidth: 200, backgroundColor: DARK_GREEN }],
+    "expo-background-task",
     "expo-router",
     "expo-font",
     "expo-secure-store",
@@ -44,11 +57,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withGradleProperties(config, (project) => {
-  const key = "AsyncStorage_db_size_in_MB";
-  project.modResults = [
-    ...project.modResults.filter((item) => item.type !== "property" || item.key !== key),
-    { type: "property", key, value: ANDROID_STORE_MB },
-  ];
-  return project;
-});
+export default config;

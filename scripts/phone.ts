@@ -11,4 +11,8 @@ function addressOnThisNetwork(): string {
 const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? addressOnThisNetwork();
 console.log(`The app will use the server at ${serverUrl}.`);
 console.log("Start that in another terminal with HOST=0.0.0.0 npm start, so that a phone on this network reaches it.");
-run(["npx expo start", ...process.argv.slice(2)].join(" "), { EXPO_PUBLIC_SERVER_URL: serverUrl });
+run(["npx expo start", ...process.argv.slice(2)].join(" "), {
+  EXPO_PUBLIC_SERVER_URL: serverUrl,
+  // Expo Go on an iPhone opens a project only while the CLI is signed in, which needs Expo's servers.
+  EXPO_OFFLINE: process.env.EXPO_OFFLINE ?? "0",
+});

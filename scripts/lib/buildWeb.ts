@@ -19,6 +19,7 @@ const SOURCES = [
   "assets",
   "scripts/lib",
   "app.config.ts",
+  "plugins",
   "metro.config.cjs",
   "package-lock.json",
 ];
