@@ -18,6 +18,7 @@ import { describeApi } from "./http/openApi";
 import type { App, Routes } from "./http/routes";
 import { SocketOnlyUpgrade } from "./http/upgrades";
 import { webAppRoutes } from "./http/webApp";
+import { webManifestRoutes } from "./http/webManifest";
 import { createWriteLimit } from "./http/writeLimit";
 import { mediaRoutes } from "./media/routes";
 import { notificationRoutes } from "./notifications/routes";
@@ -40,6 +41,7 @@ const areas: Routes[] = [
   forumRoutes,
   notificationRoutes,
   administrationRoutes,
+  webManifestRoutes,
   webAppRoutes,
 ];
 

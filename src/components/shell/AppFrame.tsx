@@ -5,7 +5,7 @@ import { Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { theme } from "@/theme";
 import { fontFiles } from "@/theme/fontFiles";
-import { OfflineBanner } from "./OfflineBanner";
+import { Banner } from "./Banner";
 
 export type AppFrameProps = { children: ReactNode };
 
@@ -17,7 +17,7 @@ export function AppFrame({ children }: AppFrameProps): ReactElement {
   return (
     <View style={[styles.frame, { paddingTop: insets.top }]}>
       <StatusBar style="dark" />
-      {ready && <OfflineBanner />}
+      {ready && <Banner />}
       {ready && children}
     </View>
   );
