@@ -1,5 +1,5 @@
 import { caseStudyLesson, createProgram, enroll, quizLesson } from "../server/testing";
-import { button } from "./steps/controls";
+import { button, shown } from "./steps/controls";
 import { expectPrograms } from "./steps/discovery";
 import { expect, OFFLINE_BANNER, test } from "./support";
 
@@ -53,7 +53,7 @@ test("a goal searches for any of its words, also when it is tapped a second time
   }
 });
 
-test("scrolling reaches programs beyond the first page", async ({ school, device }) => {
+test("scrolling reaches programs beyond the first page, and so does a search offline", async ({ school, device }) => {
   await createProgram(school.admin, { title: "The oldest program" });
   while ((await school.admin.get("/programs")).next === null) await createProgram(school.admin);
   await device.signIn((await school.learner()).email);
@@ -63,6 +63,12 @@ test("scrolling reaches programs beyond the first page", async ({ school, device
     await device.page.getByTestId("program-card").last().scrollIntoViewIfNeeded();
     await expect(device.page.getByText("The oldest program")).toBeVisible({ timeout: 500 });
   }).toPass({ timeout: 60_000 });
+
+  await device.goOffline();
+  await device.reopen("/catalog");
+  await expect(device.page.getByText("51 programs", { exact: true })).toBeVisible();
+  await device.page.getByRole("textbox", { name: "Search programs" }).fill("oldest");
+  await expectPrograms(device.page, ["The oldest program"]);
 });
 
 test("after a cold start offline, the catalog and a program show their saved copies", async ({ school, device }) => {
@@ -79,8 +85,9 @@ test("after a cold start offline, the catalog and a program show their saved cop
   const { page } = device;
   await expect(page.getByText(OFFLINE_BANNER)).toBeVisible();
   await expectPrograms(page, ALL);
-  await page.getByRole("textbox", { name: "Search programs" }).fill("ethics");
-  await expect(page.getByText("Search and filters need a connection")).toBeVisible();
+  await page.getByRole("textbox", { name: "Search programs" }).fill("ethiks");
+  await expectPrograms(page, ["Ethics at work"]);
+  await button(page, "Reset").click();
   await expectPrograms(page, ALL);
 
   await page.getByRole("button", { name: "Open tenders" }).click();
@@ -90,9 +97,11 @@ test("after a cold start offline, the catalog and a program show their saved cop
   await button(page, "Enroll").click();
   await expect(page.getByRole("alert")).toContainText("needs a connection");
 
-  await button(page, "Back").click();
+  await createProgram(school.admin, { title: "Published meanwhile" });
   await device.goOnline();
-  await expectPrograms(page, ["Ethics at work"]);
+  await expect(shown(page, "needs a connection")).toBeHidden();
+  await button(page, "Back").click();
+  await expectPrograms(page, ["Published meanwhile", ...ALL]);
 });
 
 test("a downloaded program opens offline after its saved copy has been dropped", async ({ school, device }) => {

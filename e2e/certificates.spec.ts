@@ -17,6 +17,7 @@ test("a certificate needs a connection, and appears by itself with the sync that
   await writeReflection(page);
   await device.open("/my-progress");
   await expect(page.getByText("No certificates yet")).toBeVisible();
+  await expect(page.getByText("Your certificate follows as soon as the school has all your work.")).toBeVisible();
   await device.goOffline();
   await expect(page.getByText("Your certificate follows when you reconnect.")).toBeVisible();
 

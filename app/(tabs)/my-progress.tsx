@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { CertificateList } from "@/components/certificates/CertificateList";
-import { CourseCard } from "@/components/progress/CourseCard";
+import { CourseList } from "@/components/progress/CourseList";
 import { FormatCard } from "@/components/progress/FormatCard";
 import { NoProgress } from "@/components/progress/NoProgress";
 import { Totals } from "@/components/progress/Totals";
-import { QueryView, Screen, Section, TwoColumns } from "@/components/ui";
+import { QueryView, Screen, TwoColumns } from "@/components/ui";
 import { useCourses } from "@/hooks/sync/useCourses";
 
 export default function ProgressScreen(): ReactElement {
@@ -23,11 +23,7 @@ export default function ProgressScreen(): ReactElement {
               first={
                 <>
                   <Totals courses={courses} />
-                  <Section title={t("progress.programs")} count={courses.length}>
-                    {courses.map((course) => (
-                      <CourseCard key={course.programId} course={course} />
-                    ))}
-                  </Section>
+                  <CourseList courses={courses} />
                 </>
               }
               second={

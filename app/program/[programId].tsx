@@ -5,35 +5,28 @@ import { ProgramActions } from "@/components/program/ProgramActions";
 import { ProgramBody } from "@/components/program/ProgramBody";
 import { Badge, QueryView, Screen } from "@/components/ui";
 import { nameAreas, useAreas } from "@/hooks/catalog/useAreas";
-import { useProgramDetail } from "@/hooks/program/useProgramDetail";
-import { useCourse } from "@/hooks/sync/useCourses";
+import { useProgramPage } from "@/hooks/program/useProgramPage";
 import { joinFacts } from "@/i18n/format";
 
 export default function ProgramScreen(): ReactElement {
   const { t } = useTranslation();
   const { programId } = useLocalSearchParams<{ programId: string }>();
-  const detail = useProgramDetail(programId);
-  const enrollment = useCourse(programId);
+  const query = useProgramPage(programId);
   const { data: areas } = useAreas();
-  const program = detail.data;
-  const course = enrollment.data;
-  const known = program && course !== undefined;
+  const page = query.data;
+  const course = page?.course;
   const status = !course ? "none" : course.enrollment.status === "completed" ? "completed" : "active";
 
   return (
     <Screen
       back="/catalog"
       titleBelow
-      title={program?.title ?? t("program.title")}
-      overline={program && joinFacts(...nameAreas(areas, program.areaIds))}
-      actions={known && <Badge tone={course ? "primary" : "neutral"} label={t(`program.status.${status}`)} />}
-      footer={known && <ProgramActions program={program} course={course ?? undefined} />}
+      title={page?.title ?? t("program.title")}
+      overline={page?.program && joinFacts(...nameAreas(areas, page.program.areaIds))}
+      actions={page && <Badge tone={course ? "primary" : "neutral"} label={t(`program.status.${status}`)} />}
+      footer={page && <ProgramActions page={page} />}
     >
-      <QueryView query={detail}>
-        {(shown) => (
-          <QueryView query={enrollment}>{(own) => <ProgramBody program={shown} course={own ?? undefined} />}</QueryView>
-        )}
-      </QueryView>
+      <QueryView query={query}>{(shown) => <ProgramBody page={shown} />}</QueryView>
     </Screen>
   );
 }

@@ -3,16 +3,18 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { CourseBar } from "@/components/progress/CourseBar";
 import { Button, HeroCard } from "@/components/ui";
+import { useCourseNote } from "@/hooks/program/useCourseNote";
 import { useProfile } from "@/hooks/useProfile";
-import type { Course } from "@/offline/sync";
+import { courseToContinue, type Course } from "@/offline/sync";
 
 export type ContinueCardProps = { courses: Course[] };
 
-/** The most recently used unfinished program, or else the invitation to pick one. */
+/** Where the learner last worked, or else the invitation to pick a program. */
 export function ContinueCard({ courses }: ContinueCardProps): ReactElement {
   const { t } = useTranslation();
   const { profile } = useProfile();
-  const course = courses.find(({ enrollment, nextLesson }) => enrollment.status === "active" && nextLesson);
+  const noteOn = useCourseNote();
+  const course = courseToContinue(courses);
   const lesson = course?.nextLesson;
 
   if (course && lesson) {
@@ -24,11 +26,14 @@ export function ContinueCard({ courses }: ContinueCardProps): ReactElement {
     );
   }
   const first = courses.length === 0;
+  const allDone = courses.every(({ lessons, completedLessons }) => completedLessons === lessons.length);
+  const waiting = courses.find(({ enrollment, lessons }) => enrollment.status === "active" && lessons.length > 0);
+  const soFar = t(allDone ? "home.allDone" : "home.nothingToContinue");
   return (
     <HeroCard
-      overline={first ? t("home.welcome", { name: profile.displayName }) : t("home.allDone")}
+      overline={first ? t("home.welcome", { name: profile.displayName }) : soFar}
       title={t(first ? "home.pick" : "home.pickAnother")}
-      detail={courses.some((each) => each.awaitingCertificate) ? t("progress.certificateFollows") : undefined}
+      detail={waiting && noteOn(waiting)}
     >
       <Button label={t("home.browse")} onPress={() => router.navigate("/catalog")} />
     </HeroCard>

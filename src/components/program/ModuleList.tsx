@@ -2,35 +2,37 @@ import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { LessonDownloadState } from "@/components/downloads/LessonDownloadState";
+import { lessonTypeLook } from "@/components/lesson/lessonTypeLook";
 import { PendingMark } from "@/components/sync/PendingMark";
-import { Button, Column, lessonIcons, ListRow, Row, Section } from "@/components/ui";
-import type { Lesson, ProgramDetail } from "@/domain/schemas/catalog";
+import { Button, Column, ListRow, Row, Section } from "@/components/ui";
+import type { PageLesson, ProgramPage } from "@/hooks/program/useProgramPage";
 import { formatDuration, joinFacts } from "@/i18n/format";
-import type { Course, CourseLesson } from "@/offline/sync";
 
 /** A program may have 1,000 lessons, and drawing them all would hold up the screen. */
 const LESSONS_AT_A_TIME = 60;
 
-type LessonRowProps = { lesson: Lesson; enrolled: boolean; state: CourseLesson["state"] };
+type LessonRowProps = { programId: string; lesson: PageLesson; enrolled: boolean };
 
-function LessonRow({ lesson, enrolled, state }: LessonRowProps): ReactElement {
+function LessonRow({ programId, lesson, enrolled }: LessonRowProps): ReactElement {
   const { t } = useTranslation();
+  const { state = "notStarted", locked } = lesson;
+  const look = lessonTypeLook(t, lesson.type);
   const done = state === "completed";
   return (
     <ListRow
-      icon={done ? "check" : lessonIcons[lesson.type]}
+      icon={done ? "check" : look.icon}
       iconTone={done ? "accent" : undefined}
       title={lesson.title}
       detail={joinFacts(
-        t(`common.lessonTypes.${lesson.type}`),
+        look.label,
         !!lesson.durationSec && formatDuration(lesson.durationSec),
-        state !== "notStarted" && t(`program.lessonStates.${state}`),
+        state !== "notStarted" && t(locked ? "program.noAttemptsLeft" : `program.lessonStates.${state}`),
       )}
-      onPress={enrolled ? () => router.push(`/lesson/${lesson.programId}/${lesson.id}`) : undefined}
+      onPress={enrolled ? () => router.push(`/lesson/${programId}/${lesson.id}`) : undefined}
     >
       {enrolled && (
         <Row wrap gap="xs">
-          <LessonDownloadState programId={lesson.programId} lessonId={lesson.id} />
+          <LessonDownloadState programId={programId} lessonId={lesson.id} />
           <PendingMark lessonId={lesson.id} />
         </Row>
       )}
@@ -38,20 +40,19 @@ function LessonRow({ lesson, enrolled, state }: LessonRowProps): ReactElement {
   );
 }
 
-export type ModuleListProps = { program: ProgramDetail; course: Course | undefined };
+export type ModuleListProps = { page: ProgramPage };
 
-export function ModuleList({ program, course }: ModuleListProps): ReactElement {
+export function ModuleList({ page }: ModuleListProps): ReactElement {
   const { t } = useTranslation();
   const [limit, setLimit] = useState(LESSONS_AT_A_TIME);
-  const states = new Map(course?.lessons.map(({ id, state }) => [id, state]));
-  const lessons = program.modules.flatMap((module) => module.lessons);
+  const lessons = page.modules.flatMap((module) => module.lessons);
   const drawn = new Set(lessons.slice(0, limit));
-  const modules = program.modules.filter((module) => module.lessons.some((lesson) => drawn.has(lesson)));
+  const modules = page.modules.filter((module) => module.lessons.some((lesson) => drawn.has(lesson)));
 
   return (
     <Column gap="lg">
       {modules.map((module) => (
-        <Section key={module.id} title={module.title} count={module.lessons.length}>
+        <Section key={module.id} title={module.title ?? t("program.lessons")} count={module.lessons.length}>
           <Column gap="none">
             {module.lessons
               .filter((lesson) => drawn.has(lesson))
@@ -59,8 +60,7 @@ export function ModuleList({ program, course }: ModuleListProps): ReactElement {
                 <LessonRow
                   key={lesson.id}
                   lesson={lesson}
-                  enrolled={!!course}
-                  state={states.get(lesson.id) ?? "notStarted"}
+                  programId={page.id} enrolled={!!page.course}
                 />
               ))}
           </Column>

@@ -3,38 +3,38 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ProgramFacts } from "@/components/catalog/ProgramFacts";
 import { Column, ListRow, Section, SlabGap, TwoColumns } from "@/components/ui";
-import type { ProgramDetail } from "@/domain/schemas/catalog";
 import { useWide } from "@/hooks/layout/useWide";
+import type { ProgramPage } from "@/hooks/program/useProgramPage";
 import { formatDateTime } from "@/i18n/format";
-import type { Course } from "@/offline/sync";
-import { CourseStanding } from "./CourseStanding";
+import { CourseSummary } from "./CourseSummary";
 import { ModuleList } from "./ModuleList";
 import { ProgramOverview } from "./ProgramOverview";
 
-export type ProgramBodyProps = { program: ProgramDetail; course: Course | undefined };
+export type ProgramBodyProps = { page: ProgramPage };
 
-export function ProgramBody({ program, course }: ProgramBodyProps): ReactElement {
+export function ProgramBody({ page }: ProgramBodyProps): ReactElement {
+  const { program, course, assignments } = page;
   const { t } = useTranslation();
   const wide = useWide();
   // On a phone, someone who is enrolled came for the lessons, so the description follows them.
   const overviewLast = !!course && !wide;
-  const overview = <ProgramOverview program={program} />;
+  const overview = program && <ProgramOverview program={program} />;
 
   const summary = (
     <>
-      <ProgramFacts program={program} />
-      {course && <CourseStanding program={program} course={course} />}
+      {program && <ProgramFacts program={program} />}
+      {course && <CourseSummary page={page} course={course} />}
       {!overviewLast && overview}
     </>
   );
   const outline = (
     <>
       {!wide && <SlabGap />}
-      <ModuleList program={program} course={course} />
-      {program.assignments.length > 0 && (
-        <Section title={t("program.deadlines")} count={program.assignments.length}>
+      <ModuleList page={page} />
+      {assignments.length > 0 && (
+        <Section title={t("program.deadlines")} count={assignments.length}>
           <Column gap="none">
-            {program.assignments.map(({ id, title, dueAt }) => (
+            {assignments.map(({ id, title, dueAt }) => (
               <ListRow key={id} icon="flag" title={title} detail={t("home.due", { date: formatDateTime(dueAt) })} />
             ))}
           </Column>
@@ -45,9 +45,9 @@ export function ProgramBody({ program, course }: ProgramBodyProps): ReactElement
         icon="forum"
         title={t("program.forum")}
         detail={t("program.forumHint")}
-        onPress={() => router.push(`/forum/${program.id}`)}
+        onPress={() => router.push(`/forum/${page.id}`)}
       />
-      {overviewLast && <Section title={t("program.about")}>{overview}</Section>}
+      {overviewLast && overview && <Section title={t("program.about")}>{overview}</Section>}
     </>
   );
   return <TwoColumns first={summary} second={outline} />;

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Column, Icon, Row, Section, Text } from "@/components/ui";
-import type { ProgramDetail } from "@/domain/schemas/catalog";
+import type { Program } from "@/domain/schemas/catalog";
 
-export type ProgramOverviewProps = { program: ProgramDetail };
+export type ProgramOverviewProps = { program: Program };
 
 export function ProgramOverview({ program }: ProgramOverviewProps): ReactElement {
   const { t } = useTranslation();

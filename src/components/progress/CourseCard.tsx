@@ -1,10 +1,11 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AlertPill, Badge, Button, Card, Column, Row, Text, ValueRow } from "@/components/ui";
+import { Badge, Button, Card, Column, Row, Text, ValueRow } from "@/components/ui";
 import { formatDuration, formatPercent } from "@/i18n/format";
 import type { Course } from "@/offline/sync";
 import { CourseBar } from "./CourseBar";
+import { CourseNote } from "./CourseNote";
 
 export type CourseCardProps = { course: Course };
 
@@ -36,7 +37,7 @@ export function CourseCard({ course }: CourseCardProps): ReactElement {
           ),
         )}
       </Column>
-      {course.awaitingCertificate && <AlertPill tone="success" message={t("progress.certificateFollows")} />}
+      <CourseNote course={course} />
       <Button
         variant="quiet"
         label={t("progress.open")}

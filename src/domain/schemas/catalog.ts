@@ -5,6 +5,10 @@ import { mediaFileSchema } from "./media";
 export const areaSchema = z.object({ id: idSchema, name: z.string() });
 export type Area = z.infer<typeof areaSchema>;
 
+/** A newer server may send a value that this app does not know. The lesson then says so, and the rest still opens. */
+const orNewer = <Known extends string>({ options }: { options: Known[] }): z.ZodType<Known> =>
+  z.string().meta({ enum: options }) as z.ZodType as z.ZodType<Known>;
+
 export const lessonTypeSchema = z.enum(["video", "quiz", "simulation", "caseStudy"]);
 export type LessonType = z.infer<typeof lessonTypeSchema>;
 
@@ -26,7 +30,7 @@ export const programSchema = z.object({
 export type Program = z.infer<typeof programSchema>;
 
 /** `formats` are the types of its lessons. */
-export const publishedProgramSchema = programSchema.extend({ formats: z.array(lessonTypeSchema) });
+export const publishedProgramSchema = programSchema.extend({ formats: z.array(orNewer(lessonTypeSchema)) });
 export type PublishedProgram = z.infer<typeof publishedProgramSchema>;
 
 export const moduleSchema = z.object({
@@ -44,7 +48,7 @@ export const questionKindSchema = z.enum(["single", "multi", "trueFalse"]);
 export const questionSchema = z.object({
   id: idSchema,
   lessonId: idSchema,
-  kind: questionKindSchema,
+  kind: orNewer(questionKindSchema),
   text: z.string(),
   options: z.array(z.string()),
   correct: z.array(z.number()),
@@ -57,7 +61,7 @@ export const lessonSchema = z.object({
   id: idSchema,
   moduleId: idSchema,
   programId: idSchema,
-  type: lessonTypeSchema,
+  type: orNewer(lessonTypeSchema),
   title: z.string(),
   mediaPath: z.string().optional(),
   durationSec: z.number().optional(),

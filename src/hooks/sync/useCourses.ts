@@ -1,27 +1,30 @@
 import { useMemo } from "react";
 import { NoAnswerError } from "@/offline/connection";
 import { courseOf, coursesOf, type Course, type SyncState } from "@/offline/sync";
+import { useChangesOnFocus } from "./useChangesOnFocus";
 import { useStoredLearning } from "./useStoredLearning";
 import { useSyncState } from "./useSyncState";
 
 /** `data` is undefined while loading. `error` is set only when there is nothing to show. */
 export type Learned<Data> = { data: Data | undefined; error: Error | null; refetch(): Promise<void> };
 
-type Tables = Pick<SyncState, "courses" | "progress" | "attempts">;
+type Tables = Pick<SyncState, "courses" | "progress" | "attempts" | "drafts">;
 
 const NEVER_SYNCED = new NoAnswerError("This device has not yet read the learner's enrollments.");
 
 function useLearned<Data>(view: (tables: Tables, programId: string) => Data, programId = ""): Learned<Data> {
+  useChangesOnFocus();
   const { loaded, error, retry } = useStoredLearning();
   const courses = useSyncState((state) => state.courses);
   const progress = useSyncState((state) => state.progress);
   const attempts = useSyncState((state) => state.attempts);
+  const drafts = useSyncState((state) => state.drafts);
   // On a new device, no courses means nothing until the server has been read once.
   const known = useSyncState((state) => state.courses.size > 0 || state.marks.has("last")) && loaded;
   const retrying = useSyncState((state) => state.retrying);
   const data = useMemo(
-    () => (known ? view({ courses, progress, attempts }, programId) : undefined),
-    [known, view, courses, progress, attempts, programId],
+    () => (known ? view({ courses, progress, attempts, drafts }, programId) : undefined),
+    [known, view, courses, progress, attempts, drafts, programId],
   );
   return { data, error: error ?? (!known && retrying ? NEVER_SYNCED : null), refetch: retry };
 }
@@ -33,7 +36,7 @@ export function useCourses(): Learned<Course[]> {
 
 const courseOrNull = (tables: Tables, programId: string): Course | null => courseOf(tables, programId) ?? null;
 
-/** `data` is null when the learner is not enrolled. */
+/** What every screen knows of an enrolled program, current whenever it comes into view. `data` is null when the learner is not enrolled. */
 export function useCourse(programId: string): Learned<Course | null> {
   return useLearned(courseOrNull, programId);
 }

@@ -9,6 +9,7 @@ export const home = {
   pick: "Pick a program to start.",
   pickAnother: "Pick your next program.",
   allDone: "Every lesson is done",
+  nothingToContinue: "Nothing to continue",
   browse: "Browse programs",
   recommended: "Recommended for you",
   noRecommendations: "Nothing to suggest right now. New programs appear here when they are published.",

@@ -1,75 +1,107 @@
 import { percentOf } from "@/domain/learning/completion";
 import { resultsOf, type QuizResults } from "@/domain/learning/scoring";
-import type { Enrollment, LessonState, Outline } from "@/domain/schemas/progress";
-import { lessonViewOf } from "./lessonViews";
+import type { Program } from "@/domain/schemas/catalog";
+import type { Enrollment, LessonState, Outline, OutlineLesson } from "@/domain/schemas/progress";
+import { attemptsOf, lessonViewOf, quizStatusOf } from "./lessonViews";
 import type { Records, SavedCourse } from "./types";
 
-type Learned = Pick<Records, "progress" | "attempts" | "courses">;
+type Learned = Pick<Records, "progress" | "attempts" | "drafts" | "courses">;
 
-export type CourseLesson = Outline["lessons"][number] & { state: LessonState; pendingSync: boolean };
+/** `locked` is a quiz that is not passed and has no attempt left. */
+export type CourseLesson = OutlineLesson & { state: LessonState; pendingSync: boolean; locked: boolean };
 export type CourseQuiz = QuizResults & { lessonId: string; title: string };
 
-/** An enrollment with this device's unsent work counted in. */
-export type Course = {
-  programId: string;
-  title: string;
+/** An enrolled program, with this device's unsent work counted in. */
+export type Course = Pick<Outline, "programId" | "title" | "details"> & {
   /** As the server last gave it. */
   enrollment: Enrollment;
   lessons: CourseLesson[];
   completedLessons: number;
   percent: number;
-  /** The first unfinished lesson. */
+  /** The lesson last worked on, or else the next one that is neither finished nor locked. */
   nextLesson: CourseLesson | undefined;
+  /** Also on lessons that have since been deleted. */
   timeSpentSec: number;
   /** Every quiz of the program, also those not yet taken. */
   quizzes: CourseQuiz[];
-  lastActivityAt: string;
+  /** Undefined until a lesson has been opened. */
+  lastWorkedAt: string | undefined;
   /** Finished here, and the server has yet to hear of it. */
   awaitingCertificate: boolean;
 };
 
-function viewOf(records: Learned, { enrollment, outline }: SavedCourse): Course {
-  const lessons: CourseLesson[] = [];
-  const quizzes: CourseQuiz[] = [];
-  let timeSpentSec = 0;
-  let lastActivityAt = enrollment.startedAt;
-  for (const lesson of outline.lessons) {
-    const { state, pendingSync, attempts, ...work } = lessonViewOf(records, lesson.id);
-    lessons.push({ ...lesson, state, pendingSync });
-    if (lesson.type === "quiz") quizzes.push({ lessonId: lesson.id, title: lesson.title, ...resultsOf(attempts) });
-    timeSpentSec += work.timeSpentSec;
-    for (const at of [work.updatedAt, ...attempts.map((attempt) => attempt.at)]) {
-      if (at > lastActivityAt) lastActivityAt = at;
-    }
+type Activity = { timeSpentSec: number; at: string; lessonId: string };
+
+/** For each program that has any work: its total time, and the latest work. */
+function activityOf({ progress, attempts }: Learned): Map<string, Activity> {
+  const activity = new Map<string, Activity>();
+  function note({ programId, lessonId }: { programId: string; lessonId: string }, at: string, seconds: number): void {
+    const known = activity.get(programId) ?? { timeSpentSec: 0, at, lessonId };
+    if (at > known.at) Object.assign(known, { at, lessonId });
+    known.timeSpentSec += seconds;
+    activity.set(programId, known);
   }
+  for (const row of progress.values()) note(row, row.work.updatedAt, row.work.timeSpentSec);
+  for (const attempt of attempts.values()) note(attempt, attempt.at, 0);
+  return activity;
+}
+
+function withState(records: Learned, lesson: OutlineLesson): CourseLesson {
+  const { state, pendingSync } = lessonViewOf(records, lesson.id);
+  const locked = state === "inProgress" && !!lesson.quizSettings && quizStatusOf(records, lesson).locked;
+  return { ...lesson, state, pendingSync, locked };
+}
+
+function nextLessonOf(lessons: CourseLesson[], lastLessonId: string | undefined): CourseLesson | undefined {
+  const last = lessons.findIndex(({ id }) => id === lastLessonId);
+  const isOpen = ({ state, locked }: CourseLesson): boolean => state !== "completed" && !locked;
+  return lessons.find((lesson, index) => index >= last && isOpen(lesson)) ?? lessons.find(isOpen);
+}
+
+function viewOf(records: Learned, { enrollment, outline }: SavedCourse, activity: Activity | undefined): Course {
+  const lessons = outline.lessons.map((lesson) => withState(records, lesson));
   const completedLessons = lessons.filter(({ state }) => state === "completed").length;
   const completed = enrollment.status === "completed";
   const percent = completed ? 100 : percentOf(completedLessons, lessons.length);
   return {
-    programId: outline.programId,
-    title: outline.title,
+    ...outline,
     enrollment,
     lessons,
     completedLessons,
     percent,
-    nextLesson: lessons.find(({ state }) => state !== "completed"),
-    timeSpentSec,
-    quizzes,
-    lastActivityAt,
+    nextLesson: nextLessonOf(lessons, activity?.lessonId),
+    timeSpentSec: activity?.timeSpentSec ?? 0,
+    quizzes: lessons
+      .filter(({ type }) => type === "quiz")
+      .map(({ id, title }) => ({ lessonId: id, title, ...resultsOf(attemptsOf(records, id)) })),
+    lastWorkedAt: activity?.at,
     awaitingCertificate: percent === 100 && !completed,
   };
 }
 
+const isEnrolled = ({ enrollment }: SavedCourse): boolean => enrollment.status !== "withdrawn";
+
 /** Undefined unless the learner is enrolled. */
 export function courseOf(records: Learned, programId: string): Course | undefined {
   const saved = records.courses.get(programId);
-  return saved && saved.enrollment.status !== "withdrawn" ? viewOf(records, saved) : undefined;
+  return saved && isEnrolled(saved) ? viewOf(records, saved, activityOf(records).get(programId)) : undefined;
 }
 
-/** The most recently used first. */
+/** The most recently worked on first. One that has no work yet counts from its enrollment. */
 export function coursesOf(records: Learned): Course[] {
-  return [...records.courses.keys()]
-    .sort()
-    .flatMap((programId) => courseOf(records, programId) ?? [])
-    .sort((a, b) => Date.parse(b.lastActivityAt) - Date.parse(a.lastActivityAt));
+  const activity = activityOf(records);
+  const usedAt = ({ lastWorkedAt, enrollment }: Course): number => Date.parse(lastWorkedAt ?? enrollment.startedAt);
+  return [...records.courses.values()]
+    .filter(isEnrolled)
+    .map((saved) => viewOf(records, saved, activity.get(saved.outline.programId)))
+    .sort((a, b) => usedAt(b) - usedAt(a) || (a.programId < b.programId ? -1 : 1));
 }
+
+/** Takes the order of `coursesOf`. A program that was only enrolled in does not displace one with work in it. */
+export function courseToContinue(courses: Course[]): Course | undefined {
+  const open = courses.filter(({ enrollment, nextLesson }) => enrollment.status === "active" && nextLesson);
+  return open.find(({ lastWorkedAt }) => lastWorkedAt) ?? open[0];
+}
+
+/** Archived or set back to draft: its learners keep it, and nobody can enroll. */
+export const isWithdrawn = (program: Program | undefined): boolean => !!program && program.status !== "published";
