@@ -77,7 +77,7 @@ test("another device's work shows when a screen comes into view, and lessons gai
 });
 
 test("Continue goes on where she last worked, past a locked quiz, and a fresh enrollment does not displace it", async ({ school, device }) => {
-  const quiz = { ...quizLesson(), quizSettings: { passPercent: 70, maxAttempts: 1 } };
+  const quiz = quizLesson({ quizSettings: { passPercent: 70, maxAttempts: 1 } });
   const { learner, lessons, path } = await enrolled(school, [reading("First"), quiz, reading("Third")]);
   const { id: lessonId, questions } = lessons[1];
   const at = new Date().toISOString();
