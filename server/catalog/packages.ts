@@ -80,7 +80,7 @@ export function inOrder<Item extends { id: string }>(order: string[], items: Ite
 
 /** An edit in progress never shows by halves. */
 function inOneSnapshot<Result>(db: Db, read: (trx: Db) => Promise<Result>): Promise<Result> {
-  return db.transaction().setIsolationLevel("repeatable read").execute(read);
+  return db.transaction().setIsolationLevel("repeatable read").setAccessMode("read only").execute(read);
 }
 
 export function readPackage(db: Db, programId: string): Promise<Package> {
