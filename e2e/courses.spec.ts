@@ -21,7 +21,10 @@ async function openFromProgress(device) {
   await button(device.page, /^Open program/).click();
 }
 
-test("under an open app, the count, the list and Continue follow a deleted lesson and an added one", async ({ school, device }) => {
+test("under an open app, the count, the list and Continue follow a deleted lesson and an added one", async ({
+  school,
+  device,
+}) => {
   const { learner, lessons, modules } = await enrolled(school);
   const { page } = device;
   await completeLessons(learner, [lessons[0]]);
@@ -41,7 +44,10 @@ test("under an open app, the count, the list and Continue follow a deleted lesso
   await expect(lessonRows(page)).toHaveText(["First", "Third", "Added"]);
 });
 
-test("after Update from Downloads, Program detail offline has the new lessons and not the old", async ({ school, device }) => {
+test("after Update from Downloads, Program detail offline has the new lessons and not the old", async ({
+  school,
+  device,
+}) => {
   const { learner, lessons, modules, path } = await enrolled(school);
   await device.signIn(learner.email);
   await device.open(path);
@@ -61,7 +67,10 @@ test("after Update from Downloads, Program detail offline has the new lessons an
   await expect(shown(device.page, "First module")).toBeVisible();
 });
 
-test("another device's work shows when a screen comes into view, and lessons gained or lost since are explained", async ({ school, device }) => {
+test("another device's work shows when a screen comes into view, and lessons gained or lost since are explained", async ({
+  school,
+  device,
+}) => {
   const { learner, lessons, modules } = await enrolled(school);
   const { page } = device;
   await device.signIn(learner.email);
@@ -71,12 +80,17 @@ test("another device's work shows when a screen comes into view, and lessons gai
   await school.admin.delete(`/admin/lessons/${lessons[0].id}`);
   await addLesson(school.admin, modules[0].id, reading("Added"));
   await device.openTab("Progress");
-  await expect(page.getByTestId("course-card")).toContainText(/2 of 3 lessons.*100 %.*Time spent3 min.*gained 1 lesson since/);
+  await expect(page.getByTestId("course-card")).toContainText(
+    /2 of 3 lessons.*100 %.*Time spent3 min.*gained 1 lesson since/,
+  );
   await device.openTab("Home");
   await expect(shown(page, "Nothing to continue")).toBeVisible();
 });
 
-test("Continue goes on where she last worked, past a locked quiz, and a fresh enrollment does not displace it", async ({ school, device }) => {
+test("Continue goes on where she last worked, past a locked quiz, and a fresh enrollment does not displace it", async ({
+  school,
+  device,
+}) => {
   const quiz = quizLesson({ quizSettings: { passPercent: 70, maxAttempts: 1 } });
   const { learner, lessons, path } = await enrolled(school, [reading("First"), quiz, reading("Third")]);
   const { id: lessonId, questions } = lessons[1];
@@ -107,7 +121,10 @@ test("a program emptied of its lessons offers no certificate", async ({ school, 
   await expect(button(device.page, "See certificate")).toBeHidden();
 });
 
-test("leaving a program that was archived under the open screen asks first, and ends in the Catalog", async ({ school, device }) => {
+test("leaving a program that was archived under the open screen asks first, and ends in the Catalog", async ({
+  school,
+  device,
+}) => {
   const { learner, program } = await enrolled(school);
   const { page } = device;
   const status = async () => (await learner.get("/progress")).enrollments[0]?.status;

@@ -57,11 +57,7 @@ export function ModuleList({ page }: ModuleListProps): ReactElement {
             {module.lessons
               .filter((lesson) => drawn.has(lesson))
               .map((lesson) => (
-                <LessonRow
-                  key={lesson.id}
-                  lesson={lesson}
-                  programId={page.id} enrolled={!!page.course}
-                />
+                <LessonRow key={lesson.id} lesson={lesson} programId={page.id} enrolled={!!page.course} />
               ))}
           </Column>
         </Section>
