@@ -5,6 +5,7 @@ import { ContinueCard } from "@/components/home/ContinueCard";
 import { GoalsCard } from "@/components/home/GoalsCard";
 import { Recommendations } from "@/components/home/Recommendations";
 import { Upcoming } from "@/components/home/Upcoming";
+import { InstallHint } from "@/components/shell/InstallHint";
 import { Button, Column, QueryView, Screen, Skeleton, TwoColumns } from "@/components/ui";
 import { useCourses } from "@/hooks/sync/useCourses";
 import { formatDay } from "@/i18n/format";
@@ -27,6 +28,7 @@ export default function HomeScreen(): ReactElement {
         <GoalsCard />
       </Column>
       <Upcoming />
+      <InstallHint dismissible />
     </>
   );
   return (
