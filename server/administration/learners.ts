@@ -2,6 +2,7 @@ import type { EnrolledLearner, LearnerRecord, LessonResult } from "@/domain/sche
 import type { Page } from "@/domain/schemas/fields";
 import { toEnrollment } from "../catalog/rows";
 import { toCertificate } from "../certificates/issue";
+import { toIso } from "../db/columns";
 import type { Db, Row } from "../db/tables";
 import type { OutlineLesson } from "../db/tables/catalog";
 import { found } from "../http/errors";
@@ -10,7 +11,13 @@ import { toLessonProgress, toQuizAttempt } from "../progress/rows";
 import { emailPage, type EmailSearch } from "./people";
 
 function toLearner(row: Row<"enrollments"> & { displayName: string }): EnrolledLearner {
-  return { ...toEnrollment(row), email: row.email, displayName: row.displayName };
+  const { email, displayName, completionReceivedAt: receivedAt } = row;
+  return {
+    ...toEnrollment(row),
+    email,
+    displayName,
+    completionReceivedAt: receivedAt === null ? undefined : toIso(receivedAt),
+  };
 }
 
 /** Newest first, or by e-mail address when searching. Either way one index gives the page in order. */
@@ -85,8 +92,8 @@ export async function readLearnerRecord(db: Db, enrollmentId: string): Promise<L
     const texts = reflections.map(({ text }) => text).filter((text) => text.trim() !== "");
     if (result) results.set(lessonId, { ...result, state, timeSpentSec, reflections: texts });
   }
-  for (const { lessonId, id, scorePercent, passed, overLimit, at } of attempts.map(toQuizAttempt)) {
-    results.get(lessonId)?.attempts.push({ id, scorePercent, passed, overLimit, at });
+  for (const { lessonId, id, scorePercent, passed, overLimit, passPercent, at } of attempts.map(toQuizAttempt)) {
+    results.get(lessonId)?.attempts.push({ id, scorePercent, passed, overLimit, passPercent, at });
   }
 
   return {

@@ -1,59 +1,72 @@
 import { randomUUID } from "node:crypto";
 import { limits } from "@/domain/limits";
-import type { AssignmentInput } from "@/domain/schemas/authoring";
+import type { AssignmentInput, Stamped } from "@/domain/schemas/authoring";
 import type { Assignment } from "@/domain/schemas/catalog";
 import { readAssignments } from "../catalog/packages";
 import { toAssignment } from "../catalog/rows";
-import type { Db, Row } from "../db/tables";
-import { ApiError, found } from "../http/errors";
+import type { Db } from "../db/tables";
+import { found, refuse } from "../http/errors";
 import type { School } from "../school";
 import { editProgram } from "./editing";
+import { saveChange, saveNew } from "./saving";
+import { versionOf } from "./versions";
 
-export function addAssignment(
-  school: School,
-  programId: string,
-  { title, dueAt }: AssignmentInput,
-): Promise<Assignment> {
+async function storeAssignment(trx: Db, { id, programId, title, dueAt }: Assignment): Promise<Assignment> {
+  const row = { id, programId, title, dueAt: Date.parse(dueAt) };
+  await trx
+    .insertInto("assignments")
+    .values(row)
+    .onConflict((conflict) => conflict.column("id").doUpdateSet({ title, dueAt: row.dueAt }))
+    .execute();
+  return toAssignment(row);
+}
+
+export function addAssignment(school: School, programId: string, input: Stamped<AssignmentInput>): Promise<Assignment> {
   return editProgram(school, programId, async (trx) => {
-    if ((await readAssignments(trx, programId)).length >= limits.programAssignments) {
-      throw new ApiError(
-        409,
-        "too_many_assignments",
-        `A program can have at most ${limits.programAssignments} assignments. Delete past ones.`,
-      );
-    }
-    const row = { id: randomUUID(), programId, title, dueAt: Date.parse(dueAt) };
-    await trx.insertInto("assignments").values(row).execute();
-    return toAssignment(row);
+    const assignments = await readAssignments(trx, programId);
+    return saveNew(trx, input, {
+      versionOf: versionOf.assignment,
+      find: async (id) => assignments.find((assignment) => assignment.id === id),
+      create() {
+        const max = limits.programAssignments;
+        if (assignments.length >= max) throw refuse(409, "too_many_assignments", { max });
+        return storeAssignment(trx, { id: randomUUID(), programId, ...input });
+      },
+      change: (before) => storeAssignment(trx, { ...before, ...input }),
+    });
   });
+}
+
+async function readAssignment(db: Db, id: string): Promise<Assignment> {
+  const row = await db.selectFrom("assignments").selectAll().where("id", "=", id).executeTakeFirst();
+  return toAssignment(found(row, "assignment"));
 }
 
 async function editAssignment(
   school: School,
   id: string,
-  edit: (trx: Db) => Promise<Row<"assignments"> | undefined>,
+  edit: (trx: Db, before: Assignment) => Promise<Assignment>,
 ): Promise<Assignment> {
-  const owner = await school.db.selectFrom("assignments").select("programId").where("id", "=", id).executeTakeFirst();
-  return toAssignment(found(await editProgram(school, found(owner, "assignment").programId, edit), "assignment"));
+  const { programId } = await readAssignment(school.db, id);
+  return editProgram(school, programId, async (trx) => edit(trx, await readAssignment(trx, id)));
 }
 
 export function changeAssignment(
   school: School,
   id: string,
-  { title, dueAt }: Partial<AssignmentInput>,
+  change: Stamped<Partial<AssignmentInput>>,
 ): Promise<Assignment> {
-  return editAssignment(school, id, (trx) =>
-    trx
-      .updateTable("assignments")
-      .set((row) => ({ title: title ?? row.ref("title"), dueAt: dueAt ? Date.parse(dueAt) : undefined }))
-      .where("id", "=", id)
-      .returningAll()
-      .executeTakeFirst(),
+  return editAssignment(school, id, (trx, before) =>
+    saveChange(trx, change, before, {
+      versionOf: versionOf.assignment,
+      change: () => storeAssignment(trx, { ...before, ...change }),
+    }),
   );
 }
 
 export function deleteAssignment(school: School, id: string): Promise<Assignment> {
-  return editAssignment(school, id, (trx) =>
-    trx.deleteFrom("assignments").where("id", "=", id).returningAll().executeTakeFirst(),
-  );
+  return editAssignment(school, id, async (trx, before) => {
+    await trx.deleteFrom("assignments").where("id", "=", id).execute();
+    return before;
+  });
 }

@@ -1,10 +1,15 @@
-import { assignmentInputSchema, eventInputSchema } from "@/domain/schemas/authoring";
+import {
+  assignmentInputSchema,
+  authoredEventSchema,
+  eventInputSchema,
+  saveStampSchema,
+} from "@/domain/schemas/authoring";
 import { assignmentSchema, schoolEventSchema } from "@/domain/schemas/catalog";
 import { pageOf } from "@/domain/schemas/fields";
 import { pageQuery } from "../http/paging";
 import { idParams, type Routes } from "../http/routes";
 import { addAssignment, changeAssignment, deleteAssignment } from "./assignments";
-import { addEvent, changeEvent, deleteEvent, listEvents } from "./events";
+import { addEvent, changeEvent, deleteEvent, listEvents, readEvent } from "./events";
 
 export const calendarAuthoringRoutes: Routes = (app, school) => {
   app.post(
@@ -13,7 +18,7 @@ export const calendarAuthoringRoutes: Routes = (app, school) => {
       schema: {
         summary: "Add a deadline",
         params: idParams,
-        body: assignmentInputSchema,
+        body: assignmentInputSchema.extend(saveStampSchema.shape),
         response: { 200: assignmentSchema },
       },
     },
@@ -26,7 +31,7 @@ export const calendarAuthoringRoutes: Routes = (app, school) => {
       schema: {
         summary: "Edit a deadline",
         params: idParams,
-        body: assignmentInputSchema.partial(),
+        body: assignmentInputSchema.partial().extend(saveStampSchema.shape),
         response: { 200: assignmentSchema },
       },
     },
@@ -41,14 +46,26 @@ export const calendarAuthoringRoutes: Routes = (app, school) => {
 
   app.get(
     "/admin/events",
-    { schema: { summary: "List the events", querystring: pageQuery, response: { 200: pageOf(schoolEventSchema) } } },
+    { schema: { summary: "List the events", querystring: pageQuery, response: { 200: pageOf(authoredEventSchema) } } },
     ({ query }) => listEvents(school.db, query),
   );
 
   app.post(
     "/admin/events",
-    { schema: { summary: "Add an event", body: eventInputSchema, response: { 200: schoolEventSchema } } },
+    {
+      schema: {
+        summary: "Add an event",
+        body: eventInputSchema.extend(saveStampSchema.shape),
+        response: { 200: schoolEventSchema },
+      },
+    },
     ({ body }) => addEvent(school.db, body),
+  );
+
+  app.get(
+    "/admin/events/:id",
+    { schema: { summary: "Read an event", params: idParams, response: { 200: authoredEventSchema } } },
+    ({ params }) => readEvent(school.db, params.id),
   );
 
   app.patch(
@@ -57,7 +74,7 @@ export const calendarAuthoringRoutes: Routes = (app, school) => {
       schema: {
         summary: "Edit an event",
         params: idParams,
-        body: eventInputSchema.partial(),
+        body: eventInputSchema.partial().extend(saveStampSchema.shape),
         response: { 200: schoolEventSchema },
       },
     },

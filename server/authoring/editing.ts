@@ -2,7 +2,7 @@ import { inOrder } from "../catalog/packages";
 import { markCatalogChanged } from "../catalog/published";
 import type { Db, Row } from "../db/tables";
 import type { OutlineLesson } from "../db/tables/catalog";
-import { ApiError, found } from "../http/errors";
+import { found, refuse } from "../http/errors";
 import { startRecount } from "../progress/recounts";
 import { markOutlineChanged } from "../progress/stamps";
 import type { School } from "../school";
@@ -35,36 +35,41 @@ async function readOutline(trx: Db, programId: string, moduleOrder: string[]): P
  * take turns, and retires its cached replies.
  */
 export function editProgram<Result>(school: School, programId: string, edit: Edit<Result>): Promise<Result> {
-  return school.db.transaction().execute(async (trx) => {
-    const program = trx.updateTable("programs").where("id", "=", programId);
-    const before = found(
-      await program
-        .set((row) => ({ revision: row("revision", "+", 1) }))
-        .returningAll()
-        .executeTakeFirst(),
-      "program",
-    );
-    const result = await edit(trx, before);
+  return school.db.transaction().execute((trx) => editProgramIn(trx, school, programId, edit));
+}
 
-    const after = await trx
-      .selectFrom("programs")
-      .select(["status", "moduleOrder"])
-      .where("id", "=", programId)
-      .executeTakeFirstOrThrow();
-    const outline = await readOutline(trx, programId, JSON.parse(after.moduleOrder));
-    const lessonsChanged = outline.length !== JSON.parse(before.outline).length;
-    if (outline.length === 0 && after.status === "published") {
-      const remedy = lessonsChanged
-        ? "Add another before you delete this one, or set the program back to draft."
-        : "Add one first.";
-      throw new ApiError(409, "needs_lesson", `A published program needs at least one lesson. ${remedy}`);
-    }
-    await program.set({ outline: JSON.stringify(outline) }).execute();
-    await markOutlineChanged(trx, programId, school.now());
-    if (lessonsChanged) await startRecount(trx, programId, school.now());
-    if (before.status === "published" || after.status === "published") await markCatalogChanged(trx);
-    return result;
-  });
+/** `editProgram` inside a transaction that has already begun. */
+export async function editProgramIn<Result>(
+  trx: Db,
+  school: School,
+  programId: string,
+  edit: Edit<Result>,
+): Promise<Result> {
+  const program = trx.updateTable("programs").where("id", "=", programId);
+  const before = found(
+    await program
+      .set((row) => ({ revision: row("revision", "+", 1) }))
+      .returningAll()
+      .executeTakeFirst(),
+    "program",
+  );
+  const result = await edit(trx, before);
+
+  const after = await trx
+    .selectFrom("programs")
+    .select(["status", "moduleOrder"])
+    .where("id", "=", programId)
+    .executeTakeFirstOrThrow();
+  const outline = await readOutline(trx, programId, JSON.parse(after.moduleOrder));
+  const lessonsChanged = outline.length !== JSON.parse(before.outline).length;
+  if (outline.length === 0 && after.status === "published") {
+    throw refuse(409, lessonsChanged ? "needs_lesson.last" : "needs_lesson");
+  }
+  await program.set({ outline: JSON.stringify(outline) }).execute();
+  await markOutlineChanged(trx, programId, school.now());
+  if (lessonsChanged) await startRecount(trx, programId, school.now());
+  if (before.status === "published" || after.status === "published") await markCatalogChanged(trx);
+  return result;
 }
 
 export async function readPart<Table extends "modules" | "lessons">(
@@ -90,19 +95,6 @@ export async function editPart<Table extends "modules" | "lessons", Result>(
 ): Promise<Result> {
   const { programId } = await readPart<"modules" | "lessons">(school.db, table, id);
   return editProgram(school, programId, async (trx, program) => edit(trx, await readPart(trx, table, id), program));
-}
-
-/** A new order must name exactly what is there now, or it would drop what another administrator has just added. */
-export function reordered(stored: string, order: string[] | undefined): string {
-  if (!order) return stored;
-  const current: string[] = JSON.parse(stored);
-  const named = new Set(order);
-  if (order.length === current.length && current.every((id) => named.has(id))) return JSON.stringify(order);
-  throw new ApiError(
-    409,
-    "stale_order",
-    "The order must name each item once. The list may have changed: reload it and try again.",
-  );
 }
 
 export const appended = (stored: string, id: string): string => JSON.stringify([...JSON.parse(stored), id]);

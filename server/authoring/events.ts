@@ -1,21 +1,22 @@
 import { randomUUID } from "node:crypto";
 import { sql } from "kysely";
-import type { EventInput } from "@/domain/schemas/authoring";
+import type { AuthoredEvent, EventInput, Stamped } from "@/domain/schemas/authoring";
 import type { SchoolEvent } from "@/domain/schemas/catalog";
 import type { Page } from "@/domain/schemas/fields";
 import { knownAreaIds } from "../catalog/areas";
 import { toEvent } from "../catalog/rows";
-import type { Db } from "../db/tables";
-import { found, invalid } from "../http/errors";
+import type { Db, Row } from "../db/tables";
+import { found, refuse } from "../http/errors";
 import { readCursor, timeAndId, toPage, type PageQuery } from "../http/paging";
+import { saveChange, saveNew } from "./saving";
+import { versionOf } from "./versions";
 
 async function storeEvent(trx: Db, id: string, input: EventInput): Promise<SchoolEvent> {
   const programId = input.programId ?? null;
   const areaIds = await knownAreaIds(trx, input.areaIds);
-  if (!programId && areaIds.length === 0)
-    throw invalid("areaIds: Choose an area or a program, or nobody will see the event.");
+  if (!programId && areaIds.length === 0) throw refuse(400, "invalid_input.eventAudience");
   if (programId && !(await trx.selectFrom("programs").select("id").where("id", "=", programId).executeTakeFirst())) {
-    throw invalid("programId: There is no such program.");
+    throw refuse(400, "invalid_input.eventProgram");
   }
   const startsAt = Date.parse(input.startsAt);
   const fields = { title: input.title, startsAt, programId, areaIds: JSON.stringify(areaIds) };
@@ -33,21 +34,41 @@ async function storeEvent(trx: Db, id: string, input: EventInput): Promise<Schoo
   return toEvent({ id, ...fields });
 }
 
-export function addEvent(db: Db, input: EventInput): Promise<SchoolEvent> {
-  return db.transaction().execute((trx) => storeEvent(trx, randomUUID(), input));
+/** The idle update locks the row, so that two changes do not undo each other. */
+async function lockEvent(trx: Db, id: string): Promise<SchoolEvent | undefined> {
+  const row = await trx.updateTable("events").set({ id }).where("id", "=", id).returningAll().executeTakeFirst();
+  return row && toEvent(row);
 }
 
-export function changeEvent(db: Db, id: string, change: Partial<EventInput>): Promise<SchoolEvent> {
-  return db.transaction().execute(async (trx) => {
-    // The idle update locks the row, so that two changes do not undo each other.
-    const row = await trx
-      .updateTable("events")
-      .set((event) => ({ title: event.ref("title") }))
-      .where("id", "=", id)
-      .returningAll()
-      .executeTakeFirst();
-    return storeEvent(trx, id, { ...toEvent(found(row, "event")), ...change });
-  });
+export function addEvent(db: Db, input: Stamped<EventInput>): Promise<SchoolEvent> {
+  return db.transaction().execute((trx) =>
+    saveNew(trx, input, {
+      versionOf: versionOf.event,
+      find: (id) => lockEvent(trx, id),
+      create: () => storeEvent(trx, randomUUID(), input),
+      change: ({ id }) => storeEvent(trx, id, input),
+    }),
+  );
+}
+
+export function changeEvent(db: Db, id: string, change: Stamped<Partial<EventInput>>): Promise<SchoolEvent> {
+  return db.transaction().execute(async (trx) =>
+    saveChange(trx, change, found(await lockEvent(trx, id), "event"), {
+      versionOf: versionOf.event,
+      change: (before) => storeEvent(trx, id, { ...before, ...change }),
+    }),
+  );
+}
+
+function toAuthoredEvent(row: Row<"events">): AuthoredEvent {
+  const event = toEvent(row);
+  return { ...event, editVersion: versionOf.event(event) };
+}
+
+export async function readEvent(db: Db, id: string): Promise<AuthoredEvent> {
+  return toAuthoredEvent(
+    found(await db.selectFrom("events").selectAll().where("id", "=", id).executeTakeFirst(), "event"),
+  );
 }
 
 export async function deleteEvent(db: Db, id: string): Promise<SchoolEvent> {
@@ -55,7 +76,7 @@ export async function deleteEvent(db: Db, id: string): Promise<SchoolEvent> {
 }
 
 /** The latest date first, so coming events stand before past ones. */
-export async function listEvents(db: Db, { cursor, limit }: PageQuery): Promise<Page<SchoolEvent>> {
+export async function listEvents(db: Db, { cursor, limit }: PageQuery): Promise<Page<AuthoredEvent>> {
   let query = db.selectFrom("events").selectAll();
   const after = readCursor(cursor, timeAndId);
   if (after) query = query.where(sql<boolean>`("startsAt", id) < (${after[0]}, ${after[1]})`);
@@ -64,5 +85,5 @@ export async function listEvents(db: Db, { cursor, limit }: PageQuery): Promise<
     .orderBy("id", "desc")
     .limit(limit + 1)
     .execute();
-  return toPage(rows, limit, (row) => [row.startsAt, row.id], toEvent);
+  return toPage(rows, limit, (row) => [row.startsAt, row.id], toAuthoredEvent);
 }

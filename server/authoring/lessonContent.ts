@@ -1,56 +1,46 @@
 import { DEFAULT_QUIZ_SETTINGS, type LessonInput, type QuestionInput } from "@/domain/schemas/authoring";
-import type { LessonType, PackagedLesson, Question } from "@/domain/schemas/catalog";
+import type { LessonType, Question } from "@/domain/schemas/catalog";
 import type { MediaFile } from "@/domain/schemas/media";
 import type { Db, Row } from "../db/tables";
 import type { MediaKind } from "../db/tables/media";
-import { invalid } from "../http/errors";
+import { refuse } from "../http/errors";
 import { toMediaFile } from "../media/ingest";
 
 export type LessonContent = Omit<Row<"lessonVersions">, "lessonId" | "version">;
 
-type TypeRule = {
-  name: string;
-  field: "mediaPath" | "attachmentPaths" | "questions";
-  kinds: MediaKind[];
-  needs: string;
-};
-
 /** Beside its title and body, each type of lesson has one field of its own. */
-const RULES: Record<LessonType, TypeRule> = {
-  video: { name: "A video lesson", field: "mediaPath", kinds: ["video"], needs: "needs an MP4 or MOV video" },
-  simulation: { name: "A simulation", field: "mediaPath", kinds: ["simulation"], needs: "needs an HTML file" },
-  quiz: { name: "A quiz", field: "questions", kinds: [], needs: "needs at least one question" },
-  caseStudy: {
-    name: "A case study",
-    field: "attachmentPaths",
-    kinds: ["pdf", "image", "document"],
-    needs: "takes PDFs, images and office documents",
-  },
+const OWN_FIELD = {
+  video: "mediaPath",
+  simulation: "mediaPath",
+  quiz: "questions",
+  caseStudy: "attachmentPaths",
+} as const;
+
+const FILE_KINDS: Record<Exclude<LessonType, "quiz">, MediaKind[]> = {
+  video: ["video"],
+  simulation: ["simulation"],
+  caseStudy: ["pdf", "image", "document"],
 };
 
-function checkFields(input: LessonInput): void {
-  const { name, field, needs } = RULES[input.type];
-  if (input.type !== "caseStudy" && !input[field]?.length) throw invalid(`${field}: ${name} ${needs}.`);
-  for (const other of ["mediaPath", "attachmentPaths", "questions"] as const) {
-    if (other !== field && input[other]?.length)
-      throw invalid(`${other}: ${name} has no such field. It ${needs}, in ${field}.`);
+function checkFields({ type, ...input }: LessonInput): void {
+  if (type !== "caseStudy" && !input[OWN_FIELD[type]]?.length) throw refuse(400, `invalid_input.${type}Missing`);
+  for (const field of Object.values(OWN_FIELD)) {
+    if (field !== OWN_FIELD[type] && input[field]?.length) throw refuse(400, `invalid_input.${type}Field`, { field });
   }
 }
 
 /** Only files uploaded for lessons qualify: attaching a forum's file would open it to a whole program. */
 async function readFiles(db: Db, type: LessonType, paths: string[]): Promise<Map<string, MediaFile>> {
-  if (paths.length === 0) return new Map();
-  const { name, field, kinds, needs } = RULES[type];
+  if (type === "quiz" || paths.length === 0) return new Map();
   const rows = await db
     .selectFrom("mediaFiles")
     .selectAll()
     .where("path", "in", paths)
     .where("purpose", "=", "lesson")
     .execute();
-  if (rows.length < paths.length)
-    throw invalid(`${field}: No file was uploaded for a lesson under this path. Upload it first.`);
-  const misfit = rows.find((row) => !kinds.includes(row.kind));
-  if (misfit) throw invalid(`${field}: ${name} ${needs}, and “${misfit.name}” is another kind of file.`);
+  if (rows.length < paths.length) throw refuse(400, "invalid_input.notUploaded", { field: OWN_FIELD[type] });
+  const misfit = rows.find((row) => !FILE_KINDS[type].includes(row.kind));
+  if (misfit) throw refuse(400, `invalid_input.${type}File`, { name: misfit.name });
   return new Map(rows.map((row) => [row.path, toMediaFile(row)]));
 }
 
@@ -91,10 +81,4 @@ export async function toLessonContent(
     maxAttempts: settings?.maxAttempts ?? null,
   };
   return { content, files: await readFiles(db, input.type, paths) };
-}
-
-/** A file counts by its bytes, not by its upload. Only an attachment also shows its name. */
-export function whatLearnersSee({ type, title, body, quizSettings, questions, files }: PackagedLesson): string {
-  const shownFiles = files.map((file) => [file.sha256, type === "caseStudy" && file.name]);
-  return JSON.stringify([title, body, quizSettings, questions, shownFiles]);
 }

@@ -1,17 +1,17 @@
 import { randomUUID } from "node:crypto";
-import { limits } from "@/domain/limits";
-import type { LessonChange, LessonInput } from "@/domain/schemas/authoring";
+// A quiz can hold megabytes of text, and SQLite's statements never give up the thread by themselves.
+import { setImmediate as letOthersRun } from "node:timers/promises";
+import { GB, limits, MB } from "@/domain/limits";
+import type { LessonChange, LessonInput, Stamped } from "@/domain/schemas/authoring";
 import type { PackagedLesson } from "@/domain/schemas/catalog";
 import { readLessonsWithId, toPackagedLesson } from "../catalog/packages";
-import type { Db } from "../db/tables";
-import { ApiError, found, invalid } from "../http/errors";
-import { sizeInWords } from "../media/refusals";
+import type { Db, Row } from "../db/tables";
+import { found, refuse } from "../http/errors";
 import type { School } from "../school";
 import { appended, editPart, readPart, without } from "./editing";
-import { toLessonContent, whatLearnersSee, type LessonContent } from "./lessonContent";
-
-const overLimit = (limit: string): ApiError =>
-  new ApiError(409, "package_too_large", `A program can have at most ${limit}. Split it into two programs.`);
+import { toLessonContent, type LessonContent } from "./lessonContent";
+import { saveChange, saveNew } from "./saving";
+import { versionOf } from "./versions";
 
 async function checkPackageLimits(trx: Db, programId: string): Promise<void> {
   const files = trx
@@ -34,15 +34,18 @@ async function checkPackageLimits(trx: Db, programId: string): Promise<void> {
     .where("programId", "=", programId)
     .where("deletedAt", "is", null)
     .executeTakeFirstOrThrow();
-  if (lessons > limits.packageLessons) throw overLimit(`${limits.packageLessons.toLocaleString("en")} lessons`);
-  if ((fileBytes ?? 0) > limits.packageBytes) throw overLimit(`${sizeInWords(limits.packageBytes)} of files`);
+  if (lessons > limits.packageLessons)
+    throw refuse(409, "package_too_large.lessons", { max: limits.packageLessons.toLocaleString("en") });
+  if ((fileBytes ?? 0) > limits.packageBytes)
+    throw refuse(409, "package_too_large.files", { gigabytes: limits.packageBytes / GB });
   if (manifestBytes > limits.manifestBytes)
-    throw overLimit(`${sizeInWords(limits.manifestBytes)} of text, questions and file lists`);
+    throw refuse(409, "package_too_large.text", { megabytes: limits.manifestBytes / MB });
 }
 
 /** Makes this the lesson's current version. Earlier versions stay, and so does access to their files. */
 async function storeVersion(trx: Db, lesson: PackagedLesson, content: LessonContent): Promise<PackagedLesson> {
   const { id: lessonId, programId, moduleId, type, version, files } = lesson;
+  await letOthersRun();
   const current = { version, manifestBytes: Buffer.byteLength(JSON.stringify(lesson)) };
   await trx
     .insertInto("lessons")
@@ -62,40 +65,70 @@ async function storeVersion(trx: Db, lesson: PackagedLesson, content: LessonCont
       .execute();
   }
   await checkPackageLimits(trx, programId);
+  await letOthersRun();
   return lesson;
 }
 
-export function addLesson(school: School, moduleId: string, input: LessonInput): Promise<PackagedLesson> {
-  return editPart(school, "modules", moduleId, async (trx, { programId, lessonOrder }) => {
-    const id = randomUUID();
-    const { content, files } = await toLessonContent(trx, id, input);
-    await trx
-      .updateTable("modules")
-      .set({ lessonOrder: appended(lessonOrder, id) })
-      .where("id", "=", moduleId)
-      .execute();
-    return storeVersion(
-      trx,
-      toPackagedLesson({ id, moduleId, programId, type: input.type, version: 1, ...content }, files),
-      content,
-    );
-  });
-}
-
-async function readLesson(db: Db, id: string): Promise<PackagedLesson> {
-  return found((await readLessonsWithId(db, id))[0], "lesson");
+async function insertLesson(trx: Db, module: Row<"modules">, input: LessonInput): Promise<PackagedLesson> {
+  const { id: moduleId, programId, lessonOrder } = module;
+  const id = randomUUID();
+  await letOthersRun();
+  const { content, files } = await toLessonContent(trx, id, input);
+  await trx
+    .updateTable("modules")
+    .set({ lessonOrder: appended(lessonOrder, id) })
+    .where("id", "=", moduleId)
+    .execute();
+  const lesson = toPackagedLesson({ id, moduleId, programId, type: input.type, version: 1, ...content }, files);
+  return storeVersion(trx, lesson, content);
 }
 
 /** The version rises when, and only when, something that a learner sees changes. */
-export function changeLesson(school: School, id: string, change: LessonChange): Promise<PackagedLesson> {
-  return editPart(school, "lessons", id, async (trx, row) => {
-    if (change.type && change.type !== row.type)
-      throw invalid("type: A lesson keeps its type. Add a new lesson and delete this one.");
-    const before = await readLesson(trx, id);
-    const quizSettings = { ...before.quizSettings, ...change.quizSettings };
-    const { content, files } = await toLessonContent(trx, id, { ...before, ...change, quizSettings });
-    const after = toPackagedLesson({ ...row, ...content, version: row.version + 1 }, files);
-    return whatLearnersSee(after) === whatLearnersSee(before) ? before : storeVersion(trx, after, content);
+async function updateLesson(trx: Db, before: PackagedLesson, input: LessonInput): Promise<PackagedLesson> {
+  if (input.type !== before.type) throw refuse(400, "invalid_input.lessonType");
+  await letOthersRun();
+  const { content, files } = await toLessonContent(trx, before.id, input);
+  const after = toPackagedLesson({ ...before, ...content, version: before.version + 1 }, files);
+  await letOthersRun();
+  return versionOf.lesson(after) === versionOf.lesson(before) ? before : storeVersion(trx, after, content);
+}
+
+async function findLesson(db: Db, id: string): Promise<PackagedLesson | undefined> {
+  await letOthersRun();
+  return (await readLessonsWithId(db, id))[0];
+}
+
+export function addLesson(school: School, moduleId: string, input: Stamped<LessonInput>): Promise<PackagedLesson> {
+  return editPart(school, "modules", moduleId, (trx, module) =>
+    saveNew(trx, input, {
+      versionOf: versionOf.lesson,
+      find: async (id) => (JSON.parse(module.lessonOrder).includes(id) ? findLesson(trx, id) : undefined),
+      create: () => insertLesson(trx, module, input),
+      change: (before) => updateLesson(trx, before, input),
+    }),
+  );
+}
+
+export function changeLesson(school: School, id: string, change: Stamped<LessonChange>): Promise<PackagedLesson> {
+  return editPart(school, "lessons", id, async (trx) =>
+    saveChange(trx, change, found(await findLesson(trx, id), "lesson"), {
+      versionOf: versionOf.lesson,
+      change: (before) =>
+        updateLesson(trx, before, {
+          ...before,
+          ...change,
+          quizSettings: { ...before.quizSettings, ...change.quizSettings },
+        }),
+    }),
+  );
+}
+
+/** Makes a new version of an unchanged lesson, so that devices hear of something corrected about its files. */
+export function renewLesson(school: School, id: string): Promise<PackagedLesson> {
+  return editPart(school, "lessons", id, async (trx) => {
+    const lesson = found(await findLesson(trx, id), "lesson");
+    const { content } = await toLessonContent(trx, id, lesson);
+    return storeVersion(trx, { ...lesson, version: lesson.version + 1 }, content);
   });
 }
 
@@ -108,7 +141,7 @@ export async function retireLessons(trx: Db, ids: string[], now: number): Promis
 
 export function deleteLesson(school: School, id: string): Promise<PackagedLesson> {
   return editPart(school, "lessons", id, async (trx, { moduleId }) => {
-    const lesson = await readLesson(trx, id);
+    const lesson = found(await findLesson(trx, id), "lesson");
     const { lessonOrder } = await readPart(trx, "modules", moduleId);
     await trx
       .updateTable("modules")

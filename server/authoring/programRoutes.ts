@@ -7,20 +7,23 @@ import {
   lessonInputSchema,
   moduleChangeSchema,
   moduleInputSchema,
+  orderChangeSchema,
   programChangeSchema,
   programInputSchema,
   removalEffectSchema,
+  saveStampSchema,
 } from "@/domain/schemas/authoring";
 import { areaSchema, moduleSchema, packagedLessonSchema, programSchema } from "@/domain/schemas/catalog";
 import { pageOf } from "@/domain/schemas/fields";
-import { addArea } from "../catalog/areas";
-import { readAssignments, readPackage } from "../catalog/packages";
 import { pageQuery } from "../http/paging";
-import { idParams, type Routes } from "../http/routes";
+import { idParams, noContent, type Routes } from "../http/routes";
 import { countCompletedByRemoval } from "../progress/recounts";
+import { addArea } from "./areas";
+import { readAuthoredProgram } from "./authoredProgram";
 import { readPart } from "./editing";
 import { addLesson, changeLesson, deleteLesson } from "./lessons";
 import { addModule, changeModule, deleteModule } from "./modules";
+import { changeOrder } from "./order";
 import { changeProgram, createProgram, listPrograms } from "./programs";
 
 /** The longest quiz with six bytes to a character, which is how many JSON libraries write Chinese. */
@@ -31,8 +34,14 @@ export const programAuthoringRoutes: Routes = (app, school) => {
 
   app.post(
     "/admin/areas",
-    { schema: { summary: "Add an area", body: areaInputSchema, response: { 200: areaSchema } } },
-    ({ body }) => addArea(db, body.name),
+    {
+      schema: {
+        summary: "Add an area",
+        body: areaInputSchema.extend(saveStampSchema.shape),
+        response: { 200: areaSchema },
+      },
+    },
+    ({ body }) => addArea(db, body),
   );
 
   app.get(
@@ -49,7 +58,13 @@ export const programAuthoringRoutes: Routes = (app, school) => {
 
   app.post(
     "/admin/programs",
-    { schema: { summary: "Create a draft program", body: programInputSchema, response: { 200: programSchema } } },
+    {
+      schema: {
+        summary: "Create a draft program",
+        body: programInputSchema.extend(saveStampSchema.shape),
+        response: { 200: programSchema },
+      },
+    },
     ({ body }) => createProgram(school, body),
   );
 
@@ -62,10 +77,7 @@ export const programAuthoringRoutes: Routes = (app, school) => {
         response: { 200: authoredProgramSchema },
       },
     },
-    async ({ params }) => ({
-      ...(await readPackage(db, params.id)),
-      assignments: await readAssignments(db, params.id),
-    }),
+    ({ params }) => readAuthoredProgram(db, params.id),
   );
 
   app.patch(
@@ -74,17 +86,40 @@ export const programAuthoringRoutes: Routes = (app, school) => {
       schema: {
         summary: "Edit, order, publish or withdraw a program",
         params: idParams,
-        body: programChangeSchema,
+        body: programChangeSchema.extend(saveStampSchema.shape),
         response: { 200: programSchema },
       },
     },
     ({ params, body }) => changeProgram(school, params.id, body),
   );
 
+  app.put(
+    "/admin/programs/:id/order",
+    {
+      schema: {
+        summary: "Order a program's modules and lessons, all or nothing",
+        params: idParams,
+        body: orderChangeSchema.extend(saveStampSchema.shape),
+        response: noContent,
+      },
+    },
+    async ({ params, body }, reply) => {
+      await changeOrder(school, params.id, body);
+      return reply.code(204).send();
+    },
+  );
+
   app.post(
     "/admin/programs/:id/modules",
-    { schema: { summary: "Add a module", params: idParams, body: moduleInputSchema, response: { 200: moduleSchema } } },
-    ({ params, body }) => addModule(school, params.id, body.title),
+    {
+      schema: {
+        summary: "Add a module",
+        params: idParams,
+        body: moduleInputSchema.extend(saveStampSchema.shape),
+        response: { 200: moduleSchema },
+      },
+    },
+    ({ params, body }) => addModule(school, params.id, body),
   );
 
   app.patch(
@@ -93,7 +128,7 @@ export const programAuthoringRoutes: Routes = (app, school) => {
       schema: {
         summary: "Rename a module or order its lessons",
         params: idParams,
-        body: moduleChangeSchema,
+        body: moduleChangeSchema.extend(saveStampSchema.shape),
         response: { 200: moduleSchema },
       },
     },
@@ -128,7 +163,7 @@ export const programAuthoringRoutes: Routes = (app, school) => {
       schema: {
         summary: "Add a lesson",
         params: idParams,
-        body: lessonInputSchema,
+        body: lessonInputSchema.extend(saveStampSchema.shape),
         response: { 200: packagedLessonSchema },
       },
     },
@@ -142,7 +177,7 @@ export const programAuthoringRoutes: Routes = (app, school) => {
       schema: {
         summary: "Edit a lesson",
         params: idParams,
-        body: lessonChangeSchema,
+        body: lessonChangeSchema.extend(saveStampSchema.shape),
         response: { 200: packagedLessonSchema },
       },
     },

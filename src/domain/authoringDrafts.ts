@@ -2,16 +2,32 @@
 import { z } from "zod";
 import {
   DEFAULT_QUIZ_SETTINGS,
+  eventInputSchema,
   lessonInputSchema,
   programInputSchema,
   questionInputSchema,
   quizSettingsInputSchema,
+  type AssignmentInput,
+  type EventInput,
   type LessonInput,
   type QuestionInput,
 } from "./schemas/authoring";
-import type { LessonType, PackagedLesson, Program } from "./schemas/catalog";
+import type { Assignment, LessonType, PackagedLesson, Program, SchoolEvent } from "./schemas/catalog";
 import { mediaFileSchema } from "./schemas/media";
 import { parseTypedNumber } from "./typedNumber";
+
+/** What any of these forms may have left on the device. Text need not be valid yet. */
+export const draftFieldsSchema = z
+  .object({
+    areaIds: z.array(z.string()),
+    programId: z.string().nullable(),
+    files: z.array(mediaFileSchema),
+    questions: z.array(questionInputSchema),
+    options: z.array(z.object({ text: z.string() })),
+    correct: z.array(z.number()),
+  })
+  .partial()
+  .catchall(z.string());
 
 function typedNumber(rule: z.ZodType<number, number>, unit?: RegExp): z.ZodType<number, string> {
   return z
@@ -32,8 +48,9 @@ export const programDraftSchema = programInputSchema.extend({
   outcomes: outcomeLines,
   hours: typedNumber(programInputSchema.shape.hours, /h(ours?|rs?)?$/i),
 });
+export type ProgramDraft = z.input<typeof programDraftSchema>;
 
-export function draftOfProgram(program?: Program): z.input<typeof programDraftSchema> {
+export function draftOfProgram(program?: Program): ProgramDraft {
   if (!program) return { title: "", description: "", outcomes: "", areaIds: [], level: "beginner", hours: "1" };
   const { title, description, outcomes, areaIds, level, hours } = program;
   return { title, description, outcomes: outcomes.join("\n"), areaIds, level, hours: String(hours) };
@@ -80,12 +97,16 @@ const ESSENTIAL_FIELD = { video: "files", simulation: "files", quiz: "questions"
 
 export const lessonDraftSchema = lessonDraftFields.superRefine((draft, context) => {
   const field = ESSENTIAL_FIELD[draft.type];
-  if (draft[field].length > 0) return;
-  context.addIssue({ code: "custom", path: [field], params: { code: `admin.lesson.missing.${field}` } });
+  const refuse = (code: string): void => context.addIssue({ code: "custom", path: [field], params: { code } });
+  if (draft[field].length === 0) refuse(`admin.lesson.missing.${field}`);
+  // Two administrators have each replaced the file.
+  if (field === "files" && draft.files.length > 1) refuse("admin.conflict.twoFiles");
 });
 
 export function draftOfLesson(type: LessonType, lesson?: PackagedLesson): LessonDraft {
-  const { title = "", body = "", files = [], questions = [], quizSettings = DEFAULT_QUIZ_SETTINGS } = lesson ?? {};
+  const { title = "", body = "", files = [], quizSettings = DEFAULT_QUIZ_SETTINGS } = lesson ?? {};
+  // Without their ids, which follow their places, so that a moved question is still the same question.
+  const questions = (lesson?.questions ?? []).map(({ id: _id, lessonId: _lessonId, ...question }) => question);
   const { passPercent, maxAttempts } = quizSettings;
   return { type, title, body, files, questions, passPercent: String(passPercent), maxAttempts: String(maxAttempts) };
 }
@@ -118,6 +139,28 @@ export function toPreview(lesson: CheckedLesson): PackagedLesson {
     quizSettings: { passPercent, maxAttempts },
     questions: lesson.questions.map((question, index) => ({ ...question, id: String(index), lessonId: id })),
   };
+}
+
+/** What a new date starts from. */
+function noonInAWeek(): string {
+  const today = new Date();
+  return new Date(today.getFullYear(), today.getMonth(), today.getDate() + 7, 12).toISOString();
+}
+
+export function draftOfAssignment(assignment?: Assignment): AssignmentInput {
+  const { title = "", dueAt = noonInAWeek() } = assignment ?? {};
+  return { title, dueAt };
+}
+
+/** An event with neither an area nor a program would reach nobody. */
+export const eventDraftSchema = eventInputSchema.refine(({ areaIds, programId }) => areaIds.length > 0 || !!programId, {
+  path: ["areaIds"],
+  params: { code: "admin.events.noAudience" },
+});
+
+export function draftOfEvent(event?: SchoolEvent): EventInput {
+  const { title = "", startsAt = noonInAWeek(), areaIds = [], programId = null } = event ?? {};
+  return { title, startsAt, areaIds, programId };
 }
 
 export function moved<Item>(items: Item[], from: number, to: number): Item[] {

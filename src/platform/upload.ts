@@ -1,7 +1,7 @@
 import { addressOf } from "@/domain/endpoints";
 import { MB } from "@/domain/limits";
 import type { ErrorReply } from "@/domain/schemas/fields";
-import type { MediaFile } from "@/domain/schemas/media";
+import type { MediaFile, UploadField } from "@/domain/schemas/media";
 import { API_VERSION_HEADER } from "@/domain/wire";
 import { CancelledError, NoAnswerError, ServerError, SILENCE_MS, type Api } from "@/offline/connection";
 import { reportAs } from "@/offline/reportError";
@@ -12,7 +12,7 @@ export type Uploader = { serverUrl: string; token: string; api: Pick<Api, "call"
 export type UploadOptions = {
   purpose: "lesson" | "forum";
   /** Which of a lesson's fields the file is for. */
-  field?: "video" | "simulation" | "attachment";
+  field?: UploadField;
   signal?: AbortSignal;
   onProgress?(fraction: number): void;
 };

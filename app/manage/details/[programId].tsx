@@ -11,7 +11,7 @@ export default function ProgramDetailsScreen(): ReactElement {
   return (
     <AdminOnly>
       <WithProgram programId={programId} title={t("admin.program.edit")}>
-        {({ program }) => <ProgramForm program={program} />}
+        {(authored) => <ProgramForm authored={authored} />}
       </WithProgram>
     </AdminOnly>
   );

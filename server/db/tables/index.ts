@@ -2,6 +2,7 @@ import type { Kysely, Selectable } from "kysely";
 import type { AccountTables } from "./accounts";
 import type { CatalogTables } from "./catalog";
 import type { CertificateTables } from "./certificates";
+import type { EditingTables } from "./editing";
 import type { ForumTables } from "./forums";
 import type { MediaTables } from "./media";
 import type { NotificationTables } from "./notifications";
@@ -12,6 +13,7 @@ import type { ProgressTables } from "./progress";
 export type Tables = AccountTables &
   CatalogTables &
   CertificateTables &
+  EditingTables &
   ForumTables &
   MediaTables &
   NotificationTables &

@@ -1,13 +1,15 @@
 import { router, useFocusEffect, useIsFocused, type Href } from "expo-router";
 import { useCallback, type ReactElement, type ReactNode, type Ref } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform, ScrollView, StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View, type ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useScreenFocus } from "@/hooks/layout/useFocus";
 import { useWide } from "@/hooks/layout/useWide";
 import { setDocumentTitle } from "@/platform/documentTitle";
+import { ModalHost } from "@/platform/modal";
 import { theme } from "@/theme";
 import { BackBar } from "./BackBar";
+import { FormScrollView } from "./FormScrollView";
 import { KeyboardFrame } from "./KeyboardFrame";
 import { PageTitle } from "./PageTitle";
 
@@ -65,37 +67,36 @@ export function Screen(props: ScreenProps): ReactElement {
 
   return (
     <View ref={screenRef} role="main" aria-label={landmark} style={[styles.screen, edges, covered && styles.covered]}>
-      <KeyboardFrame>
-        {!!back && (
-          <View style={width}>
-            <BackBar
-              headingRef={headingRef}
-              title={titleBelow ? undefined : title}
-              actions={actions}
-              onBack={() => goBack(back)}
-            />
-          </View>
-        )}
-        {body === "scroll" ? (
-          // Focusable, so that a page of plain text can be scrolled by keyboard.
-          <ScrollView
-            ref={scrollRef}
-            tabIndex={0}
-            style={styles.scroller}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[content, styles.scrolled, wide && props.centered && styles.centered]}
-          >
-            {heading}
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={[content, styles.fill]}>
-            {heading}
-            {children}
-          </View>
-        )}
-        {!!footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
-      </KeyboardFrame>
+      <ModalHost inFront={inFront}>
+        <KeyboardFrame>
+          {!!back && (
+            <View style={width}>
+              <BackBar
+                headingRef={headingRef}
+                title={titleBelow ? undefined : title}
+                actions={actions}
+                onBack={() => goBack(back)}
+              />
+            </View>
+          )}
+          {body === "scroll" ? (
+            <FormScrollView
+              ref={scrollRef}
+              style={styles.scroller}
+              contentContainerStyle={[content, styles.scrolled, wide && props.centered && styles.centered]}
+            >
+              {heading}
+              {children}
+            </FormScrollView>
+          ) : (
+            <View style={[content, styles.fill]}>
+              {heading}
+              {children}
+            </View>
+          )}
+          {!!footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
+        </KeyboardFrame>
+      </ModalHost>
     </View>
   );
 }

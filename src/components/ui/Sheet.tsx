@@ -1,23 +1,22 @@
-import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useReturnFocus } from "@/hooks/layout/useFocus";
 import { useMotion } from "@/hooks/layout/useMotion";
 import { useWide } from "@/hooks/layout/useWide";
+import { ModalLayer } from "@/platform/modal";
 import { acceptTap } from "@/platform/tapGuard";
 import { theme } from "@/theme";
 import { Button } from "./Button";
 import { Column } from "./Column";
+import { FormScrollView } from "./FormScrollView";
 import { KeyboardFrame } from "./KeyboardFrame";
 import { Row } from "./Row";
 import { SurfaceContext } from "./surface";
 import { Text } from "./Text";
 
 const MAX_WIDTH = 520;
-
-/** Tells the sheet beneath that another lies over it, which hides it from screen readers. */
-const CoverContext = createContext<(covered: boolean) => void>(() => undefined);
 
 export type SheetProps = {
   visible: boolean;
@@ -39,25 +38,10 @@ function OpenSheet({ title, onClose, footer, children }: Omit<SheetProps, "visib
   const wide = useWide();
   const motion = useMotion();
   useReturnFocus();
-  const [covered, setCovered] = useState(false);
-  const cover = use(CoverContext);
-  useEffect(() => {
-    cover(true);
-    return () => cover(false);
-  }, [cover]);
 
   const margins = { marginTop: insets.top + theme.spacing.lg, marginBottom: insets.bottom + theme.spacing.sm };
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={["portrait", "landscape"]}
-      aria-label={title}
-      aria-hidden={covered}
-      animationType={motion ? "fade" : "none"}
-      onRequestClose={onClose}
-    >
+    <ModalLayer label={title} fade={motion} onRequestClose={onClose}>
       <SurfaceContext value="page">
         <KeyboardFrame>
           <View style={[styles.stage, wide && styles.centered]}>
@@ -73,13 +57,7 @@ function OpenSheet({ title, onClose, footer, children }: Omit<SheetProps, "visib
                 </Text>
                 <Button iconOnly icon="close" label={t("common.close")} onPress={onClose} />
               </Row>
-              <ScrollView
-                tabIndex={0}
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={[styles.padded, styles.body]}
-              >
-                <CoverContext value={setCovered}>{children}</CoverContext>
-              </ScrollView>
+              <FormScrollView contentContainerStyle={[styles.padded, styles.body]}>{children}</FormScrollView>
               {!!footer && (
                 <Column gap="sm" style={styles.padded}>
                   {footer}
@@ -89,7 +67,7 @@ function OpenSheet({ title, onClose, footer, children }: Omit<SheetProps, "visib
           </View>
         </KeyboardFrame>
       </SurfaceContext>
-    </Modal>
+    </ModalLayer>
   );
 }
 

@@ -1,13 +1,16 @@
-import { useId, useState, type ReactElement, type ReactNode, type Ref } from "react";
+import { use, useId, useRef, useState, type ReactElement, type ReactNode, type Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 import { countChars } from "@/domain/text";
 import { theme } from "@/theme";
 import { Field } from "./Field";
 import { useFieldBox } from "./fieldBox";
+import { FocusedAreaContext } from "./FormScrollView";
 import { Icon, type IconName } from "./Icon";
 
 const AREA_HEIGHT = 132;
+/** Fits above the keyboard of the smallest iPhone. Longer text scrolls inside, where iOS follows the cursor. */
+const IOS_MAX_HEIGHT = 220;
 
 export type TextFieldProps = Omit<TextInputProps, "style" | "value" | "maxLength"> & {
   label: string;
@@ -32,13 +35,15 @@ export function TextField(props: TextFieldProps): ReactElement {
   const { t } = useTranslation();
   const [focused, setFocused] = useState(false);
   const box = useFieldBox({ focused, invalid: !!error });
+  const boxRef = useRef<View>(null);
+  const keepInView = use(FocusedAreaContext);
   const noteId = useId();
   const counter = maxChars ? t("common.counter", { used: countChars(input.value), max: maxChars }) : undefined;
   const description = { "aria-invalid": !!error, "aria-describedby": error || hint || counter ? noteId : undefined };
 
   return (
     <Field label={hideLabel ? undefined : label} hint={hint} error={error} counter={counter} noteId={noteId}>
-      <View style={[box, input["aria-disabled"] && styles.disabled]}>
+      <View ref={boxRef} style={[box, input["aria-disabled"] && styles.disabled]}>
         {icon && <Icon name={icon} ink="faint" />}
         <TextInput
           aria-label={label}
@@ -51,10 +56,12 @@ export function TextField(props: TextFieldProps): ReactElement {
           {...(compact && Platform.OS === "web" && { rows: 1 })}
           onFocus={(event) => {
             setFocused(true);
+            if (input.multiline) keepInView(boxRef.current);
             onFocus?.(event);
           }}
           onBlur={(event) => {
             setFocused(false);
+            keepInView(null);
             onBlur?.(event);
           }}
           {...description}
@@ -81,7 +88,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   area: { lineHeight, paddingVertical: theme.spacing.md, textAlignVertical: "top" },
-  tall: { minHeight: AREA_HEIGHT },
+  tall: { minHeight: AREA_HEIGHT, ...(Platform.OS === "ios" && { maxHeight: IOS_MAX_HEIGHT }) },
   // A phone's field grows with its text by itself.
   growing: { maxHeight: AREA_HEIGHT, ...(Platform.OS === "web" && { fieldSizing: "content" }) },
   disabled: { opacity: theme.opacity.disabled },

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { profileSchema } from "./accounts";
 import { lessonTypeSchema } from "./catalog";
 import { certificateSchema } from "./certificates";
-import { idSchema } from "./fields";
+import { idSchema, timestampSchema } from "./fields";
 import { enrollmentSchema, lessonStateSchema, quizAttemptSchema } from "./progress";
 
 export const personSchema = profileSchema.pick({
@@ -18,7 +18,12 @@ export type Person = z.infer<typeof personSchema>;
 export const roleChangeSchema = profileSchema.pick({ role: true, isModerator: true }).partial();
 export type RoleChange = z.infer<typeof roleChangeSchema>;
 
-export const enrolledLearnerSchema = enrollmentSchema.extend({ email: z.string(), displayName: z.string() });
+export const enrolledLearnerSchema = enrollmentSchema.extend({
+  email: z.string(),
+  displayName: z.string(),
+  /** When the server heard of the completion. `completedAt` is when the learner finished, by their device. */
+  completionReceivedAt: timestampSchema.optional(),
+});
 export type EnrolledLearner = z.infer<typeof enrolledLearnerSchema>;
 
 /** `reflections` has several texts when they were written apart, on two devices. */
@@ -29,7 +34,16 @@ export const lessonResultSchema = z.object({
   state: lessonStateSchema,
   timeSpentSec: z.number(),
   reflections: z.array(z.string()),
-  attempts: z.array(quizAttemptSchema.pick({ id: true, scorePercent: true, passed: true, overLimit: true, at: true })),
+  attempts: z.array(
+    quizAttemptSchema.pick({
+      id: true,
+      scorePercent: true,
+      passed: true,
+      overLimit: true,
+      passPercent: true,
+      at: true,
+    }),
+  ),
 });
 export type LessonResult = z.infer<typeof lessonResultSchema>;
 

@@ -1,6 +1,13 @@
 import { z } from "zod";
 import { limits } from "../limits";
-import { assignmentSchema, lessonTypeSchema, packageSchema, programStatusSchema, questionKindSchema } from "./catalog";
+import {
+  assignmentSchema,
+  lessonTypeSchema,
+  packageSchema,
+  programStatusSchema,
+  questionKindSchema,
+  schoolEventSchema,
+} from "./catalog";
 import { idSchema, levelSchema, paragraphs, singleLine, timestampSchema } from "./fields";
 import { mediaPathSchema } from "./media";
 
@@ -9,7 +16,20 @@ export const DEFAULT_QUIZ_SETTINGS = { passPercent: 70, maxAttempts: 3 } as cons
 const titleSchema = singleLine(limits.titleChars);
 const areaIdsSchema = z.array(idSchema).max(100);
 
+/** What any create or edit may add to its body. */
+export const saveStampSchema = z.object({
+  editId: idSchema
+    .optional()
+    .describe("A random id, the same for every try at one save. A repeat creates nothing new."),
+  baseVersion: idSchema
+    .optional()
+    .describe("The version that was edited. If someone has changed it: 409 edit_conflict."),
+});
+export type SaveStamp = z.infer<typeof saveStampSchema>;
+export type Stamped<Input> = Input & SaveStamp;
+
 export const areaInputSchema = z.object({ name: singleLine(limits.areaNameChars) });
+export type AreaInput = z.infer<typeof areaInputSchema>;
 
 export const programInputSchema = z.object({
   title: titleSchema,
@@ -21,16 +41,27 @@ export const programInputSchema = z.object({
 });
 export type ProgramInput = z.infer<typeof programInputSchema>;
 
+const moduleOrderSchema = z.array(idSchema).max(limits.programModules);
+const lessonOrderSchema = z.array(idSchema).max(limits.packageLessons);
+
 export const programChangeSchema = programInputSchema
-  .extend({ status: programStatusSchema, moduleOrder: z.array(idSchema).max(limits.programModules) })
+  .extend({ status: programStatusSchema, moduleOrder: moduleOrderSchema })
   .partial();
 export type ProgramChange = z.infer<typeof programChangeSchema>;
 
 export const moduleInputSchema = z.object({ title: titleSchema });
-export const moduleChangeSchema = moduleInputSchema
-  .extend({ lessonOrder: z.array(idSchema).max(limits.packageLessons) })
-  .partial();
+export type ModuleInput = z.infer<typeof moduleInputSchema>;
+export const moduleChangeSchema = moduleInputSchema.extend({ lessonOrder: lessonOrderSchema }).partial();
 export type ModuleChange = z.infer<typeof moduleChangeSchema>;
+
+/** A list that is left out keeps its order. */
+export const orderChangeSchema = z
+  .object({
+    moduleOrder: moduleOrderSchema,
+    lessonOrders: z.array(z.object({ moduleId: idSchema, lessonOrder: lessonOrderSchema })).max(limits.programModules),
+  })
+  .partial();
+export type OrderChange = z.infer<typeof orderChangeSchema>;
 
 export const questionInputSchema = z
   .object({
@@ -84,8 +115,15 @@ export const eventInputSchema = z.object({
 });
 export type EventInput = z.infer<typeof eventInputSchema>;
 
+export const authoredEventSchema = schoolEventSchema.extend({ editVersion: z.string() });
+export type AuthoredEvent = z.infer<typeof authoredEventSchema>;
+
 /** `GET /admin/programs/:id`: the package, answer keys included, and the deadlines. */
-export const authoredProgramSchema = packageSchema.extend({ assignments: z.array(assignmentSchema) });
+export const authoredProgramSchema = packageSchema.extend({
+  assignments: z.array(assignmentSchema),
+  editVersions: z.record(z.string(), z.string()).describe("The `baseVersion` of the program and of each part, by id."),
+  orderVersion: z.string().describe("The `baseVersion` of the order."),
+});
 export type AuthoredProgram = z.infer<typeof authoredProgramSchema>;
 
 /** What deleting a lesson or a module would do: how many enrollments it would complete. */

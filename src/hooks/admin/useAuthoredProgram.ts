@@ -1,13 +1,13 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useState } from "react";
 import type { AuthoredProgram } from "@/domain/schemas/authoring";
-import { useServerData } from "../useServerData";
+import { useApiQuery } from "../api/useApiQuery";
 
 export function useAuthoredProgram(programId: string): UseQueryResult<AuthoredProgram> {
-  return useServerData(`/admin/programs/${encodeURIComponent(programId)}`);
+  return useApiQuery("GET /admin/programs/{id}", { params: { id: programId } });
 }
 
-/** Withholds the cached copy. A form filled from it would save old text over newer. */
+/** Withholds the cached copy. A form filled from it would start out of date. */
 export function useFreshProgram(
   programId: string,
 ): Pick<UseQueryResult<AuthoredProgram>, "data" | "error" | "refetch"> {

@@ -8,9 +8,10 @@ export type Saving = { submit(): void; busy: boolean; error?: string };
 export function useSaving<Input extends FieldValues, Output>(
   form: UseFormReturn<Input, unknown, Output>,
   save: (values: Output) => Promise<void>,
+  ownWords?: (error: unknown) => string | undefined,
 ): Saving {
   const { t } = useTranslation();
   const { root, ...fields } = form.formState.errors;
   const error = Object.keys(fields).length > 0 ? t("admin.checkFields") : root?.message;
-  return { ...useSubmit(form, save, () => "root"), error };
+  return { ...useSubmit(form, save, () => "root", ownWords), error };
 }

@@ -1,8 +1,9 @@
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import type { Refusal } from "@/domain/refusals";
 import type { MediaFile } from "@/domain/schemas/media";
 import { formatBytes } from "@/i18n/format";
-import { CancelledError } from "@/offline/connection";
+import { CancelledError, ServerError } from "@/offline/connection";
 import { reportError } from "@/offline/reportError";
 import type { PickedFile } from "@/platform/documentPicker";
 import { uploadMedia, type UploadOptions } from "@/platform/upload";
@@ -13,8 +14,8 @@ export type UploadRules = Pick<UploadOptions, "purpose" | "field"> & {
   maxBytes: number;
   /** Replaces the usual words for a file over `maxBytes`. */
   tooLarge?(name: string): string;
-  /** The field's own words for a file that it does not take, given what the server made of it. */
-  objection?(name: string, outcome: { stored?: MediaFile; error?: unknown }): string | undefined;
+  /** May replace the server's words for a refusal. */
+  refused?(name: string, refusal: Refusal): string | undefined;
 };
 
 export type Upload = {
@@ -27,7 +28,7 @@ export type Upload = {
 };
 
 /** A file is uploaded as soon as it is picked, so that a refusal comes before its form is sent. */
-export function useUpload({ purpose, field, maxBytes, tooLarge, objection }: UploadRules): Upload {
+export function useUpload({ purpose, field, maxBytes, tooLarge, refused }: UploadRules): Upload {
   const { t } = useTranslation();
   const session = useSession();
   const errorText = useErrorText();
@@ -50,11 +51,11 @@ export function useUpload({ purpose, field, maxBytes, tooLarge, objection }: Upl
     onProgress(0);
     try {
       const stored = await uploadMedia(session, file, { purpose, field, signal, onProgress });
-      const error = objection?.(name, { stored });
-      setState({ error });
-      return error ? null : stored;
+      setState({});
+      return stored;
     } catch (error) {
-      return fail(error instanceof CancelledError ? undefined : (objection?.(name, { error }) ?? errorText(error)));
+      if (error instanceof CancelledError) return fail(undefined);
+      return fail((error instanceof ServerError && refused?.(name, error.refusal)) || errorText(error));
     }
   }
 

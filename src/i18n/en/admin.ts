@@ -12,6 +12,20 @@ export const admin = {
   deleteNamed: "Delete {{title}}",
   deleteTitle: "Delete “{{title}}”?",
   fields: { title: "Title" },
+  conflict: {
+    title: "Someone else changed this while you were editing",
+    merged: "The form now has their changes and yours. Check it, then save again.",
+    clashed:
+      "The form now has their changes and yours. Where you both changed a field, it has yours, and theirs is below.",
+    notSaved: "Another administrator saved first. Check the form, then save again.",
+    order:
+      "Someone else changed this program. Their changes are now shown with your moves. Check the order, then save again.",
+    theirs: "{{field}}, as they saved it",
+    take: "Use theirs",
+    body: "Text",
+    empty: "Nothing",
+    twoFiles: "This lesson takes one file. Delete the other.",
+  },
   dates: {
     timeZone: "In this device’s time zone.",
     past: "This date has passed, so nobody will be reminded of it.",
@@ -63,7 +77,10 @@ export const admin = {
     emptyHint: "Learners can enroll while the program is published.",
     learner: "Learner",
     lessons: "Lessons",
-    standing: { active: "Enrolled {{date}}", completed: "Completed {{date}}", withdrawn: "Left the program" },
+    finished: "Finished",
+    received: "Reached the server",
+    passMark: "Pass mark {{percent}}",
+    status: { active: "Enrolled {{date}}", completed: "Completed {{date}}", withdrawn: "Left the program" },
     states: { notStarted: "Not started", inProgress: "In progress", completed: "Completed" },
     passed: "Passed",
     failed: "Not passed",

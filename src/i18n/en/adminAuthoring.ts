@@ -99,7 +99,6 @@ export const adminAuthoring = {
     uploading: "Uploading {{name}}",
     cancel: "Cancel upload",
     replace: "Replace file",
-    tooLarge: "{{name}} is larger than the limit of {{max}}. Choose a smaller file.",
     video: {
       label: "Video file",
       add: "Upload video",
@@ -115,8 +114,9 @@ export const adminAuthoring = {
     caseStudy: {
       label: "Attachments",
       add: "Add attachment",
-      hint: "PDFs, images and office documents, up to {{max}} each.",
-      wrongKind: "{{name}} cannot be attached. Choose a PDF, an image or an office document.",
+      hint: "PDFs, images, office documents, CSV and plain text, up to {{max}} each.",
+      wrongKind:
+        "{{name}} cannot be attached. Choose a PDF, an image, a CSV or text file, or an office document without macros or a password.",
     },
   },
   quiz: {

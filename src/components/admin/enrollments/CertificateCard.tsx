@@ -5,7 +5,7 @@ import { AlertPill, Button, Card, Text, ValueRow } from "@/components/ui";
 import { certificateFile } from "@/data/certificates";
 import type { LearnerRecord } from "@/domain/schemas/administration";
 import type { Certificate } from "@/domain/schemas/certificates";
-import { useWrite } from "@/hooks/admin/useWrite";
+import { useAdminActions } from "@/hooks/admin/useAdminActions";
 import { useErrorText } from "@/hooks/useErrorText";
 import { useSession } from "@/hooks/useSession";
 import { formatDate, formatPercent } from "@/i18n/format";
@@ -17,7 +17,7 @@ export type CertificateCardProps = { record: LearnerRecord };
 export function CertificateCard({ record }: CertificateCardProps): ReactElement {
   const { t } = useTranslation();
   const { api } = useSession();
-  const write = useWrite();
+  const { issueCertificate } = useAdminActions();
   const errorText = useErrorText();
   const [asking, setAsking] = useState(false);
   const pdf = useMutation({ mutationFn: (issued: Certificate) => openServerFile(api, certificateFile(issued)) });
@@ -53,7 +53,7 @@ export function CertificateCard({ record }: CertificateCardProps): ReactElement 
           title={t("admin.certificate.question")}
           message={t("admin.certificate.effect", { name: displayName || email, percent: formatPercent(percent) })}
           confirmLabel={t("admin.certificate.issue")}
-          run={() => write("POST", `/admin/enrollments/${id}/certificate`)}
+          run={() => issueCertificate(id)}
           onClose={() => setAsking(false)}
         />
       )}

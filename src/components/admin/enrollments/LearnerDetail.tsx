@@ -1,19 +1,20 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Card, Column, ProgressBar, QueryView, Screen, Section, Text, TwoColumns } from "@/components/ui";
+import { Card, Column, ProgressBar, QueryView, Screen, Section, Text, TwoColumns, ValueRow } from "@/components/ui";
 import type { LearnerRecord } from "@/domain/schemas/administration";
-import { useServerData } from "@/hooks/useServerData";
+import { useLearnerRecord } from "@/hooks/admin/useAdminReads";
+import { formatDateTime } from "@/i18n/format";
 import { ConnectionNote } from "../shared/ConnectionNote";
 import { Gradually } from "../shared/Gradually";
 import { CertificateCard } from "./CertificateCard";
 import { LessonResultRow } from "./LessonResultRow";
-import { standingOf } from "./standing";
+import { enrollmentStatusText } from "./enrollmentStatusText";
 
 export type LearnerDetailProps = { enrollmentId: string };
 
 export function LearnerDetail({ enrollmentId }: LearnerDetailProps): ReactElement {
   const { t } = useTranslation();
-  const query = useServerData<LearnerRecord>(`/admin/enrollments/${encodeURIComponent(enrollmentId)}`);
+  const query = useLearnerRecord(enrollmentId);
 
   const summary = (record: LearnerRecord): ReactElement => (
     <>
@@ -28,7 +29,13 @@ export function LearnerDetail({ enrollmentId }: LearnerDetailProps): ReactElemen
             {record.email}
           </Text>
         </Column>
-        <ProgressBar percent={record.percent} label={standingOf(t, record)} />
+        <ProgressBar percent={record.percent} label={enrollmentStatusText(t, record)} />
+        {!!record.completedAt && !!record.completionReceivedAt && (
+          <Column gap="xs">
+            <ValueRow label={t("admin.enrollments.finished")} value={formatDateTime(record.completedAt)} />
+            <ValueRow label={t("admin.enrollments.received")} value={formatDateTime(record.completionReceivedAt)} />
+          </Column>
+        )}
       </Card>
       <CertificateCard record={record} />
     </>

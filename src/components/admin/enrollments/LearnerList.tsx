@@ -2,20 +2,16 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Card, Column, EmptyState, PagedList, ProgressBar, Screen, SearchField, Text } from "@/components/ui";
-import type { EnrolledLearner } from "@/domain/schemas/administration";
-import type { Program } from "@/domain/schemas/catalog";
-import { useSearchedList } from "@/hooks/admin/useSearchedList";
-import { useServerData } from "@/hooks/useServerData";
+import { useLearnerSearch, useProgramWithId } from "@/hooks/admin/useAdminReads";
 import { ConnectionNote } from "../shared/ConnectionNote";
-import { standingOf } from "./standing";
+import { enrollmentStatusText } from "./enrollmentStatusText";
 
 export type LearnerListProps = { programId: string };
 
 export function LearnerList({ programId }: LearnerListProps): ReactElement {
   const { t } = useTranslation();
-  const path = `/programs/${encodeURIComponent(programId)}`;
-  const { data: program } = useServerData<Program>(path);
-  const { query, search, searching } = useSearchedList<EnrolledLearner>(`/admin${path}/enrollments`);
+  const program = useProgramWithId(programId);
+  const { query, search, searching } = useLearnerSearch(programId);
 
   const header = (
     <>
@@ -49,7 +45,7 @@ export function LearnerList({ programId }: LearnerListProps): ReactElement {
                 {learner.email}
               </Text>
             </Column>
-            <ProgressBar percent={learner.percent} label={standingOf(t, learner)} />
+            <ProgressBar percent={learner.percent} label={enrollmentStatusText(t, learner)} />
           </Card>
         )}
       />

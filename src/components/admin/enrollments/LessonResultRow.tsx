@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Badge, Card, Column, lessonIcons, ListRow, Text, ValueRow } from "@/components/ui";
+import { lessonTypeLook } from "@/components/lesson/lessonTypeLook";
+import { Badge, Card, Column, ListRow, Text, ValueRow } from "@/components/ui";
 import type { LessonResult } from "@/domain/schemas/administration";
 import { formatDateTime, formatDuration, formatPercent, joinFacts } from "@/i18n/format";
 
@@ -12,15 +13,22 @@ export function LessonResultRow({ result }: LessonResultRowProps): ReactElement 
   return (
     <Column gap="xs">
       <ListRow
-        icon={lessonIcons[type]}
+        icon={lessonTypeLook(t, type).icon}
         iconTone={state === "completed" ? "accent" : undefined}
         title={title}
         detail={joinFacts(t(`admin.enrollments.states.${state}`), timeSpentSec > 0 && formatDuration(timeSpentSec))}
       />
       {attempts.length > 0 && (
         <Card>
-          {attempts.map(({ id, at, scorePercent, passed, overLimit }) => (
-            <ValueRow key={id} label={formatDateTime(at)} value={formatPercent(scorePercent)}>
+          {attempts.map(({ id, at, scorePercent, passed, overLimit, passPercent }) => (
+            <ValueRow
+              key={id}
+              label={joinFacts(
+                formatDateTime(at),
+                passPercent !== undefined && t("admin.enrollments.passMark", { percent: formatPercent(passPercent) }),
+              )}
+              value={formatPercent(scorePercent)}
+            >
               <Badge
                 tone={passed ? "accent" : "neutral"}
                 label={t(passed ? "admin.enrollments.passed" : "admin.enrollments.failed")}

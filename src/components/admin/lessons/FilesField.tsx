@@ -4,14 +4,16 @@ import { useTranslation } from "react-i18next";
 import { Button, Card, Field, lessonIcons, ListRow, ProgressBar } from "@/components/ui";
 import type { CheckedLesson, LessonDraft } from "@/domain/authoringDrafts";
 import { limits } from "@/domain/limits";
-import { MAX_BYTES, type LessonUpload, type TypeWithFiles } from "@/hooks/admin/useLessonUpload";
+import { FILE_RULES, type TypeWithFiles } from "@/hooks/admin/useLessonUpload";
+import type { Upload } from "@/hooks/uploads/useUpload";
 import { formatBytes, formatDuration, joinFacts } from "@/i18n/format";
+import { pickDocument } from "@/platform/documentPicker";
 import { DeleteButton } from "../shared/DeleteButton";
 
 export type FilesFieldProps = {
   control: Control<LessonDraft, unknown, CheckedLesson>;
   type: TypeWithFiles;
-  upload: LessonUpload;
+  upload: Upload;
 };
 
 /** The one file of a video or a simulation, or the attachments of a case study. */
@@ -26,14 +28,15 @@ export function FilesField({ control, type, upload }: FilesFieldProps): ReactEle
   const without = (path: string): typeof files => files.filter((file) => file.path !== path);
 
   async function add(): Promise<void> {
-    const file = await upload.pickAndSend(type);
+    // Any file may be chosen: a refusal explains what is wrong with it, and a greyed-out name does not.
+    const file = await upload.pickAndSend(pickDocument);
     if (file) onChange(several ? [...without(file.path), file] : [file]);
   }
 
   return (
     <Field
       label={t(`admin.files.${type}.label`)}
-      hint={t(`admin.files.${type}.hint`, { max: formatBytes(MAX_BYTES[type]) })}
+      hint={t(`admin.files.${type}.hint`, { max: formatBytes(FILE_RULES[type].maxBytes) })}
       error={sending ? undefined : (upload.error ?? error?.message)}
     >
       {files.map(({ path, name, sizeBytes, durationSec }) => (
@@ -42,7 +45,10 @@ export function FilesField({ control, type, upload }: FilesFieldProps): ReactEle
           icon={several ? "attach-file" : lessonIcons[type]}
           title={name}
           detail={joinFacts(formatBytes(sizeBytes), !!durationSec && formatDuration(durationSec))}
-          trailing={several && !sending && <DeleteButton title={name} onPress={() => onChange(without(path))} />}
+          trailing={
+            (several || files.length > 1) &&
+            !sending && <DeleteButton title={name} onPress={() => onChange(without(path))} />
+          }
         />
       ))}
       {sending && (

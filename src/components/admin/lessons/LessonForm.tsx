@@ -3,37 +3,36 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { LessonPreview } from "@/components/lesson/LessonPreview";
 import { Button, DiscardSheet, FormTextField, Screen, Sheet, TwoColumns } from "@/components/ui";
-import { draftOfLesson, lessonDraftSchema, toLessonInput, toPreview } from "@/domain/authoringDrafts";
-import type { LessonType, PackagedLesson } from "@/domain/schemas/catalog";
+import { toPreview } from "@/domain/authoringDrafts";
+import type { AuthoredProgram } from "@/domain/schemas/authoring";
+import type { PackagedLesson } from "@/domain/schemas/catalog";
+import { useLessonEditor, type LessonSubject } from "@/hooks/admin/useEditors";
 import { useLessonUpload } from "@/hooks/admin/useLessonUpload";
-import { useSaving } from "@/hooks/admin/useSaving";
-import { useWrite } from "@/hooks/admin/useWrite";
 import { useLeaveGuard } from "@/hooks/forms/useLeaveGuard";
-import { useZodForm } from "@/hooks/forms/useZodForm";
+import { EditorNotices } from "../shared/EditorNotices";
 import { SaveButton } from "../shared/SaveButton";
 import { FilesField } from "./FilesField";
 import { QuestionsField } from "./QuestionsField";
 
-/** Without a lesson, it adds one of this type to the module. */
-export type LessonFormProps = { programId: string; moduleId: string; type: LessonType; lesson?: PackagedLesson };
+export type LessonFormProps = LessonSubject & { authored: AuthoredProgram };
 
-export function LessonForm({ programId, moduleId, type, lesson }: LessonFormProps): ReactElement {
+export function LessonForm({ authored, ...subject }: LessonFormProps): ReactElement {
   const { t } = useTranslation();
-  const write = useWrite();
-  const upload = useLessonUpload();
+  const { type } = subject;
+  const programPage = `/manage/program/${authored.program.id}` as const;
+  const upload = useLessonUpload(type);
   const uploading = upload.sending !== undefined;
-  const form = useZodForm(lessonDraftSchema, draftOfLesson(type, lesson));
-  const { control } = form;
-  const guard = useLeaveGuard(form.formState.isDirty || uploading);
+  const editor = useLessonEditor(authored, subject, leave);
+  const { control, handleSubmit } = editor.form;
+  const guard = useLeaveGuard(editor.unsaved || uploading, editor.draft.forget);
   const [preview, setPreview] = useState<PackagedLesson>();
 
-  const saving = useSaving(form, async (checked) => {
-    if (lesson) await write("PATCH", `/admin/lessons/${lesson.id}`, toLessonInput(checked));
-    else await write("POST", `/admin/modules/${moduleId}/lessons`, toLessonInput(checked));
+  function leave(): void {
     guard.release();
-    router.dismissTo(`/manage/program/${programId}`);
-  });
-  const showPreview = form.handleSubmit((checked) => setPreview(toPreview(checked)));
+    router.dismissTo(programPage);
+  }
+
+  const showPreview = handleSubmit((checked) => setPreview(toPreview(checked)));
 
   const words = (
     <>
@@ -58,7 +57,7 @@ export function LessonForm({ programId, moduleId, type, lesson }: LessonFormProp
   );
   const content =
     type === "quiz" ? (
-      <QuestionsField control={control} />
+      <QuestionsField control={control} draftKey={editor.draftKey} />
     ) : (
       <FilesField control={control} type={type} upload={upload} />
     );
@@ -66,12 +65,13 @@ export function LessonForm({ programId, moduleId, type, lesson }: LessonFormProp
   return (
     <Screen
       title={t(`common.lessonTypes.${type}`)}
-      back={`/manage/program/${programId}`}
+      back={programPage}
       actions={
         <Button iconOnly icon="visibility" label={t("admin.lesson.preview")} onPress={() => void showPreview()} />
       }
-      footer={<SaveButton {...saving} disabled={uploading} />}
+      footer={<SaveButton {...editor.saving} disabled={uploading} />}
     >
+      <EditorNotices editor={editor} />
       <TwoColumns first={words} second={content} />
       <Sheet visible={preview !== undefined} title={t("admin.lesson.preview")} onClose={() => setPreview(undefined)}>
         {preview && <LessonPreview lesson={preview} />}

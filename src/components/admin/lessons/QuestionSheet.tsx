@@ -2,22 +2,24 @@ import { useRef, type ReactElement } from "react";
 import { useController, useFieldArray, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button, ChoiceGroup, FormTextField, SegmentedControl } from "@/components/ui";
-import { draftOfQuestion, marksWithout, questionDraftSchema } from "@/domain/authoringDrafts";
+import { draftFieldsSchema, draftOfQuestion, marksWithout, questionDraftSchema } from "@/domain/authoringDrafts";
 import { limits } from "@/domain/limits";
 import type { QuestionInput } from "@/domain/schemas/authoring";
 import { questionKindSchema } from "@/domain/schemas/catalog";
 import { useSaving } from "@/hooks/admin/useSaving";
+import { useKeptDraft } from "@/hooks/forms/useKeptDraft";
 import { useZodForm } from "@/hooks/forms/useZodForm";
 import { FormSheet } from "../shared/FormSheet";
 
 export type QuestionSheetProps = {
   title: string;
+  draftKey: string;
   question?: QuestionInput;
   onDone: (question: QuestionInput) => void;
   onClose: () => void;
 };
 
-export function QuestionSheet({ title, question, onDone, onClose }: QuestionSheetProps): ReactElement {
+export function QuestionSheet({ title, draftKey, question, onDone, onClose }: QuestionSheetProps): ReactElement {
   const { t } = useTranslation();
   const form = useZodForm(questionDraftSchema, draftOfQuestion(question), { correct: t("admin.quiz.markCorrect") });
   const { control } = form;
@@ -27,7 +29,12 @@ export function QuestionSheet({ title, question, onDone, onClose }: QuestionShee
   const texts = useWatch({ control, name: "options" });
   // Options typed before a switch to true/false come back when it is undone.
   const setAside = useRef(draftOfQuestion().options);
-  const saving = useSaving(form, async (checked) => onDone(checked));
+  const draft = useKeptDraft(form, draftKey, { fields: draftFieldsSchema });
+  const saving = useSaving(form, async (checked) => {
+    draft.forget();
+    onDone(checked);
+  });
+  const editor = { unsaved: form.formState.isDirty, draft, saving };
 
   function changeKind(next: QuestionInput["kind"]): void {
     if (next === kind.value) return;
@@ -51,7 +58,7 @@ export function QuestionSheet({ title, question, onDone, onClose }: QuestionShee
   };
 
   return (
-    <FormSheet title={title} label={t("common.done")} unsaved={form.formState.isDirty} onClose={onClose} {...saving}>
+    <FormSheet title={title} saveLabel={t("common.done")} editor={editor} onClose={onClose}>
       <SegmentedControl
         label={t("admin.quiz.kind")}
         options={questionKindSchema.options.map((value) => ({ value, label: t(`admin.quiz.kindsInShort.${value}`) }))}

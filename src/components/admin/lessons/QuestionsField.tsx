@@ -5,20 +5,22 @@ import { Button, Card, Column, ConfirmSheet, Field, Row, Section, Text } from "@
 import { moved, type CheckedLesson, type LessonDraft } from "@/domain/authoringDrafts";
 import { limits } from "@/domain/limits";
 import type { QuestionInput } from "@/domain/schemas/authoring";
+import { useDraftLeftUnder } from "@/hooks/forms/useKeptDraft";
 import { joinFacts } from "@/i18n/format";
 import { DeleteButton } from "../shared/DeleteButton";
 import { MoveButtons } from "../shared/MoveButtons";
 import { QuestionSheet } from "./QuestionSheet";
 
-export type QuestionsFieldProps = { control: Control<LessonDraft, unknown, CheckedLesson> };
+export type QuestionsFieldProps = { control: Control<LessonDraft, unknown, CheckedLesson>; draftKey: string };
 
-export function QuestionsField({ control }: QuestionsFieldProps): ReactElement {
+export function QuestionsField({ control, draftKey }: QuestionsFieldProps): ReactElement {
   const { t } = useTranslation();
   const {
     field: { value: questions, onChange },
     fieldState: { error },
   } = useController({ control, name: "questions" });
   const [open, setOpen] = useState<{ sheet: "edit" | "delete"; index: number }>();
+  useDraftLeftUnder(`${draftKey}/`, (index) => setOpen((now) => now ?? { sheet: "edit", index: Number(index) }));
   const nameOf = (index: number): string => t("admin.quiz.numbered", { number: index + 1 });
   const close = (): void => setOpen(undefined);
 
@@ -75,6 +77,7 @@ export function QuestionsField({ control }: QuestionsFieldProps): ReactElement {
       {open?.sheet === "edit" && (
         <QuestionSheet
           title={nameOf(open.index)}
+          draftKey={`${draftKey}/${open.index}`}
           question={questions[open.index]}
           onDone={(question) => replace(open.index, question)}
           onClose={close}

@@ -1,7 +1,9 @@
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { lessonTypeLook } from "@/components/lesson/lessonTypeLook";
 import { Button, Card, Column, lessonIcons, ListRow, Row, Sheet, Text } from "@/components/ui";
+import type { AuthoredProgram } from "@/domain/schemas/authoring";
 import { lessonTypeSchema, type LessonType, type Module, type PackagedLesson } from "@/domain/schemas/catalog";
 import { formatDuration, joinFacts } from "@/i18n/format";
 import { DeleteButton } from "../shared/DeleteButton";
@@ -9,9 +11,9 @@ import { Gradually } from "../shared/Gradually";
 import { ModuleSheet } from "./ModuleSheet";
 import { RemovalSheet, type RemovalSheetProps } from "./RemovalSheet";
 
-export type ModuleCardProps = { module: Module; lessons: PackagedLesson[] };
+export type ModuleCardProps = { authored: AuthoredProgram; module: Module; lessons: PackagedLesson[] };
 
-export function ModuleCard({ module, lessons }: ModuleCardProps): ReactElement {
+export function ModuleCard({ authored, module, lessons }: ModuleCardProps): ReactElement {
   const { t } = useTranslation();
   const [sheet, setSheet] = useState<"rename" | "type">();
   const [removing, setRemoving] = useState<Omit<RemovalSheetProps, "onClose">>();
@@ -45,10 +47,10 @@ export function ModuleCard({ module, lessons }: ModuleCardProps): ReactElement {
             {lessons.map((lesson) => (
               <ListRow
                 key={lesson.id}
-                icon={lessonIcons[lesson.type]}
+                icon={lessonTypeLook(t, lesson.type).icon}
                 title={lesson.title}
                 detail={joinFacts(
-                  t(`common.lessonTypes.${lesson.type}`),
+                  lessonTypeLook(t, lesson.type).label,
                   !!lesson.durationSec && formatDuration(lesson.durationSec),
                   !!lesson.questions?.length && t("admin.quiz.count", { count: lesson.questions.length }),
                 )}
@@ -85,7 +87,7 @@ export function ModuleCard({ module, lessons }: ModuleCardProps): ReactElement {
           ))}
         </Column>
       </Sheet>
-      {sheet === "rename" && <ModuleSheet programId={programId} module={module} onClose={close} />}
+      {sheet === "rename" && <ModuleSheet authored={authored} module={module} onClose={close} />}
       {removing && <RemovalSheet {...removing} onClose={() => setRemoving(undefined)} />}
     </Card>
   );

@@ -2,15 +2,16 @@ import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Section, Text } from "@/components/ui";
-import type { Package } from "@/domain/schemas/catalog";
+import type { AuthoredProgram } from "@/domain/schemas/authoring";
 import { Gradually } from "../shared/Gradually";
 import { ModuleCard } from "./ModuleCard";
 import { ModuleSheet } from "./ModuleSheet";
 
-export type ModuleSectionProps = { authored: Package };
+export type ModuleSectionProps = { authored: AuthoredProgram };
 
-export function ModuleSection({ authored: { program, modules, lessons } }: ModuleSectionProps): ReactElement {
+export function ModuleSection({ authored }: ModuleSectionProps): ReactElement {
   const { t } = useTranslation();
+  const { program, modules, lessons } = authored;
   const [adding, setAdding] = useState(false);
   const byId = new Map(lessons.map((lesson) => [lesson.id, lesson]));
 
@@ -31,13 +32,14 @@ export function ModuleSection({ authored: { program, modules, lessons } }: Modul
         {modules.map((module) => (
           <ModuleCard
             key={module.id}
+            authored={authored}
             module={module}
             lessons={module.lessonOrder.flatMap((id) => byId.get(id) ?? [])}
           />
         ))}
       </Gradually>
       <Button variant="quiet" icon="add" label={t("admin.modules.add")} onPress={() => setAdding(true)} />
-      {adding && <ModuleSheet programId={program.id} onClose={() => setAdding(false)} />}
+      {adding && <ModuleSheet authored={authored} onClose={() => setAdding(false)} />}
     </Section>
   );
 }

@@ -26,7 +26,7 @@ export function ProgramBuilder({ programId }: ProgramBuilderProps): ReactElement
                   {!wide && <SlabGap />}
                   <ModuleSection authored={authored} />
                   <SlabGap />
-                  <AssignmentSection programId={programId} assignments={authored.assignments} />
+                  <AssignmentSection authored={authored} />
                 </>
               }
             />

@@ -3,32 +3,28 @@ import type { ReactElement } from "react";
 import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { DiscardSheet, Field, FormTextField, Screen, SegmentedControl, TwoColumns } from "@/components/ui";
-import { draftOfProgram, programDraftSchema } from "@/domain/authoringDrafts";
-import type { Program } from "@/domain/schemas/catalog";
+import type { AuthoredProgram } from "@/domain/schemas/authoring";
 import { levelSchema } from "@/domain/schemas/fields";
-import { useSaving } from "@/hooks/admin/useSaving";
-import { useWrite } from "@/hooks/admin/useWrite";
+import { useProgramEditor } from "@/hooks/admin/useEditors";
 import { useLeaveGuard } from "@/hooks/forms/useLeaveGuard";
-import { useZodForm } from "@/hooks/forms/useZodForm";
 import { AreasField } from "../shared/AreasField";
+import { EditorNotices } from "../shared/EditorNotices";
 import { SaveButton } from "../shared/SaveButton";
 
 /** Without a program, it creates a draft. */
-export type ProgramFormProps = { program?: Program };
+export type ProgramFormProps = { authored?: AuthoredProgram };
 
-export function ProgramForm({ program }: ProgramFormProps): ReactElement {
+export function ProgramForm({ authored }: ProgramFormProps): ReactElement {
   const { t } = useTranslation();
-  const write = useWrite();
-  const form = useZodForm(programDraftSchema, draftOfProgram(program), { hours: t("admin.program.hoursInvalid") });
-  const { control } = form;
-  const guard = useLeaveGuard(form.formState.isDirty);
-  const saving = useSaving(form, async (input) => {
-    const { id } = await (program
-      ? write<Program>("PATCH", `/admin/programs/${program.id}`, input)
-      : write<Program>("POST", "/admin/programs", input));
+  const program = authored?.program;
+  const editor = useProgramEditor(authored, leave);
+  const guard = useLeaveGuard(editor.unsaved, editor.draft.forget);
+  const { control } = editor.form;
+
+  function leave({ id }: { id: string }): void {
     guard.release();
     router.dismissTo(`/manage/program/${id}`);
-  });
+  }
 
   const levels = levelSchema.options.map((value) => ({ value, label: t(`common.levels.${value}`) }));
   const words = (
@@ -76,8 +72,9 @@ export function ProgramForm({ program }: ProgramFormProps): ReactElement {
     <Screen
       title={t(program ? "admin.program.edit" : "admin.programs.new")}
       back={program ? `/manage/program/${program.id}` : "/manage"}
-      footer={<SaveButton {...saving} />}
+      footer={<SaveButton {...editor.saving} />}
     >
+      <EditorNotices editor={editor} />
       <TwoColumns first={words} second={audience} />
       <DiscardSheet {...guard.question} />
     </Screen>

@@ -1,17 +1,16 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Card, Column, EmptyState, PagedList, Row, SearchField, Text } from "@/components/ui";
-import type { Program } from "@/domain/schemas/catalog";
-import { useSearchedList } from "@/hooks/admin/useSearchedList";
+import { useProgramSearch } from "@/hooks/admin/useAdminReads";
 import { ConnectionNote } from "../shared/ConnectionNote";
-import { programFacts } from "./programFacts";
+import { programSummaryLine } from "./programSummaryLine";
 import { StatusBadge } from "./StatusBadge";
 
 export type ProgramListProps = { hint?: string; onOpen: (programId: string) => void };
 
 export function ProgramList({ hint, onOpen }: ProgramListProps): ReactElement {
   const { t } = useTranslation();
-  const { query, search, searching } = useSearchedList<Program>("/admin/programs");
+  const { query, search, searching } = useProgramSearch();
 
   const header = (
     <>
@@ -38,7 +37,7 @@ export function ProgramList({ hint, onOpen }: ProgramListProps): ReactElement {
             <Text variant="section">{program.title}</Text>
             <Row spread wrap>
               <Text variant="detail" ink="secondary">
-                {programFacts(t, program)}
+                {programSummaryLine(t, program)}
               </Text>
               <StatusBadge status={program.status} />
             </Row>

@@ -3,15 +3,15 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Card, Column, Field, Row, SegmentedControl, Text } from "@/components/ui";
 import { programStatusSchema, type Program, type ProgramStatus } from "@/domain/schemas/catalog";
-import { useWrite } from "@/hooks/admin/useWrite";
+import { useAdminActions } from "@/hooks/admin/useAdminActions";
 import { ActionSheet } from "../shared/ActionSheet";
-import { programFacts } from "./programFacts";
+import { programSummaryLine } from "./programSummaryLine";
 
 export type ProgramSummaryProps = { program: Program };
 
 export function ProgramSummary({ program }: ProgramSummaryProps): ReactElement {
   const { t } = useTranslation();
-  const write = useWrite();
+  const { setStatus } = useAdminActions();
   const [wanted, setWanted] = useState<ProgramStatus>();
   const { id, title, status } = program;
 
@@ -23,7 +23,7 @@ export function ProgramSummary({ program }: ProgramSummaryProps): ReactElement {
             {title}
           </Text>
           <Text variant="detail" ink="secondary">
-            {programFacts(t, program)}
+            {programSummaryLine(t, program)}
           </Text>
         </Column>
         <Row wrap>
@@ -50,7 +50,7 @@ export function ProgramSummary({ program }: ProgramSummaryProps): ReactElement {
           title={t(`admin.status.${wanted}.question`)}
           message={t(`admin.status.${wanted}.effect`)}
           confirmLabel={t(`admin.status.${wanted}.confirm`)}
-          run={() => write("PATCH", `/admin/programs/${id}`, { status: wanted })}
+          run={() => setStatus(id, wanted)}
           onClose={() => setWanted(undefined)}
         />
       )}

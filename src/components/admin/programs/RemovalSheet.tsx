@@ -1,10 +1,8 @@
-import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AlertPill, QueryView, Sheet, Skeleton } from "@/components/ui";
-import type { RemovalEffect } from "@/domain/schemas/authoring";
-import { useWrite } from "@/hooks/admin/useWrite";
-import { useSession } from "@/hooks/useSession";
+import { useAdminActions } from "@/hooks/admin/useAdminActions";
+import { useRemovalEffect } from "@/hooks/admin/useAdminReads";
 import { ActionSheet } from "../shared/ActionSheet";
 
 export type RemovalSheetProps = { kind: "lessons" | "modules"; id: string; title: string; onClose: () => void };
@@ -12,16 +10,8 @@ export type RemovalSheetProps = { kind: "lessons" | "modules"; id: string; title
 /** Offers to delete only once it can say how many enrollments that would complete. */
 export function RemovalSheet({ kind, id, title, onClose }: RemovalSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { api } = useSession();
-  const write = useWrite();
-  const path = `/admin/${kind}/${id}`;
-  // Never cached: the count is only worth showing if it is today's.
-  const effect = useQuery({
-    queryKey: [path, "removal"],
-    queryFn: ({ signal }) => api.json<RemovalEffect>(`${path}/removal`, { signal }),
-    gcTime: 0,
-    staleTime: "static",
-  });
+  const { remove } = useAdminActions();
+  const effect = useRemovalEffect(kind, id);
   const question = t("admin.deleteTitle", { title });
 
   if (!effect.data) {
@@ -40,7 +30,7 @@ export function RemovalSheet({ kind, id, title, onClose }: RemovalSheetProps): R
       title={question}
       message={t(`admin.removal.${kind}`)}
       confirmLabel={t("common.delete")}
-      run={() => write("DELETE", path)}
+      run={() => remove(kind, id)}
       onClose={onClose}
     >
       <AlertPill

@@ -1,16 +1,18 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, EmptyState, PagedList, Screen } from "@/components/ui";
-import type { SchoolEvent } from "@/domain/schemas/catalog";
-import { useServerList } from "@/hooks/useServerList";
+import type { AuthoredEvent } from "@/domain/schemas/authoring";
+import { useAdminActions } from "@/hooks/admin/useAdminActions";
+import { useEvents } from "@/hooks/admin/useAdminReads";
 import { ConnectionNote } from "../shared/ConnectionNote";
 import { DatedRow } from "../shared/DatedRow";
 import { EventSheet } from "./EventSheet";
 
 export function EventList(): ReactElement {
   const { t } = useTranslation();
-  const query = useServerList<SchoolEvent>("/admin/events");
-  const [editing, setEditing] = useState<{ event?: SchoolEvent }>();
+  const query = useEvents();
+  const { remove } = useAdminActions();
+  const [editing, setEditing] = useState<{ event?: AuthoredEvent }>();
   return (
     <Screen
       narrow
@@ -29,7 +31,7 @@ export function EventList(): ReactElement {
             icon="event"
             title={event.title}
             at={event.startsAt}
-            path={`/admin/events/${event.id}`}
+            onDelete={() => remove("events", event.id)}
             onEdit={() => setEditing({ event })}
           />
         )}

@@ -2,42 +2,21 @@ import type { ReactElement } from "react";
 import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { FormTextField } from "@/components/ui";
-import { eventInputSchema } from "@/domain/schemas/authoring";
-import type { SchoolEvent } from "@/domain/schemas/catalog";
-import { useSaving } from "@/hooks/admin/useSaving";
-import { useWrite } from "@/hooks/admin/useWrite";
-import { useZodForm } from "@/hooks/forms/useZodForm";
+import type { AuthoredEvent } from "@/domain/schemas/authoring";
+import { useEventEditor } from "@/hooks/admin/useEditors";
 import { AreasField } from "../shared/AreasField";
-import { DateTimeField, noonInAWeek } from "../shared/DateTimeField";
+import { DateTimeField } from "../shared/DateTimeField";
 import { FormSheet } from "../shared/FormSheet";
 import { ProgramChooser } from "./ProgramChooser";
 
-export type EventSheetProps = { event?: SchoolEvent; onClose: () => void };
-
-/** An event with neither an area nor a program would reach nobody. */
-const schema = eventInputSchema.refine(({ areaIds, programId }) => areaIds.length > 0 || !!programId, {
-  path: ["areaIds"],
-  params: { code: "admin.events.noAudience" },
-});
+export type EventSheetProps = { event?: AuthoredEvent; onClose: () => void };
 
 export function EventSheet({ event, onClose }: EventSheetProps): ReactElement {
   const { t } = useTranslation();
-  const write = useWrite();
-  const form = useZodForm(schema, { title: "", startsAt: noonInAWeek(), areaIds: [], programId: null, ...event });
-  const { control } = form;
-  const saving = useSaving(form, async (input) => {
-    if (event) await write("PATCH", `/admin/events/${event.id}`, input);
-    else await write("POST", "/admin/events", input);
-    onClose();
-  });
-
+  const editor = useEventEditor(event, onClose);
+  const { control } = editor.form;
   return (
-    <FormSheet
-      title={t(event ? "admin.events.edit" : "admin.events.add")}
-      unsaved={form.formState.isDirty}
-      onClose={onClose}
-      {...saving}
-    >
+    <FormSheet title={t(event ? "admin.events.edit" : "admin.events.add")} editor={editor} onClose={onClose}>
       <FormTextField control={control} name="title" label={t("admin.fields.title")} />
       <Controller
         control={control}

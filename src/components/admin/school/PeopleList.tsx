@@ -2,13 +2,13 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Badge, EmptyState, ListRow, PagedList, Row, Screen, SearchField, Text } from "@/components/ui";
 import type { Person } from "@/domain/schemas/administration";
-import { useSearchedList } from "@/hooks/admin/useSearchedList";
+import { usePeopleSearch } from "@/hooks/admin/useAdminReads";
 import { ConnectionNote } from "../shared/ConnectionNote";
 import { rankOf, RoleSheet } from "./RoleSheet";
 
 export function PeopleList(): ReactElement {
   const { t } = useTranslation();
-  const { query, search, searching } = useSearchedList<Person>("/admin/users", "/admin/users?role=admin");
+  const { query, search, searching } = usePeopleSearch();
   const [chosen, setChosen] = useState<Person>();
 
   const header = (

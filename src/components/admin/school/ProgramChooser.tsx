@@ -2,8 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ChoiceGroup, Field, QueryView, SearchField } from "@/components/ui";
 import type { Program } from "@/domain/schemas/catalog";
-import { useSearchedList } from "@/hooks/admin/useSearchedList";
-import { useServerData } from "@/hooks/useServerData";
+import { useProgramSearch, useProgramWithId } from "@/hooks/admin/useAdminReads";
 
 const SHOWN = 4;
 const NONE = "";
@@ -13,8 +12,8 @@ export type ProgramChooserProps = { value: string | null | undefined; onChange: 
 /** A school may have thousands of programs, so this offers the chosen one and the first few that match. */
 export function ProgramChooser({ value, onChange }: ProgramChooserProps): ReactElement {
   const { t } = useTranslation();
-  const { query, search } = useSearchedList<Program>("/admin/programs");
-  const chosen = useServerData<Program>(`/programs/${value}`, { enabled: !!value }).data;
+  const { query, search } = useProgramSearch();
+  const chosen = useProgramWithId(value);
 
   function optionsFrom(programs: Program[]): { value: string; label: string }[] {
     const shown = programs.slice(0, SHOWN);

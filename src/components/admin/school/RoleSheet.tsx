@@ -2,8 +2,9 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ChoiceGroup } from "@/components/ui";
 import type { Person } from "@/domain/schemas/administration";
-import { useWrite } from "@/hooks/admin/useWrite";
+import { useAdminActions } from "@/hooks/admin/useAdminActions";
 import { useSession } from "@/hooks/useSession";
+import { reportAs } from "@/offline/reportError";
 import { ActionSheet } from "../shared/ActionSheet";
 
 const RANKS = ["learner", "admin", "moderator"] as const;
@@ -18,13 +19,12 @@ export type RoleSheetProps = { person: Person; onClose: () => void };
 export function RoleSheet({ person, onClose }: RoleSheetProps): ReactElement {
   const { t } = useTranslation();
   const { userId, profile } = useSession();
-  const write = useWrite();
+  const { changeRole } = useAdminActions();
   const [rank, setRank] = useState(rankOf(person));
 
   async function save(): Promise<void> {
-    const change = { role: rank === "learner" ? rank : "admin", isModerator: rank === "moderator" };
-    await write("PATCH", `/admin/users/${person.id}`, change);
-    if (person.id === userId) void profile.refresh();
+    await changeRole(person.id, { role: rank === "learner" ? rank : "admin", isModerator: rank === "moderator" });
+    if (person.id === userId) profile.refresh().catch(reportAs("reading the profile"));
   }
 
   const options = RANKS.map((value) => ({

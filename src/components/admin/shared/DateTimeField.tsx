@@ -12,12 +12,6 @@ export type DateTimeFieldProps = { label: string; value: string; onChange: (valu
 const { fontFamily, fontSize } = theme.typography.body;
 const textStyle = { fontFamily, fontSize, color: theme.colors.text };
 
-/** What a new date starts from. */
-export function noonInAWeek(): string {
-  const today = new Date();
-  return new Date(today.getFullYear(), today.getMonth(), today.getDate() + 7, 12).toISOString();
-}
-
 export function DateTimeField({ error, ...input }: DateTimeFieldProps): ReactElement {
   const { t } = useTranslation();
   const [openedAt] = useState(Date.now);

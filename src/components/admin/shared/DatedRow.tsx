@@ -1,17 +1,21 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ListRow, type IconName } from "@/components/ui";
-import { useWrite } from "@/hooks/admin/useWrite";
 import { formatDateTime } from "@/i18n/format";
 import { ActionSheet } from "./ActionSheet";
 import { DeleteButton } from "./DeleteButton";
 
-export type DatedRowProps = { title: string; at: string; icon: IconName; path: string; onEdit: () => void };
+export type DatedRowProps = {
+  title: string;
+  at: string;
+  icon: IconName;
+  onEdit: () => void;
+  onDelete: () => Promise<unknown>;
+};
 
-/** An assignment or an event, which lives on the server at `path`. */
-export function DatedRow({ title, at, icon, path, onEdit }: DatedRowProps): ReactElement {
+/** An assignment or an event. */
+export function DatedRow({ title, at, icon, onEdit, onDelete }: DatedRowProps): ReactElement {
   const { t } = useTranslation();
-  const write = useWrite();
   const [deleting, setDeleting] = useState(false);
   return (
     <>
@@ -28,7 +32,7 @@ export function DatedRow({ title, at, icon, path, onEdit }: DatedRowProps): Reac
           title={t("admin.deleteTitle", { title })}
           message={t("admin.dates.deleteMessage")}
           confirmLabel={t("common.delete")}
-          run={() => write("DELETE", path)}
+          run={onDelete}
           onClose={() => setDeleting(false)}
         />
       )}

@@ -1,0 +1,27 @@
+import { createHash } from "node:crypto";
+import type { Area, Assignment, Module, PackagedLesson, Program, SchoolEvent } from "@/domain/schemas/catalog";
+
+/** Made from the content, because a restored server would give a counted version out twice. */
+function digest(...fields: unknown[]): string {
+  return createHash("sha256").update(JSON.stringify(fields)).digest("hex").slice(0, 32);
+}
+
+/** Each version covers what one form edits, so that publishing or reordering is no conflict for someone renaming. */
+export const versionOf = {
+  area: ({ name }: Area) => digest(name),
+  program: ({ title, description, outcomes, areaIds, level, hours }: Program) =>
+    digest(title, description, outcomes, areaIds, level, hours),
+  order: ({ modules }: { modules: Module[] }) => digest(modules.map(({ id, lessonOrder }) => [id, lessonOrder])),
+  module: ({ title }: Module) => digest(title),
+  /** A file counts by its bytes, not by its upload. Only an attachment also shows its name. */
+  lesson: ({ type, title, body, quizSettings, questions, files }: PackagedLesson) =>
+    digest(
+      title,
+      body,
+      quizSettings,
+      questions,
+      files.map((file) => [file.sha256, type === "caseStudy" && file.name]),
+    ),
+  assignment: ({ title, dueAt }: Assignment) => digest(title, dueAt),
+  event: ({ title, startsAt, areaIds, programId }: SchoolEvent) => digest(title, startsAt, areaIds, programId),
+};

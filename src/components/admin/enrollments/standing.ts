@@ -1,7 +1,0 @@
-import type { TFunction } from "i18next";
-import type { Enrollment } from "@/domain/schemas/progress";
-import { formatDate } from "@/i18n/format";
-
-export function standingOf(t: TFunction, { status, startedAt, completedAt }: Enrollment): string {
-  return t(`admin.enrollments.standing.${status}`, { date: formatDate(completedAt ?? startedAt) });
-}
