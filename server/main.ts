@@ -20,6 +20,9 @@ export type RunningServer = {
 /** After an upgrade, housekeeping has stored files to check. A small school waits for that, a large one does not. */
 const FIRST_ROUND_MS = 10_000;
 
+/** Beyond the backlog, a crowd of reconnecting devices waits in the network, where it cannot be told to come back. */
+const BACKLOG = 4_096;
+
 /** Passkeys work on `localhost`, and on no IP address. */
 function servedAddress(host: string, port: number): string {
   if (["127.0.0.1", "::1", "0.0.0.0", "::"].includes(host)) return `http://localhost:${port}`;
@@ -28,7 +31,7 @@ function servedAddress(host: string, port: number): string {
 
 async function listen(app: App, { HOST, PORT }: Settings): Promise<number> {
   await app.ready();
-  await app.listen({ host: HOST, port: PORT }).catch((error: NodeJS.ErrnoException) => {
+  await app.listen({ host: HOST, port: PORT, backlog: BACKLOG }).catch((error: NodeJS.ErrnoException) => {
     if (error.code === "EADDRINUSE")
       throw new SettingError(`PORT ${PORT} is in use. Stop what uses it, or set another PORT.`);
     if (error.code === "EACCES") throw new SettingError(`PORT ${PORT} needs privileges. Set a PORT above 1023.`);

@@ -95,6 +95,11 @@ test("a title in a script without a font is marked and kept in the properties, n
   expect((await document.getMetadata()).info.Title).toContain("公共 采购");
 });
 
+test("a letter that an earlier page used only as part of another is still copied out as itself", async () => {
+  await read({ learnerName: "Ẑ Ỳ Ǩ Ā", programTitle: "Ŵ" });
+  expect((await read({ learnerName: "ZYKW А" })).text).toContain("ZYKW А");
+});
+
 test("rendering again gives the same bytes, so ranges from two instances fit together", async () => {
   const first = await renderCertificate(FACTS);
   await renderCertificate({ ...FACTS, learnerName: "Ҟәыҷ ½ 1⁄2" });

@@ -32,19 +32,6 @@ const CARD = { y: 471, height: 100 };
 type Block = { text: string; typeface: Typeface; size: number; color: string; tag?: "H1" | "P" };
 type Page = PDFKit.PDFDocument;
 
-/** A font for one document, made from the parsed one that all documents share. */
-function forDocument({ font }: Typeface): PDFKit.Mixins.PDFFontSource {
-  // A glyph remembers the letters that it first stood for, which would make a page depend on the pages before it.
-  Object.assign(font, { _glyphs: {} });
-  // Without these, "3x4" and "->" become symbols, and a letter split into parts is copied out as another. `ccmp` is
-  // needed only to take the dot off an i under an accent. Given to pdfkit, they would switch off its cache of words.
-  const layout = (word: string): unknown =>
-    font.layout(word, { calt: false, liga: false, ccmp: /\p{Soft_Dotted}\p{M}/u.test(word) });
-  return new Proxy(font, {
-    get: (shared, name) => (name === "layout" ? layout : Reflect.get(shared, name)),
-  }) as unknown as PDFKit.Mixins.PDFFontSource;
-}
-
 function measure(page: Page, block: Block, width: number): number {
   return page.font(block.typeface.name).fontSize(block.size).heightOfString(block.text, { width });
 }
@@ -159,7 +146,8 @@ export async function renderCertificate(certificate: CertificateText): Promise<B
       CreationDate: new Date(certificate.issuedAt),
     },
   });
-  for (const typeface of Object.values(typefaces)) page.registerFont(typeface.name, forDocument(typeface));
+  // pdfkit takes a parsed font, though its types know only bytes.
+  for (const { name, font } of Object.values(typefaces)) page.registerFont(name, font as unknown as Buffer);
 
   drawShapes(page);
   writeHeading(page, certificate, typefaces);

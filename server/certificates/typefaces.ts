@@ -1,6 +1,7 @@
 import { readFile } from "node:fs/promises";
 import { createRequire } from "node:module";
 import type { Font } from "fontkit";
+import { sharedFont } from "./sharedFont";
 
 export type Typeface = { name: string; font: Font; characters: Set<number> };
 export type Typefaces = Record<"regular" | "strong" | "fallback", Typeface>;
@@ -15,7 +16,11 @@ async function readTypeface(name: string, file: string): Promise<Typeface> {
   const bytes = await readFile(createRequire(import.meta.url).resolve(`@expo-google-fonts/${file}`));
   const font = create(bytes);
   if (!("characterSet" in font)) throw new Error(`${file} is not a single font.`);
-  return { name, font, characters: new Set(font.characterSet.filter((code) => font.hasGlyphForCodePoint(code))) };
+  return {
+    name,
+    font: sharedFont(font),
+    characters: new Set(font.characterSet.filter((code) => font.hasGlyphForCodePoint(code))),
+  };
 }
 
 async function readTypefaces(): Promise<Typefaces> {
