@@ -14,7 +14,7 @@ import type { School } from "../school";
 type File = Row<"mediaFiles">;
 
 /** These were accepted without a limit, and are cleaned one at a time. */
-const MAX_MEGAPIXELS = 256;
+const PICTURE_MEMORY_MB = 1_000;
 
 const placeOf = (school: School, file: File): string => join(school.mediaDir, storedName(file));
 
@@ -63,7 +63,7 @@ async function replaceInLessons(school: School, old: File, cleaned: string): Pro
 function cleanPicture(school: School, file: File): Promise<void> {
   const place = placeOf(school, file);
   return withDraft(school.mediaDir, async (cleaned) => {
-    const changed = await inUploadWorker("stripMetadata", place, cleaned, file.mime, MAX_MEGAPIXELS);
+    const changed = await inUploadWorker("stripMetadata", place, cleaned, file.mime, PICTURE_MEMORY_MB);
     if (changed && file.purpose === "lesson") return replaceInLessons(school, file, cleaned);
     if (changed) await keep(school.mediaDir, cleaned, storedName(file));
     // Also if nothing changed now: a run that was interrupted may have replaced the file already.

@@ -43,7 +43,7 @@ test("every upload ends in a result or a clear refusal", async () => {
     rmSync(cleaned, { force: true });
     try {
       const { kind, mime, durationSec } = await inspect(file, "upload", to);
-      if (kind === "image") await stripMetadata(file, cleaned, mime, 1);
+      if (kind === "image") await stripMetadata(file, cleaned, mime);
       expect(durationSec > 0 && Number.isFinite(durationSec)).toBe(kind === "video");
       seen.add(kind);
     } catch (error) {

@@ -3,9 +3,9 @@ import type { Metadata, Sharp } from "sharp";
 import { ApiError, refuse } from "../http/errors";
 import { withReader, type FileReader } from "./fileReader";
 
-/** Turning a picture holds all of it in memory. The frames of an animation pass through one by one. */
-const MAX_MEGAPIXELS = 64;
-const MAX_MEGAPIXELS_OF_ALL_FRAMES = 256;
+const MEMORY_MB = 200;
+/** Of all frames together. It bounds the time. */
+const MAX_MEGAPIXELS = 256;
 
 type Format = {
   /** Matches wherever metadata could begin. A chance match only costs one needless encoding. */
@@ -62,34 +62,46 @@ function copyAnimation(reader: FileReader, target: string): void {
   copy(uncopied, at);
 }
 
-async function redraw(reader: FileReader, file: string, target: string, format: Format, limit: number): Promise<void> {
+/** A plain JPEG or PNG passes through line by line. Others are held whole, and so is one that must be turned. */
+function bytesPerPixel({ format, orientation = 1, isProgressive, channels, depth }: Metadata): number {
+  const whole = channels * (depth === "ushort" ? 2 : 1);
+  const codec = format === "webp" || format === "gif" ? 12 : isProgressive ? 2 * whole : 0;
+  return codec + (orientation > 1 ? whole : 0);
+}
+
+function checkPixels(picture: Metadata, memoryMb: number): void {
+  const { width, height, pageHeight = height } = picture;
+  const ofFrame = Math.min(MAX_MEGAPIXELS, Math.floor(memoryMb / bytesPerPixel(picture)));
+  if (width * pageHeight > ofFrame * 1e6) throw refuse(413, "file_too_large.pixels", { megapixels: ofFrame });
+  if (width * height > MAX_MEGAPIXELS * 1e6) throw refuse(413, "file_too_large.pixels", { megapixels: MAX_MEGAPIXELS });
+}
+
+async function redraw(
+  reader: FileReader,
+  file: string,
+  target: string,
+  format: Format,
+  memoryMb: number,
+): Promise<void> {
   const { default: sharp } = await import("sharp");
   sharp.cache(false);
   sharp.concurrency(1);
   const picture = sharp(file, { animated: true, autoOrient: true, failOn: "none", limitInputPixels: false });
   const original = await picture.metadata();
-  const { width, height, pageHeight = height, orientation = 1 } = original;
-  if (width * pageHeight > limit * 1e6) throw refuse(413, "file_too_large.pixels", { megapixels: limit });
-  if (width * height > MAX_MEGAPIXELS_OF_ALL_FRAMES * 1e6)
-    throw refuse(413, "file_too_large.pixels", { megapixels: MAX_MEGAPIXELS_OF_ALL_FRAMES });
+  checkPixels(original, memoryMb);
   const isAnimatedPng = original.format === "png" && /acTL.*IDAT/s.test(reader.text(0));
-  if (isAnimatedPng && orientation === 1) copyAnimation(reader, target);
+  if (isAnimatedPng && (original.orientation ?? 1) === 1) copyAnimation(reader, target);
   else await format.encode(picture, original).toFile(target);
 }
 
 /** Writes an upright copy without metadata to `target`. A picture that has none needs no copy, and gives false. */
-export function stripMetadata(
-  file: string,
-  target: string,
-  mime: string,
-  maxMegapixels = MAX_MEGAPIXELS,
-): Promise<boolean> {
+export function stripMetadata(file: string, target: string, mime: string, memoryMb = MEMORY_MB): Promise<boolean> {
   const format = FORMATS[mime];
   if (!format) throw new Error(`${mime} is not a picture.`);
   return withReader(file, async (reader) => {
     if (!reader.has(format.metadata) && format.endsCleanly(reader)) return false;
     try {
-      await redraw(reader, file, target, format, maxMegapixels);
+      await redraw(reader, file, target, format, memoryMb);
       return true;
     } catch (error) {
       if (!(error instanceof Error) || error instanceof ApiError || "code" in error) throw error;

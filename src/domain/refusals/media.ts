@@ -41,7 +41,8 @@ export const mediaRefusals = {
   "file_too_large.attachment":
     "A case study's attachment can be at most {{size}}. Compress it, or split it into several files.",
   "file_too_large.forum": "An attachment can be at most {{size}}. Choose a smaller file.",
-  "file_too_large.pixels": "A picture can have at most {{megapixels}} megapixels. Save it at a smaller size.",
+  "file_too_large.pixels":
+    "A picture of this kind can have at most {{megapixels}} megapixels. Save it at a smaller size.",
   link_expired: "This address has expired. Open the lesson again.",
   bad_range: "The range lies beyond the end of the file.",
   "not_enrolled.left": "This learner has left the program.",
