@@ -1,32 +1,50 @@
 import { randomUUID } from "node:crypto";
-import type { Enrollment } from "@/domain/schemas/progress";
+import { sql, type InsertObject } from "kysely";
+import type { Enrollment, LostEnrollment } from "@/domain/schemas/progress";
+import type { Db, Row, Tables } from "../db/tables";
 import type { Caller } from "../http/caller";
-import { ApiError, forbidden, found } from "../http/errors";
+import { forbidden, found, refuse } from "../http/errors";
 import { catchUpReminders } from "../notifications/announcements";
 import { settleEnrollments } from "../progress/recompute";
+import { nextStamp } from "../progress/stamps";
 import type { School } from "../school";
 import { visibleProgram } from "./access";
 import { toEnrollment } from "./rows";
+
+type Start = Pick<Row<"enrollments">, "programId" | "status" | "startedAt">;
+
+function newEnrollment(trx: Db, userId: string, start: Start, stamp: number): InsertObject<Tables, "enrollments"> {
+  const email = trx.selectFrom("users").select("email").where("id", "=", userId);
+  return { id: randomUUID(), userId, email, percent: 0, stamp, startStamp: stamp, ...start };
+}
 
 /** Enrolling twice changes nothing, and enrolling again finds earlier work as it was left. */
 export async function enroll(school: School, caller: Caller, programId: string): Promise<Enrollment> {
   const { userId } = caller;
   const program = await visibleProgram(school.db, caller, programId);
   if (program.status !== "published" && !program.enrolled) {
-    throw new ApiError(409, "not_published", "This program is not open for enrollment.");
+    throw refuse(409, "not_published");
   }
   const row = await school.db.transaction().execute(async (trx) => {
-    const start = { status: "active", startedAt: school.now() } as const;
-    const email = trx.selectFrom("users").select("email").where("id", "=", userId);
+    const now = school.now();
     // This locks the enrollment, also where it changes nothing.
     await trx
       .insertInto("enrollments")
-      .values({ id: randomUUID(), userId, email, programId, percent: 0, ...start })
+      .values(newEnrollment(trx, userId, { programId, status: "active", startedAt: now }, nextStamp(now)))
       .onConflict((conflict) =>
-        conflict.columns(["userId", "programId"]).doUpdateSet(start).where("enrollments.status", "=", "withdrawn"),
+        conflict
+          .columns(["userId", "programId"])
+          .doUpdateSet(({ ref }) => ({
+            status: "active",
+            // Devices tell one enrollment from the next by its start, so it rises whatever the clock does.
+            startedAt: sql<number>`case when enrollments."startedAt" < ${now} then ${now} else enrollments."startedAt" + 1 end`,
+            stamp: ref("excluded.stamp"),
+            startStamp: ref("excluded.stamp"),
+          }))
+          .where("enrollments.status", "=", "withdrawn"),
       )
       .execute();
-    await settleEnrollments(trx, { programIds: [programId], userIds: [userId] }, school.now());
+    await settleEnrollments(trx, { programIds: [programId], userIds: [userId] }, now);
     return trx
       .selectFrom("enrollments")
       .selectAll()
@@ -39,16 +57,68 @@ export async function enroll(school: School, caller: Caller, programId: string):
 }
 
 /** The row stays, as withdrawn, so that the user's other devices hear of it. */
-export async function unenroll({ db }: School, caller: Caller, enrollmentId: string): Promise<Enrollment> {
+export async function unenroll({ db, now }: School, caller: Caller, enrollmentId: string): Promise<Enrollment> {
   const owner = await db.selectFrom("enrollments").select("userId").where("id", "=", enrollmentId).executeTakeFirst();
   if (found(owner, "enrollment").userId !== caller.userId) throw forbidden();
   const row = await db
     .updateTable("enrollments")
-    .set({ status: "withdrawn" })
+    .set({ status: "withdrawn", stamp: nextStamp(now()) })
     .where("id", "=", enrollmentId)
     .where("percent", "=", 0)
     .returningAll()
     .executeTakeFirst();
-  if (!row) throw new ApiError(409, "has_progress", "You can unenroll only while your progress is 0 %.");
+  if (!row) throw refuse(409, "has_progress");
   return toEnrollment(row);
+}
+
+/**
+ * Takes back the enrollments and withdrawals that a restore lost, and returns what now stands for their programs.
+ * The later start wins, and at the same start a withdrawal does. It allows nothing that enrolling and unenrolling do not.
+ */
+export async function returnEnrollments(school: School, userId: string, lost: LostEnrollment[]): Promise<Enrollment[]> {
+  const claims = new Map(lost.map((claim) => [claim.programId, claim]));
+  const programIds = [...claims.keys()];
+  const rows = await school.db.transaction().execute(async (trx) => {
+    const now = school.now();
+    const stamp = nextStamp(now);
+    const open = await trx
+      .selectFrom("programs")
+      .select(["id", "publishedAt"])
+      .where("id", "in", programIds)
+      .where("status", "=", "published")
+      .orderBy("id")
+      .execute();
+    const values = open.map(({ id: programId, publishedAt }) => {
+      const claim = claims.get(programId)!;
+      const startedAt = Math.min(Math.max(Date.parse(claim.startedAt), publishedAt ?? 0), now);
+      const status = claim.status === "withdrawn" ? "withdrawn" : "active";
+      return newEnrollment(trx, userId, { programId, status, startedAt }, stamp);
+    });
+    if (values.length > 0) {
+      await trx
+        .insertInto("enrollments")
+        .values(values)
+        .onConflict((conflict) =>
+          conflict
+            .columns(["userId", "programId"])
+            .doUpdateSet(({ ref }) => ({
+              status: ref("excluded.status"),
+              startedAt: ref("excluded.startedAt"),
+              stamp,
+              startStamp: stamp,
+            }))
+            .where(
+              sql<boolean>`enrollments.status <> 'completed' and case when excluded.status = 'withdrawn'
+                then excluded."startedAt" >= enrollments."startedAt" and enrollments.percent = 0
+                else excluded."startedAt" > enrollments."startedAt" end`,
+            ),
+        )
+        .execute();
+      await settleEnrollments(trx, { programIds: open.map(({ id }) => id), userIds: [userId] }, now);
+    }
+    const own = trx.selectFrom("enrollments").selectAll().where("userId", "=", userId);
+    return own.where("programId", "in", programIds).execute();
+  });
+  await catchUpReminders(school.db, userId, school.now());
+  return rows.map(toEnrollment);
 }

@@ -1,24 +1,28 @@
-import { scoreAnswers } from "@/domain/learning/scoring";
+import { earnsExtraAttempt, scoreAnswers, type Quiz } from "@/domain/learning/scoring";
 import type { AttemptItem } from "@/domain/schemas/progress";
 import { toFlag } from "../db/columns";
 import type { Db, Row } from "../db/tables";
 import type { Caller } from "../http/caller";
-import { refuse, type Judged } from "./items";
-import type { KnownLesson } from "./standing";
+import type { KnownLesson } from "./heldRows";
+import { groupBy, refuseItem, type Judged } from "./items";
+import type { Pause } from "./pauses";
+import { readQuizVersions, versionTaken } from "./quizVersions";
+import { toQuizAttempt } from "./rows";
 
 type Attempt = Row<"quizAttempts">;
 type Offered = Judged<AttemptItem> & { lesson: KnownLesson };
-type QuizVersion = Pick<Row<"lessonVersions">, "passPercent" | "maxAttempts" | "questions">;
 
-/** The versions that were taken and the current ones, by "<lesson id> <version>". */
-async function readVersions(trx: Db, offered: Offered[]): Promise<Map<string, QuizVersion>> {
-  const rows = await trx
-    .selectFrom("lessonVersions")
-    .select(["lessonId", "version", "passPercent", "maxAttempts", "questions"])
-    .where("lessonId", "in", [...new Set(offered.map(({ lesson }) => lesson.id))])
-    .where("version", "in", [...new Set(offered.flatMap(({ item, lesson }) => [item.lessonVersion, lesson.version]))])
-    .execute();
-  return new Map(rows.map((row) => [`${row.lessonId} ${row.version}`, row]));
+/** One upload, from the start of its transaction. */
+export type Receiving = { trx: Db; caller: Caller; now: number; stamp: number; pause: Pause };
+
+/** The higher limit of the two versions, and one more where an earlier failure would pass today. */
+function limitOf(quizzes: Quiz[], earlier: Attempt[]): number {
+  const limit = Math.max(...quizzes.map(({ quizSettings }) => quizSettings.maxAttempts));
+  if (earlier.length < limit) return limit;
+  const scores = earlier.map(toQuizAttempt);
+  // A pass that this device has not heard of must not take away an attempt that it offered.
+  const failures = scores.filter(({ passed }) => !passed);
+  return limit + Number(quizzes.some((quiz) => earnsExtraAttempt(quiz, failures)));
 }
 
 /**
@@ -27,11 +31,14 @@ async function readVersions(trx: Db, offered: Offered[]): Promise<Map<string, Qu
  * A device answers for its own attempts and for those it could have known of when it first signed in. So it can never
  * exceed the limit, a new device gains nothing, and a pass earned on a second offline device stands.
  */
-export async function storeAttempts(trx: Db, caller: Caller, offered: Offered[], now: number): Promise<Attempt[]> {
+export async function storeAttempts(
+  { trx, caller, now, stamp, pause }: Receiving,
+  offered: Offered[],
+): Promise<Attempt[]> {
   if (offered.length === 0) return [];
   const { userId, deviceId } = caller;
-  const versions = await readVersions(trx, offered);
-  const earlier = await trx
+  const versions = await readQuizVersions(trx, offered, pause);
+  const stored = await trx
     .selectFrom("quizAttempts")
     .selectAll()
     .where("userId", "=", userId)
@@ -42,58 +49,60 @@ export async function storeAttempts(trx: Db, caller: Caller, offered: Offered[],
       ]),
     )
     .execute();
-  const { firstSignedInAt } = await trx
-    .selectFrom("devices")
-    .select("firstSignedInAt")
-    .where("userId", "=", userId)
-    .where("deviceId", "=", deviceId)
-    .executeTakeFirstOrThrow();
+  const byId = new Map(stored.map((attempt) => [attempt.id, attempt]));
+  const byLesson = groupBy(stored, ({ lessonId }) => lessonId);
+  const signedInAt = stored.some((attempt) => attempt.deviceId !== deviceId) ? await firstSignIn(trx, caller) : 0;
+  const isCharged = (attempt: Attempt): boolean => attempt.deviceId === deviceId || attempt.storedAt < signedInAt;
 
-  const byId = new Map<string, Attempt>();
-  const tallies = new Map<string, { all: number; charged: number }>();
-  function tally(attempt: Attempt): void {
-    const { all, charged } = tallies.get(attempt.lessonId) ?? { all: 0, charged: 0 };
-    const chargedHere = attempt.deviceId === deviceId || attempt.storedAt < firstSignedInAt;
-    tallies.set(attempt.lessonId, { all: all + 1, charged: charged + Number(chargedHere) });
-    byId.set(attempt.id, attempt);
-  }
-  earlier.forEach(tally);
+  function judge({ item, lesson, verdict }: Offered, earlier: Attempt[]): Attempt | void {
+    if (lesson.type !== "quiz") return refuseItem(verdict, "invalid");
+    const known = versions.get(lesson.id) ?? [];
+    const taken = versionTaken(known, item);
+    if (!taken) return refuseItem(verdict, "unknown_version");
+    const current = known.filter(({ version }) => version === lesson.version);
+    const limit = limitOf([taken, ...current], earlier);
+    if (earlier.filter(isCharged).length >= limit) return refuseItem(verdict, "quiz_locked");
 
-  function judge({ item, lesson, verdict }: Offered): Attempt | void {
-    if (lesson.type !== "quiz") return refuse(verdict, "invalid");
-    const taken = versions.get(`${lesson.id} ${item.lessonVersion}`);
-    if (!taken?.questions) return refuse(verdict, "unknown_version");
-    const current = versions.get(`${lesson.id} ${lesson.version}`);
-    const maxAttempts = Math.max(taken.maxAttempts ?? 0, current?.maxAttempts ?? 0);
-    const { all = 0, charged = 0 } = tallies.get(lesson.id) ?? {};
-    if (charged >= maxAttempts) return refuse(verdict, "quiz_locked");
-
-    const quizSettings = { passPercent: taken.passPercent ?? 0, maxAttempts };
-    const { scorePercent, passed } = scoreAnswers(
-      { questions: JSON.parse(taken.questions), quizSettings },
-      item.answers,
-    );
+    const { scorePercent, passed } = scoreAnswers(taken, item.answers);
     return {
-      ...item,
+      id: item.id,
       userId,
       deviceId,
+      lessonId: lesson.id,
       programId: lesson.programId,
+      lessonVersion: taken.version,
+      quizId: taken.quizId,
+      passPercent: taken.quizSettings.passPercent,
       answers: JSON.stringify(item.answers),
       scorePercent,
       passed: toFlag(passed),
-      overLimit: toFlag(all >= maxAttempts),
+      overLimit: toFlag(earlier.length >= limit),
       at: Math.max(0, Math.min(Date.parse(item.at), now)),
       storedAt: now,
+      stamp,
     };
   }
 
   const added: Attempt[] = [];
   for (const entry of offered) {
-    const attempt = !byId.has(entry.item.id) && judge(entry);
+    await pause();
+    const earlier = byLesson.get(entry.lesson.id) ?? [];
+    const attempt = !byId.has(entry.item.id) && judge(entry, earlier);
     if (!attempt) continue;
-    tally(attempt);
+    byId.set(attempt.id, attempt);
+    byLesson.set(attempt.lessonId, [...earlier, attempt]);
     added.push(attempt);
   }
   if (added.length > 0) await trx.insertInto("quizAttempts").values(added).execute();
   return [...new Set(offered.flatMap(({ item }) => byId.get(item.id) ?? []))];
+}
+
+async function firstSignIn(trx: Db, { userId, deviceId }: Caller): Promise<number> {
+  const device = await trx
+    .selectFrom("devices")
+    .select("firstSignedInAt")
+    .where("userId", "=", userId)
+    .where("deviceId", "=", deviceId)
+    .executeTakeFirstOrThrow();
+  return device.firstSignedInAt;
 }

@@ -8,6 +8,7 @@ import {
   type RefusalCode,
   type Verdict,
 } from "@/domain/schemas/progress";
+import type { Pause } from "./pauses";
 
 const itemsSchema = z.array(z.unknown()).default([]);
 
@@ -32,11 +33,11 @@ const REASONS: Record<RefusalCode, string> = {
   too_large: "The lesson's reflections and played spans have grown too large.",
 };
 
-export function refuse(verdict: Verdict, code: RefusalCode, message = REASONS[code]): void {
+export function refuseItem(verdict: Verdict, code: RefusalCode, message = REASONS[code]): void {
   Object.assign(verdict, { status: "refused", code, message });
 }
 
-export function readItems(envelope: z.infer<typeof envelopeSchema>): Items {
+export async function readItems(envelope: z.infer<typeof envelopeSchema>, pause: Pause): Promise<Items> {
   const results: Verdict[] = [];
 
   function read<Item>(kind: Verdict["kind"], idField: string, schema: z.ZodType<Item>, given: unknown): Judged<Item>[] {
@@ -46,13 +47,27 @@ export function readItems(envelope: z.infer<typeof envelopeSchema>): Items {
     const parsed = schema.safeParse(given);
     if (parsed.success) return [{ item: parsed.data, verdict }];
     const [issue] = parsed.error.issues;
-    refuse(verdict, "invalid", [issue?.path.join("."), issue?.message].filter(Boolean).join(": "));
+    refuseItem(verdict, "invalid", [issue?.path.join("."), issue?.message].filter(Boolean).join(": "));
     return [];
   }
 
-  return {
-    results,
-    progress: envelope.progress.flatMap((given) => read("progress", "lessonId", progressItemSchema, given)),
-    attempts: envelope.attempts.flatMap((given) => read("attempt", "id", attemptItemSchema, given)),
-  };
+  const items: Items = { results, progress: [], attempts: [] };
+  for (const given of envelope.progress) {
+    await pause();
+    items.progress.push(...read("progress", "lessonId", progressItemSchema, given));
+  }
+  for (const given of envelope.attempts) {
+    await pause();
+    items.attempts.push(...read("attempt", "id", attemptItemSchema, given));
+  }
+  return items;
+}
+
+/** `Map.groupBy`, which Node 20 lacks. */
+export function groupBy<Item>(items: Item[], keyOf: (item: Item) => string): Map<string, Item[]> {
+  const groups = new Map<string, Item[]>();
+  for (const item of items) {
+    if (!groups.get(keyOf(item))?.push(item)) groups.set(keyOf(item), [item]);
+  }
+  return groups;
 }

@@ -2,6 +2,7 @@ import type { ExpressionOrFactory, SqlBool } from "kysely";
 import { percentOf } from "@/domain/learning/completion";
 import { issueCertificates } from "../certificates/issue";
 import type { Db, Row, Tables } from "../db/tables";
+import { nextStamp } from "./stamps";
 
 type Scope = { programIds: string[]; userIds: string[] };
 type Counted = Row<"enrollments"> & { done: number; total: number };
@@ -42,16 +43,38 @@ export function countLessons(db: Db, { programIds, userIds }: Scope, leavingOut:
     .execute();
 }
 
+/** When each learner finished the last of each program's current lessons, by "<user id> <program id>". */
+async function readFinishTimes(db: Db, enrollments: Row<"enrollments">[]): Promise<Map<string, number>> {
+  if (enrollments.length === 0) return new Map();
+  const rows = await db
+    .selectFrom("lessonProgress")
+    .innerJoin("lessons", "lessons.id", "lessonId")
+    .select(({ fn }) => ["userId", "lessons.programId", fn.max(fn.coalesce("completedAt", "updatedAt")).as("at")])
+    .where("userId", "in", [...new Set(enrollments.map(({ userId }) => userId))])
+    .where("lessons.programId", "in", [...new Set(enrollments.map(({ programId }) => programId))])
+    .where("deletedAt", "is", null)
+    .groupBy(["userId", "lessons.programId"])
+    .execute();
+  return new Map(rows.map(({ userId, programId, at }) => [`${userId} ${programId}`, at]));
+}
+
 /**
  * Updates the percent of the active enrollments in `scope`, completes those with nothing left, and issues their
  * certificates. Returns the rows that changed. The caller must hold their locks from before its own changes are counted.
  */
 export async function settleEnrollments(trx: Db, scope: Scope, now: number): Promise<Row<"enrollments">[]> {
+  const stamp = nextStamp(now);
   const changed = (await countLessons(trx, scope)).flatMap(({ done, total, ...row }): Row<"enrollments">[] => {
     const percent = percentOf(done, total);
-    if (percent === 100) return [{ ...row, percent, status: "completed", completedAt: now }];
-    return percent === row.percent ? [] : [{ ...row, percent }];
+    if (percent === 100) return [{ ...row, percent, stamp, status: "completed", completionReceivedAt: now }];
+    return percent === row.percent ? [] : [{ ...row, percent, stamp }];
   });
+  const completed = changed.filter(({ status }) => status === "completed");
+  const finishTimes = await readFinishTimes(trx, completed);
+  for (const row of completed) {
+    const finishedAt = finishTimes.get(`${row.userId} ${row.programId}`) ?? now;
+    row.completedAt = Math.min(Math.max(finishedAt, row.startedAt), now);
+  }
   if (changed.length > 0) {
     await trx
       .insertInto("enrollments")
@@ -61,15 +84,13 @@ export async function settleEnrollments(trx: Db, scope: Scope, now: number): Pro
           status: ref("excluded.status"),
           percent: ref("excluded.percent"),
           completedAt: ref("excluded.completedAt"),
+          completionReceivedAt: ref("excluded.completionReceivedAt"),
+          stamp: ref("excluded.stamp"),
         })),
       )
       .execute();
   }
-  await issueCertificates(
-    trx,
-    changed.filter(({ status }) => status === "completed"),
-    now,
-  );
+  await issueCertificates(trx, completed, now);
   return changed;
 }
 

@@ -4,7 +4,8 @@ import { addLesson, caseStudyLesson, createProgram } from "../testing";
 import { addInterestedLearners } from "../testing/crowd";
 import { withSchool } from "../testing/suite";
 import { eventually } from "../../tests/forums/support";
-import { RECOUNT_BATCH, recountRound } from "./recounts";
+import { recountRound } from "../jobs/recounts";
+import { RECOUNT_BATCH } from "./recounts";
 import { saveProgress } from "./upload";
 
 const CROWD = 2 * RECOUNT_BATCH + 30;
@@ -21,8 +22,8 @@ withSchool("each", async (started) => {
   const halfway = { programId, status: "active", percent: 50, startedAt: 0 };
   const enrollments = userIds.map((userId) => ({ id: randomUUID(), userId, email: userId, ...halfway }));
   await school.db.insertInto("enrollments").values(enrollments).execute();
-  const work = { state: "completed", positionSec: 0, timeSpentSec: 1, watched: {}, reflections: [] };
-  const updatedAt = new Date().toISOString();
+  const work = { state: "completed", positionSec: 0, timeSpentSec: 1, watched: "{}", reflections: "[]" };
+  const updatedAt = Date.now();
   await saveProgress(
     school.db,
     userIds.map((userId) => ({ userId, lessonId, programId, updatedAt, ...work })),

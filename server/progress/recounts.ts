@@ -11,7 +11,7 @@ const nextLearners = (db: Db, programId: string, afterId: string): Promise<strin
   nextMembers(db, { kind: "active", id: programId }, afterId, RECOUNT_BATCH);
 
 /** The caller holds the recount's row, so batches and edits of one program take turns. */
-async function recountBatch(trx: Db, programId: string, afterId: string, now: number): Promise<void> {
+export async function recountBatch(trx: Db, programId: string, afterId: string, now: number): Promise<void> {
   const userIds = await nextLearners(trx, programId, afterId);
   if (userIds.length > 0) {
     await lockEnrollments(trx, programId, (row) => row("userId", "in", userIds));

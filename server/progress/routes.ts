@@ -1,37 +1,75 @@
-import { hash } from "node:crypto";
+import type { FastifyReply, FastifyRequest } from "fastify";
 import { validatorCompiler } from "fastify-type-provider-zod";
 import { z } from "zod";
-import { MB } from "@/domain/limits";
-import { receiptSchema, snapshotSchema, uploadSchema } from "@/domain/schemas/progress";
-import { sendCached } from "../http/cachedReply";
+import { etagOf } from "@/domain/checksum";
+import { limits } from "@/domain/limits";
+import {
+  changesSchema,
+  enrollmentSchema,
+  lostEnrollmentSchema,
+  receiptSchema,
+  snapshotSchema,
+  uploadSchema,
+} from "@/domain/schemas/progress";
+import { returnEnrollments } from "../catalog/enrollments";
+import { holdsEtag, sendCached } from "../http/cachedReply";
 import type { Routes } from "../http/routes";
+import { createChangeReader, readChecksum } from "./changes";
+import { UPLOAD_BYTES } from "./heldRows";
 import { envelopeSchema, readItems } from "./items";
+import { createPause } from "./pauses";
 import { readSnapshot } from "./snapshot";
 import { receiveUpload } from "./upload";
+import { createUploadQueue } from "./uploadQueue";
 
-/** The app sends 256 kB at a time, but one row may be larger, and other clients may send 500 full reflections. */
-const BODY_LIMIT = 8 * MB;
+/** Room for the largest row that is stored: 1 MB of played spans. */
+const UPLOAD_VALUES = 250_000;
+const unchanged = z.undefined().describe("Unchanged since If-None-Match");
 
 export const progressRoutes: Routes = (app, school) => {
+  const { db } = school;
+  const readChanges = createChangeReader(db);
+  const inTurn = createUploadQueue();
+
+  async function sendIfChanged(
+    request: FastifyRequest,
+    reply: FastifyReply,
+    read: () => Promise<string>,
+  ): Promise<void> {
+    const etag = etagOf(await readChecksum(db, request.caller.userId));
+    const json = Buffer.from(holdsEtag(request, etag) ? "" : await read());
+    return sendCached(request, reply.header("cache-control", "private, no-cache"), { json, etag, compressed: {} });
+  }
+
   app.get(
     "/progress",
     {
       schema: {
         summary: "Read the caller's progress, attempts and enrollments, with an outline of each enrolled program",
-        response: { 200: snapshotSchema, 304: z.undefined().describe("Unchanged since If-None-Match") },
+        response: { 200: snapshotSchema, 304: unchanged },
       },
     },
-    async (request, reply) => {
-      const json = Buffer.from(await readSnapshot(school.db, request.caller.userId));
-      reply.header("cache-control", "private, no-cache");
-      return sendCached(request, reply, { json, etag: `W/"${hash("sha1", json, "base64url")}"`, compressed: {} });
+    (request, reply) => sendIfChanged(request, reply, () => readSnapshot(db, request.caller.userId)),
+  );
+
+  app.get(
+    "/progress/changes",
+    {
+      schema: {
+        summary: "Read the caller's rows and outlines that were written after a stamp",
+        querystring: z.object({ since: z.coerce.number().int().min(0).default(0) }),
+        response: { 200: changesSchema, 304: unchanged },
+      },
     },
+    (request, reply) =>
+      sendIfChanged(request, reply, () => readChanges({ userId: request.caller.userId, since: request.query.since })),
   );
 
   app.put(
     "/progress",
     {
-      bodyLimit: BODY_LIMIT,
+      bodyLimit: UPLOAD_BYTES,
+      config: { maxJsonValues: UPLOAD_VALUES },
       schema: {
         summary: "Merge up to 500 progress rows and attempts, with a verdict for each",
         body: uploadSchema,
@@ -39,7 +77,29 @@ export const progressRoutes: Routes = (app, school) => {
       },
       // `uploadSchema` describes the items, but one that breaks it must not fail the others.
       validatorCompiler: (route) => validatorCompiler({ ...route, schema: envelopeSchema }),
+      // Every value of a receipt was checked on its way in.
+      serializerCompiler: () => (receipt) => JSON.stringify(receipt),
     },
-    (request) => receiveUpload(school, request.caller, readItems(request.body)),
+    ({ caller, body }) =>
+      inTurn(async () => {
+        const pause = createPause();
+        const receipt = await receiveUpload(school, caller, await readItems(body, pause), pause);
+        await pause();
+        return receipt;
+      }),
+  );
+
+  app.put(
+    "/progress/enrollments",
+    {
+      schema: {
+        summary: "Give back enrollments and withdrawals that the server lost in a restore",
+        body: z.object({ enrollments: z.array(lostEnrollmentSchema).min(1).max(limits.uploadItems) }),
+        response: { 200: z.object({ enrollments: z.array(enrollmentSchema) }) },
+      },
+    },
+    async ({ caller, body }) => ({
+      enrollments: await inTurn(() => returnEnrollments(school, caller.userId, body.enrollments)),
+    }),
   );
 };

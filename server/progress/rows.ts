@@ -1,4 +1,4 @@
-import type { LessonProgress, QuizAttempt } from "@/domain/schemas/progress";
+import type { LessonProgress, QuizAttempt, Stamps } from "@/domain/schemas/progress";
 import { toIso } from "../db/columns";
 import type { Row } from "../db/tables";
 
@@ -20,15 +20,6 @@ export function toLessonProgress(row: Row<"lessonProgress">): LessonProgress {
   };
 }
 
-export function toProgressRow({ id: _derived, ...progress }: LessonProgress): Row<"lessonProgress"> {
-  return {
-    ...progress,
-    updatedAt: Date.parse(progress.updatedAt),
-    watched: JSON.stringify(progress.watched),
-    reflections: JSON.stringify(progress.reflections),
-  };
-}
-
 export function toQuizAttempt(row: Row<"quizAttempts">): QuizAttempt {
   const { id, userId, lessonId, programId, lessonVersion, scorePercent } = row;
   return {
@@ -42,5 +33,24 @@ export function toQuizAttempt(row: Row<"quizAttempts">): QuizAttempt {
     passed: row.passed === 1,
     overLimit: row.overLimit === 1,
     at: toIso(row.at),
+  };
+}
+
+/** With what it takes to show the attempt truly, and to send it again after a restore. */
+export function toScoredAttempt(row: Row<"quizAttempts">): QuizAttempt {
+  return { ...toQuizAttempt(row), passPercent: row.passPercent ?? undefined, quizId: row.quizId ?? undefined };
+}
+
+type LearnerRows = {
+  progress: Pick<Row<"lessonProgress">, "lessonId" | "stamp">[];
+  attempts: Row<"quizAttempts">[];
+  enrollments: Row<"enrollments">[];
+};
+
+export function stampsOf({ progress, attempts, enrollments }: LearnerRows): Stamps {
+  return {
+    progress: Object.fromEntries(progress.map(({ lessonId, stamp }) => [lessonId, stamp])),
+    attempts: Object.fromEntries(attempts.map(({ id, stamp }) => [id, stamp])),
+    enrollments: Object.fromEntries(enrollments.map(({ programId, stamp }) => [programId, stamp])),
   };
 }

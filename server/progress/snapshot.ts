@@ -22,7 +22,7 @@ const findAttempts = prepared((db, { userId }: Owner) =>
   db.selectFrom("quizAttempts").selectAll().where("userId", "=", userId).orderBy("at").orderBy("id"),
 );
 
-/** The JSON of a `Snapshot`. The same rows give the same text, so its hash can be the ETag. */
+/** The JSON of a `Snapshot`. */
 export async function readSnapshot(db: Db, userId: string): Promise<string> {
   // In this order, an upload in between can never show a completion without the rows that earned it.
   const enrollments = await findEnrollments(db, { userId });

@@ -1,120 +1,145 @@
-import { applyCompletionRule } from "@/domain/learning/completion";
-import { mergeWork, NO_WORK, sameWork, type Work } from "@/domain/learning/merge";
-import type { LessonProgress, ProgressItem, Receipt } from "@/domain/schemas/progress";
+import { mergeAllWork, NO_WORK, type Work } from "@/domain/learning/merge";
+import type { LessonProgress, Receipt } from "@/domain/schemas/progress";
 import { toEnrollment } from "../catalog/rows";
 import { toIso } from "../db/columns";
-import type { Db } from "../db/tables";
+import type { Db, Row } from "../db/tables";
 import type { Caller } from "../http/caller";
 import type { School } from "../school";
-import { storeAttempts } from "./attempts";
-import { refuse, type Items, type Judged } from "./items";
+import { storeAttempts, type Receiving } from "./attempts";
+import { lockHeldRows, type HeldRows, type KnownLesson } from "./heldRows";
+import { groupBy, refuseItem, type Items, type Judged } from "./items";
+import { mergeItems } from "./mergeItems";
+import type { Pause } from "./pauses";
 import { settleEnrollments } from "./recompute";
-import { progressId, toProgressRow, toQuizAttempt } from "./rows";
-import { lockStanding, type KnownLesson, type Standing } from "./standing";
+import { progressId, stampsOf, toLessonProgress, toScoredAttempt } from "./rows";
+import { nextStamp } from "./stamps";
 
-/** A row must come back to every device, and Android cannot read a stored value above 2 MB. */
-const MAX_ROW_BYTES = 1_000_000;
-const MAX_REFLECTIONS = 100;
+type ProgressRow = Row<"lessonProgress">;
 
 /** Keeps the items of lessons that the learner may work on. A deleted lesson or a withdrawn enrollment still stores. */
 function admit<Item extends { lessonId: string }>(
-  { lessons, enrollments }: Standing,
+  { lessons, enrollments }: HeldRows,
   entries: Judged<Item>[],
 ): (Judged<Item> & { lesson: KnownLesson })[] {
   return entries.flatMap((entry) => {
     const lesson = lessons.get(entry.item.lessonId);
     if (lesson && enrollments.has(lesson.programId)) return [{ ...entry, lesson }];
-    refuse(entry.verdict, lesson ? "not_enrolled" : "unknown_lesson");
+    refuseItem(entry.verdict, lesson ? "not_enrolled" : "unknown_lesson");
     return [];
   });
 }
 
-/** The item as the merge may take it. A time from the future is capped, and is no news unless the work is. */
-function workOf(item: ProgressItem, lesson: KnownLesson, held: Work | undefined, now: number): Work {
-  const sentAt = Date.parse(item.updatedAt);
-  const merged = mergeWork(held ?? NO_WORK, {
-    state: lesson.type === "quiz" && item.state === "completed" ? "inProgress" : item.state,
-    positionSec: Math.floor(item.positionSec),
-    timeSpentSec: Math.floor(item.timeSpentSec),
-    updatedAt: toIso(Math.min(sentAt, now)),
-    watched: item.watched ?? {},
-    reflections: item.reflections ?? [],
-  });
-  if (held && sentAt > now && sameWork(merged, held)) return held;
-  return applyCompletionRule(merged, lesson.type, lesson.videos);
-}
+const WORK_COLUMNS = ["state", "positionSec", "timeSpentSec", "updatedAt", "watched", "reflections"] as const;
 
-function isTooLarge({ watched, reflections }: Work): boolean {
-  return (
-    reflections.length > MAX_REFLECTIONS || Buffer.byteLength(JSON.stringify([watched, reflections])) > MAX_ROW_BYTES
-  );
-}
-
-export async function saveProgress(trx: Db, rows: LessonProgress[]): Promise<void> {
+export async function saveProgress(trx: Db, rows: ProgressRow[]): Promise<void> {
   if (rows.length === 0) return;
+  const columns = [...WORK_COLUMNS, "completedAt", "stamp"] as const;
   await trx
     .insertInto("lessonProgress")
-    .values(rows.map(toProgressRow))
+    .values(rows)
     .onConflict((conflict) =>
-      conflict.columns(["userId", "lessonId"]).doUpdateSet(({ ref }) => ({
-        state: ref("excluded.state"),
-        positionSec: ref("excluded.positionSec"),
-        timeSpentSec: ref("excluded.timeSpentSec"),
-        updatedAt: ref("excluded.updatedAt"),
-        watched: ref("excluded.watched"),
-        reflections: ref("excluded.reflections"),
-      })),
+      conflict
+        .columns(["userId", "lessonId"])
+        .doUpdateSet(({ ref }) => Object.fromEntries(columns.map((name) => [name, ref(`excluded.${name}`)]))),
     )
     .execute();
 }
 
-/** One transaction, in a number of statements that does not depend on the number of items. */
-export async function receiveUpload(school: School, caller: Caller, items: Items): Promise<Receipt> {
+/** `before` itself if the work adds nothing to it. `finishTimes` are when devices saw the lesson become complete. */
+function toRow(
+  { caller, now, stamp }: Receiving,
+  lesson: KnownLesson,
+  before: ProgressRow | undefined,
+  work: Work,
+  finishTimes: number[],
+): ProgressRow {
+  const updatedAt = Date.parse(work.updatedAt);
+  const finishedAt = Math.max(0, Math.min(updatedAt, now, ...finishTimes));
+  const row = {
+    ...work,
+    userId: caller.userId,
+    lessonId: lesson.id,
+    programId: lesson.programId,
+    updatedAt,
+    watched: JSON.stringify(work.watched),
+    reflections: JSON.stringify(work.reflections),
+    completedAt:
+      before?.state === "completed"
+        ? (before.completedAt ?? before.updatedAt)
+        : work.state === "completed"
+          ? finishedAt
+          : null,
+    stamp,
+  };
+  return before && WORK_COLUMNS.every((name) => row[name] === before[name]) ? before : row;
+}
+
+async function storeUpload(receiving: Receiving, held: HeldRows, items: Items): Promise<Receipt> {
+  const { trx, caller, now, pause } = receiving;
   const { userId } = caller;
-  const { results } = items;
+  const attempts = await storeAttempts(receiving, admit(held, items.attempts));
+  const attemptsByLesson = groupBy(attempts, ({ lessonId }) => lessonId);
+  const itemsByLesson = groupBy(admit(held, items.progress), ({ lesson }) => lesson.id);
+
+  const progress: LessonProgress[] = [];
+  const rows: ProgressRow[] = [];
+  for (const lessonId of new Set([...itemsByLesson.keys(), ...attemptsByLesson.keys()])) {
+    const lesson = held.lessons.get(lessonId);
+    if (!lesson) continue;
+    const before = held.progress.get(lessonId);
+    const heldWork = before && toLessonProgress(before);
+    const entries = itemsByLesson.get(lessonId) ?? [];
+    const taken = attemptsByLesson.get(lessonId) ?? [];
+    let work = await mergeItems({ lesson, held: heldWork, entries }, now, pause);
+    if (taken.length > 0) {
+      const earned = taken.map(({ passed, at }): Work => ({
+        ...NO_WORK,
+        state: passed ? "completed" : "inProgress",
+        updatedAt: toIso(at),
+      }));
+      work = mergeAllWork([work ?? heldWork ?? NO_WORK, ...earned]);
+    }
+    if (!work) continue;
+    const finishTimes =
+      lesson.type === "quiz"
+        ? taken.flatMap(({ passed, at }) => (passed ? [at] : []))
+        : entries.flatMap(({ item }) => (item.completedAt ? [Date.parse(item.completedAt)] : []));
+    await pause();
+    rows.push(toRow(receiving, lesson, before, work, finishTimes));
+    progress.push({ id: progressId(userId, lessonId), userId, lessonId, programId: lesson.programId, ...work });
+    await pause();
+  }
+
+  const changed = rows.filter((row) => row !== held.progress.get(row.lessonId));
+  await saveProgress(trx, changed);
+  await pause();
+  const advanced = changed.filter(
+    ({ lessonId, state }) => state === "completed" && held.progress.get(lessonId)?.state !== "completed",
+  );
+  const programIds = [...new Set(advanced.map(({ programId }) => programId))];
+  const settled = programIds.length > 0 ? await settleEnrollments(trx, { programIds, userIds: [userId] }, now) : [];
+  for (const row of settled) held.enrollments.set(row.programId, row);
+  const enrollments = [...held.enrollments.values()].filter(({ status }) => status !== "withdrawn");
+  return {
+    results: items.results,
+    progress,
+    attempts: attempts.map(toScoredAttempt),
+    enrollments: enrollments.map(toEnrollment),
+    stamps: stampsOf({ progress: rows, attempts, enrollments }),
+  };
+}
+
+/** One transaction, in a number of statements that does not depend on the number of items. */
+export async function receiveUpload(school: School, caller: Caller, items: Items, pause: Pause): Promise<Receipt> {
   const lessonIds = [...new Set([...items.progress, ...items.attempts].map(({ item }) => item.lessonId))];
-  if (lessonIds.length === 0) return { results, progress: [], attempts: [], enrollments: [] };
-  const played = items.progress.filter(({ item }) => item.watched && item.state !== "completed");
+  if (lessonIds.length === 0) return { results: items.results, progress: [], attempts: [], enrollments: [] };
+  const played = items.progress.flatMap(({ item }) =>
+    item.watched && item.state !== "completed" ? item.lessonId : [],
+  );
 
   return school.db.transaction().execute(async (trx) => {
-    const standing = await lockStanding(
-      trx,
-      userId,
-      lessonIds,
-      played.map(({ item }) => item.lessonId),
-    );
+    const held = await lockHeldRows(trx, caller.userId, lessonIds, played);
     const now = school.now();
-    const touched = new Map<string, LessonProgress>();
-    const held = (lessonId: string): Work | undefined => touched.get(lessonId) ?? standing.progress.get(lessonId);
-    function keep(lessonId: string, programId: string, work: Work): void {
-      touched.set(lessonId, { id: progressId(userId, lessonId), userId, lessonId, programId, ...work });
-    }
-
-    for (const { item, lesson, verdict } of admit(standing, items.progress)) {
-      const work = workOf(item, lesson, held(lesson.id), now);
-      if (isTooLarge(work)) refuse(verdict, "too_large");
-      else keep(lesson.id, lesson.programId, work);
-    }
-    const attempts = (await storeAttempts(trx, caller, admit(standing, items.attempts), now)).map(toQuizAttempt);
-    for (const { lessonId, programId, passed, at } of attempts) {
-      const earned: Work = { ...NO_WORK, state: passed ? "completed" : "inProgress", updatedAt: at };
-      keep(lessonId, programId, mergeWork(held(lessonId) ?? NO_WORK, earned));
-    }
-
-    const progress = [...touched.values()];
-    const changed = progress.filter((row) => {
-      const before = standing.progress.get(row.lessonId);
-      return !before || before.updatedAt !== row.updatedAt || !sameWork(before, row);
-    });
-    await saveProgress(trx, changed);
-
-    const advanced = changed.filter(
-      ({ lessonId, state }) => state === "completed" && standing.progress.get(lessonId)?.state !== "completed",
-    );
-    const programIds = [...new Set(advanced.map(({ programId }) => programId))];
-    const settled = programIds.length > 0 ? await settleEnrollments(trx, { programIds, userIds: [userId] }, now) : [];
-    for (const row of settled) standing.enrollments.set(row.programId, row);
-    const enrollments = [...standing.enrollments.values()].filter(({ status }) => status !== "withdrawn");
-    return { results, progress, attempts, enrollments: enrollments.map(toEnrollment) };
+    return storeUpload({ trx, caller, now, stamp: nextStamp(now), pause }, held, items);
   });
 }

@@ -104,7 +104,9 @@ test("with nothing changed there is no upload, and the read is a 304", async () 
   phone.log = [];
   await phone.restart();
   await phone.clock.advance(DAY_MS);
-  expect(phone.log).toMatchObject([{ method: "GET", path: "/progress", status: 304 }]);
+  expect(phone.log).toMatchObject([
+    { method: "GET", path: expect.stringMatching(/^\/progress\/changes/), status: 304 },
+  ]);
 });
 
 test("fault 12: a server that returns after three days gets the work without any network event", async () => {

@@ -33,6 +33,9 @@ export type ProgressTables = {
     updatedAt: number;
     watched: Json;
     reflections: Json;
+    /** Null until it is completed, and in rows that release 0.1.0 completed. */
+    completedAt: Generated<number | null>;
+    stamp: Generated<number>;
   };
   /** The id is the device's, so it is unique per user only. `at` is the device's time and `storedAt` the server's. */
   quizAttempts: {
@@ -48,5 +51,8 @@ export type ProgressTables = {
     at: number;
     storedAt: number;
     answers: Json;
+    passPercent: Generated<number | null>;
+    quizId: Generated<string | null>;
+    stamp: Generated<number>;
   };
 };

@@ -10,7 +10,10 @@ export type PendingMarkProps = { lessonId: string };
 export function PendingMark({ lessonId }: PendingMarkProps): ReactElement | null {
   const { t } = useTranslation();
   const waiting = useSyncState((state) => lessonViewOf(state, lessonId).pendingSync);
-  const refused = useSyncState((state) => state.progress.get(lessonId)?.refused);
+  const refused = useSyncState((state) => {
+    const row = state.progress.get(lessonId);
+    return !row?.dismissed && row?.refused;
+  });
   if (!waiting && !refused) return null;
   return (
     <Row gap="xs">

@@ -5,6 +5,7 @@ import { useSyncState } from "@/hooks/sync/useSyncState";
 import { useReachable } from "@/hooks/useReachable";
 import { useSession } from "@/hooks/useSession";
 import { formatDateTime } from "@/i18n/format";
+import { reportAs } from "@/offline/reportError";
 import { queueStatusOf, type QueueStatus } from "@/offline/sync";
 import { RefusedItems } from "./RefusedItems";
 
@@ -15,6 +16,7 @@ const ICONS: Record<QueueStatus["headline"], IconName> = {
   retrying: "sync-problem",
   sending: "cloud-upload",
   refused: "sync-problem",
+  unconfirmed: "sync-problem",
   saved: "cloud-done",
 };
 
@@ -23,7 +25,7 @@ export function SyncStatusCard(): ReactElement {
   const { t } = useTranslation();
   const { sync } = useSession();
   const state = useSyncState((whole) => whole);
-  const { headline, count, refused, syncedAt } = queueStatusOf(state, useReachable());
+  const { headline, count, refused, damaged, syncedAt } = queueStatusOf(state, useReachable());
   // Only the learner's own request spins the button. Uploads behind the scenes would make it flicker.
   const [asked, setAsked] = useState(false);
 
@@ -46,6 +48,16 @@ export function SyncStatusCard(): ReactElement {
         </Column>
       </Row>
       {state.storageFailure && <AlertPill tone="danger" message={t(`sync.storage.${state.storageFailure}`)} />}
+      {damaged && (
+        <AlertPill tone="warning" message={t("sync.damaged")}>
+          <Button
+            compact
+            variant="quiet"
+            label={t("sync.dismiss")}
+            onPress={() => void sync.dismissDamage().catch(reportAs("dismissing a notice"))}
+          />
+        </AlertPill>
+      )}
       <RefusedItems items={refused} />
       <Button variant="quiet" icon="sync" label={t("sync.syncNow")} busy={asked} onPress={syncNow} />
     </Card>

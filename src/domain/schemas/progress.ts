@@ -72,6 +72,8 @@ export const progressItemSchema = z.object({
   updatedAt: timestampSchema,
   watched: watchedSchema.optional(),
   reflections: z.array(reflectionSchema).optional(),
+  /** When the device saw the lesson become complete. Without it, `updatedAt` counts. */
+  completedAt: timestampSchema.optional(),
 });
 export type ProgressItem = z.infer<typeof progressItemSchema>;
 
@@ -82,6 +84,10 @@ export const attemptItemSchema = z.object({
   lessonVersion: z.int32().min(1),
   answers: z.array(z.array(z.int32().min(0)).max(100)).max(1_000),
   at: timestampSchema,
+  /** `quizIdOf` the quiz that was taken. It outranks `lessonVersion`, which a restored server may have given out again. */
+  quizId: z.string().max(64).optional(),
+  /** For an attempt without a `quizId`: a version that would score it otherwise is not the one that was taken. */
+  shownPercent: z.number().optional(),
 });
 export type AttemptItem = z.infer<typeof attemptItemSchema>;
 
@@ -115,8 +121,17 @@ const learningSchema = z.object({
   enrollments: z.array(enrollmentSchema),
 });
 
+const stampById = z.record(z.string(), z.number());
+
+/** When the server last wrote each row of a reply: by lesson id, attempt id, and program id. */
+const stampsSchema = z.object({ progress: stampById, attempts: stampById, enrollments: stampById });
+export type Stamps = z.infer<typeof stampsSchema>;
+
 /** The reply to `PUT /progress`: a verdict per item, in the order sent, and the merged rows that they touched. */
-export const receiptSchema = learningSchema.extend({ results: z.array(verdictSchema) });
+export const receiptSchema = learningSchema.extend({
+  results: z.array(verdictSchema),
+  stamps: stampsSchema.optional(),
+});
 export type Receipt = z.infer<typeof receiptSchema>;
 
 const listedLessonSchema = lessonSchema.pick({ id: true, type: true, title: true });
@@ -153,3 +168,15 @@ export const snapshotSchema = learningSchema.extend({
   outlines: z.array(z.object({ programId: idSchema, title: z.string(), lessons: z.array(listedLessonSchema) })),
 });
 export type Snapshot = z.infer<typeof snapshotSchema>;
+
+/** The reply to `GET /progress/changes`. `checksum` covers all that the server holds, not only what it sends. */
+export const changesSchema = learningSchema.extend({
+  outlines: z.array(outlineSchema.extend({ stamp: z.number() })),
+  stamps: stampsSchema,
+  checksum: z.number(),
+});
+export type Changes = z.infer<typeof changesSchema>;
+
+/** An enrollment or a withdrawal that a device holds and a restored server lacks. */
+export const lostEnrollmentSchema = enrollmentSchema.pick({ programId: true, status: true, startedAt: true });
+export type LostEnrollment = z.infer<typeof lostEnrollmentSchema>;

@@ -10,6 +10,7 @@ export const sync = {
     sending_other: "Sending {{count}} items",
     refused_one: "1 item was refused",
     refused_other: "{{count}} items were refused",
+    unconfirmed: "Could not check your progress with the school. Trying again shortly",
     saved: "All progress saved",
   },
   lastSync: "Last synced {{time}}",
@@ -18,6 +19,9 @@ export const sync = {
   pendingMark: "Waiting to sync",
   refusedMark: "Not synced: see Downloads",
   sendAgain: "Send again",
+  dismiss: "Dismiss",
+  damaged:
+    "Some progress on this device was damaged, and the school's copy takes its place. Check the lessons that you worked on last.",
   showMore: "Show more ({{count}})",
   refused: {
     progress: "Progress in “{{lesson}}”",
@@ -27,8 +31,9 @@ export const sync = {
   reasons: {
     invalid: "The school's server could not read it. Update the app, then send it again.",
     unknown_lesson: "The school's server does not know this lesson.",
-    unknown_version: "The school's server does not know this version of the quiz.",
-    not_enrolled: "You are not enrolled in this program. Enroll, then send it again.",
+    unknown_version:
+      "The school no longer has the version of the quiz that you took, so it cannot be scored. It has cost you no attempt. Please take the quiz again.",
+    not_enrolled: "You are not enrolled in this program. Enroll, and it is sent by itself.",
     quiz_locked: "You had already used every attempt. If the school allows more, send it again.",
     too_large: "It is too large. Discard the versions of your reflection that you no longer need.",
   },

@@ -1,11 +1,12 @@
+import type { Work } from "@/domain/learning/merge";
 import { limits } from "@/domain/limits";
 import type { AttemptItem, ProgressItem, Upload } from "@/domain/schemas/progress";
 import { byTime } from "./lessonViews";
 import type { Records } from "./types";
 
-/** A waiting item as it is sent. `edits` tells later whether its row has changed since. */
+/** A waiting item as it is sent. `edits` and `work` tell later whether its row has changed since. */
 export type Outgoing =
-  | { kind: "progress"; id: string; item: ProgressItem; edits: number }
+  | { kind: "progress"; id: string; item: ProgressItem; edits: number; work: Work }
   | { kind: "attempt"; id: string; item: AttemptItem };
 
 export type Batcher = {
@@ -46,11 +47,12 @@ export function createBatcher(): Batcher {
       const entries = new Map<string, Outgoing>();
       const add = (entry: Outgoing): unknown => entries.set(keyOf(entry), entry);
       const unsent = [...attempts.values()].filter(({ pendingSync }) => pendingSync).sort(byTime);
-      for (const { id, lessonId, lessonVersion, answers, at } of unsent) {
-        add({ kind: "attempt", id, item: { id, lessonId, lessonVersion, answers, at } });
+      for (const { id, lessonId, lessonVersion, answers, at, quizId, scorePercent } of unsent) {
+        const taken = quizId ? { quizId } : { shownPercent: scorePercent };
+        add({ kind: "attempt", id, item: { id, lessonId, lessonVersion, answers, at, ...taken } });
       }
-      for (const { pendingSync, lessonId, work, edits } of progress.values()) {
-        if (pendingSync) add({ kind: "progress", id: lessonId, item: { lessonId, ...work }, edits });
+      for (const { pendingSync, lessonId, work, edits, completedAt } of progress.values()) {
+        if (pendingSync) add({ kind: "progress", id: lessonId, item: { lessonId, ...work, completedAt }, edits, work });
       }
       for (const key of suspects) {
         const entry = entries.get(key);

@@ -1,10 +1,13 @@
+import type { Enrollment } from "@/domain/schemas/progress";
 import { backoffMs } from "../backoff";
-import { CancelledError, ServerError } from "../connection";
+import { CancelledError, NoAnswerError } from "../connection";
 import { observable } from "../observable";
+import { reportAs, reportError } from "../reportError";
+import { isEnrolled } from "./enrollments";
 import { createLearningCalls } from "./learningCalls";
-import { createLedger, emptyRecords } from "./ledger";
+import { createRecordStore, emptyRecords } from "./recordStore";
 import { countWaiting } from "./queueViews";
-import { createRound, type Outcome } from "./round";
+import { asksToWait, createRound, type Outcome, type Plan } from "./round";
 import type { SyncEngine, SyncPorts, SyncState } from "./types";
 
 /** Long enough to gather a burst of typing into one request. */
@@ -21,14 +24,16 @@ export function createSyncEngine(ports: SyncPorts): SyncEngine {
     retrying: false,
   });
   const lifetime = new AbortController();
-  const ledger = createLedger(store, state);
-  const round = createRound(ports, ledger, state, lifetime.signal);
+  const records = createRecordStore(store, state);
+  const round = createRound(ports, records, state, lifetime.signal);
 
   let unsubscribers: (() => void)[] = [];
   let latest: Promise<unknown> = Promise.resolve();
   /** The round that has been asked for and has not begun. Callers share it. */
   let upcoming: Promise<Outcome> | undefined;
-  let readWanted = false;
+  let wanted: Plan = { read: false, thorough: false };
+  /** The timer runs for as long as the server asked. */
+  let toldToWait = false;
   let failures = 0;
   let cancelTimer: (() => void) | undefined;
 
@@ -42,18 +47,22 @@ export function createSyncEngine(ports: SyncPorts): SyncEngine {
     cancelTimer?.();
     cancelTimer = undefined;
     if (lifetime.signal.aborted) return { failure: new CancelledError(), read: false };
-    const full = readWanted;
-    readWanted = false;
+    const plan = wanted;
+    wanted = { read: false, thorough: false };
     state.set({ ...state.get(), syncing: true });
 
     const waitingBefore = countWaiting(state.get());
-    const outcome = await round(full);
-    readWanted ||= full && !outcome.read;
+    const outcome = await round(plan);
+    // What a failed read found out may not have been acted on, so the next leaves nothing untried.
+    if (plan.read && !outcome.read) wanted = { read: true, thorough: true };
+    toldToWait = asksToWait(outcome.failure);
     // A round that shortened the queue starts the backoff afresh, even if it then failed.
     if (!outcome.failure || countWaiting(state.get()) < waitingBefore) failures = 0;
     if (outcome.failure) {
       failures += 1;
-      const asked = outcome.failure instanceof ServerError ? (outcome.failure.retryAfterMs ?? 0) : 0;
+      const expected = outcome.failure instanceof NoAnswerError || outcome.failure instanceof CancelledError;
+      if (failures === 1 && !expected) reportError(outcome.failure, "syncing");
+      const asked = asksToWait(outcome.failure) ? (outcome.failure.retryAfterMs ?? 0) : 0;
       runAfter(Math.max(backoffMs(failures, random), Math.min(asked, LONGEST_RETRY_AFTER_MS)));
     }
     state.set({ ...state.get(), syncing: false, retrying: failures > 0 });
@@ -66,7 +75,12 @@ export function createSyncEngine(ports: SyncPorts): SyncEngine {
   }
 
   function requestFullRound(): Promise<Outcome> {
-    readWanted = true;
+    wanted = { read: true, thorough: true };
+    return requestRound();
+  }
+
+  function requestRead(): Promise<Outcome> {
+    wanted = { ...wanted, read: true };
     return requestRound();
   }
 
@@ -76,24 +90,34 @@ export function createSyncEngine(ports: SyncPorts): SyncEngine {
     if (!cancelTimer && !current.syncing && countWaiting(current) > 0) runAfter(UPLOAD_DELAY_MS);
   }
 
-  async function readBack(): Promise<void> {
-    const { failure, read } = await requestFullRound();
-    if (!read) throw failure;
+  /** The reply may be lost after the server has acted, so what the device then reads decides how it went. */
+  async function changeEnrollment(request: Promise<unknown>, isDone: () => boolean): Promise<void> {
+    const unanswered = await request.then(
+      () => undefined,
+      (error: unknown) => {
+        if (error instanceof NoAnswerError) return error;
+        throw error;
+      },
+    );
+    let outcome = await requestRead();
+    if (!outcome.read && !toldToWait) outcome = await requestRead();
+    if (isDone()) return;
+    if (unanswered || !outcome.read) throw unanswered ?? outcome.failure;
   }
 
   return {
-    ...createLearningCalls(ports, ledger, state),
+    ...createLearningCalls(ports, records, state),
     state,
     async start() {
       unsubscribers = [
         state.subscribe(noticeWork),
         // A failed read shows in `state`, and the next round reads everything again.
-        store.watch((key) => void ledger.refresh(key).catch(() => runAfter(UPLOAD_DELAY_MS))),
+        store.watch((key) => void records.refresh(key).catch(() => runAfter(UPLOAD_DELAY_MS))),
         api.reachable.subscribe(() => {
           if (api.reachable.get()) void requestFullRound();
         }),
       ];
-      await ledger.load().catch(String);
+      await records.load().catch(reportAs("reading stored progress"));
       void requestFullRound();
     },
     async stop() {
@@ -103,16 +127,22 @@ export function createSyncEngine(ports: SyncPorts): SyncEngine {
       await latest;
     },
     syncNow: async () => void (await requestFullRound()),
-    readChanges: async () => void (await requestFullRound()),
-    async enroll(programId) {
-      await api.json("/enrollments", { method: "POST", body: { programId } });
-      await readBack();
+    async readChanges() {
+      if (toldToWait) wanted = { ...wanted, read: true };
+      else await requestRead();
     },
+    enroll: (programId) =>
+      changeEnrollment(api.call("POST /enrollments", { body: { programId } }), () =>
+        isEnrolled(state.get().courses.get(programId)),
+      ),
     async unenroll(enrollmentId) {
-      // The server allows it at 0 % only, so it must know of a lesson finished here.
-      await requestRound();
-      await api.json(`/enrollments/${enrollmentId}`, { method: "DELETE" });
-      await readBack();
+      const [programId = ""] =
+        [...state.get().courses].find(([, { enrollment }]) => enrollment.id === enrollmentId) ?? [];
+      // The server allows it at 0 % only, so it must know of a lesson finished here. After a restore the id changes.
+      await requestRead();
+      const current = (): Enrollment | undefined => state.get().courses.get(programId)?.enrollment;
+      const params = { id: current()?.id ?? enrollmentId };
+      await changeEnrollment(api.call("DELETE /enrollments/{id}", { params }), () => current()?.status === "withdrawn");
     },
   };
 }

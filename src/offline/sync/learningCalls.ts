@@ -10,14 +10,16 @@ import { countChars } from "@/domain/text";
 import type { Observable } from "../observable";
 import { reportAs } from "../reportError";
 import { SyncError } from "./errors";
-import type { Ledger } from "./ledger";
+import type { RecordStore } from "./recordStore";
 import { standingOf } from "./lessonViews";
+import { damagedWorkOf } from "./queueViews";
+import type { QueueFields } from "./storedSchemas";
 import type {
+  ItemRef,
   LearningCalls,
   LessonRef,
   LocalAttempt,
   LocalProgress,
-  QueueFields,
   QuizDraft,
   SyncPorts,
   SyncState,
@@ -29,12 +31,12 @@ function seconds(value: number): number {
 }
 
 function queued<Item extends QueueFields>(item: Item): Item {
-  return { ...item, pendingSync: true, refused: undefined };
+  return { ...item, pendingSync: true, refused: undefined, dismissed: undefined };
 }
 
 export function createLearningCalls(
   { deviceId, clock, random }: SyncPorts,
-  ledger: Ledger,
+  records: RecordStore,
   state: Observable<SyncState>,
 ): LearningCalls {
   function record(
@@ -42,7 +44,7 @@ export function createLearningCalls(
     add: (held: Work) => Partial<Work>,
     playback?: { video: VideoFile; resumeSec: number },
   ): Promise<void> {
-    return ledger.update("progress", lesson.id, (stored) => {
+    return records.update("progress", lesson.id, (stored) => {
       const row: LocalProgress = stored ?? {
         lessonId: lesson.id,
         programId: lesson.programId,
@@ -58,6 +60,18 @@ export function createLearningCalls(
       const completedAt = work.state === "completed" && row.work.state !== "completed" ? updatedAt : row.completedAt;
       return queued({ ...row, resume, completedAt, work: { ...work, updatedAt }, edits: row.edits + 1 });
     });
+  }
+
+  /** A damaged row took this device's count of its edits with it. Counting anew, they would pass for older ones. */
+  function writerOf(lesson: LessonRef): string {
+    const losses = records.timesDamaged("progress", lesson.id);
+    return losses === 0 ? deviceId : `${deviceId.slice(0, 48)}_${losses}`;
+  }
+
+  function changeRefused({ kind, id }: ItemRef, change: <Item extends QueueFields>(item: Item) => Item): Promise<void> {
+    return kind === "progress"
+      ? records.update("progress", id, (row) => (row?.refused ? change(row) : row))
+      : records.update("attempts", id, (attempt) => (attempt?.refused ? change(attempt) : attempt));
   }
 
   function newDraft({ id, programId, version, questions, quizSettings }: PackagedLesson): QuizDraft {
@@ -92,7 +106,7 @@ export function createLearningCalls(
       if (countChars(typed) > limits.reflectionChars) throw new SyncError("reflection_too_long");
       let seen = typedInto;
       await record(lesson, (held) => {
-        seen = vectorOfEdit(held.reflections, typedInto, deviceId);
+        seen = vectorOfEdit(held.reflections, typedInto, writerOf(lesson));
         return { reflections: [{ text: storableText(typed), seen }] };
       });
       return seen;
@@ -100,12 +114,12 @@ export function createLearningCalls(
 
     async startAttempt(lesson) {
       // Counting attempts in tables that were never read would unlock the quiz.
-      if (!state.get().loaded || state.get().storageFailure === "read") await ledger.load();
+      if (!state.get().loaded || state.get().storageFailure === "read") await records.load();
       let draft = newDraft(lesson);
-      const begun = await ledger.read("drafts", lesson.id);
-      const submitted = begun && (await ledger.read("attempts", begun.attemptId));
+      const begun = await records.read("drafts", lesson.id);
+      const submitted = begun && (await records.read("attempts", begun.attemptId));
       if (standingOf(state.get(), lesson).locked) throw new SyncError("quiz_locked");
-      await ledger.update("drafts", lesson.id, (stored) => {
+      await records.update("drafts", lesson.id, (stored) => {
         if (stored && stored.attemptId !== submitted?.id) draft = stored;
         return draft;
       });
@@ -113,7 +127,7 @@ export function createLearningCalls(
     },
 
     saveAnswer: (draft, question, options) =>
-      ledger.update("drafts", draft.lessonId, (stored) => {
+      records.update("drafts", draft.lessonId, (stored) => {
         if (stored?.attemptId !== draft.attemptId) return stored;
         return { ...stored, answers: stored.answers.map((chosen, index) => (index === question ? options : chosen)) };
       }),
@@ -124,17 +138,17 @@ export function createLearningCalls(
       const taken = { quizId: quizIdOf(draft), passPercent: draft.quizSettings.passPercent };
       const score = { ...scoreAnswers(draft, answers), overLimit: false };
       let attempt: LocalAttempt = { ...given, ...taken, ...score, pendingSync: true };
-      await ledger.update("attempts", id, (stored) => (attempt = stored ?? attempt));
+      await records.update("attempts", id, (stored) => (attempt = stored ?? attempt));
       // The attempt is safe. A draft that outlives it is recognised by its id, and the failure shows in `state`.
-      await ledger
+      await records
         .update("drafts", lessonId, (stored) => (stored?.attemptId === id ? undefined : stored))
         .catch(reportAs("removing a submitted quiz draft"));
       return attempt;
     },
 
-    sendAgain: ({ kind, id }) =>
-      kind === "progress"
-        ? ledger.update("progress", id, (row) => (row?.refused ? queued(row) : row))
-        : ledger.update("attempts", id, (attempt) => (attempt?.refused ? queued(attempt) : attempt)),
+    sendAgain: (item) => changeRefused(item, queued),
+    dismiss: (item) => changeRefused(item, (refused) => ({ ...refused, dismissed: true })),
+    dismissDamage: () =>
+      records.update("marks", "last", (mark) => ({ ...mark, damageDismissed: damagedWorkOf(state.get()) })),
   };
 }

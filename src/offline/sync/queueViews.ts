@@ -18,8 +18,8 @@ export function refusedItemsOf(records: Pick<Records, "progress" | "attempts" | 
     ["progress", records.progress],
     ["attempt", records.attempts],
   ] as const) {
-    for (const [id, { refused, programId, lessonId }] of table) {
-      if (!refused) continue;
+    for (const [id, { refused, dismissed, programId, lessonId }] of table) {
+      if (!refused || dismissed) continue;
       const lesson = records.courses.get(programId)?.outline.lessons.find((entry) => entry.id === lessonId);
       items.push({ kind, id, code: refused, lessonTitle: lesson?.title });
     }
@@ -27,21 +27,38 @@ export function refusedItemsOf(records: Pick<Records, "progress" | "attempts" | 
   return items;
 }
 
+/** How many of the values that were set aside may have held work that the server never got. */
+export function damagedWorkOf({ damaged }: Pick<Records, "damaged">): number {
+  const unsent = [...damaged].filter(
+    ([id, text]) => /^(progress|attempts|drafts)\./.test(id) && !text.includes('"pendingSync":false'),
+  );
+  return unsent.length;
+}
+
 export type QueueStatus = {
-  headline: "checking" | "unreadable" | "offline" | "retrying" | "sending" | "refused" | "saved";
+  headline: "checking" | "unreadable" | "offline" | "retrying" | "sending" | "refused" | "unconfirmed" | "saved";
   /** The items that the headline speaks of. */
   count: number;
   refused: RefusedItem[];
+  /** Work may have been lost to damage, and the learner has not put that notice away. */
+  damaged: boolean;
   syncedAt: string | undefined;
 };
 
-/** It says "saved" only when every record has been read and none is waiting or refused. */
+/** It says "saved" only when every record has been read, none is waiting or refused, and the server has not failed. */
 export function queueStatusOf(state: SyncState, reachable: boolean): QueueStatus {
   const waiting = countWaiting(state);
   const refused = refusedItemsOf(state);
-  const status = { count: waiting || refused.length, refused, syncedAt: state.marks.get("last")?.syncedAt };
+  const { syncedAt, damageDismissed = 0 } = state.marks.get("last") ?? {};
+  const status = {
+    count: waiting || refused.length,
+    refused,
+    syncedAt,
+    damaged: damagedWorkOf(state) > damageDismissed,
+  };
   if (waiting > 0) return { ...status, headline: !reachable ? "offline" : state.retrying ? "retrying" : "sending" };
   if (state.storageFailure === "read") return { ...status, headline: "unreadable" };
   if (!state.loaded) return { ...status, headline: "checking" };
-  return { ...status, headline: refused.length > 0 ? "refused" : "saved" };
+  if (refused.length > 0) return { ...status, headline: "refused" };
+  return { ...status, headline: reachable && state.retrying ? "unconfirmed" : "saved" };
 }

@@ -1,31 +1,35 @@
 import type { Receipt } from "@/domain/schemas/progress";
-import { NoAnswerError } from "../connection";
+import { NoAnswerError, ServerError } from "../connection";
 import type { Observable } from "../observable";
 import { createBatcher, uploadOf, type Outgoing } from "./batcher";
-import { takeReceipt, takeSnapshot } from "./intake";
-import type { Ledger } from "./ledger";
+import { createReader } from "./reading";
+import type { RecordStore } from "./recordStore";
+import { takeReceipt } from "./serverRows";
 import type { SyncPorts, SyncState } from "./types";
 import { wallTime } from "./wallTime";
 
 /** `failure` is the first thing that went wrong. `read` says that the server's rows are now on the device. */
 export type Outcome = { failure?: unknown; read: boolean };
 
-/** One pass: upload all that waits, a request at a time, then read the server's rows if `full`. Never rejects. */
-export type Round = (full: boolean) => Promise<Outcome>;
+/** `read` asks for the server's changes. `thorough` also reads the whole store again, and leaves nothing untried. */
+export type Plan = { read: boolean; thorough: boolean };
+
+/** One pass: upload all that waits, a request at a time, then read what changed if the plan says so. Never rejects. */
+export type Round = (plan: Plan) => Promise<Outcome>;
+
+/** The server is busy, or this account has sent too much. That says nothing against the batch. */
+export function asksToWait(error: unknown): error is ServerError {
+  return error instanceof ServerError && (error.status === 429 || error.retryAfterMs !== undefined);
+}
 
 export function createRound(
   { api, store, clock }: SyncPorts,
-  ledger: Ledger,
+  records: RecordStore,
   state: Observable<SyncState>,
   signal: AbortSignal,
 ): Round {
   const batcher = createBatcher();
-  const etag = (): string | undefined => state.get().marks.get("last")?.etag;
-
-  // An ETag vouches for exactly what is stored, so it goes before that changes, and a kill in between is safe.
-  async function forgetEtag(): Promise<void> {
-    if (etag()) await ledger.update("marks", "last", (mark) => ({ ...mark, etag: undefined }));
-  }
+  const read = createReader(api, records, state, signal);
 
   async function send(batch: Outgoing[], itemsLeft: number): Promise<Receipt> {
     try {
@@ -33,59 +37,57 @@ export function createRound(
       batcher.succeeded(itemsLeft);
       return receipt;
     } catch (error) {
-      batcher.failed(batch, !(error instanceof NoAnswerError) || (await api.probe()));
+      if (!asksToWait(error)) batcher.failed(batch, !(error instanceof NoAnswerError) || (await api.probe()));
       throw error;
     }
   }
 
-  async function read(): Promise<void> {
-    const changed = await api.callIfChanged("GET /progress", etag(), { signal });
-    if (!changed) return;
-    await forgetEtag();
-    await takeSnapshot(ledger, state.get(), changed.body);
-    await ledger.update("marks", "last", (mark) => ({ ...mark, etag: changed.etag }));
-  }
+  /** The server has shown that it knows something that this device does not, or has lost something. */
+  let surprised = false;
 
-  async function exchangeRows(full: boolean, failures: unknown[]): Promise<boolean> {
+  async function exchangeRows(plan: Plan, failures: unknown[]): Promise<boolean> {
     const note = (error: unknown): void => void failures.push(error);
     const queue = batcher.waiting(state.get());
-    if (queue.length === 0 && !full) return false;
+    if (queue.length === 0 && !plan.read && !surprised) return false;
     if (!api.reachable.get() && !(await api.probe())) throw new NoAnswerError("The server is out of reach.");
 
-    let surprised = false;
     try {
       while (queue.length > 0) {
         const batch = batcher.take(queue);
         const receipt = await send(batch, queue.length);
-        surprised ||= receipt.results.some(({ status }) => status === "refused");
         // A full disk must not keep the later batches from the server, where they are safe.
-        await forgetEtag()
-          .then(() => takeReceipt(ledger, state.get(), batch, receipt))
-          .catch(note);
+        await takeReceipt(records, state.get(), batch, receipt).catch(note);
+        surprised ||=
+          receipt.results.some(({ status }) => status === "refused") ||
+          receipt.enrollments.some(({ programId }) => state.get().courses.get(programId)?.lost);
       }
     } catch (error) {
-      if (!api.reachable.get()) throw error;
+      if (!api.reachable.get() || asksToWait(error)) throw error;
       note(error);
     }
 
-    // A refusal means that the server knows something that this device does not.
-    if (full || surprised) await read();
-    if (failures.length === 0) await ledger.update("marks", "last", (mark) => ({ ...mark, syncedAt: wallTime(clock) }));
-    return full;
+    const reading = plan.read || surprised;
+    const mark = {
+      ...(reading && { readUpTo: await read(plan.thorough || surprised) }),
+      ...(failures.length === 0 && { syncedAt: wallTime(clock) }),
+    };
+    surprised = false;
+    if (reading || failures.length === 0) await records.update("marks", "last", (held) => ({ ...held, ...mark }));
+    return reading;
   }
 
   let rounds = 0;
-  return async (full) => {
+  return async (plan) => {
     const first = (rounds += 1) === 1;
     const failures: unknown[] = [];
     try {
-      const read = await store.exclusive("sync", async () => {
+      const wasRead = await store.exclusive("sync", async () => {
         if (signal.aborted) return false;
         // Another tab may have been closed before it told us of its last write. Start-up has only just read it all.
-        if ((full && !first) || !state.get().loaded || state.get().storageFailure) await ledger.load();
-        return exchangeRows(full, failures);
+        if ((plan.thorough && !first) || !state.get().loaded || state.get().storageFailure) await records.load();
+        return exchangeRows(plan, failures);
       });
-      return { failure: failures[0], read };
+      return { failure: failures[0], read: wasRead };
     } catch (error) {
       return { failure: failures[0] ?? error, read: false };
     }

@@ -1,55 +1,15 @@
-import type { Work } from "@/domain/learning/merge";
 import type { Seen } from "@/domain/learning/reflections";
-import type { Quiz } from "@/domain/learning/scoring";
 import type { PackagedLesson } from "@/domain/schemas/catalog";
-import type { Enrollment, Outline, QuizAttempt, RefusalCode, Span } from "@/domain/schemas/progress";
+import type { Span } from "@/domain/schemas/progress";
 import type { Api } from "../connection";
 import type { Observable } from "../observable";
 import type { Clock, KeyValueStore, Randomness } from "../ports";
+import type { Tables } from "./storedSchemas";
 
-/** An item waits (`pendingSync`), or is set aside (`refused`), or is on the server (neither). */
-export type QueueFields = { pendingSync: boolean; refused?: RefusalCode };
-
-export type LocalProgress = QueueFields & {
-  lessonId: string;
-  programId: string;
-  work: Work;
-  /** Raised by every change made here, so that a late receipt cannot clear a newer one. */
-  edits: number;
-  /** When this device saw the lesson become complete. The enrollment's completion date comes from it. */
-  completedAt?: string;
-  /** Where this device stopped, and the merged position at that moment. */
-  resume?: { sec: number; mergedSec: number };
-};
-
-export type LocalAttempt = QueueFields & Omit<QuizAttempt, "userId">;
-
-/** An attempt under way. It holds its questions, so it ends on the version it began with, whatever is updated. */
-export type QuizDraft = Quiz & {
-  attemptId: string;
-  lessonId: string;
-  programId: string;
-  lessonVersion: number;
-  /** One list of chosen options per question, empty while unanswered. */
-  answers: number[][];
-};
-
-/** The one place on the device that says what an enrolled program holds. A withdrawn enrollment is kept, too. */
-export type SavedCourse = { enrollment: Enrollment; outline: Outline };
-
-/** What is stored, each value under the key `sync/<table>/<id>`. */
-export type Tables = {
-  /** By lesson id. */
-  progress: LocalProgress;
-  /** By attempt id. */
-  attempts: LocalAttempt;
-  /** By lesson id. */
-  drafts: QuizDraft;
-  /** By program id. */
-  courses: SavedCourse;
-  /** One value, under "last". */
-  marks: { etag?: string; syncedAt?: string };
-};
+export type LocalProgress = Tables["progress"];
+export type LocalAttempt = Tables["attempts"];
+export type QuizDraft = Tables["drafts"];
+export type SavedCourse = Tables["courses"];
 
 export type Records = { [Table in keyof Tables]: ReadonlyMap<string, Tables[Table]> };
 
@@ -86,6 +46,10 @@ export type LearningCalls = {
   submitAttempt(draft: QuizDraft): Promise<LocalAttempt>;
   /** Puts a refused item back in the queue. */
   sendAgain(item: ItemRef): Promise<void>;
+  /** Takes a refusal off the list. The item stays on the device. */
+  dismiss(item: ItemRef): Promise<void>;
+  /** Takes away the notice about damaged values. They stay on the device. */
+  dismissDamage(): Promise<void>;
 };
 
 export type SyncEngine = LearningCalls & {
@@ -98,7 +62,7 @@ export type SyncEngine = LearningCalls & {
   syncNow(): Promise<void>;
   /** The same, but cheap enough for whenever a screen comes into view. It keeps to a wait that the server asked for. */
   readChanges(): Promise<void>;
-  /** These two need a connection and reject as `Link` does. When they resolve, `state` shows the change. */
+  /** These two need a connection and reject as `Api` does. When they resolve, `state` shows the change. */
   enroll(programId: string): Promise<void>;
   unenroll(enrollmentId: string): Promise<void>;
 };

@@ -30,7 +30,12 @@ function devicesAgree(server: Snapshot, state: SyncState, world: World): void {
   );
   const attempts = [...state.attempts.values()].filter(({ refused }) => !refused);
   deepStrictEqual(
-    new Map(attempts.map(({ pendingSync: _pending, ...attempt }) => [attempt.id, attempt])),
+    new Map(
+      attempts.map(({ pendingSync: _pending, stamp: _stamp, quizId: _quiz, passPercent: _mark, ...attempt }) => [
+        attempt.id,
+        attempt,
+      ]),
+    ),
     new Map(server.attempts.map(({ userId: _user, ...attempt }) => [attempt.id, attempt])),
     "A device and the server disagree on attempts.",
   );

@@ -1,8 +1,11 @@
+import type { z } from "zod";
 import type { Settable } from "../observable";
 import type { KeyValueStore } from "../ports";
-import { decodeStored, encodeStored } from "../storedValue";
+import { reportAs, reportError } from "../reportError";
+import { DamagedValueError, decodeStored, encodeStored } from "../storedValue";
 import { SyncError } from "./errors";
-import type { Records, SyncState, Tables } from "./types";
+import { OWN_IDS, storedSchemas, type Tables } from "./storedSchemas";
+import type { Records, SyncState } from "./types";
 
 type Table = keyof Tables;
 
@@ -10,7 +13,7 @@ type Table = keyof Tables;
 export type Change<Value> = (current: Value | undefined) => Value | undefined;
 
 /** The stored records and their copy in `state`. Every change reads, merges and writes one key under its lock. */
-export type Ledger = {
+export type RecordStore = {
   /** Reads every record again. */
   load(): Promise<void>;
   /** Takes over what another browser tab wrote. */
@@ -19,19 +22,42 @@ export type Ledger = {
   update<T extends Table>(table: T, id: string, change: Change<Tables[T]>): Promise<void>;
   /** Tells subscribers once. One key that fails does not hold back the others. */
   updateAll<T extends Table>(table: T, changes: [id: string, change: Change<Tables[T]>][]): Promise<void>;
+  /** How many values of this record have been set aside as damaged. */
+  timesDamaged(table: Table, id: string): number;
 };
 
-const PREFIX = "sync/";
+export const PREFIX = "sync/";
 
-export function emptyRecords(): { [T in Table]: Map<string, Tables[T]> } {
-  return { progress: new Map(), attempts: new Map(), drafts: new Map(), courses: new Map(), marks: new Map() };
+/** Only a later release writes a whole value in a later format, and it will want to find it again. */
+const NEWER_FORMAT = /^\{"format":(?:[2-9]|[1-9]\d+),.*\}$/s;
+
+/** Undefined if the text cannot be read. */
+export function decodeRecord<T extends Table>(table: T, id: string, text: string): Tables[T] | undefined {
+  try {
+    const value = decodeStored(text, storedSchemas[table] as z.ZodType) as Tables[T];
+    return OWN_IDS[table]?.(value).some((own) => own !== id) ? undefined : value;
+  } catch (error) {
+    if (error instanceof DamagedValueError) return undefined;
+    throw error;
+  }
 }
 
-export function createLedger(store: KeyValueStore, state: Settable<SyncState>): Ledger {
+export function emptyRecords(): { [T in Table]: Map<string, Tables[T]> } {
+  return {
+    progress: new Map(),
+    attempts: new Map(),
+    drafts: new Map(),
+    courses: new Map(),
+    marks: new Map(),
+    damaged: new Map(),
+  };
+}
+
+export function createRecordStore(store: KeyValueStore, state: Settable<SyncState>): RecordStore {
   const records = emptyRecords();
   /** The text behind each record, so that reading an unchanged key costs no parsing and wakes no screen. */
   const texts = new Map<string, string>();
-  /** Keys whose value is damaged or from a newer release. They are reported and never overwritten. */
+  /** Keys whose value is from a newer release, or damaged and not yet set aside. They are never overwritten. */
   const undecodable = new Set<string>();
   const changedTables = new Set<Table>();
   /** For each load under way, the keys seen since it began: its own reading of them may be older. */
@@ -51,11 +77,10 @@ export function createLedger(store: KeyValueStore, state: Settable<SyncState>): 
     values.delete(id);
     if (text === null) return void texts.delete(key);
     texts.set(key, text);
-    try {
-      values.set(id, decodeStored(text));
-    } catch {
-      undecodable.add(key);
-    }
+    // A copy of a damaged value is kept as it was, so it cannot be damaged in its turn.
+    const value = table === "damaged" ? text : decodeRecord(table, id, text);
+    if (value === undefined) undecodable.add(key);
+    else values.set(id, value);
   }
 
   function rememberLatest(key: string, text: string | null): void {
@@ -101,6 +126,9 @@ export function createLedger(store: KeyValueStore, state: Settable<SyncState>): 
     } finally {
       loads.delete(seen);
     }
+    for (const key of [...undecodable]) {
+      await store.exclusive(key, () => readAndMend(key)).catch(reportAs("setting a damaged record aside"));
+    }
   }
 
   async function readKey(key: string): Promise<void> {
@@ -123,22 +151,47 @@ export function createLedger(store: KeyValueStore, state: Settable<SyncState>): 
     rememberLatest(key, text);
   }
 
+  function timesDamaged(table: string, id: string): number {
+    let count = 0;
+    while (records.damaged.has(`${table}.${id}.${count + 1}`)) count += 1;
+    return count;
+  }
+
+  /** A damaged value moves to a key of its own, which frees its place for the server's copy and for new work. */
+  async function readAndMend(key: string): Promise<void> {
+    await readKey(key);
+    const text = texts.get(key) ?? "";
+    if (!undecodable.has(key) || NEWER_FORMAT.test(text)) return;
+    const [, table = "", id = ""] = key.split("/");
+    reportError(new DamagedValueError(`A record of ${table} cannot be read.`), "reading stored progress");
+    let copyKey: string;
+    // Another tab may have made a copy of which this one has not heard.
+    do {
+      copyKey = `${PREFIX}damaged/${table}.${id}.${timesDamaged(table, id) + 1}`;
+      await readKey(copyKey);
+    } while (texts.has(copyKey));
+    await writeKey(copyKey, text);
+    await writeKey(key, null);
+  }
+
   function apply<T extends Table>(table: T, id: string, change: Change<Tables[T]>): Promise<Tables[T] | undefined> {
     const key = `${PREFIX}${table}/${id}`;
     return store.exclusive(key, async () => {
-      await readKey(key);
+      await readAndMend(key);
       if (undecodable.has(key)) throw new Error(`The value of ${key} cannot be read.`);
       const current = records[table].get(id);
       const next = change(current);
       if (next === current) return next;
       const text = next === undefined ? null : encodeStored(next);
+      // Stored, it would be set aside at every read, and the copies would fill the device.
+      if (text && !decodeRecord(table, id, text)) throw new Error(`A value for ${table} has the wrong shape.`);
       if (text !== texts.get(key)) await writeKey(key, text);
       return next;
     });
   }
 
   async function applyAll<T extends Table>(table: T, changes: [string, Change<Tables[T]>][]): Promise<void> {
-    const usable = changes.filter(([id]) => !undecodable.has(`${PREFIX}${table}/${id}`));
+    const usable = changes.filter(([id]) => !NEWER_FORMAT.test(texts.get(`${PREFIX}${table}/${id}`) ?? ""));
     const outcomes = await Promise.allSettled(usable.map(([id, change]) => apply(table, id, change)));
     const failure = outcomes.find((outcome) => outcome.status === "rejected");
     if (!failure) return;
@@ -154,5 +207,6 @@ export function createLedger(store: KeyValueStore, state: Settable<SyncState>): 
     read: (table, id) => publishing(apply(table, id, (current) => current)),
     update: async (table, id, change) => void (await publishing(apply(table, id, change))),
     updateAll: (table, changes) => publishing(applyAll(table, changes)),
+    timesDamaged,
   };
 }

@@ -1,0 +1,68 @@
+import { sql } from "kysely";
+import type { VideoFile } from "@/domain/learning/completion";
+import { MB } from "@/domain/limits";
+import type { Db, Row } from "../db/tables";
+import { refuse } from "../http/errors";
+
+/** The app sends 256 kB at a time, but one row may be larger, and other clients may send 500 full reflections. */
+export const UPLOAD_BYTES = 8 * MB;
+
+export type KnownLesson = Pick<Row<"lessons">, "id" | "programId" | "type" | "version"> & {
+  /** Every video that the lesson has had. Read only where the upload has played spans. */
+  videos: VideoFile[];
+};
+
+/** What the server holds for one learner in the lessons of one upload. */
+export type HeldRows = {
+  /** By program id. They are locked, so nothing here changes until the commit. */
+  enrollments: Map<string, Row<"enrollments">>;
+  lessons: Map<string, KnownLesson>;
+  /** By lesson id. */
+  progress: Map<string, Row<"lessonProgress">>;
+};
+
+async function readProgress(trx: Db, userId: string, lessonIds: string[]): Promise<Row<"lessonProgress">[]> {
+  const rows = trx.selectFrom("lessonProgress").where("userId", "=", userId).where("lessonId", "in", lessonIds);
+  const { bytes } = await rows
+    .select(sql<number | null>`sum(octet_length(watched) + octet_length(reflections))`.as("bytes"))
+    .executeTakeFirstOrThrow();
+  // A small upload can name hundreds of large rows, and its reply would carry them all.
+  if (bytes && bytes > UPLOAD_BYTES) throw refuse(413, "too_large.progress");
+  return bytes ? rows.selectAll().execute() : [];
+}
+
+export async function lockHeldRows(trx: Db, userId: string, lessonIds: string[], played: string[]): Promise<HeldRows> {
+  const lessonRows = await trx
+    .selectFrom("lessons")
+    .select(["id", "programId", "type", "version"])
+    .where("id", "in", lessonIds)
+    .execute();
+  const lessons = new Map(lessonRows.map((row): [string, KnownLesson] => [row.id, { ...row, videos: [] }]));
+  if (lessons.size === 0) return { lessons, enrollments: new Map(), progress: new Map() };
+
+  const enrollments = await trx
+    .updateTable("enrollments")
+    .set(({ ref }) => ({ percent: ref("percent") }))
+    .where("userId", "=", userId)
+    .where("programId", "in", [...new Set(lessonRows.map(({ programId }) => programId))])
+    .returningAll()
+    .execute();
+  const progress = await readProgress(trx, userId, lessonIds);
+  if (played.length > 0) {
+    const files = await trx
+      .selectFrom("lessonFiles")
+      .innerJoin("mediaFiles", "mediaFiles.path", "lessonFiles.path")
+      .select(["lessonId", "sha256", "durationSec"])
+      .where("lessonId", "in", played)
+      .execute();
+    for (const { lessonId, sha256, durationSec } of files) {
+      if (durationSec) lessons.get(lessonId)?.videos.push({ sha256, durationSec });
+    }
+  }
+
+  return {
+    enrollments: new Map(enrollments.map((row) => [row.programId, row])),
+    lessons,
+    progress: new Map(progress.map((row) => [row.lessonId, row])),
+  };
+}

@@ -1,0 +1,64 @@
+import { applyCompletionRule } from "@/domain/learning/completion";
+import { mergeAllWork, NO_WORK, sameWork, type Work } from "@/domain/learning/merge";
+import { keepsMoreThan } from "@/domain/learning/reflections";
+import type { ProgressItem } from "@/domain/schemas/progress";
+import { toIso } from "../db/columns";
+import type { KnownLesson } from "./heldRows";
+import { refuseItem, type Judged } from "./items";
+import type { Pause } from "./pauses";
+
+/** A row must come back to every device, and Android cannot read a stored value above 2 MB. */
+const MAX_ROW_BYTES = 1_000_000;
+const MAX_REFLECTIONS = 100;
+
+export type LessonItems = { lesson: KnownLesson; held: Work | undefined; entries: Judged<ProgressItem>[] };
+
+/** The item as the merge may take it. Only a passed attempt completes a quiz. */
+function workOf(item: ProgressItem, lesson: KnownLesson, now: number): Work {
+  const sentAt = Date.parse(item.updatedAt);
+  return {
+    state: lesson.type === "quiz" && item.state === "completed" ? "inProgress" : item.state,
+    positionSec: Math.floor(item.positionSec),
+    timeSpentSec: Math.floor(item.timeSpentSec),
+    updatedAt: sentAt > now ? NO_WORK.updatedAt : toIso(sentAt),
+    watched: item.watched ?? {},
+    reflections: item.reflections ?? [],
+  };
+}
+
+/** Undefined if the row would be too large. The reflections are counted first, since merging too many is slow. */
+async function mergeWithinLimits(works: Work[], pause: Pause): Promise<Work | undefined> {
+  await pause();
+  const reflections = works.flatMap((work) => work.reflections);
+  if (reflections.length > MAX_REFLECTIONS && keepsMoreThan(MAX_REFLECTIONS, reflections)) return undefined;
+  await pause();
+  const merged = mergeAllWork(works);
+  await pause();
+  return Buffer.byteLength(JSON.stringify([merged.watched, merged.reflections])) > MAX_ROW_BYTES ? undefined : merged;
+}
+
+/**
+ * Merges all of an upload's items for one lesson into its row at once. If they do not fit, it finds by halving how many
+ * of the first ones do, and refuses the rest. Undefined if it stored none.
+ */
+export async function mergeItems(
+  { lesson, held, entries }: LessonItems,
+  now: number,
+  pause: Pause,
+): Promise<Work | undefined> {
+  const works = entries.map(({ item }) => workOf(item, lesson, now));
+  let merged: Work | undefined;
+  let [fitting, tooMany] = [0, works.length + 1];
+  for (let count = works.length; count > fitting; count = Math.floor((fitting + tooMany) / 2)) {
+    const result = await mergeWithinLimits([held ?? NO_WORK, ...works.slice(0, count)], pause);
+    if (result) [merged, fitting] = [result, count];
+    else tooMany = count;
+  }
+  for (const { verdict } of entries.slice(fitting)) refuseItem(verdict, "too_large");
+  if (!merged) return undefined;
+
+  // A time from the future is capped, and is no news unless the work is.
+  const fromFuture = entries.slice(0, fitting).some(({ item }) => Date.parse(item.updatedAt) > now);
+  if (fromFuture && !(held && sameWork(merged, held))) merged.updatedAt = toIso(now);
+  return applyCompletionRule(merged, lesson.type, lesson.videos);
+}

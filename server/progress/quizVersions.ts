@@ -1,0 +1,45 @@
+import { quizIdOf } from "@/domain/contentId";
+import { scoreAnswers, type Quiz } from "@/domain/learning/scoring";
+import type { AttemptItem } from "@/domain/schemas/progress";
+import type { Db } from "../db/tables";
+import type { KnownLesson } from "./heldRows";
+import type { Pause } from "./pauses";
+
+export type QuizVersion = Quiz & { version: number; quizId: string };
+type Taken = { item: AttemptItem; lesson: KnownLesson };
+
+/** The version that an attempt was taken on. Its number is only a hint, because a restored server reuses numbers. */
+export function versionTaken(versions: QuizVersion[], item: AttemptItem): QuizVersion | undefined {
+  const numbered = versions.find(({ version }) => version === item.lessonVersion);
+  if (item.quizId) return [numbered, ...versions].find((quiz) => quiz?.quizId === item.quizId);
+  if (!numbered || item.shownPercent === undefined) return numbered;
+  return scoreAnswers(numbered, item.answers).scorePercent === item.shownPercent ? numbered : undefined;
+}
+
+/** By lesson id: the current version and those that the attempts name, or all of them where a name does not fit. */
+export async function readQuizVersions(trx: Db, taken: Taken[], pause: Pause): Promise<Map<string, QuizVersion[]>> {
+  const byLesson = new Map<string, QuizVersion[]>();
+  const numbers = [...new Set(taken.flatMap(({ item, lesson }) => [item.lessonVersion, lesson.version]))];
+
+  async function add(wanted: Taken[], which: "in" | "not in"): Promise<void> {
+    if (wanted.length === 0) return;
+    const rows = await trx
+      .selectFrom("lessonVersions")
+      .select(["lessonId", "version", "passPercent", "maxAttempts", "questions"])
+      .where("lessonId", "in", [...new Set(wanted.map(({ lesson }) => lesson.id))])
+      .where("version", which, numbers)
+      .orderBy("version", "desc")
+      .execute();
+    for (const { lessonId, version, passPercent, maxAttempts, questions } of rows) {
+      if (questions === null || passPercent === null || maxAttempts === null) continue;
+      const quiz: Quiz = { questions: JSON.parse(questions), quizSettings: { passPercent, maxAttempts } };
+      byLesson.set(lessonId, [...(byLesson.get(lessonId) ?? []), { ...quiz, version, quizId: quizIdOf(quiz) }]);
+      await pause();
+    }
+  }
+
+  await add(taken, "in");
+  const misnamed = taken.filter(({ item }) => item.quizId && !versionTaken(byLesson.get(item.lessonId) ?? [], item));
+  await add(misnamed, "not in");
+  return byLesson;
+}

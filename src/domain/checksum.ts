@@ -1,0 +1,12 @@
+/** Keeps a sum of millions of stamps exact. */
+export const CHECKSUM_MODULUS = 2_147_483_647;
+
+/**
+ * Adds up the stamps of a learner's rows, as the server does in SQL. Equal sums mean that a device holds exactly what
+ * the server does. Unlike a cursor, that also shows a restore, a damaged value and a read that was cut short.
+ */
+export function checksumOf(stamps: readonly number[]): number {
+  return stamps.reduce((sum, stamp) => sum + (stamp % CHECKSUM_MODULUS), 0);
+}
+
+export const etagOf = (checksum: number): string => `W/"${checksum}"`;
