@@ -131,6 +131,10 @@ export const accessTable: Access[] = [
   ...fileRows("hiddenAttachment", NONE_OF_THEM),
 
   row("GET /progress", signedIn()),
+  row("GET /progress/changes", signedIn()),
+  row("PUT /progress/enrollments", signedIn(), {
+    body: ({ ids }) => ({ enrollments: [{ programId: ids.draft, status: "active", startedAt: NEXT_WEEK }] }),
+  }),
   row("PUT /progress", signedIn(), {
     body: ({ ids }) => ({
       progress: [{ lessonId: ids.lesson, state: "inProgress", positionSec: 0, timeSpentSec: 1, updatedAt: NEXT_WEEK }],
