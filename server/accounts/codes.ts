@@ -1,49 +1,160 @@
-import { randomInt } from "node:crypto";
-import { ApiError } from "../http/errors";
+import { randomInt, randomUUID } from "node:crypto";
+import type { FastifyBaseLogger } from "fastify";
+import type { Db, Row } from "../db/tables";
+import { refuse } from "../http/errors";
 import { spendHit } from "../http/rateLimit";
 import type { School } from "../school";
 import { sign } from "../signing";
-import { CODE_MINUTES } from "./mailer";
+import { codeDigits, codeLimits } from "./codeLimits";
+import { networkOf } from "./network";
 
-const WINDOW_MS = CODE_MINUTES * 60_000;
-const MAX_TRIES = 5;
-const PER_EMAIL = { hits: 5, windowMs: WINDOW_MS };
-/** A whole ministry may share one network address. */
-const PER_NETWORK_ADDRESS = { hits: 5_000, windowMs: WINDOW_MS };
+/** Who asks or guesses. A client that names no device is known by its network address alone. */
+export type CodeClient = { email: string; ip: string; deviceId?: string };
 
-/** A new code replaces the one before. */
-export async function sendCode(school: School, email: string, networkAddress: string): Promise<void> {
-  const emailHash = sign(school, "email", email);
-  await spendHit(school, sign(school, "network", networkAddress), PER_NETWORK_ADDRESS);
-  await spendHit(school, emailHash, PER_EMAIL);
+type Code = Row<"signInCodes">;
+type Hashes = Pick<Code, "emailHash" | "askerHash" | "networkHash">;
+/** What is known of one address, while no other request can change it. */
+type AddressState = { trx: Db; wrongGuesses: number; codes: Code[] };
 
-  const code = String(randomInt(1_000_000)).padStart(6, "0");
-  const fresh = { codeHash: sign(school, "code", email, code), tries: 0, expiresAt: school.now() + WINDOW_MS };
-  await school.db
-    .insertInto("signInCodes")
-    .values({ emailHash, ...fresh })
-    .onConflict((conflict) => conflict.column("emailHash").doUpdateSet(fresh))
-    .execute();
-  await school.mailer.sendCode(email, code);
+const SPENT = { tries: codeLimits.tries, othersTries: codeLimits.tries };
+
+function hashesOf(school: School, { email, ip, deviceId }: CodeClient): Hashes {
+  const networkHash = sign(school, "network", networkOf(ip));
+  const askerHash = deviceId ? sign(school, "device", deviceId) : networkHash;
+  return { emailHash: sign(school, "email", email), askerHash, networkHash };
 }
 
-/** Each step is one statement, so guesses sent together get no extra try and a code works once. */
-export async function redeemCode(school: School, email: string, code: string): Promise<void> {
-  const emailHash = sign(school, "email", email);
-  const open = await school.db
-    .updateTable("signInCodes")
-    .set((row) => ({ tries: row("tries", "+", 1) }))
-    .where("emailHash", "=", emailHash)
-    .where("tries", "<", MAX_TRIES)
-    .where("expiresAt", ">", school.now())
-    .returning("tries")
-    .executeTakeFirst();
-  if (!open) throw new ApiError(400, "code_expired", "This code no longer works. Ask for a new one.");
+/** One request at a time for each address, so that those sent together get no extra try and a code works once. */
+function withAddress<Result>(
+  school: School,
+  emailHash: string,
+  work: (state: AddressState) => Promise<Result>,
+): Promise<Result> {
+  return school.db.transaction().execute(async (trx) => {
+    const now = school.now();
+    await trx.deleteFrom("rateLimits").where("key", "=", emailHash).where("expiresAt", "<=", now).execute();
+    const { hits } = await trx
+      .insertInto("rateLimits")
+      .values({ key: emailHash, hits: 0, expiresAt: now + codeLimits.memoryMs })
+      .onConflict((conflict) => conflict.column("key").doUpdateSet({ key: emailHash }))
+      .returning("hits")
+      .executeTakeFirstOrThrow();
+    const codes = await trx
+      .selectFrom("signInCodes")
+      .selectAll()
+      .where("emailHash", "=", emailHash)
+      .where("expiresAt", ">", now)
+      .execute();
+    return work({ trx, wrongGuesses: hits, codes });
+  });
+}
 
-  const { numDeletedRows } = await school.db
-    .deleteFrom("signInCodes")
-    .where("emailHash", "=", emailHash)
-    .where("codeHash", "=", sign(school, "code", email, code))
-    .executeTakeFirstOrThrow();
-  if (!numDeletedRows) throw new ApiError(400, "wrong_code", "That code is not right. Check it and try again.");
+function assertFewerThan(limit: number, codes: Code[], now: number): void {
+  if (codes.length < limit) return;
+  const seconds = Math.ceil((Math.min(...codes.map(({ expiresAt }) => expiresAt)) - now) / 1000);
+  throw refuse(429, "too_many_requests", { minutes: Math.ceil(seconds / 60) }).retryAfter(seconds);
+}
+
+/**
+ * Refuses one code too many, and gives the allowance that this one draws on until it is used. A ministry may share its
+ * network address with a flood, so a device that has signed in before draws on none, and accounts and the app have
+ * allowances apart from unknown addresses and other clients.
+ */
+async function admit(school: School, { trx, codes }: AddressState, client: CodeClient): Promise<string | null> {
+  const { askerHash, networkHash } = hashesOf(school, client);
+  const fromClient = codes.filter((code) => code.askerHash === askerHash);
+  assertFewerThan(codeLimits.perClient, fromClient, school.now());
+
+  const account = await trx
+    .selectFrom("users")
+    .leftJoin("devices", (join) => join.onRef("userId", "=", "users.id").on("deviceId", "=", client.deviceId ?? ""))
+    .select("deviceId")
+    .where("email", "=", client.email)
+    .executeTakeFirst();
+  if (account?.deviceId) return null;
+
+  const fromNetwork = codes.filter((code) => code.networkHash === networkHash);
+  assertFewerThan(codeLimits.perNetwork, fromNetwork, school.now());
+  if (fromNetwork[0]) return fromNetwork[0].allowanceKey;
+
+  const allowanceKey = [networkHash, account ? "account" : "new", client.deviceId ? "app" : "other"].join(":");
+  const allowance = school.settings.SMTP_URL ? codeLimits.unansweredMailed : codeLimits.unansweredPrinted;
+  // In the transaction, so that a refused request counts for nothing.
+  await spendHit({ ...school, db: trx }, allowanceKey, allowance);
+  if (!account) await spendHit({ ...school, db: trx }, networkHash, codeLimits.newAddresses);
+  return allowanceKey;
+}
+
+/** Once it is on its way, a new code replaces those that the same client asked for, and nobody else's. */
+export async function sendCode(school: School, client: CodeClient): Promise<void> {
+  const hashes = hashesOf(school, client);
+  const id = randomUUID();
+  const { code, replaced } = await withAddress(school, hashes.emailHash, async (state) => {
+    const allowanceKey = await admit(school, state, client);
+    const length = codeDigits(state.wrongGuesses, state.codes.length);
+    const code = Array.from({ length }, () => randomInt(10)).join("");
+    const codeHash = sign(school, "code", client.email, code);
+    await state.trx
+      .insertInto("signInCodes")
+      .values({ id, ...hashes, codeHash, allowanceKey, expiresAt: school.now() + codeLimits.lifetimeMs })
+      .execute();
+    return { code, replaced: state.codes.filter(({ askerHash }) => askerHash === hashes.askerHash).map(idOf) };
+  });
+
+  try {
+    await school.mailer.sendCode(client.email, code);
+  } catch (error) {
+    await school.db.deleteFrom("signInCodes").where("id", "=", id).execute();
+    throw error;
+  }
+  for (const old of replaced) await school.db.updateTable("signInCodes").set(SPENT).where("id", "=", old).execute();
+}
+
+const idOf = ({ id }: Code): string => id;
+
+async function addHits(trx: Db, key: string, hits: number): Promise<void> {
+  await trx
+    .updateTable("rateLimits")
+    .set((row) => ({ hits: row("hits", "+", hits) }))
+    .where("key", "=", key)
+    .where("hits", ">=", -hits)
+    .execute();
+}
+
+/**
+ * A code also works for a client that did not ask for it, since a phone may change networks between the two calls.
+ * Such tries are counted apart, so a stranger cannot use up the owner's.
+ */
+export async function redeemCode(
+  school: School,
+  client: CodeClient,
+  guess: string,
+  log: FastifyBaseLogger,
+): Promise<void> {
+  const { emailHash, askerHash, networkHash } = hashesOf(school, client);
+  const guessHash = sign(school, "code", client.email, guess);
+  const counterOf = (code: Code): "tries" | "othersTries" =>
+    code.askerHash === askerHash || code.askerHash === networkHash ? "tries" : "othersTries";
+
+  const failure = await withAddress(school, emailHash, async ({ trx, wrongGuesses, codes }) => {
+    const open = codes.filter((code) => code.tries < codeLimits.tries && code[counterOf(code)] < codeLimits.tries);
+    const right = open.find(({ codeHash }) => codeHash === guessHash);
+    if (right) {
+      await trx.deleteFrom("signInCodes").where("id", "=", right.id).execute();
+      if (right.allowanceKey) await addHits(trx, right.allowanceKey, -1);
+      return undefined;
+    }
+    if (open.length === 0) throw refuse(400, "code_expired");
+
+    for (const code of open) {
+      const counter = counterOf(code);
+      const tried = trx.updateTable("signInCodes").set(counter, code[counter] + 1);
+      await tried.where("id", "=", code.id).execute();
+    }
+    await addHits(trx, emailHash, open.length);
+    return { email: client.email, ip: client.ip, wrongGuesses: wrongGuesses + open.length };
+  });
+  if (!failure) return;
+  log.warn(failure, "wrong sign-in code");
+  throw refuse(400, "wrong_code");
 }

@@ -8,6 +8,7 @@ import { spawnPal } from "../testing/pal";
 
 async function startMailServer({ refuses = false } = {}) {
   const messages = [];
+  const mail = { messages, refuses };
   const server = new SMTPServer({
     disabledCommands: ["STARTTLS"],
     disableReverseLookup: true,
@@ -15,16 +16,17 @@ async function startMailServer({ refuses = false } = {}) {
     closeTimeout: 100,
     onAuth: ({ username, password }, _session, done) =>
       password === "p@ss:word" ? done(null, { user: username }) : done(new Error("Wrong password")),
+    onRcptTo: ({ address }, _session, done) => done(address.startsWith("nobody@") ? new Error("No such user") : null),
     async onData(stream, { envelope }, done) {
       const raw = await text(stream);
       const code = /^(\d{6})\r$/m.exec(raw)[1];
       messages.push({ raw, code, from: envelope.mailFrom.address, to: envelope.rcptTo.map(({ address }) => address) });
-      done(refuses ? new Error(`Rejected: ${code}`) : null);
+      done(mail.refuses ? new Error(`Rejected: ${code}`) : null);
     },
   });
   await once(server.listen(0, "127.0.0.1"), "listening");
   onTestFinished(() => new Promise((resolve) => server.close(resolve)));
-  return { messages, url: `smtp://school:p%40ss%3Aword@127.0.0.1:${server.server.address().port}` };
+  return Object.assign(mail, { url: `smtp://school:p%40ss%3Aword@127.0.0.1:${server.server.address().port}` });
 }
 
 test("a code arrives through a real SMTP server, and neither it nor the token reaches the log", async () => {
@@ -52,4 +54,24 @@ test("a message that the mail server refuses is reported to the user, and logged
   expect(await outcome(answer)).toMatch(/^502 mail_failed/);
   await pal.stop();
   expect(pal.output()).toContain("Rejected: [code]");
+});
+
+test("a Resend that the mail server refuses keeps the delivered code and the allowance", async () => {
+  const mail = await startMailServer();
+  const pal = await spawnPal([], { SMTP_URL: mail.url, LOG_LEVEL: "warn" });
+  const client = createClient(await pal.address());
+  const email = "learner@example.org";
+  const start = (address = email) => outcome(client.request("POST", "/auth/start", { email: address }));
+  await start();
+  mail.refuses = true;
+  for (let count = 0; count < 6; count++) expect(await start()).toMatch(/^502 mail_failed: The code could not be sent/);
+  expect(await start("nobody@example.org")).toMatch(/^502 mail_failed: .*refuses this address/);
+
+  await client.request("POST", "/auth/code", { email, code: "1234567" });
+  expect(await outcome(client.request("POST", "/auth/code", { email, code: mail.messages[0].code }))).toBe("200");
+  mail.refuses = false;
+  expect(await start()).toBe("204");
+  await pal.stop();
+  expect(pal.output()).toContain(`"email":"${email}","ip":"127.0.0.1","wrongGuesses":1,"msg":"wrong sign-in code"`);
+  expect(pal.output()).not.toMatch(/(?<![\d.])1234567(?!\d)/);
 });

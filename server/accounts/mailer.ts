@@ -1,8 +1,7 @@
-import { ApiError } from "../http/errors";
+import { refuse } from "../http/errors";
 import type { Mailer } from "../school";
 import type { Settings } from "../settings";
-
-export const CODE_MINUTES = 10;
+import { CODE_MINUTES } from "./codeLimits";
 
 export async function createMailer(settings: Settings, print: (line: string) => void): Promise<Mailer> {
   if (!settings.SMTP_URL) return { sendCode: async (email, code) => print(`Sign-in code for ${email}: ${code}`) };
@@ -28,7 +27,8 @@ export async function createMailer(settings: Settings, print: (line: string) => 
       } catch (error) {
         // A mail server may quote the message in its refusal.
         print(`The SMTP server did not take a sign-in message: ${String(error).replaceAll(code, "[code]")}`);
-        throw new ApiError(502, "mail_failed", "The code could not be sent. Check the address, or try again later.");
+        const { command, responseCode = 0 } = error as { command?: string; responseCode?: number };
+        throw refuse(502, command === "RCPT TO" && responseCode >= 500 ? "mail_failed.address" : "mail_failed");
       }
     },
   };

@@ -41,3 +41,11 @@ test.each([
   expect(await outcome(learner.request("PATCH", "/me", change))).toContain(`400 invalid_input: ${message}`);
   expect(await learner.get("/me")).toEqual(learner.profile);
 });
+
+test("an unchanged profile costs a 304, and a new role is not one", async () => {
+  const learner = await school.learner();
+  const held = { "if-none-match": (await learner.request("GET", "/me")).headers.get("etag") };
+  expect((await learner.request("GET", "/me", undefined, held)).status).toBe(304);
+  await school.admin.patch(`/admin/users/${learner.id}`, { role: "admin" });
+  expect((await learner.request("GET", "/me", undefined, held)).body.role).toBe("admin");
+});

@@ -1,13 +1,18 @@
 import {
+  accountFatesSchema,
   profileChangeSchema,
   profileSchema,
   signedInSchema,
   signInCodeSchema,
   signInStartSchema,
+  storedAccountsSchema,
+  type AccountFate,
 } from "@/domain/schemas/accounts";
+import { sendCached, toCachedReply } from "../http/cachedReply";
 import { noContent, type Routes } from "../http/routes";
 import { catchUpReminders } from "../notifications/announcements";
 import { redeemCode, sendCode } from "./codes";
+import { fateOf } from "./formerAccounts";
 import { changeProfile, readProfile } from "./profiles";
 import { ensureUser, startSession } from "./sessions";
 
@@ -19,7 +24,7 @@ export const accountRoutes: Routes = (app, school) => {
       schema: { summary: "Send a sign-in code", body: signInStartSchema, response: noContent },
     },
     async (request, reply) => {
-      await sendCode(school, request.body.email, request.ip);
+      await sendCode(school, { ...request.body, ip: request.ip });
       return reply.code(204).send();
     },
   );
@@ -30,8 +35,8 @@ export const accountRoutes: Routes = (app, school) => {
       config: { access: "public" },
       schema: { summary: "Sign in with a code", body: signInCodeSchema, response: { 200: signedInSchema } },
     },
-    async ({ body }) => {
-      await redeemCode(school, body.email, body.code);
+    async ({ body, ip, log }) => {
+      await redeemCode(school, { ...body, ip }, body.code, log);
       return startSession(school, await ensureUser(school, body.email), body.deviceId);
     },
   );
@@ -45,8 +50,27 @@ export const accountRoutes: Routes = (app, school) => {
     },
   );
 
-  app.get("/me", { schema: { summary: "Read one's profile", response: { 200: profileSchema } } }, ({ caller }) =>
-    readProfile(school.db, caller.userId),
+  app.get(
+    "/me",
+    { schema: { summary: "Read one's profile", response: { 200: profileSchema } } },
+    async (request, reply) =>
+      sendCached(request, reply, toCachedReply(await readProfile(school.db, request.caller.userId))),
+  );
+
+  app.post(
+    "/me/stored-accounts",
+    {
+      schema: {
+        summary: "Learn what has become of other accounts that this device holds",
+        body: storedAccountsSchema,
+        response: { 200: accountFatesSchema },
+      },
+    },
+    async ({ caller, body }) => {
+      const fates: AccountFate[] = [];
+      for (const account of body.accounts) fates.push(await fateOf(school, caller.userId, account));
+      return { fates };
+    },
   );
 
   app.patch(

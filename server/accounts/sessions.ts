@@ -3,7 +3,7 @@ import type { SignedIn } from "@/domain/schemas/accounts";
 import { prepared } from "../db/prepared";
 import type { Db } from "../db/tables";
 import type { Caller } from "../http/caller";
-import { ApiError } from "../http/errors";
+import { refuse, type ApiError } from "../http/errors";
 import type { School } from "../school";
 import { readProfile } from "./profiles";
 
@@ -19,7 +19,11 @@ const findSession = prepared((db, { tokenHash }: { tokenHash: string }) =>
     .where("tokenHash", "=", tokenHash),
 );
 
-export const signInNeeded = (): ApiError => new ApiError(401, "unauthorized", "Sign in to go on.");
+const renewSession = prepared((db, { tokenHash, expiresAt }: { tokenHash: string; expiresAt: number }) =>
+  db.updateTable("sessions").set({ expiresAt }).where("tokenHash", "=", tokenHash),
+);
+
+const signInNeeded = (): ApiError => refuse(401, "unauthorized");
 
 export function bearerToken(authorization: string | undefined): string | undefined {
   return /^bearer +(\S+)$/i.exec(authorization ?? "")?.[1];
@@ -35,16 +39,13 @@ export async function resumeSession(school: School, tokenHash: string): Promise<
   const [session] = await findSession(school.db, { tokenHash });
   if (!session) throw signInNeeded();
   const { userId, deviceId, role, expiresAt } = session;
-  if (!userId || !deviceId || !role) throw new ApiError(401, "account_deleted", "This account was deleted.");
+  if (!userId || !deviceId || !role) throw refuse(401, "account_deleted");
 
   const now = school.now();
   if (expiresAt <= now) throw signInNeeded();
   if (expiresAt < now + SESSION_MS - DAY_MS) {
-    await school.db
-      .updateTable("sessions")
-      .set({ expiresAt: now + SESSION_MS })
-      .where("tokenHash", "=", tokenHash)
-      .execute();
+    // The session holds without it. On a full disk reads go on, and a later request renews it.
+    await Promise.allSettled([renewSession(school.db, { tokenHash, expiresAt: now + SESSION_MS })]);
   }
   return { userId, deviceId, role, isModerator: session.isModerator === 1, tokenHash };
 }
@@ -72,16 +73,18 @@ const LISTED_ADMIN = { role: "admin", isModerator: 1 } as const;
 
 /** The id of the account with this address, which is created if there is none. */
 export async function ensureUser(school: School, email: string): Promise<string> {
-  const standing = { email, ...(school.settings.ADMIN_EMAILS.includes(email) && LISTED_ADMIN) };
+  const account = { email, ...(school.settings.ADMIN_EMAILS.includes(email) && LISTED_ADMIN) };
   const { id } = await school.db
     .insertInto("users")
-    .values({ id: randomUUID(), createdAt: school.now(), ...standing })
-    .onConflict((conflict) => conflict.column("email").doUpdateSet(standing))
+    .values({ id: randomUUID(), createdAt: school.now(), ...account })
+    .onConflict((conflict) => conflict.column("email").doUpdateSet(account))
     .returning("id")
     .executeTakeFirstOrThrow();
   return id;
 }
 
 export async function promoteListedAdmins(db: Db, emails: string[]): Promise<void> {
-  if (emails.length > 0) await db.updateTable("users").set(LISTED_ADMIN).where("email", "in", emails).execute();
+  if (emails.length === 0) return;
+  // It writes only what is missing, so that the server can start on a full disk.
+  await db.updateTable("users").set(LISTED_ADMIN).where("email", "in", emails).where("isModerator", "=", 0).execute();
 }

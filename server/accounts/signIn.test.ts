@@ -1,3 +1,4 @@
+import { sql } from "kysely";
 import { expect, test } from "vitest";
 import { ADMIN_EMAIL, createClient } from "../testing";
 import { outcome, withSchool } from "../testing/suite";
@@ -156,4 +157,44 @@ test("an account that is later listed in ADMIN_EMAILS is an administrator and mo
   school.env.ADMIN_EMAILS = `${ADMIN_EMAIL}, Learner@Example.org`;
   await school.restart();
   expect(await user.get("/me")).toMatchObject({ role: "admin", isModerator: true });
+});
+
+test.each([
+  ["ana@example.org", "Ana Sol <ana@example.org>", '"Sol, Ana" <Ana@Example.org>;', "'ana@example.org'"],
+  ["ana@example.org", "mailto:ana%40example.org?subject=Hello", "\u200eana@example.org;", "ana@example.org."],
+  ["o'neil@example.org", "o’neil@example.org", "O‘Neil@example.org"],
+  ["r&d@example.org", "<R&D@example.org>"],
+  ["ana@xn--mnchen-3ya.example", "ana@münchen.example", "ana@MU\u0308NCHEN.example"],
+])("%s is one account, also when spelt %j", async (stored, ...spellings) => {
+  const { id, email } = await school.signIn(stored);
+  expect(email).toBe(stored);
+  for (const spelling of spellings) {
+    await start(spelling);
+    expect((await enter(school.codeFor(stored), spelling)).body.profile?.id, spelling).toBe(id);
+  }
+});
+
+test.each(["a@example.org, B <b@example.org>", "A <a@example.org>, B <b@example.org>", "a@b@example.org"])(
+  "%j is not taken for one of its addresses",
+  async (address) => {
+    expect(await outcome(start(address))).toMatch(/^400 invalid_input: email/);
+  },
+);
+
+test.each(["\u200b#\u200b", "\u202a#\u202c", "\u200f#", "#.", "“#”"])(
+  "a code pasted as %j is accepted",
+  async (pasted) => {
+    await start();
+    expect(await outcome(enter(pasted.replace("#", school.codeFor(email))))).toBe("200");
+  },
+);
+
+test("reads go on when the session cannot be renewed, as on a full disk", async () => {
+  const user = await school.signIn(email);
+  school.advance(2 * DAY);
+  const refusal = school.env.DATABASE_URL
+    ? "alter table sessions add constraint full_disk check (false) not valid"
+    : "create trigger full_disk before update on sessions begin select raise(fail, 'disk is full'); end";
+  await sql.raw(refusal).execute(school.db);
+  expect(await outcome(user.request("GET", "/programs"))).toBe("200");
 });

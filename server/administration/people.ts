@@ -4,7 +4,7 @@ import type { Person, RoleChange } from "@/domain/schemas/administration";
 import { paragraphs, type Page } from "@/domain/schemas/fields";
 import { toFlag } from "../db/columns";
 import type { Db, Row } from "../db/tables";
-import { ApiError, found, invalid } from "../http/errors";
+import { found, refuse } from "../http/errors";
 import { pageQuery, readCursor, toPage } from "../http/paging";
 import type { School } from "../school";
 
@@ -58,10 +58,9 @@ export function changeRole({ db, settings }: School, userId: string, change: Rol
     const role = change.role ?? before.role;
     const isModerator = change.isModerator ?? (role === "admin" && before.isModerator);
 
-    if (isModerator && role !== "admin") throw invalid("isModerator: Only an administrator can be a moderator.");
+    if (isModerator && role !== "admin") throw refuse(400, "invalid_input.moderator");
     if (!isModerator && settings.ADMIN_EMAILS.includes(before.email)) {
-      const message = "The server's ADMIN_EMAILS setting gives this person their role. Remove the address there first.";
-      throw new ApiError(409, "listed_administrator", message);
+      throw refuse(409, "listed_administrator");
     }
     if (before.role === "admin" && role !== "admin") await assertAnotherAdministrator(trx, userId);
 
@@ -77,5 +76,5 @@ export function changeRole({ db, settings }: School, userId: string, change: Rol
 async function assertAnotherAdministrator(db: Db, userId: string): Promise<void> {
   const others = db.selectFrom("users").select("id").where("role", "=", "admin").where("id", "<>", userId);
   if (await others.limit(1).executeTakeFirst()) return;
-  throw new ApiError(409, "last_administrator", "This is the school's only administrator. Appoint another one first.");
+  throw refuse(409, "last_administrator");
 }

@@ -1,4 +1,5 @@
 import type { Profile } from "@/domain/schemas/accounts";
+import { markDeleted } from "../accounts/formerAccounts";
 import { toProfile } from "../accounts/profiles";
 import { removeCertificateFiles } from "../certificates/pdfFile";
 import type { Db, Row } from "../db/tables";
@@ -58,6 +59,7 @@ export async function deleteAccount(school: School, userId: string): Promise<Pro
     const deleted = await trx.deleteFrom("users").where("id", "=", userId).returningAll().executeTakeFirst();
     const user = found(deleted, "account");
     await dropTraces(trx, school, user);
+    await markDeleted(school, trx, user);
     return toProfile(user);
   });
   await removeCertificateFiles(school, userId);

@@ -3,7 +3,7 @@ import type { CreationOptions, NewPasskey, Passkey, PasskeySignIn, RequestOption
 import { readProfile } from "../accounts/profiles";
 import { toIso } from "../db/columns";
 import type { Row } from "../db/tables";
-import { ApiError } from "../http/errors";
+import { refuse, type ApiError } from "../http/errors";
 import type { School } from "../school";
 import { CHALLENGE_MS, createChallenge, spendChallenge } from "./challenges";
 import { relyingParty } from "./relyingParty";
@@ -15,8 +15,7 @@ const ALGORITHMS = [-7, -8, -257];
 /** It is large, and most starts of the server never need it. */
 const library = (): Promise<typeof import("@simplewebauthn/server")> => import("@simplewebauthn/server");
 
-const unverified = (): ApiError =>
-  new ApiError(400, "passkey_refused", "The passkey could not be verified. Try again, or sign in with a code.");
+const unverified = (): ApiError => refuse(400, "passkey_refused");
 
 export function toPasskey({ id, createdAt, lastUsedAt }: Row<"passkeys">): Passkey {
   return { id, createdAt: toIso(createdAt), lastUsedAt: lastUsedAt === null ? null : toIso(lastUsedAt) };
@@ -29,7 +28,7 @@ export function passkeysOf({ db }: School, userId: string): Promise<Row<"passkey
 async function passkeysWithRoom(school: School, userId: string): Promise<Row<"passkeys">[]> {
   const held = await passkeysOf(school, userId);
   if (held.length < MAX_PASSKEYS) return held;
-  throw new ApiError(409, "too_many_passkeys", `An account holds ${MAX_PASSKEYS} passkeys. Remove one first.`);
+  throw refuse(409, "too_many_passkeys", { max: MAX_PASSKEYS });
 }
 
 /** What both ceremonies demand. The library also demands the device's PIN or biometrics, unless told otherwise. */
@@ -88,7 +87,7 @@ export async function finishRegistration(school: School, userId: string, { crede
     .onConflict((conflict) => conflict.doNothing())
     .returningAll()
     .executeTakeFirst();
-  if (!added) throw new ApiError(409, "passkey_exists", "This passkey has been added already.");
+  if (!added) throw refuse(409, "passkey_exists");
   return toPasskey(added);
 }
 
@@ -110,9 +109,7 @@ export async function finishSignIn(school: School, { credential }: PasskeySignIn
     .selectAll()
     .where("credentialId", "=", credential.id)
     .executeTakeFirst();
-  if (!known) {
-    throw new ApiError(400, "unknown_passkey", "This passkey is no longer on an account here. Sign in with a code.");
-  }
+  if (!known) throw refuse(400, "unknown_passkey");
   const { verifyAuthenticationResponse } = await library();
   const publicKey = new Uint8Array(Buffer.from(known.publicKey, "base64url"));
   const outcome = await verifyAuthenticationResponse({

@@ -1,4 +1,5 @@
 import { randomBytes } from "node:crypto";
+import { networkOf } from "../accounts/network";
 import { spendHit } from "../http/rateLimit";
 import type { School } from "../school";
 import { sign } from "../signing";
@@ -9,7 +10,7 @@ const PER_NETWORK_ADDRESS = { hits: 5_000, windowMs: CHALLENGE_MS };
 
 /** In the database, so that any instance can take the answer. `userId` is null for signing in. */
 export async function createChallenge(school: School, userId: string | null, networkAddress: string): Promise<string> {
-  await spendHit(school, sign(school, "passkey", networkAddress), PER_NETWORK_ADDRESS);
+  await spendHit(school, sign(school, "passkey", networkOf(networkAddress)), PER_NETWORK_ADDRESS);
   const challenge = randomBytes(32).toString("base64url");
   await school.db.deleteFrom("passkeyChallenges").where("expiresAt", "<=", school.now()).execute();
   await school.db

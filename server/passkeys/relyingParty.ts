@@ -1,5 +1,5 @@
 import { isIP } from "node:net";
-import { ApiError } from "../http/errors";
+import { refuse } from "../http/errors";
 import type { School } from "../school";
 
 export type RelyingParty = { id: string; origins: string[] };
@@ -12,11 +12,7 @@ export function relyingParty({ publicUrl, settings }: School): RelyingParty {
   // WebAuthn takes no IP address, but the same server is also reached as localhost.
   if (THIS_COMPUTER.includes(address.hostname)) address.hostname = "localhost";
   if (isIP(address.hostname) || address.hostname.startsWith("[")) {
-    throw new ApiError(
-      409,
-      "passkeys_unavailable",
-      "Passkeys need the school's address to be a name, not a number. Sign in with a code.",
-    );
+    throw refuse(409, "passkeys_unavailable");
   }
   // An Android app has no web origin: it names the certificate that it was signed with.
   const androidApps = settings.ANDROID_CERT_SHA256.map(

@@ -55,7 +55,7 @@ export async function startSchool(settings: Environment = {}): Promise<TestSchoo
       now: () => Date.now() + clockOffset,
       onStatement: (sql) => recorded?.push(sql),
       print(line) {
-        const [, email, code] = /^Sign-in code for (.+): (\d{6})$/.exec(line) ?? [];
+        const [, email, code] = /^Sign-in code for (.+): (\d+)$/.exec(line) ?? [];
         if (email && code) codes.set(email, code);
       },
     });

@@ -26,6 +26,21 @@ export type AccountTables = {
   devices: { userId: string; deviceId: string; firstSignedInAt: number };
   /** A session without a user is what remains of a deleted account. */
   sessions: { tokenHash: string; userId: string | null; deviceId: string | null; expiresAt: number };
-  signInCodes: { emailHash: string; codeHash: string; tries: number; expiresAt: number };
+  /** Deleted, or lost in a restore and taken over by its owner's new account. */
+  formerAccounts: { accountHash: string; successorId: string | null };
+  signInCodes: {
+    id: string;
+    emailHash: string;
+    codeHash: string;
+    /** The device that asked for it, or else the network. */
+    askerHash: string;
+    networkHash: string;
+    /** The row of `rateLimits` that gets a hit back when the code is used. */
+    allowanceKey: string | null;
+    tries: Generated<number>;
+    othersTries: Generated<number>;
+    expiresAt: number;
+  };
+  /** Under an address's hash, `hits` counts the wrong guesses at it. */
   rateLimits: { key: string; hits: number; expiresAt: number };
 };

@@ -1,14 +1,18 @@
 import { z } from "zod";
+import { canonicalEmail, EMAIL_PATTERN } from "../emailAddress";
 import { limits } from "../limits";
 import { idSchema, levelSchema, singleLine, timestampSchema } from "./fields";
 
-export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email("Enter an e-mail address."));
+export const emailSchema = z
+  .string()
+  .overwrite(canonicalEmail)
+  .check(z.email({ pattern: EMAIL_PATTERN, error: "Enter an e-mail address." }));
 
-/** People copy a code with spaces or a dash in it. */
+/** People copy a code with spaces, punctuation and invisible marks. It has more digits after wrong guesses. */
 export const codeSchema = z
   .string()
-  .overwrite((code) => code.normalize("NFKC").replace(/[\s-]/g, ""))
-  .regex(/^\d{6}$/, "Enter the 6 digits of the code.");
+  .overwrite((code) => code.normalize("NFKC").replace(/[\s\p{P}\p{Cf}]/gu, ""))
+  .regex(/^\d{6,40}$/, "Enter the 6 digits of the code.");
 
 export const notificationPrefsSchema = z.object({
   newPrograms: z.boolean(),
@@ -46,7 +50,20 @@ export const profileChangeSchema = z
   .partial();
 export type ProfileChange = z.infer<typeof profileChangeSchema>;
 
-export const signInStartSchema = z.object({ email: emailSchema });
-export const signInCodeSchema = z.object({ email: emailSchema, code: codeSchema, deviceId: idSchema.optional() });
+export const signInStartSchema = z.object({
+  email: emailSchema,
+  deviceId: idSchema.optional().describe("Gives this device tries of its own, apart from others on its network"),
+});
+export const signInCodeSchema = signInStartSchema.extend({ code: codeSchema });
 export const signedInSchema = z.object({ token: z.string(), profile: profileSchema });
 export type SignedIn = z.infer<typeof signedInSchema>;
+
+export const STORED_ACCOUNTS_AT_ONCE = 100;
+export const storedAccountSchema = z.object({ id: idSchema, email: z.string().max(254), createdAt: timestampSchema });
+export type StoredAccount = z.infer<typeof storedAccountSchema>;
+export const storedAccountsSchema = z.object({ accounts: z.array(storedAccountSchema).max(STORED_ACCOUNTS_AT_ONCE) });
+
+/** `yours` is the caller's own earlier account, which a restore took from the server. */
+export const accountFateSchema = z.enum(["yours", "deleted", "other"]);
+export type AccountFate = z.infer<typeof accountFateSchema>;
+export const accountFatesSchema = z.object({ fates: z.array(accountFateSchema).describe("In the order asked") });
