@@ -2,7 +2,7 @@ import { randomInt, randomUUID } from "node:crypto";
 import type { FastifyBaseLogger } from "fastify";
 import type { Db, Row } from "../db/tables";
 import { refuse } from "../http/errors";
-import { spendHit } from "../http/rateLimit";
+import { spendHit, tooManyRequests } from "../http/rateLimit";
 import type { School } from "../school";
 import { sign } from "../signing";
 import { codeDigits, codeLimits } from "./codeLimits";
@@ -15,8 +15,6 @@ type Code = Row<"signInCodes">;
 type Hashes = Pick<Code, "emailHash" | "askerHash" | "networkHash">;
 /** What is known of one address, while no other request can change it. */
 type AddressState = { trx: Db; wrongGuesses: number; codes: Code[] };
-
-const SPENT = { tries: codeLimits.tries, othersTries: codeLimits.tries };
 
 function hashesOf(school: School, { email, ip, deviceId }: CodeClient): Hashes {
   const networkHash = sign(school, "network", networkOf(ip));
@@ -50,9 +48,7 @@ function withAddress<Result>(
 }
 
 function assertFewerThan(limit: number, codes: Code[], now: number): void {
-  if (codes.length < limit) return;
-  const seconds = Math.ceil((Math.min(...codes.map(({ expiresAt }) => expiresAt)) - now) / 1000);
-  throw refuse(429, "too_many_requests", { minutes: Math.ceil(seconds / 60) }).retryAfter(seconds);
+  if (codes.length >= limit) throw tooManyRequests(Math.min(...codes.map(({ expiresAt }) => expiresAt)) - now);
 }
 
 /**
@@ -98,7 +94,8 @@ export async function sendCode(school: School, client: CodeClient): Promise<void
       .insertInto("signInCodes")
       .values({ id, ...hashes, codeHash, allowanceKey, expiresAt: school.now() + codeLimits.lifetimeMs })
       .execute();
-    return { code, replaced: state.codes.filter(({ askerHash }) => askerHash === hashes.askerHash).map(idOf) };
+    const earlier = state.codes.filter(({ askerHash }) => askerHash === hashes.askerHash);
+    return { code, replaced: earlier.map((old) => old.id) };
   });
 
   try {
@@ -107,10 +104,9 @@ export async function sendCode(school: School, client: CodeClient): Promise<void
     await school.db.deleteFrom("signInCodes").where("id", "=", id).execute();
     throw error;
   }
-  for (const old of replaced) await school.db.updateTable("signInCodes").set(SPENT).where("id", "=", old).execute();
+  if (replaced.length === 0) return;
+  await school.db.updateTable("signInCodes").set({ tries: codeLimits.tries }).where("id", "in", replaced).execute();
 }
-
-const idOf = ({ id }: Code): string => id;
 
 async function addHits(trx: Db, key: string, hits: number): Promise<void> {
   await trx
@@ -119,6 +115,14 @@ async function addHits(trx: Db, key: string, hits: number): Promise<void> {
     .where("key", "=", key)
     .where("hits", ">=", -hits)
     .execute();
+}
+
+/** Once for an address, however many of its codes drew on the allowance. */
+async function refundAllowance(trx: Db, { emailHash, allowanceKey }: Code): Promise<void> {
+  if (!allowanceKey) return;
+  await addHits(trx, allowanceKey, -1);
+  const others = trx.updateTable("signInCodes").where("emailHash", "=", emailHash);
+  await others.where("allowanceKey", "=", allowanceKey).set({ allowanceKey: null }).execute();
 }
 
 /**
@@ -141,7 +145,7 @@ export async function redeemCode(
     const right = open.find(({ codeHash }) => codeHash === guessHash);
     if (right) {
       await trx.deleteFrom("signInCodes").where("id", "=", right.id).execute();
-      if (right.allowanceKey) await addHits(trx, right.allowanceKey, -1);
+      await refundAllowance(trx, right);
       return undefined;
     }
     if (open.length === 0) throw refuse(400, "code_expired");
