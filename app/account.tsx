@@ -5,6 +5,7 @@ import { DeleteAccount } from "@/components/account/DeleteAccount";
 import { IdentityCard } from "@/components/account/IdentityCard";
 import { PasskeySection } from "@/components/account/PasskeySection";
 import { SignOut } from "@/components/account/SignOut";
+import { ErrorLogRow } from "@/components/shell/ErrorLogRow";
 import { ListRow, Screen, Section, TwoColumns } from "@/components/ui";
 
 export default function AccountScreen(): ReactElement {
@@ -24,6 +25,7 @@ export default function AccountScreen(): ReactElement {
           detail={t("account.downloadsHint")}
           onPress={() => router.push("/downloads")}
         />
+        <ErrorLogRow />
         <SignOut />
       </Section>
       <Section title={t("account.deletion.section")}>

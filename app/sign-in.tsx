@@ -17,7 +17,7 @@ export default function SignInScreen(): ReactElement {
       {sentTo ? (
         <CodeForm
           email={sentTo}
-          onSubmit={submitCode}
+          onSubmit={(code) => submitCode(sentTo, code)}
           onResend={() => sendCode(sentTo)}
           onChangeAddress={() => {
             setLastAddress(sentTo);

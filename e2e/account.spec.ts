@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 import { createProgram, enroll, videoLesson, caseStudyLesson } from "../server/testing";
 import { completeLessons } from "../server/testing/learning";
-import { button } from "./steps/controls";
+import { box, button, heading, tab } from "./steps/controls";
 import { lessonPath, writeReflection } from "./steps/lessons";
 import { expect, test } from "./support";
 
@@ -118,4 +118,86 @@ test("a name that no certificate can show is refused beside the field, and anoth
   await button(page, "Save").click();
   await expect(page.getByRole("heading", { name: "Λι Μινγκ" })).toBeVisible();
   expect((await learner.get("/me")).displayName).toBe("Λι Μινγκ");
+});
+
+test("signing out offline ends the session once the server answers, and leaves no link for the next", async ({
+  school,
+  device,
+}) => {
+  const learner = await school.learner();
+  const sessions = () => school.db.selectFrom("sessions").selectAll().where("userId", "=", learner.id).execute();
+  await device.signIn(learner.email);
+  await button(device.page, "Account").click();
+  await device.goOffline();
+  await button(device.page, "Sign out").click();
+  await expect(device.page).toHaveURL(/sign-in/);
+  await device.reopen();
+  expect(await sessions()).toHaveLength(2);
+
+  await device.goOnline();
+  await expect.poll(sessions).toHaveLength(1);
+  await expect.poll(() => device.page.evaluate(() => localStorage.length)).toBe(0);
+  await device.signIn(learner.email);
+  await button(device.page, "Account").click();
+  await button(device.page, "Sign out").click();
+  await expect(device.page).toHaveURL(/sign-in/);
+  await device.signIn((await school.learner()).email);
+  await expect(heading(device.page, "Home")).toBeVisible();
+});
+
+test("a new role reaches an open app with the next screen, and an unchanged profile costs a 304", async ({
+  school,
+  device,
+}) => {
+  const learner = await school.learner();
+  await device.signIn(learner.email);
+  await expect(heading(device.page, "Home")).toBeVisible();
+  const unchanged = device.page.waitForResponse((reply) => reply.url().endsWith("/me") && reply.status() === 304);
+  await device.openTab("Catalog");
+  await device.openTab("Progress");
+  await unchanged;
+  await school.admin.patch(`/admin/users/${learner.id}`, { role: "admin" });
+  await device.openTab("Home");
+  await expect(tab(device.page, "Admin")).toBeVisible();
+});
+
+test("Edit goals puts back nothing that another device saved, and follows the fields left alone", async ({
+  school,
+  device,
+}) => {
+  const learner = await school.learner({ displayName: "Old Name", goals: ["Old goal"] });
+  const { page } = device;
+  await device.signIn(learner.email);
+  await button(page, "Edit goals").click();
+  await page.getByRole("radio", { name: "Advanced" }).click();
+  await learner.patch("/me", { goals: ["New goal", "Another"] });
+  await device.goOffline();
+  await device.goOnline();
+  await expect(box(page, "Goal 2")).toHaveValue("Another");
+
+  await learner.patch("/me", { displayName: "New Name" });
+  await button(page, "Save").click();
+  await expect(button(page, "New goal")).toBeVisible();
+  const expected = { displayName: "New Name", goals: ["New goal", "Another"], level: "advanced" };
+  expect(await learner.get("/me")).toMatchObject(expected);
+  await button(page, "Edit goals").click();
+  await expect(box(page, "Display name")).toHaveValue("New Name");
+  await expect(button(page, "Start again")).toHaveCount(0);
+});
+
+test("a name typed on Account outlives the end of the session", async ({ school, device }) => {
+  const learner = await school.learner();
+  const { page } = device;
+  await device.signIn(learner.email);
+  await button(page, "Account").click();
+  await button(page, "Change name").click();
+  await box(page, "Display name").fill("Ana Sol");
+  await school.db.deleteFrom("sessions").execute();
+  await button(page, "Save").click();
+  await expect(page).toHaveURL(/sign-in/);
+
+  await device.signIn(learner.email);
+  await button(page, "Account").click();
+  await button(page, "Change name").click();
+  await expect(box(page, "Display name")).toHaveValue("Ana Sol");
 });

@@ -119,3 +119,31 @@ test("Edit goals keeps to 5 goals of 120 characters, and asks before dropping ch
   await expect(page.getByRole("button", { name: "Five" })).toBeVisible();
   expect((await learner.get("/me")).goals).toEqual(["One", "Three", "Four", "Five"]);
 });
+
+test("a link leads to its program through Sign-in and Onboarding, and a reload on the way loses nothing", async ({
+  school,
+  device,
+}) => {
+  const { program } = await createProgram(school.admin, { title: "Open tenders" });
+  const { page } = device;
+  await device.open(`/program/${program.id}`);
+  await page.getByRole("textbox", { name: "E-mail" }).fill("Ana Sol <ana@example.org>");
+  await page.getByRole("button", { name: "Send code" }).click();
+  const code = page.getByRole("textbox", { name: "Code" });
+  await code.waitFor();
+  await page.reload();
+  await code.fill(`\u200b${school.codeFor("ana@example.org")}.`);
+  await code.press("Enter");
+
+  await page.getByRole("textbox", { name: "Display name" }).fill("Ana Sol");
+  await page.getByRole("checkbox", { name: "Integrity" }).click();
+  await page.getByRole("button", { name: "Continue" }).click();
+  await page.getByRole("textbox", { name: "Goal 1" }).fill("Audit a grant");
+  await page.getByRole("button", { name: "Back" }).click();
+  await page.reload();
+  await expect(page.getByRole("textbox", { name: "Display name" })).toHaveValue("Ana Sol");
+  await page.getByRole("button", { name: "Continue" }).click();
+  await expect(page.getByRole("textbox", { name: "Goal 1" })).toHaveValue("Audit a grant");
+  await page.getByRole("button", { name: "Save" }).click();
+  await expect(page.getByRole("heading", { name: "Open tenders" })).toBeVisible();
+});

@@ -47,6 +47,8 @@ beforeAll(async () => {
   await leaver.post("/me/passkeys/options");
   await school.anonymous.post("/auth/start", { email: leaver.email });
 
+  await school.db.insertInto("skippedReminders").values({ userId: leaver.id, noticeId: "a-reminder" }).execute();
+
   const emailHash = sign(school.server.school, "email", leaver.email);
   traces = [leaver.id, leaver.email, emailHash, leaver.deviceId, secondDevice.deviceId, credential.id, certificate.id];
   traces.push(NAME, GOAL, PUSH_TOKEN, REFLECTION, uploads.unposted.path, uploads.shared.path);

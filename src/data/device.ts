@@ -1,12 +1,15 @@
 import { AppState } from "react-native";
+import { idSchema } from "@/domain/schemas/fields";
 import { createConnection } from "@/offline/connection";
 import { observable } from "@/offline/observable";
-import { decodeStored, encodeStored } from "@/offline/storedValue";
+import { reportAs } from "@/offline/reportError";
+import { encodeStored } from "@/offline/storedValue";
 import { systemClock } from "@/offline/systemClock";
 import { random } from "@/platform/crypto";
 import { httpFetch, serverUrl } from "@/platform/http";
 import { keyValueStore } from "@/platform/keyValueStore";
 import { watchNetwork } from "@/platform/network";
+import { decodeOrReport } from "./decodeOrReport";
 
 const DEVICE_ID = "device-id";
 
@@ -27,13 +30,15 @@ export function watchDevice(): void {
   AppState.addEventListener("change", (state) => state === "active" && wake());
 }
 
-/** Random, made once, and kept across sign-ins. */
+let madeId: string | undefined;
+
+/** Random, made once, and kept across sign-ins. With a damaged one, this goes on as a new device. */
 export function deviceId(): Promise<string> {
   return keyValueStore.exclusive(DEVICE_ID, async () => {
-    const stored = await keyValueStore.get(DEVICE_ID);
-    if (stored) return decodeStored<string>(stored);
-    const id = random.uuid();
-    await keyValueStore.set(DEVICE_ID, encodeStored(id));
-    return id;
+    const stored = decodeOrReport(await keyValueStore.get(DEVICE_ID), idSchema, "reading the device id");
+    if (stored) return stored;
+    madeId ??= random.uuid();
+    await keyValueStore.set(DEVICE_ID, encodeStored(madeId)).catch(reportAs("storing the device id"));
+    return madeId;
   });
 }

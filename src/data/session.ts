@@ -45,9 +45,10 @@ export function startSession({ credentials, deviceId, profile: knownProfile, sto
     isLessonCompleted: (lessonId) => lessonStateOf(sync.state.get(), lessonId) === "completed",
   });
 
-  const refreshProfile = (): void => void profile.refresh().catch(String);
+  // A role decides what may be read, and interests what is recommended.
+  const stopFollowing = profile.subscribe(() => void queries.invalidateQueries());
   const stopWaking = wakeups.subscribe(() => {
-    refreshProfile();
+    void profile.refresh();
     void sync.syncNow();
     void library.refresh();
     void queries.invalidateQueries();
@@ -55,7 +56,6 @@ export function startSession({ credentials, deviceId, profile: knownProfile, sto
 
   void sync.start();
   void library.start();
-  refreshProfile();
   // Not before a session, so that Sign-in has a weak link to itself.
   keepAppOffline();
 
@@ -71,6 +71,7 @@ export function startSession({ credentials, deviceId, profile: knownProfile, sto
     queries,
     async stop() {
       stopWaking();
+      stopFollowing();
       queries.clear();
       await Promise.all([sync.stop(), library.stop()]);
     },

@@ -1,5 +1,5 @@
 import { requireOptionalNativeModule } from "expo";
-import type { CreationOptions, RequestOptions } from "@/domain/schemas/passkeys";
+import type { CreationOptions, NewPasskey, PasskeySignIn, RequestOptions } from "@/domain/schemas/passkeys";
 import { PasskeyError, type PasskeySupport } from "./passkeys.types";
 
 type Library = typeof import("react-native-passkeys");
@@ -17,7 +17,10 @@ function reasonOf(error: unknown): PasskeyError["reason"] {
   return /InvalidStateError/.test(message) ? "duplicate" : "failed";
 }
 
-async function ask(host: string | undefined, run: (library: Library) => Promise<object | null>): Promise<object> {
+async function ask<Credential>(
+  host: string | undefined,
+  run: (library: Library) => Promise<Credential | null>,
+): Promise<Credential> {
   const credential = await run(await import("react-native-passkeys")).catch((error: unknown) => {
     throw new PasskeyError(reasonOf(error), host, error);
   });
@@ -25,10 +28,10 @@ async function ask(host: string | undefined, run: (library: Library) => Promise<
   return credential;
 }
 
-export function createPasskey(options: CreationOptions): Promise<object> {
+export function createPasskey(options: CreationOptions): Promise<NewPasskey["credential"]> {
   return ask(options.rp.id, (library) => library.create(options));
 }
 
-export function provePasskey(options: RequestOptions): Promise<object> {
+export function provePasskey(options: RequestOptions): Promise<PasskeySignIn["credential"]> {
   return ask(options.rpId, (library) => library.get(options));
 }

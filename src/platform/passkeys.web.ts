@@ -1,4 +1,4 @@
-import type { CreationOptions, RequestOptions } from "@/domain/schemas/passkeys";
+import type { CreationOptions, NewPasskey, PasskeySignIn, RequestOptions } from "@/domain/schemas/passkeys";
 import { PasskeyError, type PasskeySupport } from "./passkeys.types";
 
 type Library = typeof import("@simplewebauthn/browser");
@@ -15,16 +15,19 @@ export function passkeySupport(): PasskeySupport {
   return /^[\d.]+$|^\[/.test(location.hostname) ? "numericAddress" : "available";
 }
 
-async function ask(host: string | undefined, run: (library: Library) => Promise<object>): Promise<object> {
+async function ask<Credential>(
+  host: string | undefined,
+  run: (library: Library) => Promise<Credential>,
+): Promise<Credential> {
   return run(await import("@simplewebauthn/browser")).catch((error: Error) => {
     throw new PasskeyError(REASONS[error.name] ?? "failed", host, error);
   });
 }
 
-export function createPasskey(optionsJSON: CreationOptions): Promise<object> {
+export function createPasskey(optionsJSON: CreationOptions): Promise<NewPasskey["credential"]> {
   return ask(optionsJSON.rp.id, (library) => library.startRegistration({ optionsJSON }));
 }
 
-export function provePasskey(optionsJSON: RequestOptions): Promise<object> {
+export function provePasskey(optionsJSON: RequestOptions): Promise<PasskeySignIn["credential"]> {
   return ask(optionsJSON.rpId, (library) => library.startAuthentication({ optionsJSON }));
 }

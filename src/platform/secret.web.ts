@@ -1,10 +1,10 @@
-const KEY = "pal.session";
+import type { Secret } from "./secret.types";
 
-export const secret = {
-  read: async (): Promise<string | null> => localStorage.getItem(KEY),
-  write: async (value: string): Promise<void> => localStorage.setItem(KEY, value),
-  clear: async (): Promise<void> => localStorage.removeItem(KEY),
-  watch(onChange: () => void): void {
-    window.addEventListener("storage", (event) => event.key === KEY && onChange());
-  },
-};
+export function secretNamed(key: string): Secret {
+  return {
+    read: async () => localStorage.getItem(key),
+    write: async (value) => localStorage.setItem(key, value),
+    clear: async () => localStorage.removeItem(key),
+    watch: (onChange) => window.addEventListener("storage", (event) => event.key === key && onChange()),
+  };
+}

@@ -1,10 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AlertPill, Button, Section, Skeleton, Text } from "@/components/ui";
-import type { Passkey } from "@/domain/schemas/passkeys";
 import { usePasskeyErrorText } from "@/hooks/account/usePasskeyErrorText";
-import { PASSKEYS_PATH, useAddPasskey } from "@/hooks/account/usePasskeys";
-import { useServerList } from "@/hooks/useServerList";
+import { useAddPasskey, usePasskeys } from "@/hooks/account/usePasskeys";
 import { passkeySupport } from "@/platform/passkeys";
 import { PasskeyRow } from "./PasskeyRow";
 
@@ -12,7 +10,7 @@ import { PasskeyRow } from "./PasskeyRow";
 export function PasskeySection(): ReactElement {
   const { t } = useTranslation();
   const errorText = usePasskeyErrorText("adding");
-  const list = useServerList<Passkey>(PASSKEYS_PATH);
+  const list = usePasskeys();
   const add = useAddPasskey();
   const support = passkeySupport();
   return (

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { DiscardSheet, Screen, TwoColumns } from "@/components/ui";
+import { DiscardSheet, RestoredDraft, Screen, TwoColumns } from "@/components/ui";
 import { useLeaveGuard } from "@/hooks/forms/useLeaveGuard";
 import { useInterestsForm } from "@/hooks/onboarding/useInterestsForm";
 import { AboutFields } from "./AboutFields";
@@ -12,8 +12,8 @@ import { LevelField } from "./LevelField";
 /** The form as "Edit goals" reopens it: all on one page, goals first. */
 export function EditInterests(): ReactElement {
   const { t } = useTranslation();
-  const { form, submit, busy } = useInterestsForm(leave);
-  const guard = useLeaveGuard(form.formState.isDirty);
+  const { form, draft, submit, busy } = useInterestsForm(leave);
+  const guard = useLeaveGuard(form.formState.isDirty, draft.forget);
 
   function leave(): void {
     guard.release();
@@ -26,6 +26,7 @@ export function EditInterests(): ReactElement {
       back="/"
       footer={<InterestsFooter form={form} busy={busy} label={t("common.save")} onPress={submit} />}
     >
+      <RestoredDraft draft={draft} />
       <TwoColumns
         gap="xl"
         first={

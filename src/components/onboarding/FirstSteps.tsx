@@ -2,7 +2,8 @@ import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Column, ProgressBar, Screen, SlabGap } from "@/components/ui";
-import { auth } from "@/data/auth";
+import { signInProgress } from "@/data/signInProgress";
+import { useSignOut } from "@/hooks/account/useLeaving";
 import { useInterestsForm } from "@/hooks/onboarding/useInterestsForm";
 import { AboutFields } from "./AboutFields";
 import { GoalFields } from "./GoalFields";
@@ -14,7 +15,8 @@ const STEPS = 2;
 /** The form as a new learner meets it, in two steps. */
 export function FirstSteps(): ReactElement {
   const { t } = useTranslation();
-  const { form, submit, busy } = useInterestsForm(() => router.replace("/"));
+  const { form, submit, busy } = useInterestsForm(() => router.replace(signInProgress.destination()));
+  const signOut = useSignOut();
   const [advanced, setAdvanced] = useState(false);
   // The server can still refuse the name, which leads back to its field.
   if (advanced && form.formState.errors.displayName) setAdvanced(false);
@@ -32,7 +34,7 @@ export function FirstSteps(): ReactElement {
         advanced ? (
           <Button compact variant="quiet" label={t("common.back")} onPress={() => setAdvanced(false)} />
         ) : (
-          <Button compact variant="quiet" label={t("onboarding.signOut")} onPress={auth.signOut} />
+          <Button compact variant="quiet" label={t("onboarding.signOut")} onPress={() => signOut.mutate()} />
         )
       }
       footer={
@@ -40,7 +42,7 @@ export function FirstSteps(): ReactElement {
           form={form}
           busy={busy}
           label={t(advanced ? "common.save" : "onboarding.next")}
-          onPress={advanced ? submit : advance}
+          onPress={advanced ? submit : () => void advance()}
         />
       }
     >

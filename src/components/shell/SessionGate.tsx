@@ -31,6 +31,8 @@ export function SessionGate({ children }: SessionGateProps): ReactElement | null
           action={{ label: t("errors.tryAgain"), onPress: auth.restore }}
         />
       );
+    case "blocked":
+      return <PageNotice icon="visibility-off" title={t("signIn.blocked")} message={t("signIn.blockedHint")} />;
     case "signedOut":
       return <>{children}</>;
     case "signedIn":

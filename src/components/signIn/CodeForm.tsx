@@ -18,7 +18,7 @@ export type CodeFormProps = {
 export function CodeForm({ email, onSubmit, onResend, onChangeAddress }: CodeFormProps): ReactElement {
   const { t } = useTranslation();
   const errorText = useErrorText();
-  const form = useZodForm(schema, { code: "" }, { code: t("signIn.sixDigits") });
+  const form = useZodForm(schema, { code: "" }, { code: t("signIn.digits") });
   const { submit, busy } = useSubmit(
     form,
     ({ code }) => onSubmit(code),
@@ -53,7 +53,13 @@ export function CodeForm({ email, onSubmit, onResend, onChangeAddress }: CodeFor
       />
       <Button label={t("signIn.submit")} busy={busy} onPress={submit} />
       <Row wrap>
-        <Button compact variant="quiet" label={t("signIn.resend")} busy={resending === "sending"} onPress={resend} />
+        <Button
+          compact
+          variant="quiet"
+          label={t("signIn.resend")}
+          busy={resending === "sending"}
+          onPress={() => void resend()}
+        />
         <Button compact variant="quiet" label={t("signIn.otherAddress")} onPress={onChangeAddress} />
       </Row>
       {resending === "sent" && <AlertPill tone="success" message={t("signIn.resent")} />}

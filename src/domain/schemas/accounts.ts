@@ -55,7 +55,8 @@ export const signInStartSchema = z.object({
   deviceId: idSchema.optional().describe("Gives this device tries of its own, apart from others on its network"),
 });
 export const signInCodeSchema = signInStartSchema.extend({ code: codeSchema });
-export const signedInSchema = z.object({ token: z.string(), profile: profileSchema });
+export const tokenSchema = z.string().regex(/^[\w-]+$/);
+export const signedInSchema = z.object({ token: tokenSchema, profile: profileSchema });
 export type SignedIn = z.infer<typeof signedInSchema>;
 
 export const STORED_ACCOUNTS_AT_ONCE = 100;

@@ -10,7 +10,7 @@ export function useDeleteAccount(): UseMutationResult<void, Error, void> {
   const { api } = useSession();
   return useMutation({
     async mutationFn() {
-      await api.json("/me", { method: "DELETE" });
+      await api.call("DELETE /me");
       await auth.forgetAccount();
     },
   });

@@ -1,17 +1,20 @@
-import type { UseMutationResult } from "@tanstack/react-query";
-import type { CreationOptions } from "@/domain/schemas/passkeys";
+import type { UseInfiniteQueryResult, UseMutationResult } from "@tanstack/react-query";
+import type { Passkey } from "@/domain/schemas/passkeys";
 import { createPasskey } from "@/platform/passkeys";
+import { useApiList } from "../api/useApiList";
 import { useApiMutation } from "../api/useApiMutation";
 
-export const PASSKEYS_PATH = "/me/passkeys";
+export function usePasskeys(): UseInfiniteQueryResult<Passkey[]> {
+  return useApiList("GET /me/passkeys", {});
+}
 
 export function useAddPasskey(): UseMutationResult<unknown, Error, void> {
   return useApiMutation(async (api) => {
-    const options = await api.json<CreationOptions>(`${PASSKEYS_PATH}/options`, { method: "POST" });
-    return api.json(PASSKEYS_PATH, { method: "POST", body: { credential: await createPasskey(options) } });
+    const credential = await createPasskey(await api.call("POST /me/passkeys/options"));
+    return api.call("POST /me/passkeys", { body: { credential } });
   });
 }
 
 export function useRemovePasskey(): UseMutationResult<unknown, Error, string> {
-  return useApiMutation((api, id: string) => api.json(`${PASSKEYS_PATH}/${id}`, { method: "DELETE" }));
+  return useApiMutation((api, id: string) => api.call("DELETE /me/passkeys/{id}", { params: { id } }));
 }

@@ -5,9 +5,7 @@ import { limits } from "@/domain/limits";
 import { profileChangeSchema } from "@/domain/schemas/accounts";
 import { paragraphs } from "@/domain/schemas/fields";
 import { ServerError } from "@/offline/connection";
-import { useSubmit } from "../forms/useSubmit";
-import { useZodForm } from "../forms/useZodForm";
-import { useProfile } from "../useProfile";
+import { useProfileForm, type ProfileFields, type ProfileForm } from "../account/useProfileForm";
 
 const { displayName, areaIds, level } = profileChangeSchema.required().shape;
 
@@ -22,27 +20,31 @@ const schema = z.object({
 type Interests = z.infer<typeof schema>;
 export type InterestsForm = UseFormReturn<Interests, unknown, Interests>;
 
-export function useInterestsForm(onSaved: () => void): { form: InterestsForm; submit(): void; busy: boolean } {
+const fields: ProfileFields<Interests> = {
+  schema,
+  draftKey: "interests",
+  draftFields: z
+    .object({
+      displayName: z.string(),
+      areaIds: z.array(z.string()),
+      level,
+      goals: z.array(z.object({ text: z.string() })),
+    })
+    .partial(),
+  valuesOf: (profile) => ({
+    displayName: profile.displayName,
+    areaIds: profile.areaIds,
+    level: profile.level,
+    goals: (profile.goals.length > 0 ? profile.goals : [""]).map((text) => ({ text })),
+  }),
+  toChange: ({ goals, ...changed }) => ({
+    ...changed,
+    goals: goals && [...new Set(goals.map(({ text }) => text).filter(Boolean))],
+  }),
+  blame: (error) => (error instanceof ServerError && error.code === "unprintable_name" ? "displayName" : "root"),
+};
+
+export function useInterestsForm(onSaved: () => void): ProfileForm<Interests> {
   const { t } = useTranslation();
-  const { profile, saveProfile } = useProfile();
-  const initialGoals = profile.goals.length > 0 ? profile.goals : [""];
-  const form = useZodForm(
-    schema,
-    {
-      displayName: profile.displayName,
-      areaIds: profile.areaIds,
-      level: profile.level,
-      goals: initialGoals.map((text) => ({ text })),
-    },
-    { areaIds: t("onboarding.areasRequired") },
-  );
-
-  async function save(values: Interests): Promise<void> {
-    await saveProfile({ ...values, goals: [...new Set(values.goals.map(({ text }) => text).filter(Boolean))] });
-    onSaved();
-  }
-
-  const blame = (error: unknown): "displayName" | "root" =>
-    error instanceof ServerError && error.code === "unprintable_name" ? "displayName" : "root";
-  return { form, ...useSubmit(form, save, blame) };
+  return useProfileForm(fields, onSaved, { areaIds: t("onboarding.areasRequired") });
 }

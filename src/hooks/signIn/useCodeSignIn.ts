@@ -1,27 +1,28 @@
-import { useState } from "react";
+import { useEffect } from "react";
 import { auth } from "@/data/auth";
-import type { SignedIn } from "@/domain/schemas/accounts";
+import { signInProgress } from "@/data/signInProgress";
+import { useObservable } from "../useObservable";
 
 export type CodeSignIn = {
   /** The address that a code has been sent to. */
   sentTo: string | undefined;
   sendCode(email: string): Promise<void>;
-  submitCode(code: string): Promise<void>;
+  submitCode(email: string, code: string): Promise<void>;
   startOver(): void;
 };
 
 export function useCodeSignIn(): CodeSignIn {
-  const [sentTo, setSentTo] = useState<string>();
+  useEffect(() => signInProgress.ignoreLinks(false), []);
   return {
-    sentTo,
+    sentTo: useObservable(signInProgress).sentTo,
     async sendCode(email) {
-      await auth.api.json("/auth/start", { method: "POST", body: { email } });
-      setSentTo(email);
+      await auth.api.call("POST /auth/start", { body: { email, deviceId: await auth.deviceId() } });
+      signInProgress.update({ sentTo: email });
     },
-    async submitCode(code) {
-      const body = { email: sentTo, code, deviceId: await auth.deviceId() };
-      await auth.begin(await auth.api.json<SignedIn>("/auth/code", { method: "POST", body }));
+    async submitCode(email, code) {
+      const body = { email, code, deviceId: await auth.deviceId() };
+      await auth.begin(await auth.api.call("POST /auth/code", { body }));
     },
-    startOver: () => setSentTo(undefined),
+    startOver: () => signInProgress.update({ sentTo: undefined }),
   };
 }
