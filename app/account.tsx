@@ -6,6 +6,7 @@ import { IdentityCard } from "@/components/account/IdentityCard";
 import { PasskeySection } from "@/components/account/PasskeySection";
 import { SignOut } from "@/components/account/SignOut";
 import { ErrorLogRow } from "@/components/shell/ErrorLogRow";
+import { InstallHint } from "@/components/shell/InstallHint";
 import { ListRow, Screen, Section, TwoColumns } from "@/components/ui";
 
 export default function AccountScreen(): ReactElement {
@@ -19,6 +20,7 @@ export default function AccountScreen(): ReactElement {
   const device = (
     <>
       <Section title={t("account.device")}>
+        <InstallHint />
         <ListRow
           icon="download-for-offline"
           title={t("account.downloads")}

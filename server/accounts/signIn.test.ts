@@ -1,5 +1,5 @@
 import { sql } from "kysely";
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 import { ADMIN_EMAIL, createClient } from "../testing";
 import { outcome, withSchool } from "../testing/suite";
 import { sign } from "../signing";
@@ -197,4 +197,12 @@ test("reads go on when the session cannot be renewed, as on a full disk", async 
     : "create trigger full_disk before update on sessions begin select raise(fail, 'disk is full'); end";
   await sql.raw(refusal).execute(school.db);
   expect(await outcome(user.request("GET", "/programs"))).toBe("200");
+});
+
+test("a pile of accents in place of a code or an address is refused before it is normalised", async () => {
+  const pile = "a" + "\u0301\u0316".repeat(10_000);
+  const normalize = vi.spyOn(String.prototype, "normalize");
+  expect(await outcome(enter(pile, pile))).toMatch(/^400 invalid_input: email.*code/);
+  expect(normalize.mock.contexts).not.toContain(pile);
+  normalize.mockRestore();
 });

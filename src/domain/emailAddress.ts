@@ -1,6 +1,3 @@
-/** Longer than any address with a name before it. */
-const PASTED_CHARS = 1_000;
-
 /** An ASCII name, and a domain in any script. It leaves out `%` and `!`, which some mail servers take for a route. */
 export const EMAIL_PATTERN =
   /^(?=.{1,254}$)[\w'+&=/#$*?^{}~-]+(\.[\w'+&=/#$*?^{}~-]+)*@([a-z\d\u00c0-\uffff][a-z\d\u00c0-\uffff-]*\.)+[a-z\u00c0-\uffff][a-z\d\u00c0-\uffff-]+$/i;
@@ -29,7 +26,6 @@ function fromMailLink(link: string): string {
  * apostrophe and an ASCII domain. A plain lower-case address is left as it is. What is no address stays no address.
  */
 export function canonicalEmail(pasted: string): string {
-  if (pasted.length > PASTED_CHARS) return pasted;
   const text = pasted
     .replace(/[‘’ʼ´`]/g, "'")
     .normalize("NFKC")

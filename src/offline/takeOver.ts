@@ -1,4 +1,5 @@
 import type { KeyValueStore } from "./ports";
+import { takeOverWork } from "./sync";
 
 /** A user's store is found by this key, so it is the last to go. */
 export const PROFILE_KEY = "profile";
@@ -38,10 +39,10 @@ async function keepOneFolder(device: DeviceStorage, heir: string, earlier: strin
   for (const folder of [heir, offered]) if (folder !== kept) await device.clearFolder(folder);
 }
 
-async function copyRecords(from: KeyValueStore, into: KeyValueStore): Promise<void> {
+async function copyOtherRecords(from: KeyValueStore, into: KeyValueStore): Promise<void> {
   const held = new Set(await into.keys(""));
   for (const key of await from.keys("")) {
-    if (held.has(key) || key === PROFILE_KEY || key.startsWith(FOLDER) || key.startsWith("sync/marks/")) continue;
+    if (held.has(key) || key === PROFILE_KEY || key.startsWith(FOLDER) || key.startsWith("sync/")) continue;
     const value = await from.get(key);
     if (value !== null) await into.set(key, value);
   }
@@ -54,7 +55,8 @@ export function finishTakeOvers(device: DeviceStorage, heir: string): Promise<vo
     for (let earlier; (earlier = await nameUnder(into, PENDING));) {
       const from = device.storeOf(earlier);
       await keepOneFolder(device, heir, earlier);
-      await copyRecords(from, into);
+      await takeOverWork(from, into);
+      await copyOtherRecords(from, into);
       await clearUserStore(from);
       await into.remove(PENDING + earlier);
     }

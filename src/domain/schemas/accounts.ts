@@ -3,16 +3,21 @@ import { canonicalEmail, EMAIL_PATTERN } from "../emailAddress";
 import { limits } from "../limits";
 import { idSchema, levelSchema, singleLine, timestampSchema } from "./fields";
 
-export const emailSchema = z
-  .string()
+/** Whatever is longer than an address with a name before it is refused before any work on it. */
+const pasted = (message: string): z.ZodString =>
+  z.string().refine((text) => text.length <= 1_000, { message, abort: true });
+
+const NO_ADDRESS = "Enter an e-mail address.";
+const NO_CODE = "Enter the 6 digits of the code.";
+
+export const emailSchema = pasted(NO_ADDRESS)
   .overwrite(canonicalEmail)
-  .check(z.email({ pattern: EMAIL_PATTERN, error: "Enter an e-mail address." }));
+  .check(z.email({ pattern: EMAIL_PATTERN, error: NO_ADDRESS }));
 
 /** People copy a code with spaces, punctuation and invisible marks. It has more digits after wrong guesses. */
-export const codeSchema = z
-  .string()
+export const codeSchema = pasted(NO_CODE)
   .overwrite((code) => code.normalize("NFKC").replace(/[\s\p{P}\p{Cf}]/gu, ""))
-  .regex(/^\d{6,40}$/, "Enter the 6 digits of the code.");
+  .regex(/^\d{6,40}$/, NO_CODE);
 
 export const notificationPrefsSchema = z.object({
   newPrograms: z.boolean(),
