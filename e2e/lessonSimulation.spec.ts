@@ -2,7 +2,7 @@ import { once } from "node:events";
 import { createServer } from "node:http";
 import { simulationLesson } from "../server/testing";
 import { expectOnServer, openFirstLesson } from "./steps/enrolled";
-import { markComplete, simulationFrame } from "./steps/lessons";
+import { downloadProgram, lessonPath, markComplete, simulationFrame } from "./steps/lessons";
 import { expect, test } from "./support";
 
 const simulation = (body) =>
@@ -58,7 +58,7 @@ test("a simulation reaches no storage and no network, and cannot navigate", asyn
   const url = `http://127.0.0.1:${outside.address().port}`;
   const page = simulation(`<link rel="stylesheet" href="${url}/style"><script src="${url}/script"></script>
     <img src="${url}/image" alt=""><iframe src="${url}/frame" title="Inner"></iframe>
-    <form action="${url}/form"><button>Send</button></form><a href="${url}/link">Leave</a><p id="log"></p>
+    <form action="${url}/form"><button>Send</button></form><button onclick="location = '${url}/away'">Leave</button><p id="log"></p>
     <script>
       const tries = {
         localStorage: () => localStorage.length,
@@ -85,6 +85,7 @@ test("a simulation reaches no storage and no network, and cannot navigate", asyn
       );
       await simulationFrame(device.page).getByText(exit).click({ noWaitAfter: true });
       await refused;
+      if (exit === "Leave") await expect(device.page.getByText("tried to open another page")).toBeVisible();
       await device.page.getByRole("button", { name: "Restart simulation" }).click();
     }
     await expect(log).toHaveText("Allowed: []");
@@ -92,4 +93,21 @@ test("a simulation reaches no storage and no network, and cannot navigate", asyn
   } finally {
     outside.close();
   }
+});
+
+test("a link inside a simulation does not replace it, also offline after a restart", async ({ school, device }) => {
+  const page = simulation(`<a href="rules.html"><b>Rules</b></a> <a href="">Again</a> <input aria-label="Bid">
+    <a href="done.html" onclick="parent.postMessage({ type: 'complete' }, '*'); return false">Finish</a>`);
+  const { lessons } = await openFirstLesson(school, device, [page]);
+  await downloadProgram(device, lessons[0]);
+  await device.goOffline();
+  await device.reopen(lessonPath(lessons[0]));
+  const bid = simulationFrame(device.page).getByLabel("Bid");
+  await bid.fill("40,000");
+  await press(device, "Again");
+  await press(device, "Rules");
+  await expect(device.page.getByRole("status").filter({ hasText: "do not open" })).toContainText("rules.html");
+  await expect(bid).toHaveValue("40,000");
+  await press(device, "Finish");
+  await expect(device.page.getByText("All done here")).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { caseStudyLesson, videoLesson } from "../server/testing";
+import { caseStudyLesson, videoBytes, videoLesson } from "../server/testing";
 import { expectOnServer, openFirstLesson } from "./steps/enrolled";
 import { lessonPath, markComplete, readyVideo, seekVideo, videoPosition, watchVideo } from "./steps/lessons";
 import { expect, TABLET, test } from "./support";
@@ -113,4 +113,30 @@ test("a stream that stalls says so instead of spinning", async ({ school, newDev
     await device.context.clock.fastForward(15_000);
     await expect(device.page.getByText("This lesson isn't downloaded")).toBeVisible({ timeout: 2_000 });
   }).toPass({ timeout: 30_000 });
+});
+
+test("a video reopens on what is unwatched, offers each such part, and says when it was replaced", async ({
+  school,
+  device,
+}) => {
+  const { learner, lessons } = await openFirstLesson(school, device, lectureAndCase());
+  await seekVideo(device.page, 4);
+  await watchVideo(device.page, { toSec: 6, rate: 2 });
+  const stoppedAt = await videoPosition(device.page);
+  await seekVideo(device.page, 15);
+  await watchVideo(device.page);
+  await expectOnServer(learner, lessons[0], { positionSec: 20 });
+
+  await device.reopen(lessonPath(lessons[0]));
+  const parts = device.page.getByRole("group", { name: "Not watched yet" }).getByRole("button");
+  await expect(parts).toHaveText(["0:00–0:04", /^0:0\d–0:15$/]);
+  expect(await videoPosition(device.page)).toBe(0);
+  await parts.last().click();
+  await expect.poll(() => videoPosition(device.page)).toBeCloseTo(stoppedAt, 1);
+
+  const { path } = await school.admin.upload(videoBytes({ durationSec: 10 }), "shorter.mp4");
+  await school.admin.patch(`/admin/lessons/${lessons[0].id}`, { mediaPath: path });
+  await device.reopen(lessonPath(lessons[0]));
+  await expect(device.page.getByText("The school has replaced this video")).toBeVisible();
+  expect(await videoPosition(device.page)).toBe(0);
 });

@@ -1,11 +1,18 @@
 import { expect, type FrameLocator, type Locator, type Page } from "@playwright/test";
 import type { Question } from "@/domain/schemas/catalog";
+import type { Device } from "../support";
 import { button } from "./controls";
 
 export const REFLECTION = "I would declare the conflict of interest and leave the evaluation to a colleague.";
 
 export const lessonPath = (lesson: { programId: string; id: string }): string =>
   `/lesson/${lesson.programId}/${lesson.id}`;
+
+export async function downloadProgram(device: Device, { programId }: { programId: string }): Promise<void> {
+  await device.open(`/program/${programId}`);
+  await device.page.getByRole("button", { name: /^Download for offline/ }).click();
+  await expect(device.page.getByText("Available offline")).toBeVisible();
+}
 
 export async function readyVideo(page: Page): Promise<Locator> {
   const video = page.locator("video");

@@ -1,6 +1,7 @@
 import type { PackagedLesson } from "@/domain/schemas/catalog";
 import type { MediaFile } from "@/domain/schemas/media";
-import type { OpenLesson } from "@/offline/packages";
+import { SILENCE_MS } from "@/offline/connection";
+import { DamagedFileError, type OpenLesson } from "@/offline/packages";
 import { receiveWholeFile } from "@/offline/wholeFile";
 import { openServerFile, openStoredFile } from "@/platform/sharing";
 import { streamAddress } from "@/platform/video/streamAddress";
@@ -9,6 +10,10 @@ import type { Session } from "./session";
 
 /** Where a lesson's files come from. The screens do not know whether that is the device or the server. */
 export type LessonFiles = {
+  /** For a file that does not play: rejects with the cause if it finds one, and is true if it mended the file. */
+  check(file: MediaFile): Promise<boolean>;
+  /** How long a player may wait before the file is checked. */
+  patienceMs: number;
   videoAddress(file: MediaFile): Promise<VideoAddress>;
   readText(file: MediaFile): Promise<string>;
   /** Hands an attachment to another app. */
@@ -24,25 +29,39 @@ export function mainFileOf({ id, files, mediaPath }: PackagedLesson): MediaFile 
   return file;
 }
 
+/** A file on the device is ready at once, so a player that waits this long for one has met damage. */
+const STORED_PATIENCE_MS = 3_000;
+
 export function storedFiles(stored: OpenLesson): LessonFiles {
+  async function check(file: MediaFile): Promise<boolean> {
+    const outcome = await stored.repair(file);
+    if (outcome === "damaged") throw new DamagedFileError("A file of this lesson is damaged.");
+    return outcome === "mended";
+  }
+
   return {
+    check,
+    patienceMs: STORED_PATIENCE_MS,
     videoAddress: async (file) => ({ uri: stored.uriOf(file) }),
     readText: (file) => stored.readText(file),
-    open: (file) => openStoredFile(stored.uriOf(file), file),
+    async open(file) {
+      await check(file);
+      await openStoredFile(stored.uriOf(file), file);
+    },
   };
 }
 
 export function serverFiles(session: Session): LessonFiles {
   const { api } = session;
   return {
-    async videoAddress({ path }) {
+    async check({ path }) {
       // A player hides the HTTP status, so one byte is asked for here, where a 401 or a 404 is seen.
-      const firstByte = api
-        .open("GET /media/{path}", { params: { path }, headers: { Range: "bytes=0-0" } })
-        .then((reply) => reply.close());
-      const [address] = await Promise.all([streamAddress(session, path), firstByte]);
-      return address;
+      const reply = await api.open("GET /media/{path}", { params: { path }, headers: { Range: "bytes=0-0" } });
+      reply.close();
+      return false;
     },
+    patienceMs: SILENCE_MS,
+    videoAddress: ({ path }) => streamAddress(session, path),
     async readText(file) {
       const decoder = new TextDecoder();
       let text = "";

@@ -1,40 +1,51 @@
-import type { Package } from "@/domain/schemas/catalog";
-import type { Tagged } from "@/offline/connection";
+import { canShow } from "@/domain/learning/knownLessons";
+import type { PackagedLesson } from "@/domain/schemas/catalog";
+import { ServerError, type Api } from "@/offline/connection";
+import { reportAs } from "@/offline/reportError";
+import { systemClock } from "@/offline/systemClock";
 import { serverFiles, storedFiles, type LessonContent } from "./lessonFiles";
 import type { Session } from "./session";
 
-/** Going from one lesson to the next then costs a 304, however large the program is. */
-async function currentPackage(
-  { api, queries }: Session,
-  programId: string,
-  signal: AbortSignal,
-): Promise<Package | undefined> {
-  const key = ["tagged package", programId];
-  const held = queries.getQueryData<Tagged<Package>>(key);
-  const changed = await api.callIfChanged("GET /programs/{id}/package", held?.etag, {
-    params: { id: programId },
-    signal,
-  });
-  if (changed) queries.setQueryData(key, changed);
-  return (changed ?? held)?.body;
+/** A learner with a downloaded quiz waits no longer than this to hear whether it has changed. */
+const QUIZ_PATIENCE_MS = 3_000;
+
+export type OpenedLesson = LessonContent & { downloaded: boolean };
+
+/** The server's version of a quiz, if it comes quickly and this app can show it. Never rejects. */
+export async function currentQuiz(api: Api, id: string): Promise<PackagedLesson | undefined> {
+  if (!api.reachable.get()) return undefined;
+  const waiting = new AbortController();
+  const cancelTimer = systemClock.after(QUIZ_PATIENCE_MS, () => waiting.abort());
+  const quiz = await api
+    .call("GET /lessons/{id}", { params: { id }, signal: waiting.signal })
+    .catch(reportAs("asking for a quiz's current version"));
+  cancelTimer();
+  return quiz && canShow(quiz) ? quiz : undefined;
 }
 
 /**
- * The downloaded version if there is one, held until `signal` aborts, and otherwise the server's.
- * Null when the program has no such lesson.
+ * The downloaded version if there is one, held until `signal` aborts, and otherwise the server's. A quiz is the
+ * server's whenever that answers. Null when the program has no such lesson.
  */
 export async function openLesson(
   session: Session,
   { programId, lessonId }: { programId: string; lessonId: string },
   signal: AbortSignal,
-): Promise<LessonContent | null> {
-  const stored = await session.library.openLesson(lessonId);
+): Promise<OpenedLesson | null> {
+  const { api, library } = session;
+  const stored = await library.openLesson(lessonId);
   if (stored) {
-    const release = (): void => void stored.release().catch(String);
+    const release = (): void => void stored.release().catch(reportAs("releasing a lesson's files"));
     if (signal.aborted) release();
     else signal.addEventListener("abort", release);
-    return { lesson: stored.lesson, files: storedFiles(stored) };
+    const current = stored.lesson.type === "quiz" ? await currentQuiz(api, lessonId) : undefined;
+    return { lesson: current ?? stored.lesson, files: storedFiles(stored), downloaded: true };
   }
-  const lesson = (await currentPackage(session, programId, signal))?.lessons.find(({ id }) => id === lessonId);
-  return lesson ? { lesson, files: serverFiles(session) } : null;
+  try {
+    const lesson = await api.call("GET /lessons/{id}", { params: { id: lessonId }, signal });
+    return lesson.programId === programId ? { lesson, files: serverFiles(session), downloaded: false } : null;
+  } catch (error) {
+    if (error instanceof ServerError && error.status === 404) return null;
+    throw error;
+  }
 }

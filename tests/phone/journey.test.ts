@@ -1,4 +1,5 @@
 import { createHash } from "node:crypto";
+import { loadWebView } from "./standIns/webView";
 import { killApp, launchApp, signIn } from "./support/app";
 import { startSchoolProcess } from "./support/school";
 
@@ -97,6 +98,7 @@ test("a streamed video earns nothing by seeking, is saved on going to the backgr
   player.playTo(4);
   player.dragTo(12);
   player.playbackRate = 2;
+  expect(player.preservesPitch).toBe(true);
   player.playTo(15);
   app.moveTo("background");
   await app.see("Watched 35 % of the 90 % needed");
@@ -114,6 +116,18 @@ test("a streamed video earns nothing by seeking, is saved on going to the backgr
   player.playTo(17);
   await app.press("Back");
   await app.eventually(async () => expect(await serverRow(video)).toMatchObject({ positionSec: 17 }));
+});
+
+test("a simulation of 17 MB reaches its frame whole", async () => {
+  const { app, lessons } = await signedIn();
+  const html = `<!doctype html><title>"Δ" \\ </title><!-- ${"😀 & filler".repeat(1_300_000)} --><script></script>`;
+  await school.replaceSimulation({ id: lessons[2].id, html });
+  app.router.push(lessonPath(lessons[2]));
+  const webView = await app.eventually(() => app.screen.UNSAFE_getByType("RNCWebView"));
+  const frames = loadWebView(phone, webView);
+  expect(frames.map(({ srcdoc, sandbox }) => [srcdoc.endsWith(html), sandbox])).toEqual([
+    [true, "allow-scripts allow-forms allow-modals"],
+  ]);
 });
 
 test("time in fullscreen counts, although Android then reports the background", async () => {

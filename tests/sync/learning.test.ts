@@ -6,7 +6,7 @@ import {
   lessonViewOf,
   refusedItemsOf,
   resumePointOf,
-  standingOf,
+  quizStatusOf,
 } from "@/offline/sync";
 import { createProgram, questions, videoBytes } from "../../server/testing";
 import { startDevice } from "./support/device";
@@ -80,12 +80,12 @@ describe("videos", () => {
     for (const { state } of [phone, tablet]) expect(lessonViewOf(state, video.id).state).toBe("completed");
   });
 
-  test("a replaced video counts its 90 % afresh and resumes within its length", async () => {
+  test("a replaced video counts its 90 % afresh and starts at its beginning, not on its last frame", async () => {
     const { phone, video } = await learnerWithPhone();
     await play(phone.engine, video, 0, 80);
     const { path } = await school.admin.upload(videoBytes({ durationSec: 20 }), "shorter.mp4");
     const shorter = await currentVersion(video, { mediaPath: path });
-    expect(resumeOn(phone, shorter)).toBe(20);
+    expect(resumeOn(phone, shorter)).toBe(0);
 
     await play(phone.engine, shorter, 0, 17);
     await phone.engine.syncNow();
@@ -103,7 +103,7 @@ describe("quizzes", () => {
     await phone.restart();
     const resumed = await phone.engine.startAttempt(await currentVersion(quiz, { questions: questions(2) }));
     expect(resumed).toEqual({ ...draft, answers: draft.answers.with(1, [1]) });
-    expect(standingOf(phone.state, quiz).attemptsUsed).toBe(0);
+    expect(quizStatusOf(phone.state, quiz).attemptsUsed).toBe(0);
   });
 
   test("a kill just after Submit leaves the attempt counted and not open again", async () => {
@@ -112,7 +112,7 @@ describe("quizzes", () => {
     phone.tab.store.fault = ({ op }) => (op === "set" ? "killAfter" : undefined);
     await Promise.race([phone.engine.submitAttempt(draft), phone.tab.store.killed]);
     await phone.restart();
-    expect(standingOf(phone.state, quiz)).toMatchObject({ attemptsUsed: 1, draft: undefined });
+    expect(quizStatusOf(phone.state, quiz)).toMatchObject({ attemptsUsed: 1, draft: undefined });
     expect((await phone.engine.startAttempt(quiz)).attemptId).not.toBe(draft.attemptId);
   });
 
@@ -121,7 +121,7 @@ describe("quizzes", () => {
     phone.goOffline();
     for (const right of [2, 6, 4]) await takeQuiz(phone.engine, quiz, right);
     await expect(phone.engine.startAttempt(quiz)).rejects.toMatchObject({ code: "quiz_locked" });
-    expect(standingOf(phone.state, quiz)).toMatchObject({ locked: true, bestPercent: 60 });
+    expect(quizStatusOf(phone.state, quiz)).toMatchObject({ locked: true, bestPercent: 60 });
 
     await takeQuiz(phone.engine, await currentVersion(quiz, { quizSettings: { maxAttempts: 4 } }), 10);
     await phone.goOnline();
@@ -136,7 +136,7 @@ describe("quizzes", () => {
     const { id } = await takeQuiz(tablet.engine, quiz, 10);
     await tablet.goOnline();
     expect(refusedItemsOf(tablet.state)).toMatchObject([{ id, code: "quiz_locked" }]);
-    expect(standingOf(tablet.state, quiz)).toMatchObject({ locked: true, passed: false });
+    expect(quizStatusOf(tablet.state, quiz)).toMatchObject({ locked: true, passed: false });
 
     await currentVersion(quiz, { quizSettings: { maxAttempts: 4 } });
     await tablet.engine.sendAgain({ kind: "attempt", id });

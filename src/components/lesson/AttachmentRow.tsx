@@ -7,6 +7,7 @@ import type { MediaFile } from "@/domain/schemas/media";
 import { useErrorText } from "@/hooks/useErrorText";
 import { formatBytes } from "@/i18n/format";
 import { ServerError } from "@/offline/connection";
+import { DamagedFileError } from "@/offline/packages";
 
 export type AttachmentRowProps = { file: MediaFile; files: LessonFiles };
 
@@ -15,6 +16,11 @@ export function AttachmentRow({ file, files }: AttachmentRowProps): ReactElement
   const errorText = useErrorText();
   const { mutate, isPending, error } = useMutation({ mutationFn: () => files.open(file) });
   const missing = error instanceof ServerError && error.status === 404;
+  const problem = missing
+    ? t("lesson.caseStudy.unavailable")
+    : error instanceof DamagedFileError
+      ? t("lesson.caseStudy.damaged")
+      : error && errorText(error);
   return (
     <>
       <ListRow
@@ -23,7 +29,7 @@ export function AttachmentRow({ file, files }: AttachmentRowProps): ReactElement
         detail={isPending ? t("lesson.caseStudy.opening") : formatBytes(file.sizeBytes)}
         onPress={() => isPending || mutate()}
       />
-      {error && <AlertPill tone="danger" message={missing ? t("lesson.caseStudy.unavailable") : errorText(error)} />}
+      {!!problem && <AlertPill tone="danger" message={problem} />}
     </>
   );
 }

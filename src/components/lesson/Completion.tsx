@@ -9,17 +9,22 @@ export type CompletionProps = {
   missing: string;
   /** The lesson was finished on this visit, before this was shown. */
   justFinished?: boolean;
+  /** Something on screen is not stored, so there is more to do here even if the lesson is complete. */
+  unsaved?: boolean;
+  /** The learner can do nothing more here for now, and gets a way on. */
+  stuck?: boolean;
 };
 
 /** "Mark complete" records nothing itself: the rule of the lesson's type does, and the button leads on once it has. */
-export function Completion({ missing, justFinished }: CompletionProps): ReactElement {
+export function Completion({ missing, justFinished, unsaved, stuck }: CompletionProps): ReactElement {
   const { t } = useTranslation();
   const { lessonId, next, goOn } = useLessonPlace();
   const completed = useLessonProgress(lessonId).state === "completed";
   const [revisited] = useState(completed && !justFinished);
   const [asked, setAsked] = useState(false);
+  const onward = next ? t("lesson.next") : t("lesson.toProgram");
 
-  if (!completed) {
+  if (!completed || unsaved) {
     return (
       <>
         {asked ? (
@@ -30,11 +35,11 @@ export function Completion({ missing, justFinished }: CompletionProps): ReactEle
           </Text>
         )}
         <Button variant="quiet" label={t("lesson.markComplete")} onPress={() => setAsked(true)} />
+        {stuck && <Button label={onward} onPress={goOn} />}
       </>
     );
   }
 
-  const onward = next ? t("lesson.next") : t("lesson.toProgram");
   return (
     <>
       <AlertPill

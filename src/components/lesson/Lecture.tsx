@@ -1,11 +1,11 @@
 import { useIsFocused } from "expo-router";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode, Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { EmptyState, Section, Skeleton } from "@/components/ui";
 import { mainFileOf, type LessonContent } from "@/data/lessonFiles";
 import { useVideo } from "@/hooks/lesson/useVideo";
-import type { Playback } from "@/platform/video/types";
+import type { Playback, VideoControls } from "@/platform/video/types";
 import { VideoSurface } from "@/platform/video/VideoSurface";
 import { theme } from "@/theme";
 import { LessonProblem } from "./LessonProblem";
@@ -14,16 +14,19 @@ import { LessonText } from "./LessonText";
 export type LectureProps = LessonContent & {
   startSec?: number;
   onPlayback?: (playback: Playback, stopped: boolean) => void;
+  controls?: Ref<VideoControls>;
+  /** Stands between the video and its transcript. */
+  children?: ReactNode;
 };
 
 /** A video with its transcript. */
-export function Lecture({ lesson, files, startSec = 0, onPlayback }: LectureProps): ReactElement {
+export function Lecture({ lesson, files, startSec = 0, onPlayback, controls, children }: LectureProps): ReactElement {
   const { t } = useTranslation();
   const video = useVideo(files, mainFileOf(lesson), startSec);
   const covered = !useIsFocused();
 
   function follow(playback: Playback, stopped: boolean): void {
-    video.onPlayback(playback);
+    video.listener.onPlayback(playback, stopped);
     onPlayback?.(playback, stopped);
   }
 
@@ -42,16 +45,16 @@ export function Lecture({ lesson, files, startSec = 0, onPlayback }: LectureProp
         <View role="group" aria-label={t("common.lessonTypes.video")} style={styles.stage}>
           <VideoSurface
             address={video.value}
-            startSec={video.resumeSec}
+            {...video.listener}
             covered={covered}
+            controls={controls}
             onPlayback={follow}
-            onWaiting={video.onWaiting}
-            onError={video.onError}
           />
         </View>
       ) : (
         <Skeleton count={1} />
       )}
+      {children}
       {!!lesson.body && (
         <Section title={t("lesson.video.transcript")}>
           <LessonText text={lesson.body} />

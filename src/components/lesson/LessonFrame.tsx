@@ -1,30 +1,37 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
+import { createContext, use, useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, type ScrollView } from "react-native";
 import { AlertPill, Button, Screen, TwoColumns } from "@/components/ui";
 import type { Lesson } from "@/domain/schemas/catalog";
 import { useWide } from "@/hooks/layout/useWide";
 import { useLessonPlace } from "@/hooks/lesson/useLessonPlace";
+import type { SaveFailure } from "@/hooks/lesson/useSaver";
+import { useErrorText } from "@/hooks/useErrorText";
 import { joinFacts } from "@/i18n/format";
 import { LessonOutline } from "./LessonOutline";
+import { lessonTypeLook } from "./lessonTypeLook";
 
 /** In a lower window, such as a phone on its side or with large text, a sticky footer would crowd out the lesson. */
 const STICKY_FROM_HEIGHT = 520;
+
+/** What stands above the open lesson, whatever its type. */
+export const LessonNoticeContext = createContext<ReactNode>(null);
 
 export type LessonFrameProps = {
   /** Absent while the lesson is not open. */
   lesson?: Pick<Lesson, "title" | "type">;
   footer?: ReactNode;
-  /** Given while a write has failed. */
-  saveAgain?: () => void;
+  failure?: SaveFailure;
   /** A new page starts at the top. */
   page?: number;
   children: ReactNode;
 };
 
 /** The screen around a lesson of any type. */
-export function LessonFrame({ lesson, footer, saveAgain, page, children }: LessonFrameProps): ReactElement {
+export function LessonFrame({ lesson, footer, failure, page, children }: LessonFrameProps): ReactElement {
   const { t } = useTranslation();
+  const errorText = useErrorText();
+  const notice = use(LessonNoticeContext);
   const place = useLessonPlace();
   const wide = useWide();
   const { height, fontScale } = useWindowDimensions();
@@ -36,11 +43,11 @@ export function LessonFrame({ lesson, footer, saveAgain, page, children }: Lesso
   const named = lesson ?? lessons[place.index];
   const overline = joinFacts(
     place.index !== -1 && t("lesson.place", { number: place.index + 1, total: lessons.length }),
-    named && t(`common.lessonTypes.${named.type}`),
+    named && lessonTypeLook(t, named.type).label,
   );
-  const failure = saveAgain && (
-    <AlertPill tone="danger" message={t("sync.storage.write")}>
-      <Button compact variant="quiet" label={t("lesson.saveAgain")} onPress={saveAgain} />
+  const alert = failure && (
+    <AlertPill tone="danger" message={errorText(failure.error)}>
+      <Button compact variant="quiet" label={t("lesson.saveAgain")} onPress={failure.saveAgain} />
     </AlertPill>
   );
 
@@ -52,9 +59,9 @@ export function LessonFrame({ lesson, footer, saveAgain, page, children }: Lesso
       titleBelow
       scrollRef={scroll}
       footer={
-        (failure || (sticky && footer)) && (
+        (alert || (sticky && footer)) && (
           <>
-            {failure}
+            {alert}
             {sticky && footer}
           </>
         )
@@ -64,6 +71,7 @@ export function LessonFrame({ lesson, footer, saveAgain, page, children }: Lesso
         wider="first"
         first={
           <>
+            {notice}
             {children}
             {!sticky && footer}
           </>

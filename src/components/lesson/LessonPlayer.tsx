@@ -2,22 +2,28 @@ import { useCallback, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AlertPill, EmptyState, ErrorState, Skeleton } from "@/components/ui";
 import { openLesson } from "@/data/openLesson";
+import { canShow } from "@/domain/learning/knownLessons";
 import { useLessonPlace } from "@/hooks/lesson/useLessonPlace";
 import { useLoaded } from "@/hooks/lesson/useLoaded";
+import { useChangesOnFocus } from "@/hooks/sync/useChangesOnFocus";
 import { useStoredLearning } from "@/hooks/sync/useStoredLearning";
 import { useProfile } from "@/hooks/useProfile";
 import { useSession } from "@/hooks/useSession";
+import { ServerError } from "@/offline/connection";
+import { DownloadedLesson } from "./DownloadedLesson";
 import { LessonFrame } from "./LessonFrame";
 import { LessonPreview } from "./LessonPreview";
 import { LessonProblem } from "./LessonProblem";
+import { NewerLesson } from "./NewerLesson";
 import { RecordedLesson } from "./RecordedLesson";
 
 export function LessonPlayer(): ReactElement {
   const { t } = useTranslation();
   const session = useSession();
   const { profile } = useProfile();
-  const { programId, lessonId, course } = useLessonPlace();
+  const { programId, lessonId, course, next, goOn, goToProgram } = useLessonPlace();
   const learning = useStoredLearning();
+  useChangesOnFocus();
   const {
     value: content,
     error,
@@ -27,23 +33,36 @@ export function LessonPlayer(): ReactElement {
   );
 
   if (content && learning.loaded) {
-    if (course !== null || profile.role !== "admin") return <RecordedLesson {...content} />;
-    return (
-      <LessonFrame lesson={content.lesson}>
-        <AlertPill message={t("lesson.preview.notEnrolled")} />
-        <LessonPreview lesson={content.lesson} />
+    const { lesson, files, downloaded } = content;
+    const screen = !canShow(lesson) ? (
+      <LessonFrame lesson={lesson}>
+        <NewerLesson action={{ label: t(next ? "lesson.next" : "lesson.toProgram"), onPress: goOn }} />
       </LessonFrame>
+    ) : course === null && profile.role === "admin" ? (
+      <LessonFrame lesson={lesson}>
+        <AlertPill message={t("lesson.preview.notEnrolled")} />
+        <LessonPreview lesson={lesson} />
+      </LessonFrame>
+    ) : (
+      <RecordedLesson lesson={lesson} files={files} />
     );
+    return downloaded ? <DownloadedLesson onUpdated={reload}>{screen}</DownloadedLesson> : screen;
   }
 
+  const closed = content === null ? "gone" : error instanceof ServerError && error.status === 403 && "notEnrolled";
   return (
     <LessonFrame>
-      {error ? (
+      {closed ? (
+        <EmptyState
+          icon={closed === "gone" ? "search-off" : "lock-outline"}
+          title={t(`lesson.problem.${closed}.title`)}
+          message={t(`lesson.problem.${closed}.text`)}
+          action={{ label: t("lesson.seeProgram"), onPress: goToProgram }}
+        />
+      ) : error ? (
         <LessonProblem error={error} onRetry={reload} />
       ) : learning.error ? (
         <ErrorState error={learning.error} onRetry={learning.retry} />
-      ) : content === null ? (
-        <EmptyState icon="search-off" title={t("lesson.problem.gone.title")} message={t("lesson.problem.gone.text")} />
       ) : (
         <Skeleton count={2} />
       )}

@@ -2,11 +2,13 @@ import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AlertPill } from "@/components/ui";
 import { serverFiles } from "@/data/lessonFiles";
+import { canShow } from "@/domain/learning/knownLessons";
 import type { PackagedLesson } from "@/domain/schemas/catalog";
 import { useSession } from "@/hooks/useSession";
 import { CaseStudy } from "./CaseStudy";
 import { Lecture } from "./Lecture";
 import { LessonText } from "./LessonText";
+import { NewerLesson } from "./NewerLesson";
 import { QuizPreview } from "./QuizPreview";
 import { Simulation } from "./Simulation";
 
@@ -21,6 +23,7 @@ export function LessonPreview({ lesson }: LessonPreviewProps): ReactElement {
   const [run, setRun] = useState(0);
   const { type, questions, quizSettings } = lesson;
 
+  if (!canShow(lesson)) return <NewerLesson />;
   if (type === "video") return <Lecture lesson={lesson} files={files} />;
   if (type === "quiz" && questions && quizSettings) {
     return (

@@ -1,20 +1,26 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Text } from "@/components/ui";
+import { Button, Text } from "@/components/ui";
 import type { PackagedLesson } from "@/domain/schemas/catalog";
 import { useQuizAttempt } from "@/hooks/lesson/useQuizAttempt";
-import type { QuizStanding } from "@/offline/sync";
+import type { QuizStatus } from "@/offline/sync";
 import { LessonFrame } from "./LessonFrame";
 import { LessonText } from "./LessonText";
 import { QuizButtons } from "./QuizButtons";
 import { QuizQuestion } from "./QuizQuestion";
+import { RefusedAttempt } from "./RefusedAttempt";
 
-export type QuizAttemptProps = { lesson: PackagedLesson; standing: QuizStanding; onSubmitted: () => void };
+export type QuizAttemptProps = {
+  lesson: PackagedLesson;
+  status: QuizStatus;
+  /** Submitted or cancelled. */
+  onClose: () => void;
+};
 
-export function QuizAttempt({ lesson, standing, onSubmitted }: QuizAttemptProps): ReactElement {
+export function QuizAttempt({ lesson, status, onClose }: QuizAttemptProps): ReactElement {
   const { t } = useTranslation();
-  const { steps, submit, saveAgain } = useQuizAttempt(lesson, onSubmitted);
-  const { attemptsUsed, attemptsLeft, draft } = standing;
+  const { steps, submit, failure } = useQuizAttempt(lesson, onClose);
+  const { attemptsUsed, attemptsLeft, draft, passed } = status;
   const terms = t("lesson.quiz.terms", {
     number: attemptsUsed + 1,
     total: attemptsUsed + attemptsLeft,
@@ -23,12 +29,14 @@ export function QuizAttempt({ lesson, standing, onSubmitted }: QuizAttemptProps)
   const buttons = <QuizButtons steps={steps} onSubmit={submit} />;
 
   return (
-    <LessonFrame lesson={lesson} page={steps.page} saveAgain={saveAgain} footer={buttons}>
+    <LessonFrame lesson={lesson} page={steps.page} failure={failure} footer={buttons}>
+      {steps.page === 0 && <RefusedAttempt lessonId={lesson.id} />}
       {steps.page === 0 && <LessonText text={lesson.body} />}
       <QuizQuestion steps={steps} />
       <Text variant="detail" ink="faint">
         {terms}
       </Text>
+      {passed && <Button compact variant="quiet" label={t("common.cancel")} onPress={onClose} />}
     </LessonFrame>
   );
 }

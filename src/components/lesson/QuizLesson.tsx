@@ -1,39 +1,63 @@
-import { useState, type ReactElement } from "react";
+import { useMutation } from "@tanstack/react-query";
+import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Button } from "@/components/ui";
+import { AlertPill, Button } from "@/components/ui";
 import type { LessonContent } from "@/data/lessonFiles";
+import { quizIdOf } from "@/domain/contentId";
+import { useCurrentQuiz } from "@/hooks/lesson/useCurrentQuiz";
 import { useLessonProgress } from "@/hooks/sync/useLessonProgress";
-import { useQuizStanding } from "@/hooks/sync/useQuizStanding";
+import { useQuizStatus } from "@/hooks/sync/useQuizStatus";
 import { Completion } from "./Completion";
 import { LessonFrame } from "./LessonFrame";
 import { QuizAttempt } from "./QuizAttempt";
 import { QuizResult } from "./QuizResult";
+import { RefusedAttempt } from "./RefusedAttempt";
 
 export function QuizLesson({ lesson }: LessonContent): ReactElement {
   const { t } = useTranslation();
-  const standing = useQuizStanding(lesson);
-  const { attempts } = useLessonProgress(lesson.id);
-  const { passed, locked, draft, attemptsUsed, attemptsLeft } = standing;
+  const { quiz, takeCurrent } = useCurrentQuiz(lesson);
+  const status = useQuizStatus(quiz);
+  const { attempts } = useLessonProgress(quiz.id);
+  const { passed, locked, wouldPassNow, draft, attemptsUsed, attemptsLeft } = status;
   const [passedBefore] = useState(passed);
-  const [retrying, setRetrying] = useState(false);
+  const retry = useMutation({ mutationFn: takeCurrent });
+  const { questions, quizSettings } = draft ?? quiz;
+  const askedId = useMemo(
+    () => questions && quizSettings && quizIdOf({ questions, quizSettings }),
+    [questions, quizSettings],
+  );
 
-  if (!locked && (draft || retrying || attemptsUsed === 0)) {
-    return <QuizAttempt lesson={lesson} standing={standing} onSubmitted={() => setRetrying(false)} />;
+  // After a pass the result comes first, and "Retry" takes up an attempt that was put aside.
+  if (!locked && (retry.isSuccess || attemptsUsed === 0 || (draft && !passed))) {
+    return <QuizAttempt key={askedId} lesson={quiz} status={status} onClose={retry.reset} />;
   }
 
-  const retry = !locked && (
-    <Button variant={passed ? "quiet" : "primary"} label={t("lesson.quiz.retry")} onPress={() => setRetrying(true)} />
-  );
+  // An attempt that release 0.1.0 stored has no mark until the server is next read.
+  const currentMark = quiz.quizSettings?.passPercent;
+  const scores = attempts.map((attempt) => ({
+    ...attempt,
+    passPercent: attempt.passPercent ?? (attempt.lessonVersion === quiz.version ? currentMark : undefined),
+  }));
 
   // The buttons stay out of the footer, where the second tap of a double tap on "Submit" would land.
   return (
-    <LessonFrame lesson={lesson}>
-      <QuizResult scores={attempts} passPercent={lesson.quizSettings?.passPercent} attemptsLeft={attemptsLeft}>
-        {retry}
+    <LessonFrame lesson={quiz}>
+      <RefusedAttempt lessonId={quiz.id} />
+      <QuizResult scores={scores} currentMark={currentMark} attemptsLeft={attemptsLeft}>
+        {wouldPassNow && !locked && <AlertPill message={t("lesson.quiz.wouldPass")} />}
+        {!locked && (
+          <Button
+            variant={passed ? "quiet" : "primary"}
+            label={t("lesson.quiz.retry")}
+            busy={retry.isPending}
+            onPress={() => retry.mutate()}
+          />
+        )}
       </QuizResult>
       <Completion
         missing={t(locked ? "lesson.missing.attempts" : "lesson.missing.quiz")}
         justFinished={!passedBefore}
+        stuck={locked}
       />
     </LessonFrame>
   );

@@ -15,7 +15,7 @@ export function QuizPreview({ quiz, onRestart }: QuizPreviewProps): ReactElement
   const [submitted, setSubmitted] = useState(false);
 
   return submitted ? (
-    <QuizResult scores={[scoreAnswers(quiz, steps.answers)]} passPercent={quiz.quizSettings.passPercent}>
+    <QuizResult scores={[{ ...scoreAnswers(quiz, steps.answers), passPercent: quiz.quizSettings.passPercent }]}>
       <Button variant="quiet" label={t("lesson.quiz.retry")} onPress={onRestart} />
     </QuizResult>
   ) : (

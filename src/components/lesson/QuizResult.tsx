@@ -7,25 +7,27 @@ import { formatPercent } from "@/i18n/format";
 import { announce } from "@/platform/announce";
 
 export type QuizResultProps = {
-  /** Oldest first. */
-  scores: Score[];
-  passPercent: number | undefined;
+  /** Oldest first, each with the pass mark that applied to it, where that is known. */
+  scores: (Score & { passPercent?: number })[];
+  currentMark?: number;
   /** Absent where attempts are not counted. */
   attemptsLeft?: number;
   /** Closes the card of figures. */
   children?: ReactNode;
 };
 
-export function QuizResult({ scores, passPercent = 0, attemptsLeft, children }: QuizResultProps): ReactElement {
+export function QuizResult({ scores, currentMark, attemptsLeft, children }: QuizResultProps): ReactElement {
   const { t } = useTranslation();
-  const { passed, bestPercent = 0 } = resultsOf(scores);
+  const { passed } = resultsOf(scores);
   const locked = attemptsLeft === 0;
   const verdict = t(passed ? "lesson.quiz.passed" : "lesson.quiz.failed");
   const lastScore = formatPercent(scores.at(-1)?.scorePercent ?? 0);
-  const summary =
-    locked || (passed && scores.length > 1)
-      ? t("lesson.quiz.bestScore", { score: formatPercent(bestPercent) })
-      : t("lesson.quiz.yourScore", { score: lastScore });
+  const showsBest = locked || (passed && scores.length > 1);
+  const [best] = scores.filter((score) => score.passed === passed).sort((a, b) => b.scorePercent - a.scorePercent);
+  const { scorePercent = 0, passPercent: appliedMark } = (showsBest ? best : scores.at(-1)) ?? {};
+  const summary = t(showsBest ? "lesson.quiz.bestScore" : "lesson.quiz.yourScore", {
+    score: formatPercent(scorePercent),
+  });
   const spoken = t("common.labelled", { label: verdict, value: summary });
   useEffect(() => announce(spoken), [spoken]);
 
@@ -35,7 +37,12 @@ export function QuizResult({ scores, passPercent = 0, attemptsLeft, children }: 
         <HeroCard overline={summary} title={verdict} detail={locked ? t("lesson.quiz.locked") : undefined} />
       </View>
       <Card>
-        <ValueRow label={t("lesson.quiz.passMark")} value={t("common.percent", { percent: passPercent })} />
+        {appliedMark !== undefined && (
+          <ValueRow label={t("lesson.quiz.passMark")} value={t("common.percent", { percent: appliedMark })} />
+        )}
+        {currentMark !== undefined && currentMark !== appliedMark && (
+          <ValueRow label={t("lesson.quiz.passMarkNow")} value={t("common.percent", { percent: currentMark })} />
+        )}
         {scores.length > 1 && <ValueRow label={t("lesson.quiz.lastAttempt")} value={lastScore} />}
         {attemptsLeft !== undefined && <ValueRow label={t("lesson.quiz.attemptsLeft")} value={String(attemptsLeft)} />}
         {children}

@@ -15,6 +15,7 @@ export function ReflectionField({ box: { text, status, error, type, retry } }: R
     untouched: undefined,
     saving: <Badge label={t("lesson.caseStudy.saving")} />,
     saved: <Badge tone="success" icon="check" label={t("lesson.caseStudy.saved")} />,
+    tooLong: <Badge tone="warning" label={t("lesson.caseStudy.tooLong")} />,
     failed: <Button compact variant="quiet" label={t("lesson.saveAgain")} onPress={retry} />,
   }[status];
 

@@ -10,9 +10,9 @@ import { Simulation } from "./Simulation";
 export function SimulationLesson({ lesson, files }: LessonContent): ReactElement {
   const { t } = useTranslation();
   const { sync } = useSession();
-  const { save, saveAgain } = useSaver();
+  const { save, failure } = useSaver();
   return (
-    <LessonFrame lesson={lesson} saveAgain={saveAgain} footer={<Completion missing={t("lesson.missing.simulation")} />}>
+    <LessonFrame lesson={lesson} failure={failure} footer={<Completion missing={t("lesson.missing.simulation")} />}>
       <Simulation lesson={lesson} files={files} onComplete={() => save(() => sync.completeSimulation(lesson))} />
     </LessonFrame>
   );

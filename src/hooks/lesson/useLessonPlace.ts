@@ -14,6 +14,7 @@ export type LessonPlace = {
   goTo(lessonId: string): void;
   /** To the next lesson, or after the last to the program. */
   goOn(): void;
+  goToProgram(): void;
 };
 
 /** Where the open lesson stands in its program. */
@@ -23,6 +24,7 @@ export function useLessonPlace(): LessonPlace {
   const index = course?.lessons.findIndex(({ id }) => id === lessonId) ?? -1;
   const next = index === -1 ? course?.nextLesson : course?.lessons[index + 1];
   const goTo = (id: string): void => router.replace(`/lesson/${programId}/${id}`);
-  const goOn = (): void => (next ? goTo(next.id) : router.dismissTo(`/program/${programId}`));
-  return { programId, lessonId, course, index, next, goTo, goOn };
+  const goToProgram = (): void => router.dismissTo(`/program/${programId}`);
+  const goOn = (): void => (next ? goTo(next.id) : goToProgram());
+  return { programId, lessonId, course, index, next, goTo, goOn, goToProgram };
 }

@@ -1,19 +1,19 @@
 import { useRef } from "react";
 import type { PackagedLesson } from "@/domain/schemas/catalog";
-import { standingOf, type QuizDraft } from "@/offline/sync";
+import { quizStatusOf, type QuizDraft } from "@/offline/sync";
 import { haptics } from "@/platform/haptics";
 import { useSession } from "../useSession";
 import { useQuizSteps, type QuizSteps } from "./useQuizSteps";
 import { useSaver, type Saver } from "./useSaver";
 
-export type QuizAttemptForm = Pick<Saver, "saveAgain"> & { steps: QuizSteps; submit(): void };
+export type QuizAttemptForm = Pick<Saver, "failure"> & { steps: QuizSteps; submit(): void };
 
 /** One attempt. It begins with the first answer, so that a look at the quiz ties nobody to that version. */
 export function useQuizAttempt(lesson: PackagedLesson, onSubmitted: () => void): QuizAttemptForm {
   const { sync } = useSession();
-  const { save, saveAgain } = useSaver();
+  const { save, failure } = useSaver();
   const begun = useRef<Promise<QuizDraft>>(undefined);
-  const storedDraft = (): QuizDraft | undefined => standingOf(sync.state.get(), lesson).draft;
+  const storedDraft = (): QuizDraft | undefined => quizStatusOf(sync.state.get(), lesson).draft;
 
   // Every call shares one attempt id, which is what makes a second tap on Submit harmless.
   function draft(): Promise<QuizDraft> {
@@ -40,5 +40,5 @@ export function useQuizAttempt(lesson: PackagedLesson, onSubmitted: () => void):
     onSubmitted();
   }
 
-  return { steps, saveAgain, submit: () => save(submit) };
+  return { steps, failure, submit: () => save(submit) };
 }

@@ -2,70 +2,90 @@ import { useCallback, useEffect, useRef, useState } from "react";
 import type { LessonFiles } from "@/data/lessonFiles";
 import type { MediaFile } from "@/domain/schemas/media";
 import { SILENCE_MS } from "@/offline/connection";
-import type { Playback, VideoAddress } from "@/platform/video/types";
+import type { PlayerListener } from "@/platform/video/followPlayer";
+import type { VideoAddress } from "@/platform/video/types";
 import { useLoaded, type Loaded } from "./useLoaded";
 
 /** A second failure this near the first is the file's fault, and a new address would not help. */
 const SAME_PLACE_SEC = 5;
+/** A player that finds a length further than this from the server's may be reading a damaged index. */
+const SAME_LENGTH_SEC = 2;
 
-export type Video = Loaded<VideoAddress> & {
-  unplayable: boolean;
-  /** Where a newly shown player starts. */
-  resumeSec(): number;
-  onPlayback(playback: Playback): void;
-  onWaiting(waiting: boolean): void;
-  onError(): void;
-};
+export type Video = Loaded<VideoAddress> & { unplayable: boolean; listener: PlayerListener };
+
+type Trouble = { checking?: boolean; unplayable?: boolean; error?: unknown };
 
 /**
- * A player says only that it failed, or waits without end. Asking for the address again tells offline from missing,
- * and renews a signed address that ran out in mid-lecture.
+ * A player says only that it failed, or waits without end. Checking the file tells offline from missing and mends a
+ * damaged download, and asking for the address again renews a signed one that ran out in mid-lecture.
  */
 export function useVideo(files: LessonFiles, file: MediaFile, startSec: number): Video {
   const address = useLoaded(useCallback(() => files.videoAddress(file), [files, file]));
+  const { reload } = address;
   const [waiting, setWaiting] = useState(false);
-  const [unplayable, setUnplayable] = useState(false);
-  const [stalledBy, setStalledBy] = useState<unknown>();
+  const [trouble, setTrouble] = useState<Trouble>({});
   const positionSec = useRef<number>(undefined);
   const failedAtSec = useRef(-Infinity);
 
-  function onError(): void {
+  const stopFor = useCallback((found: Trouble): void => {
     setWaiting(false);
-    const atSec = positionSec.current ?? 0;
-    if (Math.abs(atSec - failedAtSec.current) > SAME_PLACE_SEC) address.reload();
-    else setUnplayable(true);
-    failedAtSec.current = atSec;
+    setTrouble(found);
+  }, []);
+
+  function checkAndReload(onlyIfMended: boolean): void {
+    stopFor({ checking: true });
+    files.check(file).then(
+      (mended) => {
+        const unplayable = onlyIfMended && !mended;
+        setTrouble({ unplayable });
+        if (!unplayable) reload();
+      },
+      (error: unknown) => setTrouble({ error }),
+    );
   }
 
   useEffect(() => {
     if (!waiting) return;
     let ended = false;
-    function giveUp(error: unknown): void {
-      if (ended) return;
-      setWaiting(false);
-      setStalledBy(error);
+    let timer = setTimeout(check, files.patienceMs);
+    function check(): void {
+      files.check(file).then(
+        (mended) => {
+          if (mended) reload();
+          if (!ended) timer = setTimeout(check, SILENCE_MS);
+        },
+        (error: unknown) => ended || stopFor({ error }),
+      );
     }
-    const timer = setInterval(() => files.videoAddress(file).catch(giveUp), SILENCE_MS);
     return () => {
       ended = true;
-      clearInterval(timer);
+      clearTimeout(timer);
     };
-  }, [waiting, files, file]);
+  }, [waiting, files, file, reload, stopFor]);
 
   return {
-    ...address,
-    error: address.error ?? stalledBy,
-    unplayable,
-    onError,
-    onWaiting: setWaiting,
-    resumeSec: () => positionSec.current ?? startSec,
-    onPlayback(playback) {
-      positionSec.current = playback.positionSec;
-    },
-    reload() {
-      setUnplayable(false);
-      setStalledBy(undefined);
-      address.reload();
+    value: trouble.checking ? undefined : address.value,
+    error: trouble.error ?? (trouble.checking ? undefined : address.error),
+    unplayable: trouble.unplayable ?? false,
+    reload: () => checkAndReload(false),
+    listener: {
+      startSec: () => positionSec.current ?? startSec,
+      onWaiting: setWaiting,
+      onPlayback(playback) {
+        positionSec.current = playback.positionSec;
+      },
+      onReady(durationSec) {
+        if (!(Math.abs(durationSec - (file.durationSec ?? durationSec)) > SAME_LENGTH_SEC)) return;
+        files.check(file).then(
+          (mended) => mended && reload(),
+          (error: unknown) => stopFor({ error }),
+        );
+      },
+      onError() {
+        const atSec = positionSec.current ?? 0;
+        checkAndReload(Math.abs(atSec - failedAtSec.current) <= SAME_PLACE_SEC);
+        failedAtSec.current = atSec;
+      },
     },
   };
 }

@@ -14,7 +14,7 @@ import { useSaver, type Saver } from "./useSaver";
 /** The player reports twice a second, so this keeps saves at most 5 s apart. */
 const SAVE_AFTER_MS = 4_500;
 
-export type Watching = Pick<Saver, "saveAgain"> & {
+export type Watching = Pick<Saver, "failure"> & {
   startSec: number;
   percent: number;
   onPlayback(playback: Playback, stopped: boolean): void;
@@ -22,7 +22,7 @@ export type Watching = Pick<Saver, "saveAgain"> & {
 
 export function useWatching(lesson: PackagedLesson): Watching {
   const { sync } = useSession();
-  const { save, saveAgain } = useSaver();
+  const { save, failure } = useSaver();
   const row = useSyncState(({ progress }) => progress.get(lesson.id));
   const [unsavedPercent, setUnsavedPercent] = useState(0);
   const lastSave = useRef({ atMs: -Infinity, positionSec: -1 });
@@ -49,6 +49,6 @@ export function useWatching(lesson: PackagedLesson): Watching {
     startSec: resumePointOf(row, lesson),
     percent: Math.max(unsavedPercent, watchedPercent(row?.work.watched ?? {}, video)),
     onPlayback,
-    saveAgain,
+    failure,
   };
 }

@@ -1,5 +1,6 @@
 import { useEffect, useMemo } from "react";
 import { createReflectionEditor, type LessonRef, type ReflectionEditor, type ReflectionView } from "@/offline/sync";
+import { overlongReflection } from "@/offline/sync/overlongReflection";
 import { useObservable } from "../useObservable";
 import { useSession } from "../useSession";
 
@@ -7,10 +8,10 @@ export type ReflectionBox = ReflectionView & Pick<ReflectionEditor, "type" | "re
 
 /** Saves while typing, and completes the case study at the required length. */
 export function useReflectionEditor({ id, programId, type: lessonType }: LessonRef): ReflectionBox {
-  const { sync } = useSession();
+  const { sync, store } = useSession();
   const { view, watch, ...calls } = useMemo(
-    () => createReflectionEditor(sync, { id, programId, type: lessonType }),
-    [sync, id, programId, lessonType],
+    () => createReflectionEditor(sync, { id, programId, type: lessonType }, overlongReflection(store, id)),
+    [sync, store, id, programId, lessonType],
   );
   useEffect(watch, [watch]);
   return { ...useObservable(view), ...calls };

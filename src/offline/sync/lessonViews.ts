@@ -1,6 +1,7 @@
 import { videoOf } from "@/domain/learning/completion";
 import { NO_WORK, type Work } from "@/domain/learning/merge";
-import { resultsOf, type QuizResults } from "@/domain/learning/scoring";
+import { earnsExtraAttempt, resultsOf, type QuizResults } from "@/domain/learning/scoring";
+import { startingPoint } from "@/domain/learning/watching";
 import type { PackagedLesson } from "@/domain/schemas/catalog";
 import type { LessonState } from "@/domain/schemas/progress";
 import type { LocalAttempt, LocalProgress, QuizDraft, Records } from "./types";
@@ -54,24 +55,48 @@ export function resumePointOf(row: LocalProgress | undefined, lesson: PackagedLe
   if (!row) return 0;
   const { resume, work } = row;
   const sec = resume && work.positionSec <= resume.mergedSec ? resume.sec : work.positionSec;
-  return Math.min(sec, videoOf(lesson)?.durationSec ?? sec);
+  const video = videoOf(lesson);
+  return video ? startingPoint(sec, work.watched, video) : 0;
 }
 
-export type QuizStanding = QuizResults & {
+export type QuizStatus = QuizResults & {
   attemptsLeft: number;
   locked: boolean;
+  /** An earlier attempt would pass the quiz as it is now, which earns one more. */
+  wouldPassNow: boolean;
   /** The attempt that was begun and not submitted. */
   draft: QuizDraft | undefined;
 };
 
-export function standingOf(
-  records: Pick<Records, "attempts" | "drafts">,
-  lesson: Pick<PackagedLesson, "id" | "quizSettings">,
-): QuizStanding {
-  const results = resultsOf(attemptsOf(records, lesson.id));
-  const stored = records.drafts.get(lesson.id);
+/** `lesson` is a whole lesson or its line in an outline. The limit is the highest that this device has heard of. */
+export function quizStatusOf(
+  records: Pick<Records, "attempts" | "drafts"> & Partial<Pick<Records, "courses">>,
+  { id, programId, questions, quizSettings }: Pick<PackagedLesson, "id"> & Partial<PackagedLesson>,
+): QuizStatus {
+  const attempts = attemptsOf(records, id);
+  const results = resultsOf(attempts);
+  const stored = records.drafts.get(id);
   const draft = stored && !records.attempts.has(stored.attemptId) ? stored : undefined;
-  const maxAttempts = Math.max(lesson.quizSettings?.maxAttempts ?? 0, draft?.quizSettings.maxAttempts ?? 0);
-  const attemptsLeft = Math.max(0, maxAttempts - results.attemptsUsed);
-  return { ...results, attemptsLeft, locked: attemptsLeft === 0, draft };
+  const listed = programId
+    ? records.courses?.get(programId)?.outline.lessons.find((line) => line.id === id)
+    : undefined;
+  const limits = [quizSettings, draft?.quizSettings, listed?.quizSettings].map((known) => known?.maxAttempts ?? 0);
+  const wouldPassNow = !!quizSettings && earnsExtraAttempt({ questions: questions ?? [], quizSettings }, attempts);
+  const attemptsLeft = Math.max(0, Math.max(...limits) + Number(wouldPassNow) - results.attemptsUsed);
+  return { ...results, attemptsLeft, locked: attemptsLeft === 0, wouldPassNow, draft };
+}
+
+/** @deprecated Use `quizStatusOf`. */
+export const standingOf = quizStatusOf;
+
+/** The learner's latest attempt at the lesson, if the server refused it. */
+export function refusedLastAttempt(
+  { attempts }: Pick<Records, "attempts">,
+  lessonId: string,
+): LocalAttempt | undefined {
+  const last = [...attempts.values()]
+    .filter((attempt) => attempt.lessonId === lessonId)
+    .sort(byTime)
+    .at(-1);
+  return last?.refused ? last : undefined;
 }

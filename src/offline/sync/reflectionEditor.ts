@@ -1,7 +1,12 @@
 import { copiesOf, shownReflections, storableText } from "@/domain/learning/reflections";
+import { limits } from "@/domain/limits";
 import type { Reflection } from "@/domain/schemas/progress";
+import { countChars } from "@/domain/text";
 import { createLocks } from "../locks";
 import { observable, type Observable } from "../observable";
+import { reportAs } from "../reportError";
+import { SyncError } from "./errors";
+import type { OverlongReflection } from "./overlongReflection";
 import type { LessonRef, SyncEngine } from "./types";
 
 export type ReflectionView = {
@@ -9,9 +14,9 @@ export type ReflectionView = {
   text: string;
   /** Texts written apart from it, on another device or in another tab. */
   others: Reflection[];
-  /** "saved" only once the device has stored all that was typed. */
-  status: "untouched" | "saving" | "saved" | "failed";
-  /** Why the status is "failed". The text stays in the box. */
+  /** "saved" only once all that was typed is in the lesson's progress. A "tooLong" text is kept on this device. */
+  status: "untouched" | "saving" | "saved" | "tooLong" | "failed";
+  /** Why the text is not saved. It stays in the box, and this stays until a save succeeds. */
   error?: unknown;
 };
 
@@ -28,12 +33,17 @@ export type ReflectionEditor = {
   switchTo(other: Reflection): Promise<void>;
 };
 
-export function createReflectionEditor(engine: SyncEngine, lesson: LessonRef): ReflectionEditor {
+export function createReflectionEditor(
+  engine: SyncEngine,
+  lesson: LessonRef,
+  overlong?: OverlongReflection,
+): ReflectionEditor {
   const view = observable<ReflectionView>({ text: "", others: [], status: "untouched" });
   const inTurn = createLocks();
   /** The stored text that typing replaces. */
   let base: Reflection = { text: "", seen: {} };
   let writing: string | undefined;
+  let overlongIsOurs = false;
 
   const held = (): Reflection[] => engine.state.get().progress.get(lesson.id)?.work.reflections ?? [];
   const isHeld = (text: string): boolean => held().some((reflection) => reflection.text === text);
@@ -65,10 +75,29 @@ export function createReflectionEditor(engine: SyncEngine, lesson: LessonRef): R
     }
   }
 
+  async function keepOverlong(): Promise<void> {
+    await overlong?.keep({ text: view.get().text, base }).catch((cause: unknown) => {
+      throw new SyncError("storage_failed", { cause });
+    });
+    overlongIsOurs = true;
+    show({ status: "tooLong", error: new SyncError("reflection_too_long") });
+  }
+
+  async function restoreOverlong(): Promise<void> {
+    const kept = await overlong?.read();
+    if (!kept || view.get().status !== "untouched") return;
+    base = kept.base;
+    overlongIsOurs = true;
+    show({ text: kept.text, status: "tooLong", error: new SyncError("reflection_too_long") });
+  }
+
   function afterStoringBox(then?: () => Promise<unknown> | void): Promise<void> {
     return inTurn("box", async () => {
       try {
+        if (countChars(view.get().text) > limits.reflectionChars) return await keepOverlong();
         await storeBox();
+        if (overlongIsOurs) await overlong?.forget();
+        overlongIsOurs = false;
         await then?.();
         show({ status: storableText(view.get().text) === base.text ? "saved" : "saving", error: undefined });
       } catch (error) {
@@ -82,6 +111,7 @@ export function createReflectionEditor(engine: SyncEngine, lesson: LessonRef): R
     view,
     watch() {
       show();
+      void inTurn("box", restoreOverlong).catch(reportAs("reading an overlong reflection"));
       return engine.state.subscribe(() => show());
     },
     type(text) {

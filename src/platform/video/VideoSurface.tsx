@@ -1,19 +1,25 @@
 import { useVideoPlayer, VideoView } from "expo-video";
-import { useEffect, useLayoutEffect, useRef, type ReactElement } from "react";
+import { useEffect, useImperativeHandle, useLayoutEffect, useRef, type ReactElement, type Ref } from "react";
 import { StyleSheet } from "react-native";
 import { followPlayer, type PlayerListener } from "./followPlayer";
-import type { VideoAddress } from "./types";
+import type { VideoAddress, VideoControls } from "./types";
 
 export type VideoSurfaceProps = PlayerListener & {
   address: VideoAddress;
   /** While true, another screen covers this one. */
   covered: boolean;
+  controls?: Ref<VideoControls>;
 };
 
-export function VideoSurface({ address, covered, ...listener }: VideoSurfaceProps): ReactElement {
-  const player = useVideoPlayer(address);
+export function VideoSurface({ address, covered, controls, ...listener }: VideoSurfaceProps): ReactElement {
+  // Android's default is false, whatever the documentation says, and a faster lecture would squeak.
+  const player = useVideoPlayer(address, (created) => (created.preservesPitch = true));
   const view = useRef<VideoView>(null);
   const latest = useRef(listener);
+
+  useImperativeHandle(controls, () => ({ seekTo: (sec) => void Object.assign(player, { currentTime: sec }) }), [
+    player,
+  ]);
 
   useLayoutEffect(() => {
     latest.current = listener;

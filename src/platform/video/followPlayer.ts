@@ -11,6 +11,8 @@ export type PlayerListener = {
   startSec(): number;
   /** `stopped` marks a pause, the end, leaving and going to the background. */
   onPlayback(playback: Playback, stopped: boolean): void;
+  /** With the length that the player found. */
+  onReady(durationSec: number): void;
   onWaiting(waiting: boolean): void;
   onError(): void;
 };
@@ -34,6 +36,7 @@ export function followPlayer(player: VideoPlayer, view: VideoView, listener: () 
     listener().onWaiting(status === "loading");
     if (status !== "readyToPlay" || resumed) return;
     resumed = true;
+    listener().onReady(player.duration);
     const startSec = listener().startSec();
     if (startSec > 0) player.currentTime = startSec;
     read();

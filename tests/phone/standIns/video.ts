@@ -8,6 +8,7 @@ export function videoModule(phone) {
     status = "loading";
     playing = false;
     playbackRate = 1;
+    preservesPitch = !phone.android;
     timeUpdateEventInterval = 0;
     position = 0;
 

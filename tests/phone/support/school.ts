@@ -21,6 +21,7 @@ export async function startSchoolProcess() {
     codeFor: ask("codeFor"),
     get: ask("get"),
     adminPost: ask("adminPost"),
+    replaceSimulation: ask("replaceSimulation"),
     async close() {
       child.disconnect();
       await ended;

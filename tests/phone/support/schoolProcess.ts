@@ -12,6 +12,10 @@ const answers = {
   },
   codeFor: (email) => school.codeFor(email),
   adminPost: ({ path, body }) => school.admin.post(path, body),
+  async replaceSimulation({ id, html }) {
+    const { path } = await school.admin.upload(html, "simulation.html");
+    await school.admin.patch(`/admin/lessons/${id}`, { mediaPath: path });
+  },
   /** As the learner who was enrolled last. */
   get: (path) => learner.get(path),
 };

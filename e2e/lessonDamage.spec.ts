@@ -1,0 +1,77 @@
+import { readFile } from "node:fs/promises";
+import { BLOCK_BYTES } from "@/domain/limits";
+import { caseStudyLesson, pdfBytes, simulationLesson, videoBytes, videoLesson } from "../server/testing";
+import { row } from "./steps/controls";
+import { openFirstLesson } from "./steps/enrolled";
+import { downloadProgram, lessonPath, readyVideo, watchVideo } from "./steps/lessons";
+import { expect, test } from "./support";
+
+/** Flips one bit of a file that the browser holds. */
+function flipBit(device, { sha256 }, position) {
+  return device.page.evaluate(
+    async ([name, position]) => {
+      async function* filesIn(directory) {
+        for await (const entry of directory.values()) yield* entry.kind === "file" ? [entry] : filesIn(entry);
+      }
+      for await (const handle of filesIn(await navigator.storage.getDirectory())) {
+        if (!handle.name.startsWith(name)) continue;
+        const bytes = new Uint8Array(await (await handle.getFile()).arrayBuffer());
+        bytes[position] ^= 0x40;
+        const writable = await handle.createWritable();
+        await writable.write(bytes);
+        await writable.close();
+      }
+    },
+    [sha256, position],
+  );
+}
+
+test("a stored video with one bad bit in its index says so offline, and plays after one block is fetched", async ({
+  school,
+  device,
+}) => {
+  const video = { sizeBytes: 3 * BLOCK_BYTES, seed: 1 };
+  const { lessons } = await openFirstLesson(school, device, [videoLesson(video)]);
+  await downloadProgram(device, lessons[0]);
+  await device.goOffline();
+  await flipBit(device, lessons[0].files[0], videoBytes(video).indexOf("stco"));
+  await device.reopen(lessonPath(lessons[0]));
+  await expect(device.page.getByText("This download is damaged")).toBeVisible();
+
+  const ranges = [];
+  device.context.on(
+    "response",
+    (reply) => reply.url().includes("/media/") && ranges.push(reply.request().headers().range),
+  );
+  await device.goOnline();
+  await watchVideo(device.page, { toSec: 2 });
+  expect(ranges).toEqual([`bytes=0-${BLOCK_BYTES - 1}`]);
+});
+
+test("a bad bit that only changes a stored video's length is mended too", async ({ school, device }) => {
+  const { lessons } = await openFirstLesson(school, device, [videoLesson({ seed: 1 })]);
+  await downloadProgram(device, lessons[0]);
+  await flipBit(device, lessons[0].files[0], videoBytes({ seed: 1 }).indexOf("mvhd") + 21);
+  await device.reopen(lessonPath(lessons[0]));
+  await expect(device.page.locator("video")).toHaveJSProperty("duration", 10);
+  await readyVideo(device.page);
+});
+
+test("a damaged simulation or attachment is never shown, and is mended once connected", async ({ school, device }) => {
+  const { lessons } = await openFirstLesson(school, device, [simulationLesson(), caseStudyLesson()]);
+  await downloadProgram(device, lessons[0]);
+  await device.goOffline();
+  for (const lesson of lessons) await flipBit(device, lesson.files[0], 100);
+  await device.reopen(lessonPath(lessons[0]));
+  await expect(device.page.getByText("This download is damaged")).toBeVisible();
+  await device.open(lessonPath(lessons[1]));
+  await row(device.page, "tender.pdf").click();
+  await expect(device.page.getByText("This attachment is damaged")).toBeVisible();
+
+  await device.goOnline();
+  const saved = device.page.waitForEvent("download");
+  await row(device.page, "tender.pdf").click();
+  expect(await readFile(await (await saved).path())).toEqual(pdfBytes());
+  await device.open(lessonPath(lessons[0]));
+  await expect(device.page.getByRole("button", { name: "Restart simulation" })).toBeVisible();
+});
