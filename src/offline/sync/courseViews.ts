@@ -2,7 +2,7 @@ import { percentOf } from "@/domain/learning/completion";
 import { resultsOf, type QuizResults } from "@/domain/learning/scoring";
 import type { Program } from "@/domain/schemas/catalog";
 import type { Enrollment, LessonState, Outline, OutlineLesson } from "@/domain/schemas/progress";
-import { attemptsOf, lessonViewOf, standingOf } from "./lessonViews";
+import { attemptsOf, lessonViewOf, quizStatusOf } from "./lessonViews";
 import type { Records, SavedCourse } from "./types";
 
 type Learned = Pick<Records, "progress" | "attempts" | "drafts" | "courses">;
@@ -48,7 +48,7 @@ function activityOf({ progress, attempts }: Learned): Map<string, Activity> {
 
 function withState(records: Learned, lesson: OutlineLesson): CourseLesson {
   const { state, pendingSync } = lessonViewOf(records, lesson.id);
-  const locked = state === "inProgress" && !!lesson.quizSettings && standingOf(records, lesson).locked;
+  const locked = state === "inProgress" && !!lesson.quizSettings && quizStatusOf(records, lesson).locked;
   return { ...lesson, state, pendingSync, locked };
 }
 
