@@ -6,10 +6,12 @@ import { openTappedReminders } from "./reminderTaps";
 declare const APP_FILES: PrecacheEntry[];
 declare const self: {
   addEventListener(type: "activate", listener: (event: { waitUntil(work: Promise<void>): void }) => void): void;
+  addEventListener(type: "message", listener: (event: { data: unknown }) => void): void;
+  skipWaiting(): Promise<void>;
   clients: { claim(): Promise<void> };
 };
 
-const SERVER_PAGES = [/^\/media/, /^\/health/, /^\/openapi/, /^\/\.well-known\//];
+const SERVER_PAGES = [/^\/media/, /^\/health/, /^\/ready/, /^\/manifest\./, /^\/openapi/, /^\/\.well-known\//];
 
 // Only the app itself is kept here. Learning materials and progress belong to the offline engine.
 precacheAndRoute(APP_FILES);
@@ -17,5 +19,6 @@ registerRoute(new NavigationRoute(createHandlerBoundToURL("/index.html"), { deny
 
 openTappedReminders();
 
-// A later release waits until the open tabs close, so that no page mixes the files of two builds.
+// A later release waits until the open tabs close or the user chooses to reload, so that no page mixes two builds.
+self.addEventListener("message", ({ data }) => void (data === "take over" && self.skipWaiting()));
 self.addEventListener("activate", (event) => event.waitUntil(self.clients.claim()));

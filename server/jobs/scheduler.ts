@@ -1,8 +1,8 @@
 import { setImmediate as yieldToRequests } from "node:timers/promises";
 import type { FastifyBaseLogger } from "fastify";
-import { recountRound } from "../progress/recounts";
 import type { School } from "../school";
 import { sendBatch, unfinishedAnnouncements } from "./announcements";
+import { recountRound } from "./recounts";
 import { queueReminders } from "./reminders";
 
 const IDLE_MS = 2_000;

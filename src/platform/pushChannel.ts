@@ -83,5 +83,5 @@ export const pushChannel: PushChannel = {
       await Notifications.dismissAllNotificationsAsync();
     }),
 
-  openSettings: () => Linking.openSettings(),
+  openSettings: async () => Linking.openSettings(),
 };

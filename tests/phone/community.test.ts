@@ -2,6 +2,7 @@ import { killApp, launchApp, signIn } from "./support/app";
 import { startSchoolProcess } from "./support/school";
 
 let school;
+let sockets;
 let mockPermission;
 let mockLastTap;
 
@@ -22,6 +23,10 @@ beforeEach(() => {
   // Android says "denied" before it has ever asked.
   mockPermission = { status: phone.android ? "denied" : "undetermined", granted: false, canAskAgain: true };
   mockLastTap = null;
+  sockets = [];
+  globalThis.WebSocket = function (url, _protocols, { headers }) {
+    sockets.push(Object.assign(this, { url, headers, send() {}, close() {} }));
+  };
 });
 afterEach(killApp);
 afterAll(() => school.close());
@@ -86,10 +91,6 @@ test("a draft of release 0.1.0 comes back, and damaged drafts or a damaged agend
 });
 
 test("a thread's socket carries the token as a header, and what it hears is shown", async () => {
-  const sockets = [];
-  globalThis.WebSocket = function (url, _protocols, { headers }) {
-    sockets.push(Object.assign(this, { url, headers, send() {}, close() {} }));
-  };
   const { app } = await signedIn();
   app.router.push("/forum/general/new");
   await app.type("Title", "Framework agreements");
