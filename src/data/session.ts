@@ -2,7 +2,9 @@ import type { QueryClient } from "@tanstack/react-query";
 import type { Profile } from "@/domain/schemas/accounts";
 import type { Api } from "@/offline/connection";
 import { createLibrary, type Library } from "@/offline/packages";
+import { reportAs } from "@/offline/reportError";
 import { createSyncEngine, lessonStateOf, type SyncEngine } from "@/offline/sync";
+import { recoverTimeSpent } from "@/offline/sync/timeSpent";
 import { systemClock as clock } from "@/offline/systemClock";
 import { random, sha256 } from "@/platform/crypto";
 import { createApi, type Credentials } from "./api";
@@ -54,7 +56,10 @@ export function startSession({ credentials, deviceId, profile: knownProfile, sto
     void queries.invalidateQueries();
   });
 
-  void sync.start();
+  sync
+    .start()
+    .then(() => recoverTimeSpent({ store, sync }))
+    .catch(reportAs("recovering time spent"));
   void library.start();
   // Not before a session, so that Sign-in has a weak link to itself.
   keepAppOffline();
