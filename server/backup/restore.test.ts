@@ -118,7 +118,8 @@ test("a school that was never restored counts on by one, through a backup, an up
   numbers.push(await nextNumber());
   const { historyId } = school.server.school;
   await backup();
-  await Promise.all([school.addInstance(), school.restart()]);
+  // Only PostgreSQL serves several instances.
+  await Promise.all([school.env.DATABASE_URL && school.addInstance(), school.restart()]);
   expect([...numbers, await nextNumber()]).toEqual([1, 2, 3]);
   expect(school.server.school.historyId).toBe(historyId);
 });

@@ -32,18 +32,22 @@ async function namesIn(mediaDir: string, part: string): Promise<string[]> {
   return entries.filter((entry) => entry.isFile()).map((file) => relative(mediaDir, join(file.parentPath, file.name)));
 }
 
+function addFile(source: string, mediaDir: string, name: string, namedByHash: boolean): Promise<boolean> {
+  return withDraft(mediaDir, async (draft) => {
+    const { sha256 } = await writeHashed(draft, createReadStream(source));
+    if (namedByHash && sha256 !== basename(name)) return false;
+    await keep(mediaDir, draft, name);
+    return true;
+  });
+}
+
 /** Takes nothing from the school that is there: a lesson's file is named by its hash, and replaced only if that fits. */
 async function addMedia(from: string, to: string): Promise<number> {
   let copied = 0;
   for (const purpose of ["lesson", "forum"]) {
     for (const name of await namesIn(from, purpose)) {
-      if (purpose === "forum" && existsSync(join(to, name))) continue;
-      await withDraft(to, async (draft) => {
-        const { sha256 } = await writeHashed(draft, createReadStream(join(from, name)));
-        if (purpose === "lesson" && sha256 !== basename(name)) return;
-        await keep(to, draft, name);
-        copied += 1;
-      });
+      const isThere = purpose === "forum" && existsSync(join(to, name));
+      if (isThere || (await addFile(join(from, name), to, name, purpose === "lesson"))) copied += 1;
     }
   }
   return copied;

@@ -29,7 +29,8 @@ async function lessonBeforeAndAfter(input) {
   const learner = await school.learner();
   await enroll(learner, program.id);
   await school.stop();
-  await Promise.all([school.addInstance(), school.restart()]);
+  // Only PostgreSQL serves several instances.
+  await Promise.all([school.env.DATABASE_URL && school.addInstance(), school.restart()]);
   return { before, after: (await learner.get(`/programs/${program.id}/package`)).lessons.at(-1), learner };
 }
 
@@ -68,7 +69,7 @@ test("a lesson's photo stored by 0.1.0 is replaced in a new version, and its old
 });
 
 test.each([
-  ["measured by its subtitles gets its true duration", 4, false],
+  ["measured by its subtitles gets its true duration, in a new version", 4, true],
   ["measured rightly keeps its version", 2, false],
 ])("a video that 0.1.0 %s", async (_case, durationSec, renewed) => {
   await storeOld("old.mp4", "lesson", fixture("long-subtitles.mp4"), { kind: "video", mime: "video/mp4", durationSec });

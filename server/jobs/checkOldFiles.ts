@@ -3,7 +3,7 @@ import { createReadStream } from "node:fs";
 import { rm } from "node:fs/promises";
 import { extname, join } from "node:path";
 import type { FastifyBaseLogger } from "fastify";
-import { changeLesson } from "../authoring/lessons";
+import { changeLesson, renewLesson } from "../authoring/lessons";
 import { readLessonsWithId } from "../catalog/packages";
 import type { Row } from "../db/tables";
 import { hashColumns } from "../media/ingest";
@@ -32,7 +32,7 @@ async function measureVideo(school: School, file: File): Promise<void> {
   const { durationSec } = await inUploadWorker("inspect", placeOf(school, file), file.name, "video");
   if (durationSec !== file.durationSec) {
     await update(school, file, { durationSec });
-    for (const id of await lessonsWith(school, file)) await changeLesson(school, id, {});
+    for (const id of await lessonsWith(school, file)) await renewLesson(school, id);
   }
   await update(school, file, { checked: 1 });
 }

@@ -47,12 +47,12 @@ const EXPECTED: Record<Destination, Family[]> = {
   forum: ["pdf", "image"],
 };
 
-/** The bytes decide. The name only chooses between kinds of text, where either would be harmless. */
+/** The bytes decide. The name only chooses between kinds of text, and can only make a file more inert. */
 async function fileType(file: string, reader: FileReader, name: string, destination: Destination): Promise<FileType> {
-  const calledText = destination === "attachment" && /\.(csv|txt)$/i.test(name);
-  if (!calledText && looksLikeHtml(reader)) return { ext: "html", mime: "text/html" };
+  const calledText = /\.(csv|txt)$/i.test(name);
+  if (!(calledText && destination === "attachment") && looksLikeHtml(reader)) return { ext: "html", mime: "text/html" };
   // Before the signatures, of which some are ordinary letters: a table may well begin with "BM".
-  if (isPlainText(reader))
+  if (isPlainText(reader, calledText))
     return /\.csv$/i.test(name) ? { ext: "csv", mime: "text/csv" } : { ext: "txt", mime: "text/plain" };
 
   const type = (await fileTypeFromFile(file).catch(() => undefined)) ?? UNKNOWN;

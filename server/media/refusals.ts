@@ -14,7 +14,7 @@ export const SIZE_LIMITS = {
 };
 export type SizeLimit = keyof typeof SIZE_LIMITS;
 
-export const sizeInWords = (bytes: number): string => (bytes >= GB ? `${bytes / GB} GB` : `${bytes / MB} MB`);
+const sizeInWords = (bytes: number): string => (bytes >= GB ? `${bytes / GB} GB` : `${bytes / MB} MB`);
 
 export function tooLarge(limit: SizeLimit): ApiError {
   return refuse(413, `file_too_large.${limit}`, { size: sizeInWords(SIZE_LIMITS[limit]) });

@@ -102,6 +102,7 @@ describe("for a lesson", () => {
     ["budget.csv", "BMW,Ελλάδα\n1,2\n", "text/csv"],
     ["BUDGET.CSV", Buffer.from("sep=;\r\nMarché;1,5\r\n\x1a", "latin1"), "text/csv"],
     ["notes.txt", Buffer.from("\ufeffΣημειώσεις\t1\r\n", "utf16le"), "text/plain"],
+    ["export.csv", "name,city\nAna\0,Porto\n", "text/csv"],
     ["notes.html", "Type <script>alert(1)</script> here", "text/plain"],
   ])("the text file %s can be attached, and is handed on unchanged and inert", async (name, content, mime) => {
     const file = await school.admin.upload(content, name);
