@@ -1,7 +1,14 @@
 import type { Page } from "@playwright/test";
 import { quizLesson, type TestUser } from "../server/testing";
 import { enrolledIn, replaceVideo, video } from "../tests/downloads/programs";
-import { always, inTurn, serverRefusal, startFaultyProxy, type FaultyProxy } from "../tests/support/faultyProxy";
+import {
+  always,
+  holdsReplies,
+  inTurn,
+  serverRefusal,
+  startFaultyProxy,
+  type FaultyProxy,
+} from "../tests/support/faultyProxy";
 import { button } from "./steps/controls";
 import { lessonPath, readyVideo, watchVideo } from "./steps/lessons";
 import { test as base, expect, OFFLINE_BANNER } from "./support";
@@ -209,4 +216,70 @@ test("the screen stays on during a download, and no longer", async ({ school, le
   await button(device.page, "Cancel").click();
   await expect(button(device.page, "Download for offline")).toBeVisible();
   await expect(device.page.locator("html")).not.toHaveAttribute("data-awake");
+});
+
+test("a damaged video is admitted offline, and only its bad block is fetched", async ({
+  school,
+  learner,
+  device,
+  link,
+}) => {
+  const { program, lessons } = await enrolledIn(school, learner, { lessons: [video(2_500_000)] });
+  await device.signIn(learner.email);
+  await device.open(`/program/${program.id}`);
+  const { page } = device;
+  await download(page);
+  await device.goOffline();
+  await page.evaluate(async () => {
+    const [owner] = await Array.fromAsync((await navigator.storage.getDirectory()).values());
+    const folder = await (owner as FileSystemDirectoryHandle).getDirectoryHandle("packages");
+    const file = (await Array.fromAsync(folder.values())).find(({ name }) => name.endsWith(".mp4"));
+    const writable = await (file as FileSystemFileHandle).createWritable({ keepExistingData: true });
+    await writable.write({ type: "write", position: 1_500_000, data: "damage" });
+    await writable.close();
+  });
+
+  await page.clock.install({ time: Date.now() + 8 * 86_400_000 });
+  await device.open(`/program/${program.id}`);
+  await expect(panel(page)).toContainText("Available offline");
+  await page.clock.fastForward(31_000);
+  await expect(panel(page)).toContainText("1 lesson is damaged on this device");
+  await expect(button(page, /^Lecture/)).toContainText("Damaged on this device");
+  await expect(page.getByText("Available offline")).toBeHidden();
+
+  link.calls.length = 0;
+  await device.goOnline();
+  await expect(panel(page)).toContainText("Available offline");
+  expect(mediaCalls(link).map(({ from, sent }) => [from, sent])).toEqual([[1_048_576, 1_048_576]]);
+  await device.open(lessonPath(lessons[0]!));
+  await watchVideo(page, { toSec: 1 });
+});
+
+for (const [proxy, fault] of Object.entries({
+  "strips Range and holds replies": { ignoreRange: true, ...holdsReplies(100e6) },
+  // Chromium takes no compressed answer to a range, so this one needs the plain GET.
+  "compresses every reply": { gzip: true },
+})) {
+  test(`a download finishes through a proxy that ${proxy}`, async ({ school, learner, device, link }) => {
+    const { program } = await enrolledIn(school, learner, { lessons: [video(9_000_000)] });
+    link.fault = always("/media/", fault);
+    await device.signIn(learner.email);
+    await device.open(`/program/${program.id}`);
+    await download(device.page);
+  });
+}
+
+test("a private window says that it cannot keep downloads, and plays online", async ({ school, learner, device }) => {
+  const { program, lessons } = await enrolledIn(school, learner, { lessons: [video(100_000)] });
+  await device.context.addInitScript(() => {
+    navigator.storage.getDirectory = () => Promise.reject(new DOMException("Private.", "SecurityError"));
+  });
+  await device.signIn(learner.email);
+  for (const path of [`/program/${program.id}`, "/downloads"]) {
+    await device.open(path);
+    await expect(device.page.getByText("This window cannot keep downloads")).toBeVisible();
+    await expect(device.page.getByText(/Free some space|Unlock the device|Download for offline/)).toBeHidden();
+  }
+  await device.open(lessonPath(lessons[0]!));
+  await watchVideo(device.page, { toSec: 1 });
 });

@@ -81,8 +81,10 @@ describe("a wrong bit in a stored file", () => {
     const { id, file, lessonId } = await damaged(video(50_000), 7);
     world.proxy.fault = always("/media/", { flipAt: 9 });
     const app = world.launch();
-    expect(await (await app.downloads.openLesson(lessonId))!.repair(file)).toBe("damaged");
+    const open = (await app.downloads.openLesson(lessonId))!;
+    expect(await open.repair(file)).toBe("damaged");
     expect(await app.settled(id)).toBe("failed");
+    await open.release();
     await app.downloads.remove(id);
     await app.downloads.refresh();
     expect([...world.device.disk.data.keys()]).toEqual([]);

@@ -95,6 +95,20 @@ it("a proxy that refuses every range lets files finish by a plain GET", async ()
   await downloadThrough(() => refusesRanges, 2 * MiB, 50_000);
 });
 
+it("a download that began at home goes on behind a proxy that drops every request with Range", async () => {
+  const { id, program } = await world.program(video(MiB));
+  world.proxy.fault = inTurn("/media/", { stallAt: 300_000 });
+  const first = world.launch();
+  await first.downloads.download(program);
+  await first.until(() => first.packageOf(id)?.doneBytes === 300_000);
+  await first.kill();
+
+  world.proxy.fault = ({ from }) => (from === undefined ? undefined : { hold: () => Promise.reject(new Error()) });
+  const app = world.launch();
+  expect(await app.settled(id)).toBe("done");
+  await world.expectExactly(app, id);
+});
+
 it("a fetcher of another kind cannot get bytes past the block check, or pass off a part as the file", async () => {
   const { id, program, lessons } = await world.program(video(50_000), video(60_000));
   const app = world.launch({

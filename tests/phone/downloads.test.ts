@@ -31,8 +31,8 @@ async function fetchContent({ dropAt = Infinity, clock = systemClock } = {}) {
   const server = createServer(({ url, headers }, reply) => {
     reply.setHeader("X-Api-Version", "1");
     if (url === "/health") return void reply.end("{}");
-    const start = Number(/\d+/.exec(headers.range));
-    const rest = content.subarray(start);
+    const [start, last] = headers.range.match(/\d+/g).map(Number);
+    const rest = content.subarray(start, last + 1);
     reply.writeHead(206, { "Content-Range": `bytes ${start}-`, "Content-Length": rest.length });
     if (starts.push(start) === 1 && dropAt < rest.length)
       reply.write(rest.subarray(0, dropAt), () => reply.socket.end());

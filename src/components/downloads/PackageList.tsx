@@ -26,7 +26,7 @@ export function PackageList(): ReactElement {
       <EmptyState
         icon="error-outline"
         title={t("downloads.unreadable")}
-        message={t("errors.unreadableHint")}
+        message={t("downloads.unreadableHint")}
         action={{ label: t("common.tryAgain"), onPress: () => void downloads.refresh() }}
       />
     );

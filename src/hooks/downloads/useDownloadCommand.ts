@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { DiskFullError } from "@/offline/fileStore";
 import type { Downloads } from "@/offline/packages";
 import { reportError } from "@/offline/reportError";
 import { useSession } from "../useSession";
@@ -14,17 +15,23 @@ export type DownloadCommand = {
 export function useDownloadCommand(): DownloadCommand {
   const { t } = useTranslation();
   const { library: downloads } = useSession();
-  const [outcome, setOutcome] = useState<"busy" | "failed">();
+  const [busy, setBusy] = useState(false);
+  const [error, setError] = useState<string>();
 
   async function run(command: (downloads: Downloads) => Promise<void>): Promise<boolean> {
-    setOutcome("busy");
-    const stored = await command(downloads).then(
-      () => true,
-      (error: unknown) => (reportError(error, "storing a download command"), false),
-    );
-    setOutcome(stored ? undefined : "failed");
-    return stored;
+    setBusy(true);
+    setError(undefined);
+    try {
+      await command(downloads);
+      return true;
+    } catch (failure) {
+      reportError(failure, "storing a download command");
+      setError(t(failure instanceof DiskFullError ? "downloads.actions.notStored" : "downloads.unreadableHint"));
+      return false;
+    } finally {
+      setBusy(false);
+    }
   }
 
-  return { run, busy: outcome === "busy", error: outcome === "failed" ? t("downloads.actions.notStored") : undefined };
+  return { run, busy, error };
 }

@@ -90,4 +90,5 @@ export const downloads = {
     action: "Open the catalog",
   },
   unreadable: "Your downloads could not be read",
+  unreadableHint: "The device's storage did not answer. Nothing has been deleted. Try again, or restart the app.",
 } as const;

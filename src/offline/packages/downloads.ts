@@ -9,7 +9,7 @@ import { lacksFiles, requestsInOrder } from "./contents";
 import { createDownloader } from "./downloader";
 import type { Engine } from "./engine";
 import { fetchManifest, MANIFEST_BYTES } from "./fetchManifest";
-import { outlineOf, TooLargeError } from "./manifest";
+import { TooLargeError } from "./manifest";
 import { openLesson, type Upkeep } from "./openLesson";
 import { manifestKey, plan, type Job } from "./plan";
 import { createRangeFetcher } from "./rangeFetcher";
@@ -176,12 +176,6 @@ export function createDownloads(options: DownloadsOptions): Downloads {
     enrollmentsChanged() {
       activity.forgetProblems("", "notAllowed");
       replan();
-    },
-
-    async savedProgram(programId) {
-      await whenLoaded();
-      const manifest = contents.manifests.get(programId);
-      return manifest ? outlineOf(manifest) : null;
     },
 
     openLesson: (lessonId) => openLesson(engine, upkeep, lessonId),

@@ -1,10 +1,17 @@
 import { MB } from "@/domain/limits";
-import { packageSchema } from "@/domain/schemas/catalog";
 import { NoAnswerError, type CallOptions } from "../connection";
 import { isCurrent, pendingLessons, type Contents } from "./contents";
 import type { Engine } from "./engine";
 import { toJsonFile } from "./folder";
-import { exceedsLimits, filesOf, indexManifest, sumBytes, TooLargeError, type Manifest } from "./manifest";
+import {
+  exceedsLimits,
+  filesOf,
+  indexManifest,
+  manifestSchema,
+  sumBytes,
+  TooLargeError,
+  type Manifest,
+} from "./manifest";
 import { manifestKey } from "./plan";
 import type { PackageRequest } from "./records";
 
@@ -29,7 +36,7 @@ export async function fetchManifest(engine: Engine, asked: PackageRequest, optio
   const reply = await api.callIfChanged("GET /programs/{id}/package", etag, { params: { id: programId }, ...options });
   if (!reply && etag) return false;
   // One that could not be read back from the device would be fetched again without end.
-  if (!reply || !packageSchema.safeParse(reply.body).success) throw new NoAnswerError("The reply holds no manifest.");
+  if (!reply || !manifestSchema.safeParse(reply.body).success) throw new NoAnswerError("The reply holds no manifest.");
 
   const file = await toJsonFile(reply.body, hash);
   const manifest = indexManifest(file.name, reply.body);
@@ -38,7 +45,7 @@ export async function fetchManifest(engine: Engine, asked: PackageRequest, optio
   await storage.withRequest(programId, async (request, writer) => {
     // The package may have been deleted, or have got a newer manifest, while this reply was on its way.
     if (request?.id !== asked.id || request.manifest !== asked.manifest) return;
-    const { title } = manifest.content.program;
+    const { title } = manifest;
     const offered = lessonsToOffer(contents, request, manifest);
     await writer.putManifest({ ...request, title, manifest: file.name, etag: reply.etag, offered }, manifest, file);
     activity.forgetProblem(manifestKey(programId));

@@ -1,14 +1,21 @@
+import { z } from "zod";
 import { contentIdOf } from "@/domain/contentId";
 import { BLOCK_BYTES, limits } from "@/domain/limits";
-import type { Package, PackagedLesson, ProgramDetail } from "@/domain/schemas/catalog";
+import { packagedLessonSchema, programSchema, type PackagedLesson } from "@/domain/schemas/catalog";
 import type { MediaFile } from "@/domain/schemas/media";
 
 /** Media files by the name that they have on the device. */
 export type NamedFiles = ReadonlyMap<string, MediaFile>;
 export type ManifestLesson = { lesson: PackagedLesson; contentId: string; files: NamedFiles };
 
+/** All that downloads read of a manifest, so that a newer server may change the rest. */
+export const manifestSchema = z.object({
+  program: programSchema.pick({ id: true, title: true }),
+  lessons: z.array(packagedLessonSchema),
+});
+
 /** A package as the server described it. `name` is the file that holds this description. */
-export type Manifest = { name: string; content: Package; lessons: ManifestLesson[] };
+export type Manifest = { name: string; title: string; lessons: ManifestLesson[] };
 
 export class TooLargeError extends Error {
   override name = "TooLargeError";
@@ -34,13 +41,13 @@ export function filesOfLesson(lesson: PackagedLesson): NamedFiles {
   return new Map(lesson.files.map((file) => [storedName(file), file]));
 }
 
-export function indexManifest(name: string, content: Package): Manifest {
+export function indexManifest(name: string, content: z.output<typeof manifestSchema>): Manifest {
   const lessons = content.lessons.map((lesson) => ({
     lesson,
     contentId: contentIdOf(lesson),
     files: filesOfLesson(lesson),
   }));
-  return { name, content, lessons };
+  return { name, title: content.program.title, lessons };
 }
 
 /** A file that several of the lessons use counts once. */
@@ -61,17 +68,4 @@ export function sumBytes(
 
 export function exceedsLimits(lessonCount: number, sizeBytes: number): boolean {
   return lessonCount > limits.packageLessons || sizeBytes > limits.packageBytes;
-}
-
-export function outlineOf({ content, lessons }: Manifest): ProgramDetail {
-  const outlines = new Map(content.lessons.map(({ files, questions, ...outline }) => [outline.id, outline]));
-  return {
-    ...content.program,
-    modules: content.modules.map((module) => ({
-      ...module,
-      lessons: module.lessonOrder.flatMap((id) => outlines.get(id) ?? []),
-    })),
-    assignments: [],
-    sizeBytes: sumBytes(filesOf(lessons)),
-  };
 }

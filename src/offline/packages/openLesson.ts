@@ -8,7 +8,7 @@ import type { Engine } from "./engine";
 import { pathOf, readJsonFile } from "./folder";
 import { filesOfLesson, storedName } from "./manifest";
 import { manifestKey } from "./plan";
-import { decodeRecord, downloadRecordSchema, LESSONS, REQUESTS, type DownloadRecord } from "./records";
+import { DAMAGE, decodeRecord, downloadRecordSchema, LESSONS, REQUESTS, type DownloadRecord } from "./records";
 import type { OpenLesson } from "./types";
 
 /** A stored file has bad blocks that cannot be fetched now. */
@@ -38,12 +38,14 @@ async function hold(
   record: DownloadRecord,
   lesson: PackagedLesson,
 ): Promise<OpenLesson> {
-  const { storage, files, activity } = engine;
+  const { storage, store, files, activity } = engine;
+  const names = [...filesOfLesson(lesson).keys()];
+  const damage = await store.getMany(names.map((name) => DAMAGE + name));
   const addresses = new Map<string, FileAddress>();
   for (const [name, file] of filesOfLesson(lesson)) addresses.set(name, await files.address(pathOf(name), file.mime));
-  const unpin = storage.pin([...addresses.keys()]);
+  const unpin = storage.pin(names);
   /** In a browser, the address of a file ends when the file is written to. */
-  const stale = new Set([...addresses.keys()].filter((name) => storage.contents.damage.has(name)));
+  const stale = new Set(names.filter((_, index) => damage[index]));
   let released = false;
 
   async function repair(file: MediaFile): ReturnType<OpenLesson["repair"]> {

@@ -9,6 +9,9 @@ import type { Attempt, ByteRange, FileFetcher, IncomingFile } from "./types";
 const RANGE_BYTES = 8 * BLOCK_BYTES;
 const SHORT_RANGE_BYTES = BLOCK_BYTES / 32;
 
+/** A refusal from our own server shows that the way to it is clear. */
+const isLastResort = ({ isLast, lastError }: Attempt): boolean => isLast && lastError instanceof NoAnswerError;
+
 /** Where in the file a reply lies. A proxy that strips Range sends all of it, and what is here already is skipped. */
 function extentOf({ status, headers }: Reply, asked: ByteRange, sizeBytes: number): ByteRange {
   if (status === 206 && headers.get("Content-Range")?.startsWith(`bytes ${asked.start}-`)) return asked;
@@ -50,6 +53,7 @@ export function createRangeFetcher(api: Api, clock: Clock): FileFetcher {
   let longestRange = RANGE_BYTES;
   /** Only a last try got through, and it brought the whole file. */
   let needsWholeFiles = false;
+  let hasSeenRange = false;
   /** The files of which a reply began and then dropped without one byte. */
   const lostReplies = new Set<string>();
 
@@ -65,10 +69,12 @@ export function createRangeFetcher(api: Api, clock: Clock): FileFetcher {
   function open({ file }: IncomingFile, { start, end }: ByteRange, attempt: Attempt): Promise<Reply> {
     const { signal, lastError } = attempt;
     // The last resort is what any client does: a GET that waits as long as the whole file could take.
-    const whole = attempt.isLast || needsWholeFiles;
-    const isPlain = whole && (start === 0 || lastError instanceof ForeignReplyError);
+    const whole = isLastResort(attempt) || needsWholeFiles;
+    // Without Range, all that is here comes again, so a link that merely drops must not lead there.
+    const rangesFail = lastError instanceof ForeignReplyError || (isLastResort(attempt) && !hasSeenRange);
+    const isPlain = whole && (start === 0 || rangesFail);
     const ranged = isPlain ? undefined : { Range: `bytes=${start}-${end - 1}` };
-    const mayBeHeld = lastError instanceof SilenceError || longestRange < RANGE_BYTES;
+    const mayBeHeld = longestRange < RANGE_BYTES;
     return api.open("GET /media/{path}", {
       params: { path: file.path },
       signal,
@@ -85,6 +91,7 @@ export function createRangeFetcher(api: Api, clock: Clock): FileFetcher {
     let reply: Reply | undefined;
     try {
       reply = await open(incoming, asked, attempt);
+      hasSeenRange ||= reply.status === 206;
       const onBytes = (): number => (firstByteAt ??= clock.monotonic());
       await readInto(incoming, reply, { extent: extentOf(reply, asked, sizeBytes), clock, onBytes });
     } catch (error) {
@@ -95,7 +102,7 @@ export function createRangeFetcher(api: Api, clock: Clock): FileFetcher {
     } finally {
       reply?.close();
     }
-    needsWholeFiles = reply.status === 200 && (needsWholeFiles || attempt.isLast);
+    needsWholeFiles = reply.status === 200 && (needsWholeFiles || isLastResort(attempt));
     const beganSoon = (firstByteAt ?? askedAt) - askedAt < SILENCE_MS / 5;
     if (beganSoon && length >= longestRange) longestRange = Math.min(RANGE_BYTES, 2 * longestRange);
   }

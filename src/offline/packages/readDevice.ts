@@ -1,11 +1,22 @@
 import { z } from "zod";
 import { contentIdOf } from "@/domain/contentId";
-import { packagedLessonSchema, packageSchema } from "@/domain/schemas/catalog";
+import { packagedLessonSchema } from "@/domain/schemas/catalog";
 import { reportError } from "../reportError";
 import { FOLDER, pathOf, readJsonFile } from "./folder";
-import { indexManifest, type Manifest } from "./manifest";
-import { DAMAGE, KEYS, LESSONS, REQUESTS, SETTLED, WIFI_ONLY } from "./records";
-import { damageSchema, decodeRecord, downloadRecordSchema, newRequest, requestSchema } from "./records";
+import { indexManifest, manifestSchema, type Manifest } from "./manifest";
+import {
+  DAMAGE,
+  KEYS,
+  LESSONS,
+  REQUESTS,
+  SETTLED,
+  WIFI_ONLY,
+  damageSchema,
+  decodeRecord,
+  downloadRecordSchema,
+  newRequest,
+  requestSchema,
+} from "./records";
 import type { Damage, DownloadRecord, PackageRequest } from "./records";
 import type { DownloadsOptions } from "./types";
 
@@ -51,7 +62,7 @@ async function rebuildRequest(ports: DevicePorts, reading: Reading, programId: s
   const request = { ...newRequest({ id: programId, programId, title: "", position: 0 }), ...settled };
   for (const name of reading.sizes.keys()) {
     if (!name.endsWith(".json") || named.has(name)) continue;
-    const program = (await readJsonFile(ports, pathOf(name), packageSchema))?.program;
+    const program = (await readJsonFile(ports, pathOf(name), manifestSchema))?.program;
     if (program?.id === programId) return { ...request, title: program.title, manifest: name };
   }
   return request;
@@ -68,7 +79,7 @@ async function readPackage(ports: DevicePorts, reading: Reading, programId: stri
   const name = request.manifest;
   if (!name || !reading.sizes.has(name)) return;
   if (known?.name === name) return void reading.manifests.set(programId, known);
-  const content = await readJsonFile(ports, pathOf(name), packageSchema);
+  const content = await readJsonFile(ports, pathOf(name), manifestSchema);
   if (content) reading.manifests.set(programId, indexManifest(name, content));
 }
 
@@ -102,7 +113,7 @@ export async function readDevice(ports: DevicePorts, known: ReadonlyMap<string, 
       await readPackage(ports, reading, programId, known.get(programId)).catch(failed);
   }
 
-  const listed = new Set([...manifests.values()].flatMap(({ content }) => content.lessons.map(({ id }) => id)));
+  const listed = new Set([...manifests.values()].flatMap(({ lessons }) => lessons.map(({ lesson }) => lesson.id)));
   for (const [lessonId, record] of reading.downloads) {
     const { programId } = record;
     const wanted = manifests.has(programId) ? listed.has(lessonId) : reading.requests.has(programId);

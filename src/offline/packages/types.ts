@@ -1,4 +1,4 @@
-import type { PackagedLesson, ProgramDetail } from "@/domain/schemas/catalog";
+import type { PackagedLesson } from "@/domain/schemas/catalog";
 import type { MediaFile } from "@/domain/schemas/media";
 import type { Api } from "../connection";
 import type { FileStore } from "../fileStore";
@@ -123,8 +123,6 @@ export type Downloads = {
   /** Tries again whatever the server did not allow. */
   enrollmentsChanged(): void;
 
-  /** The outline of a program that was asked for, without assignments. Needs no connection. */
-  savedProgram(programId: string): Promise<ProgramDetail | null>;
   /** Null unless a whole version is on the device. Needs no connection. */
   openLesson(lessonId: string): Promise<OpenLesson | null>;
 

@@ -1,14 +1,11 @@
 import { wrap, type Remote } from "comlink";
 import { DiskFullError, NoFileStorageError } from "@/offline/fileStore";
-import { reportAs } from "@/offline/reportError";
 import type { Operations } from "./worker";
 
 /** `waiting` holds a rejection for each call under way, since a worker that fails to load answers none. */
 let worker: { operations: Remote<Operations>; waiting: Set<(error: Error) => void> } | undefined;
 
 function startWorker(): NonNullable<typeof worker> {
-  // The first write is the moment to ask that the browser not evict these files. It may say no.
-  navigator.storage?.persist().catch(reportAs("asking to keep files"));
   // Metro recognises exactly this form, and bundles the worker apart.
   const started = new Worker(new URL("./worker", window.location.href));
   const waiting = new Set<(error: Error) => void>();
