@@ -8,7 +8,7 @@ export type Needle = string | RegExp;
 export type WordIndex = (needles: Needle[], pause: Pause) => Promise<Marks>;
 
 /** Building or searching one part takes a few milliseconds, whatever the size of the catalog. */
-const CHARS_PER_PART = 200_000;
+const CHARS_PER_PART = 50_000;
 
 /** `text` has each different word once, between spaces. Those grow far more slowly than the catalog. */
 type Part = { text: string; places: Map<string, number[]> };
