@@ -82,3 +82,28 @@ test("Home does not miss, offline, the deadline of a program enrolled in since i
   await device.reopen();
   await expect(device.page.getByText("Hand in the review")).toBeVisible();
 });
+
+test("a script that got into the page does not run, offline either, and the app breaks no rule of its own", async ({
+  school,
+  device,
+}) => {
+  const violations = [];
+  await device.context.exposeFunction("violated", (what) => violations.push(what));
+  await device.context.addInitScript(() =>
+    addEventListener("securitypolicyviolation", (event) =>
+      window.violated(`${event.effectiveDirective} ${event.blockedURI}`),
+    ),
+  );
+  const { learner, program } = await enrolledLearner(school);
+  await downloadProgram(device, learner, program);
+  await device.goOffline();
+  await device.reopen();
+  await expect(device.page.getByText(OFFLINE_BANNER)).toBeVisible();
+  expect(violations).toEqual([]);
+
+  await device.page.evaluate(() => {
+    document.body.append(Object.assign(document.createElement("script"), { text: "window.ran = true" }));
+  });
+  await expect.poll(() => violations).toEqual(["script-src-elem inline"]);
+  expect(await device.page.evaluate(() => window.ran)).toBeUndefined();
+});

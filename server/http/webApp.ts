@@ -27,8 +27,21 @@ export const SCREEN_ROOTS = [
   "sign-in",
   "thread",
 ];
-/** Nothing about scripts or frames: a simulation's frame inherits the page's policy. */
-const PAGE_POLICY = "frame-ancestors 'self'";
+/** Only the app's own files run. react-native-web writes its styles into the page, and stored files open as blobs. */
+const PAGE_POLICY = [
+  "default-src 'self'",
+  "script-src 'self'",
+  "style-src 'self' 'unsafe-inline'",
+  "img-src 'self' blob: data:",
+  "media-src 'self' blob:",
+  "connect-src 'self' blob:",
+  "object-src 'none'",
+  "base-uri 'self'",
+  "form-action 'self'",
+  "frame-ancestors 'self'",
+].join("; ");
+/** An empty page. A simulation's frame would inherit a script policy from it, and the app writes in its own. */
+const SIMULATION_PAGE = "simulation.html";
 
 function sendBuilt(reply: FastifyReply, path: string): FastifyReply {
   const caching = HASHED_NAME.test(path) ? "public, max-age=31536000, immutable" : "no-cache";
@@ -36,7 +49,7 @@ function sendBuilt(reply: FastifyReply, path: string): FastifyReply {
     .headers({
       "cache-control": caching,
       vary: "accept-encoding",
-      "content-security-policy": PAGE_POLICY,
+      "content-security-policy": path === SIMULATION_PAGE ? "frame-ancestors 'self'" : PAGE_POLICY,
       "referrer-policy": "same-origin",
     })
     .sendFile(path);

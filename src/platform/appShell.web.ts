@@ -1,5 +1,9 @@
+import { z } from "zod";
 import { observable } from "@/offline/observable";
 import { reportAs } from "@/offline/reportError";
+
+// The page's script policy forbids compiling code, which zod would otherwise try.
+z.config({ jitless: true });
 
 export const canStoreHere: boolean = window.isSecureContext;
 
