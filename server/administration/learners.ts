@@ -7,7 +7,7 @@ import type { Db, Row } from "../db/tables";
 import type { OutlineLesson } from "../db/tables/catalog";
 import { found } from "../http/errors";
 import { readCursor, timeAndId, toPage } from "../http/paging";
-import { toLessonProgress, toQuizAttempt } from "../progress/rows";
+import { toLessonProgress, toScoredAttempt } from "../progress/rows";
 import { emailPage, type EmailSearch } from "./people";
 
 function toLearner(row: Row<"enrollments"> & { displayName: string }): EnrolledLearner {
@@ -92,7 +92,7 @@ export async function readLearnerRecord(db: Db, enrollmentId: string): Promise<L
     const texts = reflections.map(({ text }) => text).filter((text) => text.trim() !== "");
     if (result) results.set(lessonId, { ...result, state, timeSpentSec, reflections: texts });
   }
-  for (const { lessonId, id, scorePercent, passed, overLimit, passPercent, at } of attempts.map(toQuizAttempt)) {
+  for (const { lessonId, id, scorePercent, passed, overLimit, passPercent, at } of attempts.map(toScoredAttempt)) {
     results.get(lessonId)?.attempts.push({ id, scorePercent, passed, overLimit, passPercent, at });
   }
 

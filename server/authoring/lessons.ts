@@ -52,6 +52,7 @@ async function storeVersion(trx: Db, lesson: PackagedLesson, content: LessonCont
     .values({ id: lessonId, programId, moduleId, type, ...current })
     .onConflict((conflict) => conflict.column("id").doUpdateSet(current))
     .execute();
+  await letOthersRun();
   await trx
     .insertInto("lessonVersions")
     .values({ lessonId, version, ...content })
@@ -90,12 +91,16 @@ async function updateLesson(trx: Db, before: PackagedLesson, input: LessonInput)
   const { content, files } = await toLessonContent(trx, before.id, input);
   const after = toPackagedLesson({ ...before, ...content, version: before.version + 1 }, files);
   await letOthersRun();
-  return versionOf.lesson(after) === versionOf.lesson(before) ? before : storeVersion(trx, after, content);
+  const wanted = versionOf.lesson(after);
+  await letOthersRun();
+  return wanted === versionOf.lesson(before) ? before : storeVersion(trx, after, content);
 }
 
 async function findLesson(db: Db, id: string): Promise<PackagedLesson | undefined> {
   await letOthersRun();
-  return (await readLessonsWithId(db, id))[0];
+  const [lesson] = await readLessonsWithId(db, id);
+  await letOthersRun();
+  return lesson;
 }
 
 export function addLesson(school: School, moduleId: string, input: Stamped<LessonInput>): Promise<PackagedLesson> {

@@ -1,5 +1,4 @@
 import { z } from "zod";
-import { MB } from "@/domain/limits";
 import {
   areaInputSchema,
   authoredProgramSchema,
@@ -21,13 +20,11 @@ import { countCompletedByRemoval } from "../progress/recounts";
 import { addArea } from "./areas";
 import { readAuthoredProgram } from "./authoredProgram";
 import { readPart } from "./editing";
+import { lessonBodyOptions } from "./lessonBodies";
 import { addLesson, changeLesson, deleteLesson } from "./lessons";
 import { addModule, changeModule, deleteModule } from "./modules";
 import { changeOrder } from "./order";
 import { changeProgram, createProgram, listPrograms } from "./programs";
-
-/** The longest quiz with six bytes to a character, which is how many JSON libraries write Chinese. */
-const LESSON_BODY_BYTES = 12 * MB;
 
 export const programAuthoringRoutes: Routes = (app, school) => {
   const { db } = school;
@@ -159,7 +156,7 @@ export const programAuthoringRoutes: Routes = (app, school) => {
   app.post(
     "/admin/modules/:id/lessons",
     {
-      bodyLimit: LESSON_BODY_BYTES,
+      ...lessonBodyOptions,
       schema: {
         summary: "Add a lesson",
         params: idParams,
@@ -173,7 +170,7 @@ export const programAuthoringRoutes: Routes = (app, school) => {
   app.patch(
     "/admin/lessons/:id",
     {
-      bodyLimit: LESSON_BODY_BYTES,
+      ...lessonBodyOptions,
       schema: {
         summary: "Edit a lesson",
         params: idParams,

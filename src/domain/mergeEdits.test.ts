@@ -6,6 +6,7 @@ test.each([
   ["an addition by each", "ab", "abm", "abt", "abtm"],
   ["my removal and their addition", "abc", "ac", "abtc", "atc"],
   ["my order and their addition", "abc", "cab", "abtc", "cabt"],
+  ["their last addition last", "ab", "ba", "abt", "bat"],
   ["their order and my addition", "abc", "ambc", "cba", "cbam"],
   ["both rewritings of one item", "abc", "amc", "atc", "atmc"],
   ["the same addition once", "a", "an", "an", "an"],

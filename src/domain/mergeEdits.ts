@@ -30,9 +30,9 @@ export function mergeLists<Item>(base: Item[], mine: Item[], theirs: Item[]): It
   for (const item of following) {
     const text = textOf(item);
     if (!isKept(text)) continue;
-    if (texts.includes(text)) place = texts.indexOf(text) + 1;
+    if (texts.includes(text)) place = Math.max(place, texts.indexOf(text) + 1);
     else {
-      // After what came before it, and after what the other editor added there.
+      // After all that came before it, and after what the other editor added there.
       while (place < texts.length && !inBefore.has(texts[place] ?? "")) place += 1;
       merged.splice(place, 0, item);
       texts.splice(place++, 0, text);

@@ -1,9 +1,14 @@
-import { createContext, useImperativeHandle, useRef, type ReactElement, type Ref } from "react";
+import { createContext, useImperativeHandle, useRef, useState, type ReactElement, type Ref } from "react";
 import { Platform, ScrollView, type ScrollViewProps, type View } from "react-native";
 import { theme } from "@/theme";
 
-/** A text area reports its box when it gets the focus, and null when it loses it. */
-export const FocusedAreaContext = createContext<(box: View | null) => void>(() => undefined);
+export type FormScrolling = {
+  /** A text area reports its box when it gets the focus, and null when it loses it. */
+  keepInView(box: View | null): void;
+  scrollToTop(): void;
+};
+
+export const FormScrollContext = createContext<FormScrolling | undefined>(undefined);
 
 export type FormScrollViewProps = ScrollViewProps & { ref?: Ref<ScrollView> };
 
@@ -26,10 +31,13 @@ export function FormScrollView({ ref, children, ...props }: FormScrollViewProps)
     );
   }
 
-  function follow(box: View | null): void {
-    area.current = box;
-    if (Platform.OS === "ios") reveal();
-  }
+  const [scrolling] = useState<FormScrolling>(() => ({
+    keepInView(box) {
+      area.current = box;
+      if (Platform.OS === "ios") reveal();
+    },
+    scrollToTop: () => scroll.current?.scrollTo({ y: 0, animated: false }),
+  }));
 
   // The keyboard shrinks the view, and typing grows the area.
   const following: ScrollViewProps = {
@@ -46,7 +54,7 @@ export function FormScrollView({ ref, children, ...props }: FormScrollViewProps)
       {...(Platform.OS === "ios" && following)}
       {...props}
     >
-      <FocusedAreaContext value={follow}>{children}</FocusedAreaContext>
+      <FormScrollContext value={scrolling}>{children}</FormScrollContext>
     </ScrollView>
   );
 }

@@ -5,7 +5,7 @@ import { countChars } from "@/domain/text";
 import { theme } from "@/theme";
 import { Field } from "./Field";
 import { useFieldBox } from "./fieldBox";
-import { FocusedAreaContext } from "./FormScrollView";
+import { FormScrollContext } from "./FormScrollView";
 import { Icon, type IconName } from "./Icon";
 
 const AREA_HEIGHT = 132;
@@ -36,7 +36,7 @@ export function TextField(props: TextFieldProps): ReactElement {
   const [focused, setFocused] = useState(false);
   const box = useFieldBox({ focused, invalid: !!error });
   const boxRef = useRef<View>(null);
-  const keepInView = use(FocusedAreaContext);
+  const scrolling = use(FormScrollContext);
   const noteId = useId();
   const counter = maxChars ? t("common.counter", { used: countChars(input.value), max: maxChars }) : undefined;
   const description = { "aria-invalid": !!error, "aria-describedby": error || hint || counter ? noteId : undefined };
@@ -56,12 +56,12 @@ export function TextField(props: TextFieldProps): ReactElement {
           {...(compact && Platform.OS === "web" && { rows: 1 })}
           onFocus={(event) => {
             setFocused(true);
-            if (input.multiline) keepInView(boxRef.current);
+            if (input.multiline) scrolling?.keepInView(boxRef.current);
             onFocus?.(event);
           }}
           onBlur={(event) => {
             setFocused(false);
-            keepInView(null);
+            scrolling?.keepInView(null);
             onBlur?.(event);
           }}
           {...description}

@@ -72,14 +72,13 @@ export function useKeptDraft<Input extends FieldValues, Output>(
 
   const reading = phase === "reading";
   useEffect(() => {
-    if (reading) return;
     function keep({ values }: { values: FieldValues }): void {
       const base: FieldValues = defaultValues ?? {};
       const changed = Object.keys(values).filter((field) => !sameValue(values[field], base[field]));
       const partOf = (all: FieldValues): FieldValues => Object.fromEntries(changed.map((field) => [field, all[field]]));
       const text = encodeStored({ before: partOf(base), typed: partOf(values), notes });
-      if (changed.length === 0) store.remove(name).catch(reportAs("removing a draft"));
-      else if (text.length <= MAX_CHARS) store.set(name, text).catch(reportAs("storing a draft"));
+      if (changed.length > 0 && text.length <= MAX_CHARS) store.set(name, text).catch(reportAs("storing a draft"));
+      if (changed.length === 0 && !reading) store.remove(name).catch(reportAs("removing a draft"));
     }
     keep({ values: form.getValues() });
     return form.subscribe({ formState: { values: true }, callback: keep });

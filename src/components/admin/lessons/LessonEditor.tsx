@@ -25,7 +25,7 @@ export function LessonEditor(props: LessonEditorProps): ReactElement {
   return (
     <Screen title={t("admin.lesson.title")} back={`/manage/program/${props.authored.program.id}`}>
       {tooNew ? (
-        <EmptyState icon="system-update" title={t("lesson.newerType")} />
+        <EmptyState icon="system-update" title={t("lesson.problem.newer.title")} />
       ) : (
         <EmptyState icon="search-off" title={t("admin.lesson.gone")} message={t("admin.lesson.goneHint")} />
       )}

@@ -1,7 +1,8 @@
 import type { TFunction } from "i18next";
-import type { ReactElement } from "react";
+import { use, useEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AlertPill, Button, Card, Column, RestoredDraft, Text } from "@/components/ui";
+import { FormScrollContext } from "@/components/ui/FormScrollView";
 import type { Clash } from "@/domain/mergeEdits";
 import { levelSchema } from "@/domain/schemas/fields";
 import { useProgramWithId } from "@/hooks/admin/useAdminReads";
@@ -57,6 +58,12 @@ export type EditorNoticesProps = { editor: EditorState };
 /** Says why a form holds more than was typed just now: an earlier draft, or another administrator's changes. */
 export function EditorNotices({ editor: { draft, merge } }: EditorNoticesProps): ReactElement {
   const { t } = useTranslation();
+  const scrolling = use(FormScrollContext);
+  const clashes = merge?.clashes;
+  useEffect(() => {
+    if (clashes) scrolling?.scrollToTop();
+  }, [clashes, scrolling]);
+
   if (!merge) return <RestoredDraft draft={draft} />;
   const detail = t(merge.clashes.length > 0 ? "admin.conflict.clashed" : "admin.conflict.merged");
   return (
