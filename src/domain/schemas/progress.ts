@@ -85,7 +85,7 @@ export const attemptItemSchema = z.object({
   answers: z.array(z.array(z.int32().min(0)).max(100)).max(1_000),
   at: timestampSchema,
   /** `quizIdOf` the quiz that was taken. It outranks `lessonVersion`, which a restored server may have given out again. */
-  quizId: z.string().max(64).optional(),
+  quizId: idSchema.optional(),
   /** For an attempt without a `quizId`: a version that would score it otherwise is not the one that was taken. */
   shownPercent: z.number().optional(),
 });

@@ -1,6 +1,7 @@
 import type { Package } from "@/domain/schemas/catalog";
 import { questions } from "../../../server/testing";
 import { learn } from "./learner";
+import { mishap } from "./mishaps";
 import { call, drainNetwork, launchTab, signIn, sweepTabs, type SimDevice, type World } from "./world";
 
 const YEAR_MS = 365 * 86_400_000;
@@ -54,7 +55,9 @@ const WEIGHTED: [weight: number, event: Event][] = [
   [1, (world, device) => signIn(world, device, world.random.pick(world.users))],
   [2, (world, device) => device.tabs.length < 2 && launchTab(world, device)],
   [2, ({ random }, device) => (device.clockErrorMs = random.pick([-80, -3, 0, 3, 9_000]) * YEAR_MS)],
-  [2, editProgram],
+  [3, editProgram],
+  [3, mishap],
+  [4, (_, device) => void device.tabs.at(-1)?.engine.readChanges()],
   [2, ({ program }, device) => (device.download = program)],
 ];
 const EVENTS = WEIGHTED.flatMap(([weight, event]) => Array<Event>(weight).fill(event));

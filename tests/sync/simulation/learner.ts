@@ -74,7 +74,7 @@ const BY_TYPE: Record<PackagedLesson["type"], (scene: Scene) => Promise<void>> =
   simulation: ({ tab, lesson }) => tab.engine.completeSimulation(lesson),
 };
 
-export const UNKNOWN_LESSON = "never-authored";
+const UNKNOWN_LESSON = "never-authored";
 
 /** Begins one thing that a learner does. It is not awaited: it races whatever else the step begins. */
 export function learn(world: World, device: SimDevice, tab: OpenTab, user: User): void {

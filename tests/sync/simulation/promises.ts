@@ -1,11 +1,11 @@
 import { deepStrictEqual, ok, strictEqual } from "node:assert";
+import { contentIdOf } from "@/domain/contentId";
 import { mergeWork, NO_WORK, sameWork } from "@/domain/learning/merge";
 import type { Certificate } from "@/domain/schemas/certificates";
 import type { Page } from "@/domain/schemas/fields";
 import type { Snapshot, Span } from "@/domain/schemas/progress";
-import { courseOf, countWaiting, type SyncState } from "@/offline/sync";
+import { courseOf, countWaiting, lessonStateOf, type SyncState } from "@/offline/sync";
 import { prefixOf } from "../support/tab";
-import { UNKNOWN_LESSON } from "./learner";
 import { call, type User, type World } from "./world";
 
 /** Played spans start and end on half seconds. */
@@ -44,12 +44,36 @@ function devicesAgree(server: Snapshot, state: SyncState, world: World): void {
   strictEqual(course?.percent, server.enrollments[0]?.percent, "A device and the server disagree on the percent.");
 }
 
-function lessonsKept(server: Snapshot, states: SyncState[], { story }: User): void {
+/** What Home, Program detail and Progress would draw is the program as it is now, with the server's completions. */
+function screensAreTrue(server: Snapshot, state: SyncState, { program }: World): void {
+  const done = new Set(server.progress.filter((row) => row.state === "completed").map(({ lessonId }) => lessonId));
+  const course = courseOf(state, program.program.id);
+  deepStrictEqual(
+    course?.lessons.map(({ id, contentId }) => [id, contentId, lessonStateOf(state, id) === "completed"]),
+    program.lessons.map((lesson) => [lesson.id, contentIdOf(lesson), done.has(lesson.id)]),
+    "A screen would list other lessons, versions or completions than the server has.",
+  );
+  strictEqual(course?.percent, server.enrollments[0]?.percent, "A screen would show another percent.");
+  strictEqual(course?.awaitingCertificate, false, "A screen would promise a certificate that is not coming.");
+}
+
+/** The apps that ran through it all, and have only had screens come into view. */
+export async function checkOpenApps(world: World): Promise<void> {
+  for (const { session, tabs } of world.devices) {
+    if (!session) continue;
+    const server = await call<Snapshot>(world.school, session.user.token, "GET", "/progress");
+    // Only a device that is signed out, or closed, may hold the enrollment that a restore took.
+    if (server.enrollments.length === 0) continue;
+    for (const { engine } of tabs) screensAreTrue(server, engine.state.get(), world);
+  }
+}
+
+function lessonsKept(server: Snapshot, states: SyncState[], { story }: User, known: Set<string>): void {
   for (const [lessonId, { saved, tried, completed }] of story.lessons) {
     const row = server.progress.find((progress) => progress.lessonId === lessonId);
-    if (lessonId === UNKNOWN_LESSON) {
+    if (!known.has(lessonId)) {
       const shown = states.some(({ progress }) => progress.get(lessonId)?.refused === "unknown_lesson");
-      ok(!row && (shown || saved.timeSpentSec === 0), "Work on an unknown lesson is not visibly refused.");
+      ok(!row && (shown || saved.timeSpentSec + saved.spans.length + saved.texts.length === 0), "Work on an unknown lesson is not visibly refused.");
       continue;
     }
     const { positionSec = 0, timeSpentSec = 0, watched = {}, reflections = [] } = row ?? {};
@@ -75,16 +99,16 @@ function lessonsKept(server: Snapshot, states: SyncState[], { story }: User): vo
   }
 }
 
-function attemptsKept(server: Snapshot, states: SyncState[], { story }: User): void {
+function attemptsKept(server: Snapshot, states: SyncState[], { story }: User, { restored }: World): void {
   for (const { id, scorePercent } of server.attempts) {
     ok(story.attempts.get(id)?.scores.includes(scorePercent), "An attempt counts twice, or has another score.");
   }
   for (const [id, { lessonId, saved, maxAttempts }] of story.attempts) {
     if (!saved || server.attempts.some((attempt) => attempt.id === id)) continue;
-    ok(
-      states.some(({ attempts }) => attempts.get(id)?.refused === "quiz_locked"),
-      "A saved attempt is lost.",
-    );
+    const codes = states.flatMap(({ attempts }) => attempts.get(id)?.refused ?? []);
+    // The restore took its lesson, its version or the higher limit under which it was made.
+    if (restored && codes.length > 0 && !codes.includes("not_enrolled") && !codes.includes("invalid")) continue;
+    ok(codes.includes("quiz_locked"), "A saved attempt is lost.");
     const stored = server.attempts.filter((attempt) => attempt.lessonId === lessonId);
     ok(stored.length >= maxAttempts, "An attempt was refused while attempts were left.");
   }
@@ -115,6 +139,8 @@ function nothingOfOthers(server: Snapshot, { devices, users }: World, user: User
 
 /** Holds at any moment: what a running app shows as sent is on the server. A later read would mend it unseen. */
 export async function checkSentIsStored(world: World, user: User): Promise<void> {
+  // A restore takes away what was sent, and a device cannot know before it reads.
+  if (world.restored) return;
   const tabs = world.devices.flatMap((device) => (device.session?.user === user ? device.tabs : []));
   const sent = tabs.flatMap(({ engine }) => {
     const { progress, attempts } = engine.state.get();
@@ -133,9 +159,13 @@ export async function checkSentIsStored(world: World, user: User): Promise<void>
 /** `states` are what each device that the user has used shows, once the network has healed. */
 export async function checkPromises(world: World, user: User, states: SyncState[]): Promise<Snapshot> {
   const server = await call<Snapshot>(world.school, user.token, "GET", "/progress");
-  lessonsKept(server, states, user);
-  attemptsKept(server, states, user);
-  for (const state of states) devicesAgree(server, state, world);
+  const lessons = world.school.db.selectFrom("lessons").select("id").where("programId", "=", world.program.program.id);
+  lessonsKept(server, states, user, new Set((await lessons.execute()).map(({ id }) => id)));
+  attemptsKept(server, states, user, world);
+  for (const state of states) {
+    devicesAgree(server, state, world);
+    screensAreTrue(server, state, world);
+  }
   await completionIsRight(server, world, user);
   nothingOfOthers(server, world, user);
   return server;

@@ -1,15 +1,23 @@
 import { deepStrictEqual, strictEqual } from "node:assert";
 import { shownReflections } from "@/domain/learning/reflections";
-import { countWaiting, refusedItemsOf } from "@/offline/sync";
+import { countWaiting, refusedItemsOf, type SyncEngine } from "@/offline/sync";
 import { flush } from "../../support/virtualClock";
 import { randomEvent } from "./events";
-import { checkPromises, checkSentIsStored } from "./promises";
+import { checkOpenApps, checkPromises, checkSentIsStored } from "./promises";
 import { createWorld, drainNetwork, signIn, sweepTabs, type Stage, type World } from "./world";
 
 const EVENTS_PER_SEED = 160;
 
 /** How often the rarer outcomes came about, to show that the faults leave room for them. */
-export type Reach = Record<"completions" | "textsApart" | "overLimit" | "quizLocked", number>;
+export type Reach = Record<"completions" | "textsApart" | "overLimit" | "quizLocked" | "enrollmentsReturned" | "versionsLost" | "mended", number>;
+
+/** After a restore, one device's read gives back what the next has then to read. */
+async function readInTurn(world: World, engines: SyncEngine[]): Promise<void> {
+  for (let pass = 0; pass < (world.restored ? 4 : 2); pass += 1) {
+    for (const engine of engines) void engine.readChanges();
+    await drainNetwork(world);
+  }
+}
 
 /** Nobody taps "Sync now" and no network event comes: the apps that still run must empty their queues by themselves. */
 async function heal(world: World): Promise<void> {
@@ -28,6 +36,14 @@ async function heal(world: World): Promise<void> {
   }
   strictEqual(waiting(), 0, "A running app left work in its queue.");
   // A request that was lost in silence holds its tab's turn until it times out.
+  for (let timeouts = 0; timeouts < 2; timeouts += 1) {
+    await clock.advance(20_000);
+    await drainNetwork(world);
+  }
+  devices.forEach(sweepTabs);
+  await readInTurn(world, devices.flatMap(({ tabs }) => tabs.map(({ engine }) => engine)));
+  devices.forEach(sweepTabs);
+  await checkOpenApps(world);
   for (const { tabs } of devices) for (const { store } of tabs) store.kill();
 }
 
@@ -45,8 +61,7 @@ export async function runSeed(stage: Stage, seed: number, reach: Reach): Promise
     for (const device of used) await signIn(world, device, user);
     await drainNetwork(world);
     const engines = used.map(({ tabs }) => tabs[0]!.engine);
-    for (const engine of engines) void engine.syncNow();
-    await drainNetwork(world);
+    await readInTurn(world, engines);
 
     const states = engines.map(({ state }) => state.get());
     const server = await checkPromises(world, user, states);
@@ -54,6 +69,9 @@ export async function runSeed(stage: Stage, seed: number, reach: Reach): Promise
     reach.textsApart += Number(server.progress.some(({ reflections }) => shownReflections(reflections).length > 1));
     reach.overLimit += Number(server.attempts.some(({ overLimit }) => overLimit));
     reach.quizLocked += Number(states.flatMap(refusedItemsOf).some(({ code }) => code === "quiz_locked"));
+    reach.enrollmentsReturned += Number(world.restored && !world.backup?.holdsEnrollments);
+    reach.versionsLost += Number(states.flatMap(refusedItemsOf).some(({ code }) => code === "unknown_version"));
+    reach.mended += Number(states.some(({ damaged }) => damaged.size > 0));
   }
   deepStrictEqual(world.problems, []);
 }

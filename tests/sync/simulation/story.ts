@@ -14,15 +14,18 @@ export type AttemptStory = { lessonId: string; maxAttempts: number; scores: numb
 /** The simulation's own account of a user, kept apart from the engine and the merge. */
 export type Story = {
   lesson(id: string): LessonStory;
+  isQuiz(lessonId: string): boolean;
   lessons: Map<string, LessonStory>;
   attempts: Map<string, AttemptStory>;
 };
 
 export function createStory(): Story {
   const lessons = new Map<string, LessonStory>();
+  const attempts = new Map<string, AttemptStory>();
   return {
     lessons,
-    attempts: new Map(),
+    attempts,
+    isQuiz: (id) => [...attempts.values()].some(({ lessonId }) => lessonId === id),
     lesson(id) {
       const story = lessons.get(id) ?? {
         saved: { positionSec: 0, timeSpentSec: 0, spans: [], texts: [] },

@@ -8,6 +8,7 @@ import { seededRandom, type SeededRandom } from "../../support/seededRandom";
 import { createVirtualClock, flush, type VirtualClock } from "../../support/virtualClock";
 import { openTab, type Tab } from "../support/tab";
 import { deliver } from "../support/wire";
+import { backUp, type Backup } from "./mishaps";
 import { createNetwork, type Network } from "./network";
 import { createStory, type Story } from "./story";
 
@@ -22,6 +23,8 @@ export type SimDevice = {
   disk: MemoryDisk;
   offline: boolean;
   storageFailing: boolean;
+  /** A stored value has been damaged here, so the device may forget a completion until it next reads. */
+  damaged: boolean;
   /** The app dies at its nth write from now. */
   writesUntilKill: number;
   clockErrorMs: number;
@@ -40,6 +43,9 @@ export type World = Stage & {
   program: Package;
   users: User[];
   devices: SimDevice[];
+  mishaps: "none" | "restores" | "damage";
+  backup: Backup | undefined;
+  restored: boolean;
   /** Broken promises noticed along the way. */
   problems: string[];
 };
@@ -85,13 +91,16 @@ export async function createWorld(stage: Stage, seed: number): Promise<World> {
   await author("PATCH", `/admin/programs/${programId}`, { status: "published" });
   const program = await author<Package>("GET", `/programs/${programId}/package`);
 
+  const mishaps = random.pick(["none", "restores", "damage"] as const);
+  const backup = mishaps === "restores" && random.chance(0.4) ? await backUp(school.db, programId) : undefined;
+
   const users: User[] = [];
   for (const mark of ["α", "β"]) {
     const id = await ensureUser(school.server.school, `${random.uuid()}@example.org`);
     const { token } = await startSession(school.server.school, id, "observer");
     await call(school, token, "POST", "/enrollments", { programId });
     const user = { id, mark, token, story: createStory() };
-    if (random.chance(0.25)) await failQuizBeforehand(school, user, program, random);
+    if (!backup && random.chance(0.25)) await failQuizBeforehand(school, user, program, random);
     users.push(user);
   }
 
@@ -100,6 +109,7 @@ export async function createWorld(stage: Stage, seed: number): Promise<World> {
     disk: createMemoryDisk(),
     offline: false,
     storageFailing: false,
+    damaged: false,
     writesUntilKill: Infinity,
     clockErrorMs: 0,
     download: program,
@@ -109,7 +119,7 @@ export async function createWorld(stage: Stage, seed: number): Promise<World> {
   const clock = createVirtualClock();
   clock.setWall(school.server.school.now());
   const network = createNetwork(random, (request) => deliver(school, request));
-  return { ...stage, random, clock, network, program, users, devices, problems: [] };
+  return { ...stage, random, clock, network, program, users, devices, mishaps, backup, restored: false, problems: [] };
 }
 
 async function faultOf({ random }: World, device: SimDevice, storeCall: StoreCall): Promise<StoreFault | undefined> {
@@ -121,7 +131,7 @@ async function faultOf({ random }: World, device: SimDevice, storeCall: StoreCal
   return undefined;
 }
 
-/** Notes every completion that the tab shows, and objects if one goes away for any reason but a refused attempt. */
+/** Notes every completion that the tab shows, and objects if one goes away for any reason but a lost attempt or damage. */
 function watchCompletions(world: World, device: SimDevice, user: User, { engine }: Tab): void {
   const onDevice = device.shownCompleted.get(user) ?? new Set();
   device.shownCompleted.set(user, onDevice);
@@ -134,6 +144,8 @@ function watchCompletions(world: World, device: SimDevice, user: User, { engine 
       if (lessonStateOf(state, id) === "completed") {
         for (const shown of [inTab, onDevice]) shown.add(id);
         user.story.lesson(id).completed = true;
+      } else if (device.damaged || (world.restored && user.story.isQuiz(id))) {
+        inTab.delete(id);
       } else if (inTab.has(id) && !attempts.some(({ lessonId, refused }) => lessonId === id && refused)) {
         world.problems.push(`A completed lesson reverted on the ${device.id}.`);
       }

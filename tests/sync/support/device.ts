@@ -119,3 +119,16 @@ export function holdNextReply(device: Device): () => Promise<void> {
     return device.settle();
   };
 }
+
+/** How many bytes the device reads as a screen comes into view, before any compression. */
+export async function measureRead(device: Device): Promise<number> {
+  let bytes = 0;
+  device.network = async (_request, pass) => {
+    const reply = await pass();
+    bytes += (await reply.clone().arrayBuffer()).byteLength;
+    return reply;
+  };
+  await device.engine.readChanges();
+  device.network = undefined;
+  return bytes;
+}

@@ -32,7 +32,7 @@ export async function strangerReply(status: number, body = "<html>Accept the ter
   return new Response(body, { status });
 }
 
-export async function serverFailure(headers: Record<string, string> = {}): Promise<Response> {
+export async function serverFailure(headers: Record<string, string> = {}, status = 503): Promise<Response> {
   const error = { code: "server_error", message: "The server failed." };
-  return Response.json({ error }, { status: 503, headers: { "X-Api-Version": "1", ...headers } });
+  return Response.json({ error }, { status, headers: { "X-Api-Version": "1", ...headers } });
 }
