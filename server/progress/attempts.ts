@@ -6,14 +6,37 @@ import type { Caller } from "../http/caller";
 import type { KnownLesson } from "./heldRows";
 import { groupBy, refuseItem, type Judged } from "./items";
 import type { Pause } from "./pauses";
-import { readQuizVersions, versionTaken } from "./quizVersions";
+import { readQuizVersions, versionTaken, type QuizVersion } from "./quizVersions";
 import { toQuizAttempt } from "./rows";
 
 type Attempt = Row<"quizAttempts">;
-type Offered = Judged<AttemptItem> & { lesson: KnownLesson };
+export type Offered = Judged<AttemptItem> & { lesson: KnownLesson };
 
-/** One upload, from the start of its transaction. */
-export type Receiving = { trx: Db; caller: Caller; now: number; stamp: number; pause: Pause };
+/** Some uploads, from the start of their transaction. */
+export type Receiving = { trx: Db; now: number; stamp: number; pause: Pause };
+
+/** The quizzes by lesson id, and the stored attempts by user id. */
+export type QuizHistory = { versions: Map<string, QuizVersion[]>; stored: Map<string, Attempt[]> };
+
+export async function readQuizHistory(
+  { trx, pause }: Receiving,
+  userIds: string[],
+  offered: Offered[],
+): Promise<QuizHistory> {
+  if (offered.length === 0) return { versions: new Map(), stored: new Map() };
+  const stored = await trx
+    .selectFrom("quizAttempts")
+    .selectAll()
+    .where("userId", "in", userIds)
+    .where(({ eb, or }) =>
+      or([
+        eb("lessonId", "in", [...new Set(offered.map(({ lesson }) => lesson.id))]),
+        eb("id", "in", [...new Set(offered.map(({ item }) => item.id))]),
+      ]),
+    )
+    .execute();
+  return { versions: await readQuizVersions(trx, offered, pause), stored: groupBy(stored, ({ userId }) => userId) };
+}
 
 /** The higher limit of the two versions, and one more where an earlier failure would pass today. */
 function limitOf(quizzes: Quiz[], earlier: Attempt[]): number {
@@ -26,33 +49,26 @@ function limitOf(quizzes: Quiz[], earlier: Attempt[]): number {
 }
 
 /**
- * Scores and stores the attempts that the rule allows, and returns them with those that were stored before.
+ * Scores the attempts that the rule allows. `added` are to be stored, and `answered` also has those stored before.
  *
  * A device answers for its own attempts and for those it could have known of when it first signed in. So it can never
  * exceed the limit, a new device gains nothing, and a pass earned on a second offline device stands.
  */
-export async function storeAttempts(
-  { trx, caller, now, stamp, pause }: Receiving,
+export async function judgeAttempts(
+  { trx, now, stamp, pause }: Receiving,
+  caller: Caller,
+  { versions, stored: storedByUser }: QuizHistory,
   offered: Offered[],
-): Promise<Attempt[]> {
-  if (offered.length === 0) return [];
+): Promise<{ added: Attempt[]; answered: Attempt[] }> {
   const { userId, deviceId } = caller;
-  const versions = await readQuizVersions(trx, offered, pause);
-  const stored = await trx
-    .selectFrom("quizAttempts")
-    .selectAll()
-    .where("userId", "=", userId)
-    .where(({ eb, or }) =>
-      or([
-        eb("lessonId", "in", [...new Set(offered.map(({ lesson }) => lesson.id))]),
-        eb("id", "in", [...new Set(offered.map(({ item }) => item.id))]),
-      ]),
-    )
-    .execute();
+  const stored = offered.length > 0 ? (storedByUser.get(userId) ?? []) : [];
   const byId = new Map(stored.map((attempt) => [attempt.id, attempt]));
   const byLesson = groupBy(stored, ({ lessonId }) => lessonId);
   const signedInAt = stored.some((attempt) => attempt.deviceId !== deviceId) ? await firstSignIn(trx, caller) : 0;
   const isCharged = (attempt: Attempt): boolean => attempt.deviceId === deviceId || attempt.storedAt < signedInAt;
+
+  // At the limit, every earlier attempt is scored again. Hundreds of refusals must not each do that.
+  const limitsFound = new Map<string, number>();
 
   function judge({ item, lesson, verdict }: Offered, earlier: Attempt[]): Attempt | void {
     if (lesson.type !== "quiz") return refuseItem(verdict, "invalid");
@@ -60,7 +76,9 @@ export async function storeAttempts(
     const taken = versionTaken(known, item);
     if (!taken) return refuseItem(verdict, "unknown_version");
     const current = known.filter(({ version }) => version === lesson.version);
-    const limit = limitOf([taken, ...current], earlier);
+    const situation = `${lesson.id} ${taken.version} ${earlier.length}`;
+    const limit = limitsFound.get(situation) ?? limitOf([taken, ...current], earlier);
+    limitsFound.set(situation, limit);
     if (earlier.filter(isCharged).length >= limit) return refuseItem(verdict, "quiz_locked");
 
     const { scorePercent, passed } = scoreAnswers(taken, item.answers);
@@ -93,8 +111,7 @@ export async function storeAttempts(
     byLesson.set(attempt.lessonId, [...earlier, attempt]);
     added.push(attempt);
   }
-  if (added.length > 0) await trx.insertInto("quizAttempts").values(added).execute();
-  return [...new Set(offered.flatMap(({ item }) => byId.get(item.id) ?? []))];
+  return { added, answered: [...new Set(offered.flatMap(({ item }) => byId.get(item.id) ?? []))] };
 }
 
 async function firstSignIn(trx: Db, { userId, deviceId }: Caller): Promise<number> {

@@ -12,17 +12,19 @@ export type KnownLesson = Pick<Row<"lessons">, "id" | "programId" | "type" | "ve
   videos: VideoFile[];
 };
 
-/** What the server holds for one learner in the lessons of one upload. */
+/** What the server holds in the lessons of some uploads. */
 export type HeldRows = {
-  /** By program id. They are locked, so nothing here changes until the commit. */
-  enrollments: Map<string, Row<"enrollments">>;
   lessons: Map<string, KnownLesson>;
-  /** By lesson id. */
+  /** By `ownKey` with the program's id. They are locked, so nothing here changes until the commit. */
+  enrollments: Map<string, Row<"enrollments">>;
+  /** By `ownKey` with the lesson's id. */
   progress: Map<string, Row<"lessonProgress">>;
 };
 
-async function readProgress(trx: Db, userId: string, lessonIds: string[]): Promise<Row<"lessonProgress">[]> {
-  const rows = trx.selectFrom("lessonProgress").where("userId", "=", userId).where("lessonId", "in", lessonIds);
+export const ownKey = (userId: string, id: string): string => `${userId} ${id}`;
+
+async function readProgress(trx: Db, userIds: string[], lessonIds: string[]): Promise<Row<"lessonProgress">[]> {
+  const rows = trx.selectFrom("lessonProgress").where("userId", "in", userIds).where("lessonId", "in", lessonIds);
   const { bytes } = await rows
     .select(sql<number | null>`sum(octet_length(watched) + octet_length(reflections))`.as("bytes"))
     .executeTakeFirstOrThrow();
@@ -31,7 +33,12 @@ async function readProgress(trx: Db, userId: string, lessonIds: string[]): Promi
   return bytes ? rows.selectAll().execute() : [];
 }
 
-export async function lockHeldRows(trx: Db, userId: string, lessonIds: string[], played: string[]): Promise<HeldRows> {
+export async function lockHeldRows(
+  trx: Db,
+  userIds: string[],
+  lessonIds: string[],
+  played: string[],
+): Promise<HeldRows> {
   const lessonRows = await trx
     .selectFrom("lessons")
     .select(["id", "programId", "type", "version"])
@@ -43,11 +50,11 @@ export async function lockHeldRows(trx: Db, userId: string, lessonIds: string[],
   const enrollments = await trx
     .updateTable("enrollments")
     .set(({ ref }) => ({ percent: ref("percent") }))
-    .where("userId", "=", userId)
+    .where("userId", "in", userIds)
     .where("programId", "in", [...new Set(lessonRows.map(({ programId }) => programId))])
     .returningAll()
     .execute();
-  const progress = await readProgress(trx, userId, lessonIds);
+  const progress = await readProgress(trx, userIds, lessonIds);
   if (played.length > 0) {
     const files = await trx
       .selectFrom("lessonFiles")
@@ -61,8 +68,8 @@ export async function lockHeldRows(trx: Db, userId: string, lessonIds: string[],
   }
 
   return {
-    enrollments: new Map(enrollments.map((row) => [row.programId, row])),
+    enrollments: new Map(enrollments.map((row) => [ownKey(row.userId, row.programId), row])),
     lessons,
-    progress: new Map(progress.map((row) => [row.lessonId, row])),
+    progress: new Map(progress.map((row) => [ownKey(row.userId, row.lessonId), row])),
   };
 }

@@ -3,10 +3,12 @@ import { limits } from "@/domain/limits";
 import {
   attemptItemSchema,
   progressItemSchema,
+  watchedSchema,
   type AttemptItem,
   type ProgressItem,
   type RefusalCode,
   type Verdict,
+  type Watched,
 } from "@/domain/schemas/progress";
 import type { Pause } from "./pauses";
 
@@ -37,28 +39,70 @@ export function refuseItem(verdict: Verdict, code: RefusalCode, message = REASON
   Object.assign(verdict, { status: "refused", code, message });
 }
 
-export async function readItems(envelope: z.infer<typeof envelopeSchema>, pause: Pause): Promise<Items> {
-  const results: Verdict[] = [];
+/** Room for 100 texts by 100 writers each. Beyond it, even checking them would hold up other requests. */
+const MAX_COUNTERS = 12_000;
+const SPANS_AT_A_TIME = 2_000;
 
-  function read<Item>(kind: Verdict["kind"], idField: string, schema: z.ZodType<Item>, given: unknown): Judged<Item>[] {
-    const id = (given as Record<string, unknown> | null)?.[idField];
+const fieldsOf = (value: unknown): Record<string, unknown> =>
+  typeof value === "object" && value !== null && !Array.isArray(value) ? (value as Record<string, unknown>) : {};
+
+/** Whether these reflections, checked or not, are too many or have too many writers to look at. */
+export function tooManyCounters(reflections: unknown): boolean {
+  let count = 0;
+  return (
+    Array.isArray(reflections) &&
+    reflections.some((each) => (count += 1 + Object.keys(fieldsOf(fieldsOf(each).seen)).length) > MAX_COUNTERS)
+  );
+}
+
+/** Checks played spans a few at a time. Gives the first part that breaks their schema, if any does. */
+async function firstBrokenSpans(watched: Record<string, unknown>, pause: Pause): Promise<object | undefined> {
+  for (const [file, spans] of Object.entries(watched)) {
+    if (!Array.isArray(spans)) return { [file]: spans };
+    for (let start = 0; start === 0 || start < spans.length; start += SPANS_AT_A_TIME) {
+      const part = { [file]: spans.slice(start, start + SPANS_AT_A_TIME) };
+      if (!watchedSchema.safeParse(part).success) return part;
+      await pause();
+    }
+  }
+}
+
+export async function readItems(envelope: z.infer<typeof envelopeSchema>, pause: Pause): Promise<Items> {
+  const items: Items = { results: [], progress: [], attempts: [] };
+
+  function verdictFor(kind: Verdict["kind"], id: unknown): Verdict {
     const verdict: Verdict = { kind, id: typeof id === "string" ? id : "", status: "stored" };
-    results.push(verdict);
-    const parsed = schema.safeParse(given);
-    if (parsed.success) return [{ item: parsed.data, verdict }];
-    const [issue] = parsed.error.issues;
-    refuseItem(verdict, "invalid", [issue?.path.join("."), issue?.message].filter(Boolean).join(": "));
-    return [];
+    items.results.push(verdict);
+    return verdict;
   }
 
-  const items: Items = { results, progress: [], attempts: [] };
+  function read<Item>(schema: z.ZodType<Item>, given: unknown, verdict: Verdict): Item | void {
+    const parsed = schema.safeParse(given);
+    if (parsed.success) return parsed.data;
+    const [issue] = parsed.error.issues;
+    refuseItem(verdict, "invalid", [issue?.path.join("."), issue?.message].filter(Boolean).join(": "));
+  }
+
+  async function readProgress(given: unknown, verdict: Verdict): Promise<ProgressItem | void> {
+    const fields = fieldsOf(given);
+    if (tooManyCounters(fields.reflections)) return refuseItem(verdict, "too_large");
+    const watched = fieldsOf(fields.watched);
+    if (watched !== fields.watched) return read(progressItemSchema, given, verdict);
+    const item = read(progressItemSchema, { ...fields, watched: await firstBrokenSpans(watched, pause) }, verdict);
+    return item && { ...item, watched: watched as Watched };
+  }
+
   for (const given of envelope.progress) {
     await pause();
-    items.progress.push(...read("progress", "lessonId", progressItemSchema, given));
+    const verdict = verdictFor("progress", fieldsOf(given).lessonId);
+    const item = await readProgress(given, verdict);
+    if (item) items.progress.push({ item, verdict });
   }
   for (const given of envelope.attempts) {
     await pause();
-    items.attempts.push(...read("attempt", "id", attemptItemSchema, given));
+    const verdict = verdictFor("attempt", fieldsOf(given).id);
+    const item = read(attemptItemSchema, given, verdict);
+    if (item) items.attempts.push({ item, verdict });
   }
   return items;
 }

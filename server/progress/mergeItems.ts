@@ -4,7 +4,7 @@ import { keepsMoreThan } from "@/domain/learning/reflections";
 import type { ProgressItem } from "@/domain/schemas/progress";
 import { toIso } from "../db/columns";
 import type { KnownLesson } from "./heldRows";
-import { refuseItem, type Judged } from "./items";
+import { refuseItem, tooManyCounters, type Judged } from "./items";
 import type { Pause } from "./pauses";
 
 /** A row must come back to every device, and Android cannot read a stored value above 2 MB. */
@@ -28,8 +28,8 @@ function workOf(item: ProgressItem, lesson: KnownLesson, now: number): Work {
 
 /** Undefined if the row would be too large. The reflections are counted first, since merging too many is slow. */
 async function mergeWithinLimits(works: Work[], pause: Pause): Promise<Work | undefined> {
-  await pause();
   const reflections = works.flatMap((work) => work.reflections);
+  if (tooManyCounters(reflections)) return undefined;
   if (reflections.length > MAX_REFLECTIONS && keepsMoreThan(MAX_REFLECTIONS, reflections)) return undefined;
   await pause();
   const merged = mergeAllWork(works);

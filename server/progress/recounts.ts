@@ -1,7 +1,6 @@
 import { setImmediate as yieldToRequests } from "node:timers/promises";
 import type { Db } from "../db/tables";
 import { nextMembers } from "../notifications/audiences";
-import type { School } from "../school";
 import { countLessons, lockEnrollments, settleEnrollments } from "./recompute";
 
 /** A program may have any number of learners, and SQLite does nothing else while it counts their lessons. */
@@ -36,24 +35,6 @@ export async function startRecount(trx: Db, programId: string, now: number): Pro
   // Someone who is enrolling again either does so before the recount, or counts the new lessons.
   await lockEnrollments(trx, programId, (row) => row("status", "=", "withdrawn"));
   await recountBatch(trx, programId, "", now);
-}
-
-/** One batch of each unfinished recount. Resolves to whether there was any. */
-export async function recountRound({ db, now }: School): Promise<boolean> {
-  const recounts = await db.selectFrom("recounts").select("programId").execute();
-  for (const { programId } of recounts) {
-    await db.transaction().execute(async (trx) => {
-      const held = await trx
-        .updateTable("recounts")
-        .set(({ ref }) => ({ lastUserId: ref("lastUserId") }))
-        .where("programId", "=", programId)
-        .returning("lastUserId")
-        .executeTakeFirst();
-      if (held) await recountBatch(trx, programId, held.lastUserId, now());
-    });
-    await yieldToRequests();
-  }
-  return recounts.length > 0;
 }
 
 /** How many active enrollments would complete if these lessons were removed from the program. */

@@ -19,7 +19,7 @@ import { UPLOAD_BYTES } from "./heldRows";
 import { envelopeSchema, readItems } from "./items";
 import { createPause } from "./pauses";
 import { readSnapshot } from "./snapshot";
-import { receiveUpload } from "./upload";
+import { lessonIdsOf, receiveUploads } from "./upload";
 import { createUploadQueue } from "./uploadQueue";
 
 /** Room for the largest row that is stored: 1 MB of played spans. */
@@ -29,7 +29,9 @@ const unchanged = z.undefined().describe("Unchanged since If-None-Match");
 export const progressRoutes: Routes = (app, school) => {
   const { db } = school;
   const readChanges = createChangeReader(db);
-  const inTurn = createUploadQueue();
+  // SQLite has one writer. On PostgreSQL, part of the pool is left for other writes.
+  const groupsAtOnce = school.settings.DATABASE_URL ? 4 : 1;
+  const storeInTurn = createUploadQueue((uploads) => receiveUploads(school, uploads), { groupsAtOnce });
 
   async function sendIfChanged(
     request: FastifyRequest,
@@ -77,16 +79,13 @@ export const progressRoutes: Routes = (app, school) => {
       },
       // `uploadSchema` describes the items, but one that breaks it must not fail the others.
       validatorCompiler: (route) => validatorCompiler({ ...route, schema: envelopeSchema }),
-      // Every value of a receipt was checked on its way in.
-      serializerCompiler: () => (receipt) => JSON.stringify(receipt),
     },
-    ({ caller, body }) =>
-      inTurn(async () => {
-        const pause = createPause();
-        const receipt = await receiveUpload(school, caller, await readItems(body, pause), pause);
-        await pause();
-        return receipt;
-      }),
+    async ({ caller, body, headers }) => {
+      const items = await readItems(body, createPause());
+      if (lessonIdsOf(items).length === 0)
+        return { results: items.results, progress: [], attempts: [], enrollments: [] };
+      return storeInTurn({ caller, items, bytes: Number(headers["content-length"] ?? UPLOAD_BYTES) });
+    },
   );
 
   app.put(
@@ -99,7 +98,7 @@ export const progressRoutes: Routes = (app, school) => {
       },
     },
     async ({ caller, body }) => ({
-      enrollments: await inTurn(() => returnEnrollments(school, caller.userId, body.enrollments)),
+      enrollments: await returnEnrollments(school, caller.userId, body.enrollments),
     }),
   );
 };

@@ -5,25 +5,28 @@ import { toIso } from "../db/columns";
 import type { Db, Row } from "../db/tables";
 import type { Caller } from "../http/caller";
 import type { School } from "../school";
-import { storeAttempts, type Receiving } from "./attempts";
-import { lockHeldRows, type HeldRows, type KnownLesson } from "./heldRows";
+import { judgeAttempts, readQuizHistory, type Receiving } from "./attempts";
+import { lockHeldRows, ownKey, type HeldRows, type KnownLesson } from "./heldRows";
 import { groupBy, refuseItem, type Items, type Judged } from "./items";
 import { mergeItems } from "./mergeItems";
-import type { Pause } from "./pauses";
+import { createPause } from "./pauses";
 import { settleEnrollments } from "./recompute";
 import { progressId, stampsOf, toLessonProgress, toScoredAttempt } from "./rows";
 import { nextStamp } from "./stamps";
 
 type ProgressRow = Row<"lessonProgress">;
+export type ReceivedUpload = { caller: Caller; items: Items; bytes: number };
 
 /** Keeps the items of lessons that the learner may work on. A deleted lesson or a withdrawn enrollment still stores. */
 function admit<Item extends { lessonId: string }>(
   { lessons, enrollments }: HeldRows,
+  userId: string,
   entries: Judged<Item>[],
 ): (Judged<Item> & { lesson: KnownLesson })[] {
   return entries.flatMap((entry) => {
     const lesson = lessons.get(entry.item.lessonId);
-    if (lesson && enrollments.has(lesson.programId)) return [{ ...entry, lesson }];
+    if (lesson && enrollments.has(ownKey(userId, lesson.programId)))
+      return [{ item: entry.item, verdict: entry.verdict, lesson }];
     refuseItem(entry.verdict, lesson ? "not_enrolled" : "unknown_lesson");
     return [];
   });
@@ -45,48 +48,28 @@ export async function saveProgress(trx: Db, rows: ProgressRow[]): Promise<void> 
     .execute();
 }
 
-/** `before` itself if the work adds nothing to it. `finishTimes` are when devices saw the lesson become complete. */
-function toRow(
-  { caller, now, stamp }: Receiving,
-  lesson: KnownLesson,
-  before: ProgressRow | undefined,
-  work: Work,
-  finishTimes: number[],
-): ProgressRow {
-  const updatedAt = Date.parse(work.updatedAt);
-  const finishedAt = Math.max(0, Math.min(updatedAt, now, ...finishTimes));
-  const row = {
-    ...work,
-    userId: caller.userId,
-    lessonId: lesson.id,
-    programId: lesson.programId,
-    updatedAt,
-    watched: JSON.stringify(work.watched),
-    reflections: JSON.stringify(work.reflections),
-    completedAt:
-      before?.state === "completed"
-        ? (before.completedAt ?? before.updatedAt)
-        : work.state === "completed"
-          ? finishedAt
-          : null,
-    stamp,
-  };
-  return before && WORK_COLUMNS.every((name) => row[name] === before[name]) ? before : row;
+/** When the lesson was finished: as already known, or as a device saw it, or else when it was last worked on. */
+function finishTimeOf(before: ProgressRow | undefined, work: Work, reported: number[]): number | null {
+  if (before?.state === "completed") return before.completedAt ?? before.updatedAt;
+  return work.state === "completed" ? Math.max(0, Math.min(Date.parse(work.updatedAt), ...reported)) : null;
 }
 
-async function storeUpload(receiving: Receiving, held: HeldRows, items: Items): Promise<Receipt> {
-  const { trx, caller, now, pause } = receiving;
-  const { userId } = caller;
-  const attempts = await storeAttempts(receiving, admit(held, items.attempts));
+/** The learner's merged rows, for the receipt and for the table. A row that gains nothing is the held one itself. */
+async function mergeRows(
+  { now, stamp, pause }: Receiving,
+  held: HeldRows,
+  { caller: { userId }, items }: ReceivedUpload,
+  attempts: Row<"quizAttempts">[],
+): Promise<{ progress: LessonProgress[]; rows: ProgressRow[] }> {
   const attemptsByLesson = groupBy(attempts, ({ lessonId }) => lessonId);
-  const itemsByLesson = groupBy(admit(held, items.progress), ({ lesson }) => lesson.id);
-
+  const itemsByLesson = groupBy(admit(held, userId, items.progress), ({ lesson }) => lesson.id);
   const progress: LessonProgress[] = [];
   const rows: ProgressRow[] = [];
   for (const lessonId of new Set([...itemsByLesson.keys(), ...attemptsByLesson.keys()])) {
     const lesson = held.lessons.get(lessonId);
     if (!lesson) continue;
-    const before = held.progress.get(lessonId);
+    const { programId } = lesson;
+    const before = held.progress.get(ownKey(userId, lessonId));
     const heldWork = before && toLessonProgress(before);
     const entries = itemsByLesson.get(lessonId) ?? [];
     const taken = attemptsByLesson.get(lessonId) ?? [];
@@ -100,46 +83,103 @@ async function storeUpload(receiving: Receiving, held: HeldRows, items: Items): 
       work = mergeAllWork([work ?? heldWork ?? NO_WORK, ...earned]);
     }
     if (!work) continue;
+
     const finishTimes =
       lesson.type === "quiz"
         ? taken.flatMap(({ passed, at }) => (passed ? [at] : []))
         : entries.flatMap(({ item }) => (item.completedAt ? [Date.parse(item.completedAt)] : []));
-    await pause();
-    rows.push(toRow(receiving, lesson, before, work, finishTimes));
-    progress.push({ id: progressId(userId, lessonId), userId, lessonId, programId: lesson.programId, ...work });
+    const { state, positionSec, timeSpentSec, updatedAt, watched, reflections } = work;
+    const row: ProgressRow = {
+      userId,
+      lessonId,
+      programId,
+      state,
+      positionSec,
+      timeSpentSec,
+      updatedAt: Date.parse(updatedAt),
+      watched: JSON.stringify(watched),
+      reflections: JSON.stringify(reflections),
+      completedAt: finishTimeOf(before, work, finishTimes),
+      stamp,
+    };
+    rows.push(before && WORK_COLUMNS.every((name) => row[name] === before[name]) ? before : row);
+    progress.push({ id: progressId(userId, lessonId), userId, lessonId, programId, ...work });
     await pause();
   }
-
-  const changed = rows.filter((row) => row !== held.progress.get(row.lessonId));
-  await saveProgress(trx, changed);
-  await pause();
-  const advanced = changed.filter(
-    ({ lessonId, state }) => state === "completed" && held.progress.get(lessonId)?.state !== "completed",
-  );
-  const programIds = [...new Set(advanced.map(({ programId }) => programId))];
-  const settled = programIds.length > 0 ? await settleEnrollments(trx, { programIds, userIds: [userId] }, now) : [];
-  for (const row of settled) held.enrollments.set(row.programId, row);
-  const enrollments = [...held.enrollments.values()].filter(({ status }) => status !== "withdrawn");
-  return {
-    results: items.results,
-    progress,
-    attempts: attempts.map(toScoredAttempt),
-    enrollments: enrollments.map(toEnrollment),
-    stamps: stampsOf({ progress: rows, attempts, enrollments }),
-  };
+  return { progress, rows };
 }
 
-/** One transaction, in a number of statements that does not depend on the number of items. */
-export async function receiveUpload(school: School, caller: Caller, items: Items, pause: Pause): Promise<Receipt> {
-  const lessonIds = [...new Set([...items.progress, ...items.attempts].map(({ item }) => item.lessonId))];
-  if (lessonIds.length === 0) return { results: items.results, progress: [], attempts: [], enrollments: [] };
-  const played = items.progress.flatMap(({ item }) =>
-    item.watched && item.state !== "completed" ? item.lessonId : [],
+/** Stores the rows that changed, and brings the enrollments in `held` in line with the lessons that they complete. */
+async function saveRows({ trx, now, pause }: Receiving, held: HeldRows, rows: ProgressRow[]): Promise<void> {
+  const before = ({ userId, lessonId }: ProgressRow): ProgressRow | undefined =>
+    held.progress.get(ownKey(userId, lessonId));
+  const changed = rows.filter((row) => row !== before(row));
+  await saveProgress(trx, changed);
+  await pause();
+  const advanced = changed.filter((row) => row.state === "completed" && before(row)?.state !== "completed");
+  if (advanced.length === 0) return;
+  const scope = {
+    programIds: [...new Set(advanced.map(({ programId }) => programId))],
+    userIds: [...new Set(advanced.map(({ userId }) => userId))],
+  };
+  for (const row of await settleEnrollments(trx, scope, now))
+    held.enrollments.set(ownKey(row.userId, row.programId), row);
+}
+
+async function storeUploads(receiving: Receiving, held: HeldRows, uploads: ReceivedUpload[]): Promise<Receipt[]> {
+  const offered = uploads.map(({ caller, items }) => admit(held, caller.userId, items.attempts));
+  const history = await readQuizHistory(
+    receiving,
+    uploads.map(({ caller }) => caller.userId),
+    offered.flat(),
+  );
+  const merged = [];
+  for (const [index, upload] of uploads.entries()) {
+    const { added, answered } = await judgeAttempts(receiving, upload.caller, history, offered[index] ?? []);
+    merged.push({ upload, added, answered, ...(await mergeRows(receiving, held, upload, answered)) });
+  }
+  const added = merged.flatMap((each) => each.added);
+  if (added.length > 0) await receiving.trx.insertInto("quizAttempts").values(added).execute();
+  await saveRows(
+    receiving,
+    held,
+    merged.flatMap(({ rows }) => rows),
   );
 
+  return merged.map(({ upload: { caller, items }, answered, progress, rows }) => {
+    const programIds = new Set(lessonIdsOf(items).flatMap((id) => held.lessons.get(id)?.programId ?? []));
+    const enrollments = [...programIds]
+      .flatMap((programId) => held.enrollments.get(ownKey(caller.userId, programId)) ?? [])
+      .filter(({ status }) => status !== "withdrawn");
+    return {
+      results: items.results,
+      progress,
+      attempts: answered.map(toScoredAttempt),
+      enrollments: enrollments.map(toEnrollment),
+      stamps: stampsOf({ progress: rows, attempts: answered, enrollments }),
+    };
+  });
+}
+
+export function lessonIdsOf({ progress, attempts }: Items): string[] {
+  return [...progress, ...attempts].map(({ item }) => item.lessonId);
+}
+
+/**
+ * Stores uploads of different learners, each with at least one well-formed item. They share one transaction, in a number
+ * of statements that does not depend on the number of items, so a crowd costs less per device than one device alone.
+ */
+export function receiveUploads(school: School, uploads: ReceivedUpload[]): Promise<Receipt[]> {
+  const userIds = uploads.map(({ caller }) => caller.userId);
+  const lessonIds = [...new Set(uploads.flatMap(({ items }) => lessonIdsOf(items)))];
+  const played = uploads
+    .flatMap(({ items }) => items.progress)
+    .flatMap(({ item }) => (item.watched && item.state !== "completed" ? item.lessonId : []));
+
   return school.db.transaction().execute(async (trx) => {
-    const held = await lockHeldRows(trx, caller.userId, lessonIds, played);
+    const pause = createPause();
+    const held = await lockHeldRows(trx, userIds, lessonIds, played);
     const now = school.now();
-    return storeUpload({ trx, caller, now, stamp: nextStamp(now), pause }, held, items);
+    return storeUploads({ trx, now, stamp: nextStamp(now), pause }, held, uploads);
   });
 }

@@ -1,21 +1,33 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
+import { limits } from "@/domain/limits";
+import type { Receipt } from "@/domain/schemas/progress";
 import { refuse } from "../http/errors";
+import type { ReceivedUpload } from "./upload";
 
 /** Half of the 15 s after which the app gives a call up. The rest is for the network and for the work itself. */
 const LONGEST_WAIT_MS = 7_000;
-/** Fewer than PostgreSQL's pool has, so that other writes go on. */
-const AT_ONCE = 6;
 const LONGEST_LISTENING_MS = 100;
 const QUIET_TURNS = 3;
+/** Each learner's rows are looked for in every lesson of the group. */
+const GROUP_UPLOADS = 25;
 
-export type UploadQueue = <Result>(upload: () => Promise<Result>) => Promise<Result>;
+type Waiting = {
+  upload: ReceivedUpload;
+  timer: NodeJS.Timeout;
+  resolve(receipt: Receipt): void;
+  reject(error: unknown): void;
+};
 
-/** Uploads take turns. One that waits too long is told to come back, while its device is still listening. */
-export function createUploadQueue(longestWaitMs = LONGEST_WAIT_MS): UploadQueue {
-  const waiting = new Set<() => void>();
+export type QueueOptions = { groupsAtOnce: number; longestWaitMs?: number };
+
+/** Uploads that wait are stored in groups. One that waits too long is told to come back, while its device still listens. */
+export function createUploadQueue(
+  store: (uploads: ReceivedUpload[]) => Promise<Receipt[]>,
+  { groupsAtOnce, longestWaitMs = LONGEST_WAIT_MS }: QueueOptions,
+): (upload: ReceivedUpload) => Promise<Receipt> {
+  const waiting = new Set<Waiting>();
   let arrivals = 0;
   let running = 0;
-  let starting = false;
 
   /**
    * Node accepts one connection per turn of its loop. Were an upload stored in every turn, a crowd would wait unseen in
@@ -30,43 +42,55 @@ export function createUploadQueue(longestWaitMs = LONGEST_WAIT_MS): UploadQueue 
     }
   }
 
-  async function startWaiting(): Promise<void> {
-    if (starting || waiting.size === 0 || running >= AT_ONCE) return;
-    starting = true;
-    await letArrivalsIn();
-    starting = false;
-    for (const start of waiting) {
-      if (running >= AT_ONCE) break;
-      start();
+  /** No more items or bytes than the app sends at a time, and one upload of each learner. */
+  function takeGroup(): Waiting[] {
+    const group = new Map<string, Waiting>();
+    let items = 0;
+    let bytes = 0;
+    for (const entry of waiting) {
+      const { caller, items: own } = entry.upload;
+      if (group.has(caller.userId)) continue;
+      items += own.results.length;
+      bytes += entry.upload.bytes;
+      const full = items > limits.uploadItems || bytes > limits.uploadBytes || group.size === GROUP_UPLOADS;
+      if (full && group.size > 0) break;
+      clearTimeout(entry.timer);
+      waiting.delete(entry);
+      group.set(caller.userId, entry);
+    }
+    return [...group.values()];
+  }
+
+  async function storeGroup(group: Waiting[]): Promise<void> {
+    try {
+      const receipts = await store(group.map(({ upload }) => upload));
+      receipts.forEach((receipt, index) => group[index]?.resolve(receipt));
+    } catch (error) {
+      if (group.length === 1) return group[0]?.reject(error);
+      // One upload's failure must not be its neighbours'. Each is tried alone, without waiting for the others.
+      await Promise.all(group.map((entry) => storeGroup([entry])));
     }
   }
 
-  function turn(): Promise<void> {
-    return new Promise((resolve, reject) => {
+  async function work(): Promise<void> {
+    running += 1;
+    while (waiting.size > 0) {
+      await letArrivalsIn();
+      if (waiting.size > 0) await storeGroup(takeGroup());
+    }
+    running -= 1;
+  }
+
+  return (upload) =>
+    new Promise((resolve, reject) => {
       const timer = setTimeout(() => {
-        waiting.delete(start);
+        waiting.delete(entry);
         // Spread out, so that those who were turned away do not return as one crowd.
         reject(refuse(503, "server_busy").retryAfter(5 + Math.floor(Math.random() * 25)));
       }, longestWaitMs);
-      function start(): void {
-        clearTimeout(timer);
-        waiting.delete(start);
-        running += 1;
-        resolve();
-      }
-      waiting.add(start);
+      const entry: Waiting = { upload, timer, resolve, reject };
+      waiting.add(entry);
       arrivals += 1;
-      void startWaiting();
+      if (running < groupsAtOnce) void work();
     });
-  }
-
-  return async (upload) => {
-    await turn();
-    try {
-      return await upload();
-    } finally {
-      running -= 1;
-      void startWaiting();
-    }
-  };
 }

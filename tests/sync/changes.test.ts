@@ -56,20 +56,23 @@ describe("reading", () => {
   });
 });
 
-test.each([429, 503])("a %i makes the queue wait, also as screens come into view, and neither refuses nor splits it", async (status) => {
-  const { phone, video, simulation } = await learnerWithPhone();
-  await play(phone.engine, video, 0, 10);
-  await phone.engine.completeSimulation(simulation);
-  phone.log = [];
-  phone.network = () => serverFailure({ "Retry-After": "60" }, status);
-  await phone.clock.advance(30_000);
-  await phone.engine.readChanges();
-  expect([phone.log.length, countWaiting(phone.state), refusedItemsOf(phone.state)]).toEqual([1, 2, []]);
+test.each([429, 503])(
+  "a %i makes the queue wait, also as screens come into view, and neither refuses nor splits it",
+  async (status) => {
+    const { phone, video, simulation } = await learnerWithPhone();
+    await play(phone.engine, video, 0, 10);
+    await phone.engine.completeSimulation(simulation);
+    phone.log = [];
+    phone.network = () => serverFailure({ "Retry-After": "60" }, status);
+    await phone.clock.advance(30_000);
+    await phone.engine.readChanges();
+    expect([phone.log.length, countWaiting(phone.state), refusedItemsOf(phone.state)]).toEqual([1, 2, []]);
 
-  phone.network = undefined;
-  await phone.clock.advance(35_000);
-  expect([phone.uploads().map(({ progress }) => progress.length), countWaiting(phone.state)]).toEqual([[2, 2], 0]);
-});
+    phone.network = undefined;
+    await phone.clock.advance(35_000);
+    expect([phone.uploads().map(({ progress }) => progress.length), countWaiting(phone.state)]).toEqual([[2, 2], 0]);
+  },
+);
 
 test("Enroll and Unenroll succeed when only their replies are lost, and fail when the request is", async () => {
   const { phone } = await learnerWithPhone();
@@ -92,11 +95,16 @@ test("a dismissed refusal stays away after a restart, and its attempt is kept", 
   await phone.goOnline();
   await phone.engine.dismiss(refusedItemsOf(phone.state)[0]);
   await phone.restart();
-  expect([queueStatusOf(phone.state, true).headline, phone.state.attempts.get(id).refused]).toEqual(["saved", "quiz_locked"]);
+  expect([queueStatusOf(phone.state, true).headline, phone.state.attempts.get(id).refused]).toEqual([
+    "saved",
+    "quiz_locked",
+  ]);
 });
 
 test("an attempt keeps the pass mark that applied, on another device too, and a lowered mark earns one more", async () => {
-  const { user, lessons } = await enrolledIn(school, [quizLesson({ quizSettings: { passPercent: 70, maxAttempts: 1 } })]);
+  const { user, lessons } = await enrolledIn(school, [
+    quizLesson({ quizSettings: { passPercent: 70, maxAttempts: 1 } }),
+  ]);
   await upload(user, [], [attemptAt(lessons[0], 6)]);
   const lowered = await school.admin.patch(`/admin/lessons/${lessons[0].id}`, { quizSettings: { passPercent: 60 } });
   const phone = await startDevice(school, user.email);

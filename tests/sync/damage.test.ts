@@ -17,28 +17,32 @@ test.each([
   ["one wrong letter in its state", (text) => text.replace("inProgress", "inPrngress")],
   ["another lesson's id", (text) => text.replace(/"lessonId":"./, '"lessonId":"x')],
   ["its end cut off", cutOff],
-])("a row with %s is set aside, the server's copy takes its place, and the lesson saves again", async (_name, change) => {
-  const { phone, video, user } = await learnerWithPhone();
-  await play(phone.engine, video, 0, 50);
-  await phone.engine.syncNow();
-  const damaged = damage(phone, `progress/${video.id}`, change);
-  await phone.restart();
-  expect(lessonViewOf(phone.state, video.id).positionSec).toBe(50);
-  expect([...phone.disk.data.values()]).toContain(damaged);
+])(
+  "a row with %s is set aside, the server's copy takes its place, and the lesson saves again",
+  async (_name, change) => {
+    const { phone, video, user } = await learnerWithPhone();
+    await play(phone.engine, video, 0, 50);
+    await phone.engine.syncNow();
+    const damaged = damage(phone, `progress/${video.id}`, change);
+    await phone.restart();
+    expect(lessonViewOf(phone.state, video.id).positionSec).toBe(50);
+    expect([...phone.disk.data.values()]).toContain(damaged);
 
-  await play(phone.engine, video, 50, 95);
-  await phone.engine.syncNow();
-  expect((await onServer(user)).progress).toMatchObject([{ state: "completed" }]);
-  expect(queueStatusOf(phone.state, true).headline).toBe("saved");
-});
+    await play(phone.engine, video, 50, 95);
+    await phone.engine.syncNow();
+    expect((await onServer(user)).progress).toMatchObject([{ state: "completed" }]);
+    expect(queueStatusOf(phone.state, true).headline).toBe("saved");
+  },
+);
 
-test("damage under a running app is told until dismissed, and a text typed offline afterwards is not taken for an older one", async () => {
+test("damage is told until dismissed, and a text typed offline afterwards is not taken for an older one", async () => {
   const { phone, caseStudy, user } = await learnerWithPhone();
   const seen = await phone.engine.saveReflection(caseStudy, "First", {});
   await phone.engine.saveReflection(caseStudy, "First, longer", seen);
   await phone.engine.syncNow();
   phone.goOffline();
-  damage(phone, `progress/${caseStudy.id}`, cutOff);
+  damage(phone, `progress/${caseStudy.id}`, (text) => text.slice(0, 20));
+  await phone.restart();
   await phone.engine.saveReflection(caseStudy, "Typed anew", {});
   expect(queueStatusOf(phone.state, false).damaged).toBe(true);
 
@@ -47,6 +51,15 @@ test("damage under a running app is told until dismissed, and a text typed offli
   expect(reflections.map(({ text }) => text).sort()).toEqual(["First, longer", "Typed anew"]);
   await phone.engine.dismissDamage();
   expect(queueStatusOf(phone.state, true).damaged).toBe(false);
+});
+
+test("unsent work that is damaged under a running app is stored again from memory", async () => {
+  const { phone, video, user } = await learnerWithPhone();
+  await play(phone.engine, video, 0, 50);
+  damage(phone, `progress/${video.id}`, cutOff);
+  await play(phone.engine, video, 50, 95);
+  await phone.engine.syncNow();
+  expect((await onServer(user)).progress).toMatchObject([{ state: "completed" }]);
 });
 
 test("on a full disk a damaged value stays where it is", async () => {

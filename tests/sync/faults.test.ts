@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { courseOf, countWaiting, lessonViewOf, queueStatusOf, refusedItemsOf, standingOf } from "@/offline/sync";
+import { courseOf, countWaiting, lessonViewOf, queueStatusOf, refusedItemsOf, quizStatusOf } from "@/offline/sync";
 import { completion, upload } from "../../server/progress/progress.testing";
 import { addLesson, caseStudyLesson, questions, simulationLesson } from "../../server/testing";
 import { holdNextReply, startDevice } from "./support/device";
@@ -60,7 +60,7 @@ describe("fault 10: things that happen twice", () => {
 
     await phone.goOnline();
     expect((await onServer(user)).attempts).toMatchObject([{ id, scorePercent: 30, overLimit: false }]);
-    expect(standingOf(phone.state, quiz).attemptsLeft).toBe(2);
+    expect(quizStatusOf(phone.state, quiz).attemptsLeft).toBe(2);
     expect(queueStatusOf(phone.state, true).headline).toBe("saved");
   });
 

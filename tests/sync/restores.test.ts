@@ -89,7 +89,7 @@ test.each(["first", "last"])("nor does a device that never heard of it, reconnec
   await look(tablet);
   await leave(phone, programId);
   await restore();
-  await (order === "first" ? look(tablet, phone, tablet) : look(phone, tablet));
+  await (order === "first" ? look(tablet, phone, tablet) : look(phone, tablet, phone, tablet));
   expect([(await onServer(user)).enrollments, courseOf(tablet.state, programId)]).toEqual([[], undefined]);
 });
 
@@ -125,31 +125,36 @@ test("a returned enrollment opens no program that is closed, and waits until it 
 test.each([
   ["this release", (text) => text],
   ["release 0.1.0", (text) => text.replace(/"(quizId|passPercent|stamp)":[^,}]+/g, '"unused":0')],
-])("a pass that %s stored at a version whose number was given out again is explained, and costs no attempt", async (_name, asStored) => {
-  const { phone, quiz, user, programId } = await learnerWithPhone();
-  const edit = (count, correct) =>
-    school.admin.patch(`/admin/lessons/${quiz.id}`, { questions: questions(count).map((each) => ({ ...each, correct })) });
-  const restore = await takeBackup(school);
-  const lost = await edit(3, [1]);
-  await takeQuiz(phone.engine, lost, 3);
-  await look(phone);
-  for (const [key, text] of phone.disk.data) if (key.includes("/attempts/")) phone.disk.data.set(key, asStored(text));
-  await restore();
-  const current = await edit(3, [0]);
-  expect(current.version).toBe(lost.version);
+])(
+  "a pass that %s stored at a version whose number was given out again is explained, and costs no attempt",
+  async (_name, asStored) => {
+    const { phone, quiz, user, programId } = await learnerWithPhone();
+    const edit = (count, correct) =>
+      school.admin.patch(`/admin/lessons/${quiz.id}`, {
+        questions: questions(count).map((each) => ({ ...each, correct })),
+      });
+    const restore = await takeBackup(school);
+    const lost = await edit(3, [1]);
+    await takeQuiz(phone.engine, lost, 3);
+    await look(phone);
+    for (const [key, text] of phone.disk.data) if (key.includes("/attempts/")) phone.disk.data.set(key, asStored(text));
+    await restore();
+    const current = await edit(3, [0]);
+    expect(current.version).toBe(lost.version);
 
-  await phone.restart();
-  await look(phone);
-  expect((await onServer(user)).attempts).toEqual([]);
-  expect(refusedItemsOf(phone.state)).toMatchObject([{ kind: "attempt", code: "unknown_version" }]);
-  expect([attemptsOf(phone.state, quiz.id), lessonStateOf(phone.state, quiz.id)]).toEqual([[], "inProgress"]);
-  const { contentId } = phone.state.courses.get(programId).outline.lessons[1];
-  expect([contentId === contentIdOf(current), contentId === contentIdOf(lost)]).toEqual([true, false]);
+    await phone.restart();
+    await look(phone);
+    expect((await onServer(user)).attempts).toEqual([]);
+    expect(refusedItemsOf(phone.state)).toMatchObject([{ kind: "attempt", code: "unknown_version" }]);
+    expect([attemptsOf(phone.state, quiz.id), lessonStateOf(phone.state, quiz.id)]).toEqual([[], "inProgress"]);
+    const { contentId } = phone.state.courses.get(programId).outline.lessons[1];
+    expect([contentId === contentIdOf(current), contentId === contentIdOf(lost)]).toEqual([true, false]);
 
-  // The school writes the lost quiz again, under another number.
-  await edit(3, [1]);
-  await phone.engine.sendAgain(refusedItemsOf(phone.state)[0]);
-  await look(phone);
-  const { attempts } = await onServer(user);
-  expect(attempts).toMatchObject(_name === "this release" ? [{ passed: true, lessonVersion: 3 }] : []);
-});
+    // The school writes the lost quiz again, under another number.
+    await edit(3, [1]);
+    await phone.engine.sendAgain(refusedItemsOf(phone.state)[0]);
+    await look(phone);
+    const { attempts } = await onServer(user);
+    expect(attempts).toMatchObject(_name === "this release" ? [{ passed: true, lessonVersion: 3 }] : []);
+  },
+);

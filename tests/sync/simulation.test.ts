@@ -41,7 +41,15 @@ test(
   `three devices and two users lose nothing under random faults, seeds ${FIRST_SEED} to ${FIRST_SEED + SEEDS - 1}`,
   { timeout: Math.max(300_000, SEEDS * 10_000) },
   async () => {
-    const reach = { completions: 0, textsApart: 0, overLimit: 0, quizLocked: 0, enrollmentsReturned: 0, versionsLost: 0, mended: 0 };
+    const reach = {
+      completions: 0,
+      textsApart: 0,
+      overLimit: 0,
+      quizLocked: 0,
+      enrollmentsReturned: 0,
+      versionsLost: 0,
+      mended: 0,
+    };
     for (let seed = FIRST_SEED; seed < FIRST_SEED + SEEDS; seed += 1) {
       ids.next = seededRandom(`server ${seed}`).uuid;
       await runSeed(stage, seed, reach).catch((cause) => {

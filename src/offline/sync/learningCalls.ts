@@ -11,7 +11,7 @@ import type { Observable } from "../observable";
 import { reportAs } from "../reportError";
 import { SyncError } from "./errors";
 import type { RecordStore } from "./recordStore";
-import { standingOf } from "./lessonViews";
+import { quizStatusOf } from "./lessonViews";
 import { damagedWorkOf } from "./queueViews";
 import type { QueueFields } from "./storedSchemas";
 import type {
@@ -118,7 +118,7 @@ export function createLearningCalls(
       let draft = newDraft(lesson);
       const begun = await records.read("drafts", lesson.id);
       const submitted = begun && (await records.read("attempts", begun.attemptId));
-      if (standingOf(state.get(), lesson).locked) throw new SyncError("quiz_locked");
+      if (quizStatusOf(state.get(), lesson).locked) throw new SyncError("quiz_locked");
       await records.update("drafts", lesson.id, (stored) => {
         if (stored && stored.attemptId !== submitted?.id) draft = stored;
         return draft;

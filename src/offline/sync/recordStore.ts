@@ -59,6 +59,8 @@ export function createRecordStore(store: KeyValueStore, state: Settable<SyncStat
   const texts = new Map<string, string>();
   /** Keys whose value is from a newer release, or damaged and not yet set aside. They are never overwritten. */
   const undecodable = new Set<string>();
+  /** For a key that was damaged while the app ran, the last text that could be read. */
+  const lastReadable = new Map<string, string>();
   const changedTables = new Set<Table>();
   /** For each load under way, the keys seen since it began: its own reading of them may be older. */
   const loads = new Set<Set<string>>();
@@ -73,14 +75,17 @@ export function createRecordStore(store: KeyValueStore, state: Settable<SyncStat
     const table = name as Table;
     const values: Map<string, unknown> = records[table];
     changedTables.add(table);
+    const readable = values.has(id) ? texts.get(key) : lastReadable.get(key);
     undecodable.delete(key);
+    lastReadable.delete(key);
     values.delete(id);
     if (text === null) return void texts.delete(key);
     texts.set(key, text);
     // A copy of a damaged value is kept as it was, so it cannot be damaged in its turn.
     const value = table === "damaged" ? text : decodeRecord(table, id, text);
-    if (value === undefined) undecodable.add(key);
-    else values.set(id, value);
+    if (value !== undefined) return void values.set(id, value);
+    undecodable.add(key);
+    if (readable) lastReadable.set(key, readable);
   }
 
   function rememberLatest(key: string, text: string | null): void {
@@ -171,7 +176,7 @@ export function createRecordStore(store: KeyValueStore, state: Settable<SyncStat
       await readKey(copyKey);
     } while (texts.has(copyKey));
     await writeKey(copyKey, text);
-    await writeKey(key, null);
+    await writeKey(key, lastReadable.get(key) ?? null);
   }
 
   function apply<T extends Table>(table: T, id: string, change: Change<Tables[T]>): Promise<Tables[T] | undefined> {

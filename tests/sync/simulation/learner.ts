@@ -64,7 +64,9 @@ async function spendTime({ world: { random }, user, tab: { engine }, lesson }: S
   const before = engine.state.get().progress.get(lesson.id)?.work.timeSpentSec ?? 0;
   tried.timeSpentSec += seconds;
   await engine.addTimeSpent(lesson, seconds);
-  saved.timeSpentSec = Math.max(saved.timeSpentSec, before + seconds);
+  // Another tab may have found the row damaged, and begun it anew.
+  const mended = [...engine.state.get().damaged.keys()].some((id) => id.includes(lesson.id));
+  saved.timeSpentSec = Math.max(saved.timeSpentSec, mended ? seconds : before + seconds);
 }
 
 const BY_TYPE: Record<PackagedLesson["type"], (scene: Scene) => Promise<void>> = {

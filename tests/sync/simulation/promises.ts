@@ -73,7 +73,10 @@ function lessonsKept(server: Snapshot, states: SyncState[], { story }: User, kno
     const row = server.progress.find((progress) => progress.lessonId === lessonId);
     if (!known.has(lessonId)) {
       const shown = states.some(({ progress }) => progress.get(lessonId)?.refused === "unknown_lesson");
-      ok(!row && (shown || saved.timeSpentSec + saved.spans.length + saved.texts.length === 0), "Work on an unknown lesson is not visibly refused.");
+      ok(
+        !row && (shown || saved.timeSpentSec + saved.spans.length + saved.texts.length === 0),
+        "Work on an unknown lesson is not visibly refused.",
+      );
       continue;
     }
     const { positionSec = 0, timeSpentSec = 0, watched = {}, reflections = [] } = row ?? {};

@@ -9,7 +9,10 @@ import { createWorld, drainNetwork, signIn, sweepTabs, type Stage, type World } 
 const EVENTS_PER_SEED = 160;
 
 /** How often the rarer outcomes came about, to show that the faults leave room for them. */
-export type Reach = Record<"completions" | "textsApart" | "overLimit" | "quizLocked" | "enrollmentsReturned" | "versionsLost" | "mended", number>;
+export type Reach = Record<
+  "completions" | "textsApart" | "overLimit" | "quizLocked" | "enrollmentsReturned" | "versionsLost" | "mended",
+  number
+>;
 
 /** After a restore, one device's read gives back what the next has then to read. */
 async function readInTurn(world: World, engines: SyncEngine[]): Promise<void> {
@@ -41,7 +44,10 @@ async function heal(world: World): Promise<void> {
     await drainNetwork(world);
   }
   devices.forEach(sweepTabs);
-  await readInTurn(world, devices.flatMap(({ tabs }) => tabs.map(({ engine }) => engine)));
+  await readInTurn(
+    world,
+    devices.flatMap(({ tabs }) => tabs.map(({ engine }) => engine)),
+  );
   devices.forEach(sweepTabs);
   await checkOpenApps(world);
   for (const { tabs } of devices) for (const { store } of tabs) store.kill();
