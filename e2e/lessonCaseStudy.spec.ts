@@ -84,7 +84,7 @@ test("a reflection over the limit is not lost by Mark complete, Back or a restar
 });
 
 test("short visits that end in a reload or a closed tab keep their time", async ({ school, device }) => {
-  const { learner, lessons } = await openFirstLesson(school, device, [caseStudyLesson()]);
+  const { learner } = await openFirstLesson(school, device, [caseStudyLesson()]);
   for (const leave of [() => device.page.reload(), () => device.reopen("/")]) {
     await reflectionBox(device.page).waitFor();
     await device.page.waitForTimeout(3_500);

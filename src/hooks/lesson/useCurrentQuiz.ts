@@ -20,10 +20,13 @@ export function useCurrentQuiz(opened: PackagedLesson): CurrentQuiz {
   const listedId = course?.lessons[index]?.contentId;
   const [{ quiz, contentId }, setHeld] = useState(() => ({ quiz: opened, contentId: contentIdOf(opened) }));
 
-  const takeCurrent = useCallback(async () => {
-    const current = await currentQuiz(api, opened.id);
-    if (current) setHeld({ quiz: current, contentId: contentIdOf(current) });
-  }, [api, opened.id]);
+  const takeCurrent = useCallback(
+    () =>
+      currentQuiz(api, opened.id).then(
+        (current) => current && setHeld({ quiz: current, contentId: contentIdOf(current) }),
+      ),
+    [api, opened.id],
+  );
 
   useEffect(() => {
     if (reachable && listedId && listedId !== contentId) void takeCurrent();

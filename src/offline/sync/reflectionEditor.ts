@@ -33,6 +33,7 @@ export type ReflectionEditor = {
   switchTo(other: Reflection): Promise<void>;
 };
 
+/** Without `overlong`, a text over the limit is kept nowhere and its status is "failed". */
 export function createReflectionEditor(
   engine: SyncEngine,
   lesson: LessonRef,
@@ -75,8 +76,8 @@ export function createReflectionEditor(
     }
   }
 
-  async function keepOverlong(): Promise<void> {
-    await overlong?.keep({ text: view.get().text, base }).catch((cause: unknown) => {
+  async function keepOverlong(place: OverlongReflection): Promise<void> {
+    await place.keep({ text: view.get().text, base }).catch((cause: unknown) => {
       throw new SyncError("storage_failed", { cause });
     });
     overlongIsOurs = true;
@@ -94,7 +95,7 @@ export function createReflectionEditor(
   function afterStoringBox(then?: () => Promise<unknown> | void): Promise<void> {
     return inTurn("box", async () => {
       try {
-        if (countChars(view.get().text) > limits.reflectionChars) return await keepOverlong();
+        if (overlong && countChars(view.get().text) > limits.reflectionChars) return await keepOverlong(overlong);
         await storeBox();
         if (overlongIsOurs) await overlong?.forget();
         overlongIsOurs = false;
