@@ -1,10 +1,12 @@
-import { cp, rm } from "node:fs/promises";
+import { cp, readFile, rm } from "node:fs/promises";
 import type { Page } from "@playwright/test";
-import { caseStudyLesson, createProgram, enroll, videoLesson } from "../server/testing";
+import Database from "better-sqlite3";
+import { caseStudyLesson, createProgram, enroll, startSchool, videoLesson } from "../server/testing";
+import { browserReaching, ORIGIN } from "./releases/origin";
 import { box, button, heading, shown } from "./steps/controls";
 import { expectOnServer } from "./steps/enrolled";
 import { lessonPath, readyVideo, REFLECTION, reflectionBox, writeReflection } from "./steps/lessons";
-import { expect, test } from "./support";
+import { Device, expect, PHONE, test } from "./support";
 
 /** Gives the stored values whose keys end like this, and cuts them in half if asked to. */
 function storedValues(page: Page, ending: string, cut = false): Promise<string[]> {
@@ -94,6 +96,31 @@ for (const late of [false, true]) {
     await readyVideo(page);
   });
 }
+
+test("what release 0.1.0 stored for an account that a restore lost comes to her new one", async () => {
+  const kept = "e2e/releases/0.1.0";
+  const { lessons, replies } = JSON.parse(await readFile(`${kept}/facts.json`, "utf8"));
+  const { id, email } = replies["/me"];
+  const DATA_DIR = test.info().outputPath("school");
+  await cp(`${kept}/school`, DATA_DIR, { recursive: true });
+  // The school as a backup from before her first sign-in would have it.
+  const database = new Database(`${DATA_DIR}/school.sqlite`);
+  database.prepare("delete from sessions where userId = ?").run(id);
+  database.prepare("delete from users where id = ?").run(id);
+  database.close();
+
+  const school = await startSchool({ DATA_DIR });
+  const browser = await browserReaching(school.server.port);
+  const page = await browser.newPage({ storageState: `${kept}/device.json`, serviceWorkers: "block", viewport: PHONE });
+  const device = new Device(page.context(), page, school, ORIGIN);
+  await device.signIn(email);
+  await expectOnServer(await school.signIn(email), lessons[3], { reflections: [{ text: REFLECTION }] });
+  await page.route("**/media/**", (route) => route.abort());
+  await device.open(lessonPath(lessons[0]));
+  await readyVideo(page);
+  await browser.close();
+  await school.close();
+});
 
 test("a deleted account's work leaves a signed-out device at its next sign-in, and never returns", async ({
   school,
