@@ -1,4 +1,4 @@
-import { createHash, hash, randomUUID } from "node:crypto";
+import { createHash, randomUUID } from "node:crypto";
 import { mkdir, open, readdir, rename, rm, stat } from "node:fs/promises";
 import { dirname, join } from "node:path";
 import { BLOCK_BYTES } from "@/domain/limits";
@@ -7,6 +7,7 @@ import type { Row } from "../db/tables";
 export type Bytes = AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
 export type Hashes = { sizeBytes: number; sha256: string; blocks: string[] };
 
+const HEAD_BYTES = 16;
 const INCOMING_FOLDER = "incoming";
 export const ABANDONED_MS = 86_400_000;
 
@@ -18,50 +19,43 @@ export function storedName({ path, purpose, sha256 }: StoredFile): string {
   return `${purpose}/${name.slice(0, 2)}/${name}`;
 }
 
-/** Each block is the same buffer, filled again. */
-async function* inBlocks(source: Bytes): AsyncGenerator<Buffer> {
-  const block = Buffer.allocUnsafe(BLOCK_BYTES);
-  let filled = 0;
-  for await (const chunk of source) {
-    for (let offset = 0; offset < chunk.length;) {
-      const part = chunk.subarray(offset, offset + BLOCK_BYTES - filled);
-      block.set(part, filled);
-      offset += part.length;
-      filled += part.length;
-      if (filled < BLOCK_BYTES) continue;
-      yield block;
-      filled = 0;
-    }
-  }
-  if (filled > 0) yield block.subarray(0, filled);
-}
-
-/** Hashes the whole and each block. It stops early once `eachBlock` answers false. */
-export async function hashBlocks(source: Bytes, eachBlock?: (block: Buffer) => Promise<boolean>): Promise<Hashes> {
+/** Hashes the whole and each block, a chunk at a time. It stops early once `eachChunk` answers false. */
+export async function hashBlocks(source: Bytes, eachChunk?: (chunk: Uint8Array) => Promise<boolean>): Promise<Hashes> {
   const whole = createHash("sha256");
   const blocks: string[] = [];
+  let block = createHash("sha256");
   let sizeBytes = 0;
-  for await (const block of inBlocks(source)) {
-    const goesOn = eachBlock?.(block);
-    whole.update(block);
-    blocks.push(hash("sha256", block));
-    sizeBytes += block.length;
+  for await (const chunk of source) {
+    const goesOn = eachChunk?.(chunk);
+    whole.update(chunk);
+    for (let rest = chunk; rest.length > 0;) {
+      const part = rest.subarray(0, BLOCK_BYTES - (sizeBytes % BLOCK_BYTES));
+      block.update(part);
+      sizeBytes += part.length;
+      rest = rest.subarray(part.length);
+      if (sizeBytes % BLOCK_BYTES > 0) continue;
+      blocks.push(block.digest("hex"));
+      block = createHash("sha256");
+    }
     if ((await goesOn) === false) break;
   }
+  if (sizeBytes % BLOCK_BYTES > 0) blocks.push(block.digest("hex"));
   return { sizeBytes, sha256: whole.digest("hex"), blocks };
 }
 
 /**
- * Streams bytes to a new file, hashing them on the way. `maxBytes` sees the first block. Reading stops in the block
- * that passes the limit, so the size is then beyond it.
+ * Streams bytes to a new file, hashing them on the way. `maxBytes` sees the first few. Reading stops in the chunk that
+ * passes the limit, so the size is then beyond it.
  */
 export async function writeHashed(file: string, source: Bytes, maxBytes?: (head: Buffer) => number): Promise<Hashes> {
   const handle = await open(file, "wx");
-  let room: number | undefined;
-  return hashBlocks(source, async (block) => {
-    room = (room ?? maxBytes?.(block) ?? Infinity) - block.length;
-    await handle.appendFile(block);
-    return room >= 0;
+  const head = Buffer.alloc(HEAD_BYTES);
+  let written = 0;
+  return hashBlocks(source, async (chunk) => {
+    if (written < HEAD_BYTES) head.set(chunk.subarray(0, HEAD_BYTES - written), written);
+    written += chunk.length;
+    await handle.appendFile(chunk);
+    return written <= (maxBytes?.(head) ?? Infinity);
   }).finally(() => handle.close());
 }
 
