@@ -9,18 +9,13 @@ import { isDatabaseBusy, isDiskFull } from "../db/failures";
 /** A refusal on its way to the caller. `refuse` makes one. */
 export class ApiError extends Error {
   override name = "ApiError";
-  readonly refusal: Refusal;
+  readonly headers: Record<string, string> = {};
 
   constructor(
     readonly status: number,
-    refusal: Refusal | string,
-    /** @deprecated Use `refuse`. */
-    message = "",
-    readonly headers: Record<string, string> = {},
+    readonly refusal: Refusal,
   ) {
-    const worded = typeof refusal === "string" ? { code: refusal, message } : refusal;
-    super(worded.message);
-    this.refusal = worded;
+    super(refusal.message);
   }
 
   get code(): string {
@@ -46,8 +41,6 @@ export type Missing = RefusalKey extends infer Key ? (Key extends `not_found.${i
 
 export const notFound = (what: Missing): ApiError => new ApiError(404, refusalOf(`not_found.${what}`));
 export const forbidden = (): ApiError => refuse(403, "forbidden");
-/** @deprecated Use `refuse` with a key under `invalid_input`. */
-export const invalid = (message: string): ApiError => new ApiError(400, "invalid_input", message);
 
 /** The row, or a 404 that names what is missing. */
 export function found<Value>(value: Value | undefined, what: Missing): Value {
@@ -66,7 +59,7 @@ function toApiError(error: FastifyError | ApiError, request: FastifyRequest): Ap
       const field = instancePath.slice(1).replaceAll("/", ".");
       return field ? `${field}: ${message}` : message;
     });
-    return invalid(problems.join(" "));
+    return new ApiError(400, { code: "invalid_input", message: problems.join(" ") });
   }
   if (isDiskFull(error)) return refuse(507, "server_disk_full");
   if (isDatabaseBusy(error)) return refuse(503, "server_busy").retryAfter(5);
@@ -75,7 +68,7 @@ function toApiError(error: FastifyError | ApiError, request: FastifyRequest): Ap
   }
   const status = error.statusCode ?? 500;
   if (status >= 500) return refuse(500, "server_error");
-  return new ApiError(status, status === 413 ? "too_large" : "bad_request", error.message);
+  return new ApiError(status, { code: status === 413 ? "too_large" : "bad_request", message: error.message });
 }
 
 export function sendError(error: FastifyError | ApiError, request: FastifyRequest, reply: FastifyReply): void {
@@ -93,7 +86,9 @@ export function sendError(error: FastifyError | ApiError, request: FastifyReques
 /** Answers what is not even a request, such as a malformed header, in the same form as any other error. */
 export function sendClientError(error: NodeJS.ErrnoException, socket: Duplex): void {
   const status = { HPE_HEADER_OVERFLOW: 431, ERR_HTTP_REQUEST_TIMEOUT: 408 }[error.code ?? ""] ?? 400;
-  const body = JSON.stringify(errorBody(new ApiError(status, "bad_request", `${STATUS_CODES[status]}.`)));
+  const body = JSON.stringify({
+    error: { code: "bad_request", message: `${STATUS_CODES[status]}.` },
+  } satisfies ErrorReply);
   const head = [
     `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
     `${API_VERSION_HEADER}: ${API_VERSION}`,

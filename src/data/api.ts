@@ -38,8 +38,6 @@ export function createApi(connection: Connection, credentials?: Credentials): Ap
     probe: connection.probe,
     open: (endpoint, request?: Request) => noted(send(endpoint, request)),
     call: (endpoint, request?: Request) => noted(send(endpoint, request).then(readJson<never>)),
-    json: (path, { method = "GET", ...request } = {}) =>
-      noted(send(`${method} ${path}` as Endpoint, request).then(readJson<never>)),
     callIfChanged: (endpoint, etag, request?: Request) =>
       noted(
         send(endpoint, { ...request, headers: etag ? { "If-None-Match": etag } : {} }).then(async (reply) => {

@@ -1,6 +1,6 @@
 import { MutationCache, QueryCache, QueryClient, type QueryFunctionContext } from "@tanstack/react-query";
-import { z } from "zod";
-import { NoAnswerError, reconnections, ServerError, type Api } from "@/offline/connection";
+import type { z } from "zod";
+import { NoAnswerError, reconnections, ServerError } from "@/offline/connection";
 import { reportAs } from "@/offline/reportError";
 import type { SavedReplies } from "@/offline/savedReplies";
 
@@ -52,15 +52,4 @@ export async function readOrShowSaved<Body>(
     }
     throw error;
   }
-}
-
-/** @deprecated Use `useApiQuery` or `useApiList`. */
-export function readFromServer<Body>(
-  { api, savedReplies }: { api: Api; savedReplies: SavedReplies },
-  context: Pick<QueryFunctionContext, "client" | "queryKey" | "signal">,
-  address: string,
-  { saved, asData }: { saved?: boolean; asData?(body: Body): unknown },
-): Promise<Body> {
-  const read = (): Promise<Body> => api.json(address, { signal: context.signal });
-  return readOrShowSaved(context, read, { savedReplies, address, saved: saved ? z.any() : undefined, asData });
 }

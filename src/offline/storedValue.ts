@@ -15,7 +15,7 @@ export function encodeStored(value: unknown): string {
 }
 
 /** Throws on what it cannot read, so that a damaged or newer value is never taken for an absent one. */
-export function decodeStored<Value>(text: string, schema: z.ZodType<Value> = z.any()): Value {
+export function decodeStored<Value>(text: string, schema: z.ZodType<Value>): Value {
   try {
     return schema.parse(envelopeSchema.parse(JSON.parse(text)).value);
   } catch (cause) {

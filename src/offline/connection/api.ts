@@ -22,6 +22,4 @@ export type Api = Pick<Connection, "reachable" | "probe"> & {
   ): Promise<Tagged<ReplyOf<Name>> | null>;
   /** A reply below 400, to be read as it arrives. */
   open<Name extends Endpoint>(endpoint: Name, ...request: RequestArgument<Name, CallOptions>): Promise<Reply>;
-  /** @deprecated Use `call`. */
-  json<Body>(path: string, options?: CallOptions & { method?: string; body?: unknown }): Promise<Body>;
 };
