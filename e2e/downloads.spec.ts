@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test";
-import { quizLesson, type TestUser } from "../server/testing";
+import { addLesson, quizLesson, type TestUser } from "../server/testing";
 import { enrolledIn, replaceVideo, video } from "../tests/downloads/programs";
 import {
   always,
@@ -282,4 +282,32 @@ test("a private window says that it cannot keep downloads, and plays online", as
   }
   await device.open(lessonPath(lessons[0]!));
   await watchVideo(device.page, { toSec: 1 });
+});
+
+test("after Update on Downloads, the program lists its present lessons offline", async ({
+  school,
+  learner,
+  device,
+}) => {
+  const { program, lessons } = await enrolledIn(school, learner, {
+    title: "Ethics",
+    lessons: [video(50_000, "Kept"), video(50_000, "Dropped")],
+  });
+  await device.signIn(learner.email);
+  await device.open(`/program/${program.id}`);
+  const { page } = device;
+  await download(page);
+  await school.admin.delete(`/admin/lessons/${lessons[1]!.id}`);
+  for (const title of ["Added", "Also new"]) await addLesson(school.admin, lessons[0]!.moduleId, video(50_000, title));
+
+  await button(page, "Manage downloads").click();
+  const row = page.getByRole("group", { name: "Ethics" });
+  await row.getByRole("button", { name: "Update", exact: true }).click();
+  await expect(row).toContainText("Available offline");
+  await expect(row).toContainText("3 lessons");
+  await device.goOffline();
+  await device.open(`/program/${program.id}`);
+  await expect(page.getByText("0 of 3 lessons")).toBeVisible();
+  await expect(button(page, /^Added/)).toContainText("Downloaded");
+  await expect(button(page, /^Dropped/)).toBeHidden();
 });

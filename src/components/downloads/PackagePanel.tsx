@@ -11,7 +11,7 @@ import { PackageButtons } from "./PackageButtons";
 import { PackageProgress } from "./PackageProgress";
 import { StatusHeader, type StatusHeaderProps } from "./StatusHeader";
 import { statusLooks } from "./statusLooks";
-import { hintFor, packageFacts, packageHeadline, sizeToFetch } from "./wording";
+import { hintFor, packageDetail, packageHeadline, sizeToFetch } from "./wording";
 
 export type PackagePanelProps = {
   program: { id: string; title: string; modules: { lessons: unknown[] }[]; sizeBytes?: number };
@@ -28,7 +28,7 @@ export function PackagePanel({ program }: PackagePanelProps): ReactElement {
   if (phase === "noStorage") {
     return (
       <Card testID="package-panel">
-        <StatusHeader icon="block" headline={t("downloads.noStorage")} facts={t("downloads.noStorageHint")} />
+        <StatusHeader icon="block" headline={t("downloads.noStorage")} detail={t("downloads.noStorageHint")} />
       </Card>
     );
   }
@@ -37,11 +37,11 @@ export function PackagePanel({ program }: PackagePanelProps): ReactElement {
   const { sizeBytes } = program;
   const refused = !item && exceedsLimits(count, sizeBytes ?? 0);
   const header: StatusHeaderProps = item
-    ? { ...statusLooks[item.status], headline: packageHeadline(t, item), facts: packageFacts(t, item) }
+    ? { ...statusLooks[item.status], headline: packageHeadline(t, item), detail: packageDetail(t, item) }
     : {
         icon: refused ? statusLooks.tooLarge.icon : "cloud-download",
         headline: t(refused ? "downloads.status.tooLarge" : "downloads.panelTitle"),
-        facts: joinFacts(t("downloads.lessonCount", { count }), sizeBytes !== undefined && sizeToFetch(t, sizeBytes)),
+        detail: joinFacts(t("downloads.lessonCount", { count }), sizeBytes !== undefined && sizeToFetch(t, sizeBytes)),
       };
   const button: ButtonProps = item
     ? { label: t("downloads.manage"), variant: "quiet", compact: true, onPress: () => router.push("/downloads") }

@@ -2,10 +2,10 @@ import type { ReactElement } from "react";
 import { Column, Row, Text, Thumbnail, type IconName } from "@/components/ui";
 import type { Tone } from "@/theme";
 
-export type StatusHeaderProps = { icon: IconName; tone?: Tone; headline: string; facts: string };
+export type StatusHeaderProps = { icon: IconName; tone?: Tone; headline: string; detail: string };
 
-/** Only the headline is a live region: the facts change too often to be spoken. */
-export function StatusHeader({ icon, tone, headline, facts }: StatusHeaderProps): ReactElement {
+/** Only the headline is a live region: the detail changes too often to be spoken. */
+export function StatusHeader({ icon, tone, headline, detail }: StatusHeaderProps): ReactElement {
   return (
     <Row gap="md">
       <Thumbnail icon={icon} tone={tone} />
@@ -13,9 +13,9 @@ export function StatusHeader({ icon, tone, headline, facts }: StatusHeaderProps)
         <Text variant="strong" role="status" aria-live="polite">
           {headline}
         </Text>
-        {!!facts && (
+        {!!detail && (
           <Text variant="detail" ink="secondary">
-            {facts}
+            {detail}
           </Text>
         )}
       </Column>

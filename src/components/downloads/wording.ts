@@ -26,7 +26,7 @@ export function lessonsSaved(t: TFunction, { savedLessons: saved, lessonCount: c
   return saved === count ? t("downloads.lessonCount", { count }) : t("downloads.lessonsSaved", { saved, count });
 }
 
-export function packageFacts(t: TFunction, item: PackageDownload): string {
+export function packageDetail(t: TFunction, item: PackageDownload): string {
   if (item.status === "updateAvailable") return sizeToFetch(t, item.updateBytes ?? 0);
   return joinFacts(
     lessonsSaved(t, item),
