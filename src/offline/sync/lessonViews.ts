@@ -86,9 +86,6 @@ export function quizStatusOf(
   return { ...results, attemptsLeft, locked: attemptsLeft === 0, wouldPassNow, draft };
 }
 
-/** @deprecated Use `quizStatusOf`. */
-export const standingOf = quizStatusOf;
-
 /** The learner's latest attempt at the lesson, if the server refused it. */
 export function refusedLastAttempt(
   { attempts }: Pick<Records, "attempts">,
