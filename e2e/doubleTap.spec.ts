@@ -153,6 +153,11 @@ test("a double tap counts once on everything that is posted, moderated or delete
   await press("Restore post by Learner");
   await press("Lock thread");
   await expect(button(page, "Unlock thread")).toBeVisible();
+
+  await device.open("/inbox");
+  const category = page.getByRole("switch").first();
+  await twice(category);
+  await expect(category).not.toBeChecked();
 });
 
 test("a double tap counts once on everything that an administrator saves or deletes", async ({ school, newDevice }) => {

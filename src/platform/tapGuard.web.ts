@@ -1,12 +1,14 @@
 import { DOUBLE_TAP } from "@/domain/doubleTap";
 
-type Press = { nativeEvent: { pageX?: number; pageY?: number; detail?: number } };
+/** For Enter on a tab, a radio or a switch, react-native-web passes the browser's own event, without `nativeEvent`. */
+type Press = { nativeEvent?: { pageX?: number; pageY?: number; detail?: number } };
 
 /**
  * Covers the tapped spot for a moment, so that the second tap of a double tap reaches nothing. Keyboards and screen
  * readers do not go by position, and browser automation sees the cover and waits.
  */
-export function acceptTap({ nativeEvent: { pageX, pageY, detail } }: Press): boolean {
+export function acceptTap({ nativeEvent }: Press): boolean {
+  const { pageX, pageY, detail } = nativeEvent ?? {};
   // A click that a key caused counts no presses.
   if (pageX === undefined || pageY === undefined || detail === 0) return true;
   const { reach, withinMs } = DOUBLE_TAP;
