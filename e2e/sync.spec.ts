@@ -152,3 +152,51 @@ test("two browser tabs show each other's work, and a refused item says why and c
   await expect(syncStatus(device)).toContainText("All progress saved");
   expect((await onServer(learner)).progress).toMatchObject([{ reflections: [{ text: AT_THE_DESK }] }]);
 });
+
+test("a damaged row is mended and told of, a refusal can be dismissed, and a failed read is not called saved", async ({
+  school,
+  device,
+}) => {
+  const { learner, caseStudy } = await learnerWithProgram(school);
+  const { page, context } = device;
+  await device.signIn(learner.email);
+  await device.open(lessonPath(caseStudy));
+  await writeReflection(page, AT_THE_DESK);
+  await expect.poll(async () => (await onServer(learner)).progress).toMatchObject([{ state: "completed" }]);
+  await device.open("/downloads");
+  await expect(syncStatus(device)).toContainText("All progress saved");
+
+  await page.evaluate(async (lessonId) => {
+    const done = (request) => new Promise<never>((resolve) => (request.onsuccess = () => resolve(request.result)));
+    for (const { name } of await indexedDB.databases()) {
+      const db: IDBDatabase = await done(indexedDB.open(name!));
+      for (const table of db.objectStoreNames) {
+        const store = db.transaction(table, "readwrite").objectStore(table);
+        const keys: string[] = await done(store.getAllKeys());
+        const key = keys.find((each) => String(each).endsWith(`sync/progress/${lessonId}`));
+        if (key) await done(store.put('{"format":1,"val', key));
+      }
+    }
+  }, caseStudy.id);
+  await device.open(lessonPath(caseStudy));
+  await expect(reflectionBox(page)).toHaveValue(AT_THE_DESK);
+
+  await context.route("**/progress", (route) =>
+    route.continue({ postData: route.request().postData()?.replace('"positionSec":0', '"positionSec":-1') }),
+  );
+  await writeReflection(page, ON_THE_TRAIN);
+  await device.open("/downloads");
+  await expect(syncStatus(device)).toContainText("1 item was refused");
+  await expect(syncStatus(device)).toContainText("was damaged");
+  await page.getByRole("button", { name: /^Dismiss.+Progress in/ }).click();
+  await page.getByRole("button", { name: "Dismiss", exact: true }).click();
+  await expect(syncStatus(device)).toContainText("All progress saved");
+  await expect(syncStatus(device)).not.toContainText("was damaged");
+
+  const json = { error: { code: "server_error", message: "Failed." } };
+  await context.route("**/progress/changes*", (route) =>
+    route.fulfill({ status: 500, headers: { "X-Api-Version": "1" }, json }),
+  );
+  await page.getByRole("button", { name: "Sync now" }).click();
+  await expect(syncStatus(device)).toContainText("Could not check your progress");
+});

@@ -31,8 +31,8 @@ test("an upload that would wait too long is told when to come back, and is not s
   const held = new Promise((resolve) => (release = resolve));
   const stored = [];
   const store = (uploads) => (stored.push(...uploads), held.then(() => uploads));
-  const storeInTurn = createUploadQueue(store, { groupsAtOnce: 1, longestWaitMs: 1_000 });
-  const [first, second] = [1, 2].map(() => storeInTurn({ caller: { userId: "same" }, items: { results: [] } }));
+  const queue = createUploadQueue(store, { groupsAtOnce: 1, longestWaitMs: 1_000 });
+  const [first, second] = [1, 2].map(() => queue.store({ caller: { userId: "same" }, items: { results: [] } }));
   await expect(second).rejects.toMatchObject({ status: 503, headers: { "retry-after": expect.any(String) } });
   release();
   expect(stored).toEqual([await first]);

@@ -31,7 +31,7 @@ export const progressRoutes: Routes = (app, school) => {
   const readChanges = createChangeReader(db);
   // SQLite has one writer. On PostgreSQL, part of the pool is left for other writes.
   const groupsAtOnce = school.settings.DATABASE_URL ? 4 : 1;
-  const storeInTurn = createUploadQueue((uploads) => receiveUploads(school, uploads), { groupsAtOnce });
+  const uploads = createUploadQueue((group) => receiveUploads(school, group), { groupsAtOnce });
 
   async function sendIfChanged(
     request: FastifyRequest,
@@ -70,6 +70,7 @@ export const progressRoutes: Routes = (app, school) => {
   app.put(
     "/progress",
     {
+      onRequest: async () => uploads.checkRoom(),
       bodyLimit: UPLOAD_BYTES,
       config: { maxJsonValues: UPLOAD_VALUES },
       schema: {
@@ -84,7 +85,7 @@ export const progressRoutes: Routes = (app, school) => {
       const items = await readItems(body, createPause());
       if (lessonIdsOf(items).length === 0)
         return { results: items.results, progress: [], attempts: [], enrollments: [] };
-      return storeInTurn({ caller, items, bytes: Number(headers["content-length"] ?? UPLOAD_BYTES) });
+      return uploads.store({ caller, items, bytes: Number(headers["content-length"] ?? UPLOAD_BYTES) });
     },
   );
 

@@ -1,12 +1,14 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { limits } from "@/domain/limits";
 import type { Receipt } from "@/domain/schemas/progress";
-import { refuse } from "../http/errors";
+import { refuse, type ApiError } from "../http/errors";
 import type { ReceivedUpload } from "./upload";
 
-/** Half of the 15 s after which the app gives a call up. The rest is for the network and for the work itself. */
-const LONGEST_WAIT_MS = 7_000;
-const LONGEST_LISTENING_MS = 100;
+/** A third of the 15 s after which the app gives a call up. The rest is for the network and for the work itself. */
+const LONGEST_WAIT_MS = 5_000;
+/** About as many as can be stored in that time. */
+const MOST_WAITING = 1_000;
+const LONGEST_LISTENING_MS = 300;
 const QUIET_TURNS = 3;
 /** Each learner's rows are looked for in every lesson of the group. */
 const GROUP_UPLOADS = 25;
@@ -18,13 +20,22 @@ type Waiting = {
   reject(error: unknown): void;
 };
 
+export type UploadQueue = {
+  store(upload: ReceivedUpload): Promise<Receipt>;
+  /** Throws while the queue is full. Call it before reading a body, so that turning a crowd away costs little. */
+  checkRoom(): void;
+};
+
+/** Spread out, so that those who were turned away do not return as one crowd. */
+const comeBackLater = (): ApiError => refuse(503, "server_busy").retryAfter(5 + Math.floor(Math.random() * 25));
+
 export type QueueOptions = { groupsAtOnce: number; longestWaitMs?: number };
 
 /** Uploads that wait are stored in groups. One that waits too long is told to come back, while its device still listens. */
 export function createUploadQueue(
   store: (uploads: ReceivedUpload[]) => Promise<Receipt[]>,
   { groupsAtOnce, longestWaitMs = LONGEST_WAIT_MS }: QueueOptions,
-): (upload: ReceivedUpload) => Promise<Receipt> {
+): UploadQueue {
   const waiting = new Set<Waiting>();
   let arrivals = 0;
   let running = 0;
@@ -81,16 +92,20 @@ export function createUploadQueue(
     running -= 1;
   }
 
-  return (upload) =>
-    new Promise((resolve, reject) => {
-      const timer = setTimeout(() => {
-        waiting.delete(entry);
-        // Spread out, so that those who were turned away do not return as one crowd.
-        reject(refuse(503, "server_busy").retryAfter(5 + Math.floor(Math.random() * 25)));
-      }, longestWaitMs);
-      const entry: Waiting = { upload, timer, resolve, reject };
-      waiting.add(entry);
+  return {
+    checkRoom() {
       arrivals += 1;
-      if (running < groupsAtOnce) void work();
-    });
+      if (waiting.size >= MOST_WAITING) throw comeBackLater();
+    },
+    store: (upload) =>
+      new Promise((resolve, reject) => {
+        const timer = setTimeout(() => {
+          waiting.delete(entry);
+          reject(comeBackLater());
+        }, longestWaitMs);
+        const entry: Waiting = { upload, timer, resolve, reject };
+        waiting.add(entry);
+        if (running < groupsAtOnce) void work();
+      }),
+  };
 }
