@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { lessonIcons, ListRow, QueryView, Sheet, Skeleton, Text } from "@/components/ui";
+import { lessonTypeLook } from "@/components/lesson/lessonTypeLook";
+import { ListRow, QueryView, Sheet, Skeleton, Text } from "@/components/ui";
 import { GENERAL_FORUM_ID } from "@/domain/forums";
 import type { Lesson } from "@/domain/schemas/catalog";
 import { useLinkableProgram } from "@/hooks/forums/useForums";
@@ -31,7 +32,7 @@ export function LessonPicker({ forumId, onPick, onClose }: LessonPickerProps): R
               .map((lesson) => (
                 <ListRow
                   key={lesson.id}
-                  icon={lessonIcons[lesson.type]}
+                  icon={lessonTypeLook(t, lesson.type).icon}
                   title={lesson.title}
                   onPress={() => pick(lesson)}
                 />

@@ -3,7 +3,7 @@ import { isNoticeCode } from "@/domain/notices";
 import type { InboxItem } from "@/domain/schemas/notifications";
 import { formatDateTime } from "@/i18n/format";
 
-/** `status` is a reminder's date, or that the item leads nowhere any more. */
+/** `status` is a reminder's date, how many replies a row stands for, or that the item leads nowhere any more. */
 export type NoticeWords = { title: string; body?: string; status?: string };
 
 /** An item is worded by its code. Without one that this release knows, it keeps the server's English. */
@@ -15,9 +15,10 @@ export function useNoticeWords(item: InboxItem): NoticeWords {
       ? t(`notifications.notices.${code}.${part}` as "notifications.title", { replace: params })
       : item[part];
 
-  const title = count > 1 ? t("notifications.newReplies", { count }) : word("title");
+  const title = word("title");
   if (targetGone && category === "replies") return { title, status: t("notifications.threadGone") };
   if (targetGone) return { title, body: word("body"), status: t("notifications.programGone") };
+  if (count > 1) return { title, body: word("body"), status: t("notifications.newReplies", { count }) };
   const status =
     date && t(category === "deadlines" ? "notifications.due" : "notifications.starts", { date: formatDateTime(date) });
   return { title, body: word("body"), status };
