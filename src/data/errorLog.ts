@@ -9,7 +9,7 @@ export const errorLog = createErrorLog(keyValueStore, systemClock);
 /** Call once, before anything else starts. */
 export function startErrorLog(): void {
   onErrorReported((error, during) => {
-    if (__DEV__) console.debug(during, error);
+    if (process.env.NODE_ENV === "development") console.debug(during, error);
     void errorLog.add(error, during);
   });
   reportUncaughtErrors();

@@ -32,8 +32,8 @@ export async function openLesson(
   { programId, lessonId }: { programId: string; lessonId: string },
   signal: AbortSignal,
 ): Promise<OpenedLesson | null> {
-  const { api, library } = session;
-  const stored = await library.openLesson(lessonId);
+  const { api, downloads } = session;
+  const stored = await downloads.openLesson(lessonId);
   if (stored) {
     const release = (): void => void stored.release().catch(reportAs("releasing a lesson's files"));
     if (signal.aborted) release();

@@ -1,7 +1,7 @@
 import type { QueryClient } from "@tanstack/react-query";
 import type { Profile } from "@/domain/schemas/accounts";
 import type { Api } from "@/offline/connection";
-import { createLibrary, type Library } from "@/offline/packages";
+import { createDownloads, type Downloads } from "@/offline/packages";
 import { reportAs } from "@/offline/reportError";
 import { createSyncEngine, lessonStateOf, type SyncEngine } from "@/offline/sync";
 import { recoverTimeSpent } from "@/offline/sync/timeSpent";
@@ -22,7 +22,7 @@ export type Session = UserStorage & {
   api: Api;
   profile: KeptProfile;
   sync: SyncEngine;
-  library: Library;
+  downloads: Downloads;
   queries: QueryClient;
   stop(): Promise<void>;
 };
@@ -36,7 +36,7 @@ export function startSession({ credentials, deviceId, profile: knownProfile, sto
   const profile = keepProfile(knownProfile, api, store);
   const queries = createQueryClient();
   const sync = createSyncEngine({ deviceId, api, store, clock, random });
-  const library = createLibrary({
+  const downloads = createDownloads({
     api,
     store,
     files,
@@ -52,7 +52,7 @@ export function startSession({ credentials, deviceId, profile: knownProfile, sto
   const stopWaking = wakeups.subscribe(() => {
     void profile.refresh();
     void sync.syncNow();
-    void library.refresh();
+    void downloads.refresh();
     void queries.invalidateQueries();
   });
 
@@ -60,7 +60,7 @@ export function startSession({ credentials, deviceId, profile: knownProfile, sto
     .start()
     .then(() => recoverTimeSpent({ store, sync }))
     .catch(reportAs("recovering time spent"));
-  void library.start();
+  void downloads.start();
   // Not before a session, so that Sign-in has a weak link to itself.
   keepAppOffline();
 
@@ -72,13 +72,13 @@ export function startSession({ credentials, deviceId, profile: knownProfile, sto
     api,
     profile,
     sync,
-    library,
+    downloads,
     queries,
     async stop() {
       stopWaking();
       stopFollowing();
       queries.clear();
-      await Promise.all([sync.stop(), library.stop()]);
+      await Promise.all([sync.stop(), downloads.stop()]);
     },
   };
 }

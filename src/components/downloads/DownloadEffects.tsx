@@ -4,7 +4,7 @@ import { useSession } from "@/hooks/useSession";
 import { keepAwake } from "@/platform/keepAwake";
 
 export function DownloadEffects(): null {
-  const { library: downloads, sync } = useSession();
+  const { downloads: downloads, sync } = useSession();
   const busy = useObservable(downloads.busy);
   const enrollments = useObservable(sync.state, ({ courses }) =>
     [...courses.values()].map(({ enrollment }) => `${enrollment.id} ${enrollment.status}`).join(),

@@ -8,23 +8,23 @@ const packageOf = (state: DownloadsState, programId: string): PackageDownload | 
   state.packages.find((item) => item.programId === programId);
 
 export function useDownloads(): DownloadsState {
-  return useObservable(useSession().library.state);
+  return useObservable(useSession().downloads.state);
 }
 
 export function useDownloadsPhase(): DownloadsState["phase"] {
-  return useObservable(useSession().library.state, (state) => state.phase);
+  return useObservable(useSession().downloads.state, (state) => state.phase);
 }
 
 export function usePackageDownload(programId: string): PackageDownload | undefined {
-  return useObservable(useSession().library.state, (state) => packageOf(state, programId));
+  return useObservable(useSession().downloads.state, (state) => packageOf(state, programId));
 }
 
 export function useLessonDownload(programId: string, lessonId: string): LessonDownload | undefined {
-  return useObservable(useSession().library.state, (state) => packageOf(state, programId)?.lessons[lessonId]);
+  return useObservable(useSession().downloads.state, (state) => packageOf(state, programId)?.lessons[lessonId]);
 }
 
 /** Looks for updates, of one program or all, whenever the screen comes into view. */
 export function useUpdateCheck(programId?: string): void {
-  const { library: downloads } = useSession();
+  const { downloads: downloads } = useSession();
   useFocusEffect(useCallback(() => void downloads.refresh(programId), [downloads, programId]));
 }
