@@ -7,8 +7,8 @@ export type Needle = string | RegExp;
 /** Marks with 1 the programs with a word that holds any of the needles. */
 export type WordIndex = (needles: Needle[], pause: Pause) => Promise<Marks>;
 
-/** Building or searching one part takes a few milliseconds, whatever the size of the catalog. */
-const CHARS_PER_PART = 50_000;
+/** Searching one part takes a few milliseconds, whatever the size of the catalog. */
+const CHARS_PER_PART = 200_000;
 
 /** `text` has each different word once, between spaces. Those grow far more slowly than the catalog. */
 type Part = { text: string; places: Map<string, number[]> };
@@ -37,9 +37,9 @@ export async function indexWords(wordsOfEach: string[][], pause: Pause): Promise
         if (!repeated) places.set(word, [place]);
         chars += repeated ? 1 : word.length;
       }
+      await pause();
     }
     parts.push({ text: ` ${[...places.keys()].join(" ")} `, places });
-    await pause();
   }
 
   return async (needles, pauseSearch) => {
