@@ -23,9 +23,15 @@ async function write(key: string, value: string | undefined): Promise<void> {
 
 export const keyValueStore: KeyValueStore = {
   get: async (key) => (await (await database()).get(TABLE, key)) ?? null,
+  // Callers ask for neighbouring keys, and one request for their range is many times faster than one for each.
   async getMany(keys) {
+    const sorted = [...keys].sort();
+    if (sorted.length === 0) return [];
+    const range = IDBKeyRange.bound(sorted[0], sorted.at(-1));
     const { store } = (await database()).transaction(TABLE);
-    return Promise.all(keys.map(async (key) => (await store.get(key)) ?? null));
+    const [found, values] = await Promise.all([store.getAllKeys(range), store.getAll(range)]);
+    const byKey = new Map<unknown, string>(found.map((key, index) => [key, values[index]]));
+    return keys.map((key) => byKey.get(key) ?? null);
   },
   set: write,
   remove: (key) => write(key, undefined),
