@@ -1,6 +1,7 @@
 import { limits } from "@/domain/limits";
 import { CancelledError, NoAnswerError, patiently } from "../connection";
 import { NoFileStorageError } from "../fileStore";
+import { observable } from "../observable";
 import { reportError } from "../reportError";
 import { createActivity } from "./activity";
 import { createIdleCheck } from "./checkFiles";
@@ -9,6 +10,7 @@ import { lacksFiles, requestsInOrder } from "./contents";
 import { createDownloader } from "./downloader";
 import type { Engine } from "./engine";
 import { fetchManifest, MANIFEST_BYTES } from "./fetchManifest";
+import { missingFiles, takeIn } from "./handOver";
 import { TooLargeError } from "./manifest";
 import { openLesson, type Upkeep } from "./openLesson";
 import { manifestKey, plan, type Job } from "./plan";
@@ -25,13 +27,14 @@ const OTHER_TAB_DELAY_MS = 250;
 
 export function createDownloads(options: DownloadsOptions): Downloads {
   const { api, store, files, clock, cellular, fetchFile = createRangeFetcher(api, clock) } = options;
+  const { handedOver = observable(false) } = options;
   const life = new AbortController();
   const lifetime = life.signal;
   const storage = createStorage(options, lifetime);
   const { contents } = storage;
   const activity = createActivity();
   const view = createView(() => engine, clock, lifetime);
-  const engine: Engine = { ...options, fetchFile, storage, activity, progressed: view.progressed };
+  const engine: Engine = { ...options, fetchFile, handedOver, storage, activity, progressed: view.progressed };
   const downloader = createDownloader(engine, lifetime, reconcile);
   const commands = createCommands(engine);
   const checkWhenIdle = createIdleCheck(engine, { lifetime, isBusy: downloader.busy.get, afterwards: reconcile });
@@ -149,6 +152,7 @@ export function createDownloads(options: DownloadsOptions): Downloads {
       subscriptions = [
         clock.after(START_DELAY_MS, () => void load()),
         cellular.subscribe(replan),
+        handedOver.subscribe(replan),
         api.reachable.subscribe(replan),
         store.watch((key) => {
           if (key.startsWith(KEYS)) reconcileSoon();
@@ -175,6 +179,13 @@ export function createDownloads(options: DownloadsOptions): Downloads {
 
     enrollmentsChanged() {
       activity.forgetProblems("", "notAllowed");
+      replan();
+    },
+
+    missingFiles: () => missingFiles(engine),
+    async takeIn({ name, file }, source) {
+      await downloader.windDown();
+      await takeIn(engine, [name, file], source, lifetime);
       replan();
     },
 

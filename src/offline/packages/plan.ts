@@ -69,6 +69,7 @@ export function plan(engine: Engine): Job[] {
   for (const request of requestsInOrder(contents)) {
     for (const job of inLearningOrder(engine, request, jobsOf(contents, request))) {
       if (obstacleTo(engine, job)) continue;
+      if (engine.handedOver.get() && job.kind !== "manifest" && lacksFiles(contents, job.files)) continue;
       if (job.kind === "repair") repairs.push(job);
       else (job.kind === "lesson" && [...job.files.values()].some(isLarge) ? heavy : light).push(job);
     }

@@ -28,6 +28,15 @@ export type Attempt = {
 /** One try at filling a file's gaps, from the first onward. The engine does the retrying. */
 export type FileFetcher = (incoming: IncomingFile, attempt: Attempt) => Promise<void>;
 
+export type MissingFile = {
+  name: string;
+  file: MediaFile;
+  gaps: readonly ByteRange[];
+  /** It waits for more than a link: it is paused, has failed, or has no room. */
+  stopped: boolean;
+  mobileData: boolean;
+};
+
 export type DownloadsOptions = {
   api: Api;
   /** Only keys under `downloads/` are used. */
@@ -42,6 +51,8 @@ export type DownloadsOptions = {
   isLessonCompleted(lessonId: string): boolean;
   /** By default, ranges through `api`. */
   fetchFile?: FileFetcher;
+  /** True while the system fetches in the app's place. The engine then fetches no file itself. */
+  handedOver?: Observable<boolean>;
 };
 
 /** Why work that is asked for does not go on. None of these uses a retry. */
@@ -122,6 +133,9 @@ export type Downloads = {
   refresh(programId?: string): Promise<void>;
   /** Tries again whatever the server did not allow. */
   enrollmentsChanged(): void;
+  missingFiles(): MissingFile[];
+  /** While `handedOver` holds: passes bytes that are on the device already through the block check. Never rejects. */
+  takeIn(missing: MissingFile, source: FileFetcher): Promise<void>;
 
   /** Null unless a whole version is on the device. Needs no connection. */
   openLesson(lessonId: string): Promise<OpenLesson | null>;
