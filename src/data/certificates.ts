@@ -10,7 +10,7 @@ import {
 } from "@/offline/storedCertificates";
 import { sha256 } from "@/platform/crypto";
 import { openServerFile, openStoredFile } from "@/platform/sharing";
-import type { OutgoingFile } from "@/platform/sharing.types";
+import type { Handover, OutgoingFile } from "@/platform/sharing.types";
 import type { Session } from "./session";
 
 export function certificateFile({ pdfPath, programTitle }: Certificate): OutgoingFile {
@@ -19,14 +19,18 @@ export function certificateFile({ pdfPath, programTitle }: Certificate): Outgoin
 
 export const certificateStorage = ({ store, files }: Session): CertificateStorage => ({ store, files, hash: sha256 });
 
-async function openStoredCertificate({ files }: Session, certificate: Certificate): Promise<void> {
+async function openStoredCertificate({ files }: Session, certificate: Certificate, how: Handover): Promise<void> {
   const file = certificateFile(certificate);
   const address = await files.address(storedPathOf(certificate), file.mime);
-  await openStoredFile(address.uri, file).finally(address.release);
+  await openStoredFile(address.uri, file, how).finally(address.release);
 }
 
 /** Opens the device's copy, after fetching it unless it is whole. A device that cannot keep one still opens the PDF. */
-export async function openCertificate(session: Session, certificate: Certificate): Promise<"kept" | "notKept"> {
+export async function openCertificate(
+  session: Session,
+  certificate: Certificate,
+  how: Handover,
+): Promise<"kept" | "notKept"> {
   const storage = certificateStorage(session);
   if (!(await readCopy(storage, certificate.id))?.whole) {
     const bytes = await fetchCertificate(session.api, certificate);
@@ -34,10 +38,10 @@ export async function openCertificate(session: Session, certificate: Certificate
       await storeCertificate(storage, certificate, bytes);
     } catch (error) {
       reportError(error, "storing a certificate");
-      await openServerFile(session.api, certificateFile(certificate));
+      await openServerFile(session.api, certificateFile(certificate), how);
       return "notKept";
     }
   }
-  await openStoredCertificate(session, certificate);
+  await openStoredCertificate(session, certificate, how);
   return "kept";
 }

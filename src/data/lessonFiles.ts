@@ -4,6 +4,7 @@ import { SILENCE_MS } from "@/offline/connection";
 import { DamagedFileError, type OpenLesson } from "@/offline/packages";
 import { receiveWholeFile } from "@/offline/wholeFile";
 import { openServerFile, openStoredFile } from "@/platform/sharing";
+import type { Handover } from "@/platform/sharing.types";
 import { streamAddress } from "@/platform/video/streamAddress";
 import type { VideoAddress } from "@/platform/video/types";
 import type { Session } from "./session";
@@ -17,7 +18,7 @@ export type LessonFiles = {
   videoAddress(file: MediaFile): Promise<VideoAddress>;
   readText(file: MediaFile): Promise<string>;
   /** Hands an attachment to another app. */
-  open(file: MediaFile): Promise<void>;
+  open(file: MediaFile, how: Handover): Promise<void>;
 };
 
 export type LessonContent = { lesson: PackagedLesson; files: LessonFiles };
@@ -44,9 +45,9 @@ export function storedFiles(stored: OpenLesson): LessonFiles {
     patienceMs: STORED_PATIENCE_MS,
     videoAddress: async (file) => ({ uri: stored.uriOf(file) }),
     readText: (file) => stored.readText(file),
-    async open(file) {
+    async open(file, how) {
       await check(file);
-      await openStoredFile(stored.uriOf(file), file);
+      await openStoredFile(stored.uriOf(file), file, how);
     },
   };
 }
@@ -68,6 +69,6 @@ export function serverFiles(session: Session): LessonFiles {
       await receiveWholeFile(api, file, (bytes) => (text += decoder.decode(bytes, { stream: true })));
       return text;
     },
-    open: (file) => openServerFile(api, file),
+    open: (file, how) => openServerFile(api, file, how),
   };
 }

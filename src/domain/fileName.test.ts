@@ -7,6 +7,7 @@ test.each([
   ["never lets an image open as a page", "notes.html", "a.png", "notes.html.png"],
   ["cannot leave its folder", "../../x\\y.pdf", "a.pdf", "x y.pdf"],
   ["drops what breaks a file address", 'a#b?c%d"e.pdf', "a.pdf", "a b c d e.pdf"],
+  ["holds nothing that Android's addresses refuse", "Act [2027] {a}^b`c.pdf", "a.pdf", "Act (2027) (a) b c.pdf"],
   ["cannot hide its extension behind a direction mark", "a\u202Efdp.exe", "a.pdf", "a fdp.exe.pdf"],
   ["is never empty", "???", "a.pdf", "file.pdf"],
 ])("an outgoing file name %s", (_, name, path, expected) => {

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { refusals } from "@/domain/refusals";
 import { NoAnswerError, reconnections, ServerError } from "@/offline/connection";
 import { SyncError } from "@/offline/sync";
+import { NoViewerError } from "@/platform/sharing.types";
 import { useObservable } from "./useObservable";
 
 /** Words for any error. A refusal is worded by its code, and one that this release does not know by its own message. */
@@ -13,6 +14,7 @@ export function useErrorText(): (error: unknown) => string {
       return t(error.reconnectionsBefore < reconnected ? "errors.backOnline" : "errors.noAnswer");
     }
     if (error instanceof SyncError) return t(`sync.errors.${error.code}`);
+    if (error instanceof NoViewerError) return t("common.file.noViewer");
     if (!(error instanceof ServerError)) return t("errors.unexpected");
     const { code, reason, params, message } = error.refusal;
     const key = reason ? `${code}.${reason}` : code;

@@ -2,3 +2,8 @@ import type { MediaFile } from "@/domain/schemas/media";
 
 /** `path` is the server's and gives the true extension; `name` is what the user sees. */
 export type OutgoingFile = Pick<MediaFile, "path" | "name" | "mime"> & { sizeBytes?: number };
+
+/** To show a file, or to send it on. Only Android tells the two apart. */
+export type Handover = "view" | "share";
+
+export class NoViewerError extends Error {}

@@ -3,6 +3,8 @@ import type { Api } from "@/offline/connection";
 import { receiveWholeFile } from "@/offline/wholeFile";
 import type { OutgoingFile } from "./sharing.types";
 
+export const sharesSeparately = false;
+
 let lastAddress: string | undefined;
 
 export function forgetOpenedFiles(): void {

@@ -4,6 +4,7 @@ import { fileURLToPath } from "node:url";
 import { softwareKey } from "../../server/passkeys/softwareKey.testing";
 import { createClient } from "../../server/testing/client";
 import { completeLessons } from "../../server/testing/learning";
+import { opened } from "./standIns/otherApps";
 import { killApp, launchApp, signIn } from "./support/app";
 import { startSchoolProcess } from "./support/school";
 
@@ -32,7 +33,7 @@ afterAll(() => school.close());
 const filesOnPhone = () =>
   readdirSync(phone.folder, { recursive: true, withFileTypes: true }).filter((entry) => entry.isFile());
 
-test("a certificate is shared under its title, opens in airplane mode, and goes with the account", async () => {
+test("a certificate is opened under its title, opens in airplane mode, and goes with the account", async () => {
   const { learner, program, lessons } = await school.enrolledLearner();
   await completeLessons(createClient(school.url, learner.token), lessons);
   let app = launchApp();
@@ -46,8 +47,8 @@ test("a certificate is shared under its title, opens in airplane mode, and goes 
   phone.connect("none");
   app = launchApp("/my-progress");
   await app.press(/^Open PDF/);
-  await app.eventually(() => expect(phone.shared).toHaveLength(2));
-  const [online, offline] = phone.shared;
+  await app.eventually(() => expect(opened()).toHaveLength(2));
+  const [online, offline] = opened();
   expect(basename(fileURLToPath(offline.uri))).toBe(`Certificate - ${program.title}.pdf`);
   expect(offline).toMatchObject({ mimeType: "application/pdf", bytes: online.bytes });
   expect(offline.bytes.toString("latin1")).toMatch(/^%PDF-.*%%EOF\n$/s);

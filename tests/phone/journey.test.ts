@@ -1,4 +1,5 @@
 import { createHash } from "node:crypto";
+import { opened } from "./standIns/otherApps";
 import { loadWebView } from "./standIns/webView";
 import { killApp, launchApp, signIn } from "./support/app";
 import { startSchoolProcess } from "./support/school";
@@ -70,9 +71,9 @@ test("sign-in, a download, four lessons in airplane mode after a cold start, and
   await app.see(`Up next: ${caseStudy.title}`);
   await app.press("Mark complete");
 
-  await app.press(new RegExp(caseStudy.files[0].name));
-  await app.eventually(() => expect(phone.shared).toHaveLength(1));
-  expect(createHash("sha256").update(phone.shared[0].bytes).digest("hex")).toBe(caseStudy.files[0].sha256);
+  await app.press(new RegExp(`^${caseStudy.files[0].name}`));
+  await app.eventually(() => expect(opened()).toHaveLength(1));
+  expect(createHash("sha256").update(opened()[0].bytes).digest("hex")).toBe(caseStudy.files[0].sha256);
   await app.type(
     "Your reflection",
     "I would declare the conflict of interest and leave the evaluation to a colleague.",

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { ShareButton } from "@/components/files/ShareButton";
 import { AlertPill, Badge, Button, Card, Column, Row, Text, Thumbnail } from "@/components/ui";
 import { useOpenCertificate } from "@/hooks/certificates/useCertificates";
 import { useErrorText } from "@/hooks/useErrorText";
@@ -12,7 +13,7 @@ export function CertificateCard({ certificate, copy, unknownToSchool }: Certific
   const stored = copy === "whole";
   const { t } = useTranslation();
   const errorText = useErrorText();
-  const open = useOpenCertificate();
+  const open = useOpenCertificate(certificate);
   const label = t(stored ? "account.certificates.open" : "account.certificates.download");
   return (
     <Card testID="certificate">
@@ -38,8 +39,9 @@ export function CertificateCard({ certificate, copy, unknownToSchool }: Certific
           label={label}
           aria-label={t("common.labelled", { label, value: certificate.programTitle })}
           busy={open.isPending}
-          onPress={() => open.mutate(certificate)}
+          onPress={() => open.mutate("view")}
         />
+        <ShareButton name={certificate.programTitle} opening={open} />
         {stored && <Badge tone="success" icon="check" label={t("account.certificates.stored")} />}
       </Row>
       {unknownToSchool && <AlertPill tone="warning" message={t("progress.certificateUnknown")} />}

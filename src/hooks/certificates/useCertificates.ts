@@ -7,6 +7,7 @@ import { certificateSchema, type Certificate } from "@/domain/schemas/certificat
 import { reportAs } from "@/offline/reportError";
 import { listCertificates, mendCopies, readCopies, type ListedCertificate } from "@/offline/storedCertificates";
 import type { SyncState } from "@/offline/sync";
+import type { Handover } from "@/platform/sharing.types";
 import { useApiList } from "../api/useApiList";
 import { useSession } from "../useSession";
 
@@ -56,10 +57,10 @@ export function useCertificates(): { listed: ListedCertificate[]; query: UseInfi
   return { listed: listCertificates(copies, query.data ?? [], !!query.data && !query.hasNextPage), query };
 }
 
-export function useOpenCertificate(): UseMutationResult<"kept" | "notKept", Error, Certificate> {
+export function useOpenCertificate(certificate: Certificate): UseMutationResult<"kept" | "notKept", Error, Handover> {
   const session = useSession();
   return useMutation({
-    mutationFn: (certificate) => openCertificate(session, certificate),
+    mutationFn: (how) => openCertificate(session, certificate, how),
     // Also after a failure: the copy may have turned out to be damaged.
     onSettled: () => session.queries.invalidateQueries(COPIES),
   });

@@ -28,6 +28,11 @@ export const common = {
     tooLarge: "{{name}} is larger than the limit of {{max}}. Choose a smaller file.",
     unreadable: "The file could not be read. Choose it again.",
   },
+  file: {
+    opening: "Opening…",
+    share: "Share",
+    noViewer: "No app on this device opens this kind of file. Install one, or use Share to send the file elsewhere.",
+  },
   counter: "{{used}} / {{max}}",
   labelled: "{{label}}: {{value}}",
   percent: "{{percent}} %",

@@ -5,6 +5,12 @@ import { fileURLToPath, pathToFileURL } from "node:url";
 export const pathOf = (uri: string) => fileURLToPath(uri.replace(/\/$/, ""));
 const uriOf = (path: string) => pathToFileURL(path).href;
 
+/** Android parses each address with `java.net.URI`, which allows only these signs, escapes and visible non-ASCII text. */
+const REFUSED_BY_JAVA = /[^\w\-!.~'()*,;:$&+=/@%\P{ASCII}]|%(?![\da-fA-F]{2})|[\p{Cc}\p{Z}]/u;
+
+/** What another app may be given, in place of "file://". */
+export const CONTENT_PROVIDER = "content://app.FileSystemFileProvider";
+
 /** expo-file-system's native half on a real folder, after its Kotlin and Swift source. Its JavaScript runs as it is. */
 export function fileSystemModule(phone) {
   function spend(bytes) {
@@ -46,6 +52,7 @@ export function fileSystemModule(phone) {
 
   class Entry {
     constructor(uri) {
+      if (phone.android && REFUSED_BY_JAVA.test(uri)) throw new Error(`Illegal character in path: ${uri}`);
       this.location = pathOf(uri);
     }
     validatePath() {
@@ -84,6 +91,9 @@ export function fileSystemModule(phone) {
   class FileSystemFile extends Entry {
     get uri() {
       return uriOf(this.location);
+    }
+    get contentUri() {
+      return phone.android ? this.uri.replace("file://", CONTENT_PROVIDER) : undefined;
     }
     get exists() {
       return this.stats?.isFile() ?? false;

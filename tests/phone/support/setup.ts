@@ -1,8 +1,8 @@
 import { createHash, randomFillSync, randomUUID } from "node:crypto";
-import { readFileSync } from "node:fs";
 import { fetchModule } from "../standIns/fetch";
-import { fileSystemModule, pathOf } from "../standIns/fileSystem";
+import { fileSystemModule } from "../standIns/fileSystem";
 import { notificationModules } from "../standIns/notifications";
+import { otherAppModules, resetOtherApps } from "../standIns/otherApps";
 import { createPhone } from "../standIns/phone";
 import { asyncStorageModule, secureStoreModule } from "../standIns/storage";
 import { videoModule } from "../standIns/video";
@@ -12,6 +12,7 @@ const phone = (globalThis.phone = createPhone());
 
 const expoModules = {
   ...notificationModules,
+  ...otherAppModules,
   ExpoGo() {
     throw new Error("This is the app's own build, not Expo Go.");
   },
@@ -23,9 +24,6 @@ const expoModules = {
     randomUUID,
     getRandomValues: randomFillSync,
     digest: (algorithm, output, data) => output.set(createHash(algorithm.replace("-", "")).update(data).digest()),
-  }),
-  ExpoSharing: () => ({
-    shareAsync: async (uri, options) => void phone.shared.push({ uri, ...options, bytes: readFileSync(pathOf(uri)) }),
   }),
 };
 
@@ -58,4 +56,5 @@ globalThis.performance.now = () => Number(process.hrtime.bigint()) / 1e6 + phone
 jest.resetModules();
 
 beforeEach(() => phone.reset());
+beforeEach(() => resetOtherApps(phone));
 afterAll(() => phone.wipe());

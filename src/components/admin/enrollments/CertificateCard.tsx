@@ -1,26 +1,41 @@
-import { useMutation } from "@tanstack/react-query";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { ShareButton } from "@/components/files/ShareButton";
 import { AlertPill, Button, Card, Text, ValueRow } from "@/components/ui";
 import { certificateFile } from "@/data/certificates";
 import type { LearnerRecord } from "@/domain/schemas/administration";
 import type { Certificate } from "@/domain/schemas/certificates";
 import { useAdminActions } from "@/hooks/admin/useAdminActions";
 import { useErrorText } from "@/hooks/useErrorText";
-import { useSession } from "@/hooks/useSession";
+import { useOpenServerFile } from "@/hooks/useOpenServerFile";
 import { formatDate, formatPercent } from "@/i18n/format";
-import { openServerFile } from "@/platform/sharing";
 import { ActionSheet } from "../shared/ActionSheet";
 
 export type CertificateCardProps = { record: LearnerRecord };
 
+function PdfActions({ certificate }: { certificate: Certificate }): ReactElement {
+  const { t } = useTranslation();
+  const errorText = useErrorText();
+  const file = certificateFile(certificate);
+  const pdf = useOpenServerFile(file);
+  return (
+    <>
+      <Button
+        variant="quiet"
+        label={t("admin.certificate.open")}
+        busy={pdf.isPending}
+        onPress={() => pdf.mutate("view")}
+      />
+      <ShareButton name={file.name} opening={pdf} />
+      {pdf.error && <AlertPill tone="danger" message={errorText(pdf.error)} />}
+    </>
+  );
+}
+
 export function CertificateCard({ record }: CertificateCardProps): ReactElement {
   const { t } = useTranslation();
-  const { api } = useSession();
   const { issueCertificate } = useAdminActions();
-  const errorText = useErrorText();
   const [asking, setAsking] = useState(false);
-  const pdf = useMutation({ mutationFn: (issued: Certificate) => openServerFile(api, certificateFile(issued)) });
   const { id, certificate, displayName, email, percent } = record;
 
   return (
@@ -34,13 +49,7 @@ export function CertificateCard({ record }: CertificateCardProps): ReactElement 
           <Text selectable variant="detail" ink="secondary">
             {t("admin.certificate.serial", { serial: certificate.serial })}
           </Text>
-          <Button
-            variant="quiet"
-            label={t("admin.certificate.open")}
-            busy={pdf.isPending}
-            onPress={() => pdf.mutate(certificate)}
-          />
-          {pdf.error && <AlertPill tone="danger" message={errorText(pdf.error)} />}
+          <PdfActions certificate={certificate} />
         </>
       ) : (
         <>
