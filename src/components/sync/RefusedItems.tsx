@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AlertPill, Button, Row } from "@/components/ui";
+import { AlertPill, Button } from "@/components/ui";
 import { useSession } from "@/hooks/useSession";
 import { reportAs } from "@/offline/reportError";
 import type { RefusedItem } from "@/offline/sync";
@@ -24,22 +24,20 @@ export function RefusedItems({ items }: RefusedItemsProps): ReactElement {
         const name = t(`sync.refused.${item.kind}`, { lesson: item.lessonTitle ?? t("sync.refused.unlistedLesson") });
         return (
           <AlertPill key={item.kind + item.id} tone="warning" message={name} detail={t(`sync.reasons.${item.code}`)}>
-            <Row gap="sm">
-              <Button
-                compact
-                variant="quiet"
-                label={t("sync.sendAgain")}
-                aria-label={t("common.labelled", { label: t("sync.sendAgain"), value: name })}
-                onPress={() => sendAgain(item)}
-              />
-              <Button
-                compact
-                variant="quiet"
-                label={t("sync.dismiss")}
-                aria-label={t("common.labelled", { label: t("sync.dismiss"), value: name })}
-                onPress={() => dismiss(item)}
-              />
-            </Row>
+            <Button
+              compact
+              variant="quiet"
+              label={t("sync.sendAgain")}
+              aria-label={t("common.labelled", { label: t("sync.sendAgain"), value: name })}
+              onPress={() => sendAgain(item)}
+            />
+            <Button
+              compact
+              variant="quiet"
+              label={t("sync.dismiss")}
+              aria-label={t("common.labelled", { label: t("sync.dismiss"), value: name })}
+              onPress={() => dismiss(item)}
+            />
           </AlertPill>
         );
       })}
