@@ -75,6 +75,7 @@ export const environmentSchema = z.object({
     )
     .default([])
     .describe("the SHA-256 fingerprints (AA:BB:...) of the Android app's signing keys, separated by commas"),
+  FFMPEG: z.string().optional().describe("the ffmpeg program that converts videos (default: the one on PATH), or none"),
   LOG_LEVEL: z
     .enum(["silent", "error", "warn", "info"])
     .default("warn")

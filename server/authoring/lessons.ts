@@ -9,7 +9,7 @@ import type { Db, Row } from "../db/tables";
 import { found, refuse } from "../http/errors";
 import type { School } from "../school";
 import { appended, editPart, readPart, without } from "./editing";
-import { toLessonContent, type LessonContent } from "./lessonContent";
+import { toLessonContent, type CheckedLesson } from "./lessonContent";
 import { saveChange, saveNew } from "./saving";
 import { versionOf } from "./versions";
 
@@ -17,7 +17,9 @@ async function checkPackageLimits(trx: Db, programId: string): Promise<void> {
   const files = trx
     .selectFrom("lessonFiles")
     .innerJoin("mediaFiles", "mediaFiles.path", "lessonFiles.path")
-    .select(["sha256", "sizeBytes"])
+    .leftJoin("recordings", "recordings.sha256", "mediaFiles.sha256")
+    .leftJoin("mediaFiles as full", "full.path", "fullPath")
+    .select(({ fn }) => ["mediaFiles.sha256", fn.coalesce("full.sizeBytes", "mediaFiles.sizeBytes").as("sizeBytes")])
     .distinct()
     .where("programId", "=", programId)
     .where("inUse", "=", 1);
@@ -43,8 +45,12 @@ async function checkPackageLimits(trx: Db, programId: string): Promise<void> {
 }
 
 /** Makes this the lesson's current version. Earlier versions stay, and so does access to their files. */
-async function storeVersion(trx: Db, lesson: PackagedLesson, content: LessonContent): Promise<PackagedLesson> {
-  const { id: lessonId, programId, moduleId, type, version, files } = lesson;
+async function storeVersion(
+  trx: Db,
+  lesson: PackagedLesson,
+  { content, uploads }: CheckedLesson,
+): Promise<PackagedLesson> {
+  const { id: lessonId, programId, moduleId, type, version } = lesson;
   await letOthersRun();
   const current = { version, manifestBytes: Buffer.byteLength(JSON.stringify(lesson)) };
   await trx
@@ -58,10 +64,10 @@ async function storeVersion(trx: Db, lesson: PackagedLesson, content: LessonCont
     .values({ lessonId, version, ...content })
     .execute();
   await trx.updateTable("lessonFiles").set({ inUse: 0 }).where("lessonId", "=", lessonId).execute();
-  if (files.length > 0) {
+  if (uploads.size > 0) {
     await trx
       .insertInto("lessonFiles")
-      .values(files.map(({ path }) => ({ lessonId, path, programId, inUse: 1 })))
+      .values([...uploads.keys()].map((path) => ({ lessonId, path, programId, inUse: 1 })))
       .onConflict((conflict) => conflict.columns(["lessonId", "path"]).doUpdateSet({ inUse: 1 }))
       .execute();
   }
@@ -74,26 +80,26 @@ async function insertLesson(trx: Db, module: Row<"modules">, input: LessonInput)
   const { id: moduleId, programId, lessonOrder } = module;
   const id = randomUUID();
   await letOthersRun();
-  const { content, files } = await toLessonContent(trx, id, input);
+  const checked = await toLessonContent(trx, id, input);
   await trx
     .updateTable("modules")
     .set({ lessonOrder: appended(lessonOrder, id) })
     .where("id", "=", moduleId)
     .execute();
-  const lesson = toPackagedLesson({ id, moduleId, programId, type: input.type, version: 1, ...content }, files);
-  return storeVersion(trx, lesson, content);
+  const row = { id, moduleId, programId, type: input.type, version: 1, ...checked.content };
+  return storeVersion(trx, toPackagedLesson(row, checked.uploads), checked);
 }
 
 /** The version rises when, and only when, something that a learner sees changes. */
 async function updateLesson(trx: Db, before: PackagedLesson, input: LessonInput): Promise<PackagedLesson> {
   if (input.type !== before.type) throw refuse(400, "invalid_input.lessonType");
   await letOthersRun();
-  const { content, files } = await toLessonContent(trx, before.id, input);
-  const after = toPackagedLesson({ ...before, ...content, version: before.version + 1 }, files);
+  const checked = await toLessonContent(trx, before.id, input);
+  const after = toPackagedLesson({ ...before, ...checked.content, version: before.version + 1 }, checked.uploads);
   await letOthersRun();
   const wanted = versionOf.lesson(after);
   await letOthersRun();
-  return wanted === versionOf.lesson(before) ? before : storeVersion(trx, after, content);
+  return wanted === versionOf.lesson(before) ? before : storeVersion(trx, after, checked);
 }
 
 async function findLesson(db: Db, id: string): Promise<PackagedLesson | undefined> {
@@ -132,8 +138,7 @@ export function changeLesson(school: School, id: string, change: Stamped<LessonC
 export function renewLesson(school: School, id: string): Promise<PackagedLesson> {
   return editPart(school, "lessons", id, async (trx) => {
     const lesson = found(await findLesson(trx, id), "lesson");
-    const { content } = await toLessonContent(trx, id, lesson);
-    return storeVersion(trx, { ...lesson, version: lesson.version + 1 }, content);
+    return storeVersion(trx, { ...lesson, version: lesson.version + 1 }, await toLessonContent(trx, id, lesson));
   });
 }
 

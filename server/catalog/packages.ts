@@ -1,24 +1,54 @@
+import { filesInQuality, type Quality } from "@/domain/recordings";
 import type { Assignment, Lesson, Package, PackagedLesson, ProgramDetail } from "@/domain/schemas/catalog";
-import type { MediaFile } from "@/domain/schemas/media";
 import { prepared } from "../db/prepared";
 import type { Db, Row } from "../db/tables";
 import { found } from "../http/errors";
-import { toMediaFile } from "../media/ingest";
+import { selectUploads, toUploadVersions, type UploadVersions } from "../media/versions";
 import { programColumns, toAssignment, toModule, toProgram } from "./rows";
 
 export type LessonRow = Pick<Row<"lessons">, "id" | "moduleId" | "programId" | "type"> &
   Omit<Row<"lessonVersions">, "lessonId">;
 
 /** Equal files are downloaded and stored once, so they count once. */
-function bytesOf(files: MediaFile[]): number {
+function bytesOf(lessons: Parameters<typeof filesInQuality>[0][], quality: Quality): number {
+  const files = lessons.flatMap((lesson) => filesInQuality(lesson, quality));
   const sizes = new Map(files.map((file) => [file.sha256, file.sizeBytes]));
   return [...sizes.values()].reduce((sum, size) => sum + size, 0);
 }
 
-export function toPackagedLesson(row: LessonRow, filesByPath: Map<string, MediaFile>): PackagedLesson {
-  const { id, moduleId, programId, type, title, version, mediaPath, passPercent, maxAttempts } = row;
+/** The fields of a lesson that name its files. */
+function mediaOf(
+  row: LessonRow,
+  uploads: Map<string, UploadVersions>,
+): Partial<PackagedLesson> & Pick<PackagedLesson, "files"> {
   const attachmentPaths: string[] | undefined = row.attachmentPaths ? JSON.parse(row.attachmentPaths) : undefined;
-  const files = (mediaPath ? [mediaPath] : (attachmentPaths ?? [])).flatMap((path) => filesByPath.get(path) ?? []);
+  const main = row.mediaPath ? uploads.get(row.mediaPath) : undefined;
+  if (!main)
+    return { attachmentPaths, files: (attachmentPaths ?? []).flatMap((path) => uploads.get(path)?.upload ?? []) };
+
+  const { kind, upload, full, small, failed } = main;
+  const { blocks: _blocks, ...described } = upload;
+  const listed: { language: string; path: string }[] | undefined = row.captions ? JSON.parse(row.captions) : undefined;
+  return {
+    // Release 0.1.0 looks for this path among the files.
+    mediaPath: (full ?? upload).path,
+    durationSec: (full ?? upload).durationSec,
+    audioOnly: kind === "audio" || undefined,
+    preparing: !full || undefined,
+    preparingFailed: (!full && failed) || undefined,
+    files: full ? [full] : [],
+    smallFile: small,
+    upload: full === upload ? undefined : described,
+    captions: listed?.flatMap(({ language, path }) => {
+      const file = uploads.get(path)?.upload;
+      return file ? { ...file, language } : [];
+    }),
+  };
+}
+
+export function toPackagedLesson(row: LessonRow, uploads: Map<string, UploadVersions>): PackagedLesson {
+  const { id, moduleId, programId, type, title, version, passPercent, maxAttempts } = row;
+  const media = mediaOf(row, uploads);
   return {
     id,
     moduleId,
@@ -26,14 +56,12 @@ export function toPackagedLesson(row: LessonRow, filesByPath: Map<string, MediaF
     type,
     title,
     version,
-    sizeBytes: bytesOf(files),
-    mediaPath: mediaPath ?? undefined,
-    durationSec: files[0]?.durationSec,
+    sizeBytes: bytesOf([media], "full"),
+    smallSizeBytes: media.smallFile && bytesOf([media], "small"),
     body: row.body ?? undefined,
-    attachmentPaths,
     quizSettings: passPercent === null || maxAttempts === null ? undefined : { passPercent, maxAttempts },
     questions: row.questions ? JSON.parse(row.questions) : undefined,
-    files,
+    ...media,
   };
 }
 
@@ -53,12 +81,12 @@ function lessonReader(column: "id" | "programId"): (db: Db, id: string) => Promi
   );
   const findFiles = prepared((db, { id }: ById) => {
     const paths = current(db, id).innerJoin("lessonFiles", "lessonId", "id").where("inUse", "=", 1).select("path");
-    return db.selectFrom("mediaFiles").selectAll().where("path", "in", paths);
+    return selectUploads(db).where("mediaFiles.path", "in", paths);
   });
   return async (db, id) => {
     const rows = await findVersions(db, { id });
-    const filesByPath = new Map((await findFiles(db, { id })).map((file) => [file.path, toMediaFile(file)]));
-    return rows.map((row) => toPackagedLesson(row, filesByPath));
+    const uploads = new Map((await findFiles(db, { id })).map((file) => [file.path, toUploadVersions(file)]));
+    return rows.map((row) => toPackagedLesson(row, uploads));
   };
 }
 
@@ -112,7 +140,9 @@ export async function readAssignments(db: Db, programId: string): Promise<Assign
 /** Named field by field: whatever is added to a lesson later stays with enrolled learners until it is listed here. */
 function toOutlineLesson(lesson: PackagedLesson): Lesson {
   const { id, moduleId, programId, type, title, version, sizeBytes, mediaPath, durationSec, quizSettings } = lesson;
-  return { id, moduleId, programId, type, title, version, sizeBytes, mediaPath, durationSec, quizSettings };
+  const { smallSizeBytes, audioOnly, preparing } = lesson;
+  const media = { sizeBytes, smallSizeBytes, mediaPath, durationSec, audioOnly, preparing };
+  return { id, moduleId, programId, type, title, version, quizSettings, ...media };
 }
 
 export function toProgramDetail({ program, modules, lessons }: Package, assignments: Assignment[]): ProgramDetail {
@@ -124,7 +154,8 @@ export function toProgramDetail({ program, modules, lessons }: Package, assignme
       lessons: module.lessonOrder.flatMap((id) => outlines.get(id) ?? []),
     })),
     assignments,
-    sizeBytes: bytesOf(lessons.flatMap((lesson) => lesson.files)),
+    sizeBytes: bytesOf(lessons, "full"),
+    smallSizeBytes: lessons.some(({ smallFile }) => smallFile) ? bytesOf(lessons, "small") : undefined,
   };
 }
 

@@ -7,18 +7,23 @@ import { toIso } from "../db/columns";
 import { prepared } from "../db/prepared";
 import { mayReadAttachment } from "../forums/attachments";
 import type { Caller } from "../http/caller";
-import { forbidden, found, refuse } from "../http/errors";
+import { forbidden, found, notFound, refuse } from "../http/errors";
 import type { School } from "../school";
 import { sign } from "../signing";
 import type { ServedFile } from "../media/servedFile";
 import { storedName } from "../media/store";
+import { splitVersionPath, versionName } from "../media/versions";
 
 const LINK_MS = 15 * 60_000;
 
 const findFile = prepared((db, { path, userId }: { path: string; userId: string }) =>
   db
     .selectFrom("mediaFiles")
-    .select(["path", "name", "mime", "sha256", "durationSec", "purpose", "kind", "checked"])
+    .leftJoin("recordings", (join) =>
+      join.onRef("recordings.sha256", "=", "mediaFiles.sha256").on("kind", "in", ["video", "audio"]),
+    )
+    .select(["path", "name", "mime", "mediaFiles.sha256", "durationSec", "purpose", "kind", "checked"])
+    .select(["playsAsIs", "fullPath", "smallPath"])
     .select(({ exists, selectFrom }) =>
       exists(
         selectFrom("lessonFiles")
@@ -32,19 +37,39 @@ const findFile = prepared((db, { path, userId }: { path: string; userId: string 
     .where("path", "=", path),
 );
 
+const findVersion = prepared((db, { path }: { path: string }) =>
+  db.selectFrom("mediaFiles").select(["path", "mime", "sha256", "durationSec", "purpose"]).where("path", "=", path),
+);
+
+const findAttachment = prepared((db, { path }: { path: string }) =>
+  db
+    .selectFrom("lessonFiles")
+    .innerJoin("lessons", "id", "lessonId")
+    .select("id")
+    .where("path", "=", path)
+    .where("type", "=", "caseStudy")
+    .limit(1),
+);
+
 export async function readableFile(school: School, caller: Caller, path: string): Promise<ServedFile> {
   if (path.startsWith("certificates/")) return findCertificateFile(school, caller, path);
   const { db } = school;
-  const file = found((await findFile(db, { path, userId: caller.userId }))[0], "file");
+  const { uploadPath, quality } = splitVersionPath(path);
+  const file = found((await findFile(db, { path: uploadPath, userId: caller.userId }))[0], "file");
   const allowed =
     file.purpose === "forum" ? await mayReadAttachment(db, caller, path) : file.enrolled || caller.role === "admin";
   if (!allowed) throw forbidden();
   // It may still say where it was taken.
   if (file.kind === "image" && !file.checked) throw refuse(503, "server_busy").retryAfter(30);
-  const { name, mime, sha256, durationSec } = file;
+  // So may an upload that is converted. Audio that a case study attaches is handed on like any document.
+  const isWithheld = !quality && caller.role !== "admin" && (file.playsAsIs === 0 || file.fullPath !== null);
+  if (isWithheld && (await findAttachment(db, { path })).length === 0) throw notFound("file");
+
+  const served = quality ? found((await findVersion(db, { path: file[`${quality}Path`] ?? "" }))[0], "file") : file;
+  const { mime, sha256, durationSec } = served;
   return {
-    source: join(school.mediaDir, storedName(file)),
-    name,
+    source: join(school.mediaDir, storedName(served)),
+    name: quality ? versionName(file.name, served.path) : file.name,
     mime,
     etag: sha256,
     durationSec: durationSec ?? undefined,

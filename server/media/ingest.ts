@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { createReadStream } from "node:fs";
 import type { MediaFile, UploadField } from "@/domain/schemas/media";
+import { queueRecording } from "../conversion/queue";
 import type { Row } from "../db/tables";
 import type { MediaPurpose } from "../db/tables/media";
 import type { School } from "../school";
@@ -49,7 +50,9 @@ export function ingest(school: School, upload: Upload): Promise<MediaFile> {
   async function store(received: string, cleaned: string): Promise<MediaFile> {
     const hashes = await writeHashed(received, content, (head) => SIZE_LIMITS[receivingLimit(destination, head)]);
     const { kind, ext, mime, durationSec } = await inUploadWorker("inspect", received, name, destination);
-    const wasCleaned = kind === "image" && (await inUploadWorker("stripMetadata", received, cleaned, mime));
+    const wasCleaned =
+      (kind === "image" && (await inUploadWorker("stripMetadata", received, cleaned, mime))) ||
+      (kind === "captions" && (await inUploadWorker("cleanCaptions", received, cleaned)));
     const row: Row<"mediaFiles"> = {
       path: `${randomUUID()}.${ext}`,
       name: displayName(name, ext),
@@ -63,6 +66,7 @@ export function ingest(school: School, upload: Upload): Promise<MediaFile> {
       createdAt: school.now(),
     };
     await keep(mediaDir, wasCleaned ? cleaned : received, storedName(row));
+    if (kind === "video") await queueRecording(school, row.sha256, true);
     await school.db.insertInto("mediaFiles").values(row).execute();
     return toMediaFile(row);
   }

@@ -1,9 +1,10 @@
 import { fileTypeFromFile } from "file-type";
 import type { MediaKind } from "../db/tables/media";
 import { refuse } from "../http/errors";
+import { looksLikeCaptions } from "./captions";
 import { withReader, type FileReader } from "./fileReader";
 import { SIZE_LIMITS, tooLarge, type Destination, type SizeLimit } from "./refusals";
-import { assertUtf8, isPlainText, looksLikeHtml } from "./text";
+import { assertUtf8, isPlainText, looksLikeHtml, opening } from "./text";
 import { playableDuration } from "./video";
 
 export type FileType = { ext: string; mime: string };
@@ -40,8 +41,9 @@ const UNKNOWN = { ext: "", mime: "" };
 
 /** What a destination takes, or at least refuses with a remedy of its own. */
 const EXPECTED: Record<Destination, Family[]> = {
-  lesson: ["video", "simulation", "pdf", "image", "document", "archive"],
+  lesson: ["video", "captions", "simulation", "pdf", "image", "document", "archive"],
   video: ["video"],
+  captions: ["captions"],
   simulation: ["simulation", "archive"],
   attachment: ["pdf", "image", "document", "archive"],
   forum: ["pdf", "image"],
@@ -51,6 +53,9 @@ const EXPECTED: Record<Destination, Family[]> = {
 async function fileType(file: string, reader: FileReader, name: string, destination: Destination): Promise<FileType> {
   const calledText = /\.(csv|txt)$/i.test(name);
   if (!(calledText && destination === "attachment") && looksLikeHtml(reader)) return { ext: "html", mime: "text/html" };
+  const meantAsCaptions = destination === "captions" || /\.(srt|vtt)$/i.test(name);
+  const isCaptions = looksLikeCaptions(opening(reader)) || (meantAsCaptions && isPlainText(reader, false));
+  if (isCaptions && destination !== "attachment") return { ext: "vtt", mime: "text/vtt" };
   // Before the signatures, of which some are ordinary letters: a table may well begin with "BM".
   if (isPlainText(reader, calledText))
     return /\.csv$/i.test(name) ? { ext: "csv", mime: "text/csv" } : { ext: "txt", mime: "text/plain" };
@@ -65,6 +70,7 @@ async function fileType(file: string, reader: FileReader, name: string, destinat
 function familyOf({ ext, mime }: FileType): Family {
   if (mime.startsWith("video/")) return "video";
   if (mime.startsWith("image/")) return "image";
+  if (ext === "vtt") return "captions";
   if (ext === "html") return "simulation";
   if (ext === "pdf") return "pdf";
   if (DOCUMENTS.includes(ext)) return "document";
@@ -87,7 +93,7 @@ function check(reader: FileReader, { ext, mime }: FileType, destination: Destina
   if (kind === "video" && !VIDEOS.includes(ext))
     throw refuse(415, "unsupported_video.format", { format: VIDEO_FORMAT_NAMES[ext] ?? ext.toUpperCase() });
 
-  checkSize(reader, kind === "video" || kind === "simulation" ? kind : "attachment");
+  checkSize(reader, kind === "video" || kind === "captions" || kind === "simulation" ? kind : "attachment");
   if (kind === "simulation") assertUtf8(reader);
   if (kind === "pdf" && reader.lastIndexOf("%%EOF") < reader.lastIndexOf("endobj"))
     throw refuse(400, "damaged_file.pdf");

@@ -8,6 +8,7 @@ export type Destination = MediaPurpose | UploadField;
 
 export const SIZE_LIMITS = {
   video: limits.videoBytes,
+  captions: limits.captionBytes,
   simulation: limits.simulationBytes,
   attachment: limits.caseStudyAttachmentBytes,
   forum: limits.forumAttachmentBytes,

@@ -1,3 +1,4 @@
 // What the uploads' worker thread does.
 export { inspect } from "./inspect";
 export { stripMetadata } from "./pictures";
+export { cleanCaptions } from "./captions";

@@ -64,14 +64,15 @@ const findOutlines = prepared((db, { userId, since }: Asked) =>
 async function readOutline(db: Db, programId: string, stamp: number): Promise<Changes["outlines"][number]> {
   const contents = await readPackage(db, programId);
   const { program, modules } = contents;
-  const { assignments, sizeBytes } = toProgramDetail(contents, await readAssignments(db, programId));
+  const { assignments, sizeBytes, smallSizeBytes } = toProgramDetail(contents, await readAssignments(db, programId));
   const pause = createPause();
   const lessons = [];
   for (const lesson of contents.lessons) {
     lessons.push(outlineLessonSchema.parse({ ...lesson, contentId: contentIdOf(lesson) }));
     await pause();
   }
-  return { programId, stamp, title: program.title, lessons, details: { program, modules, assignments, sizeBytes } };
+  const details = { program, modules, assignments, sizeBytes, smallSizeBytes };
+  return { programId, stamp, title: program.title, lessons, details };
 }
 
 /** Gives the JSON of the `Changes` after a stamp. An outline is built once per edit, for all of its learners. */

@@ -59,11 +59,16 @@ export async function lockHeldRows(
     const files = await trx
       .selectFrom("lessonFiles")
       .innerJoin("mediaFiles", "mediaFiles.path", "lessonFiles.path")
-      .select(["lessonId", "sha256", "durationSec"])
+      .leftJoin("recordings", "recordings.sha256", "mediaFiles.sha256")
+      .leftJoin("mediaFiles as full", "full.path", "fullPath")
+      .select(["lessonId", "mediaFiles.sha256", "mediaFiles.durationSec"])
+      .select(["full.sha256 as fullSha256", "full.durationSec as fullSec"])
       .where("lessonId", "in", played)
       .execute();
-    for (const { lessonId, sha256, durationSec } of files) {
-      if (durationSec) lessons.get(lessonId)?.videos.push({ sha256, durationSec });
+    for (const { lessonId, sha256, durationSec, fullSha256, fullSec } of files) {
+      const videos = lessons.get(lessonId)?.videos;
+      if (durationSec) videos?.push({ sha256, durationSec });
+      if (fullSha256 && fullSec) videos?.push({ sha256: fullSha256, durationSec: fullSec });
     }
   }
 

@@ -9,7 +9,9 @@ export {
   questions,
   quizLesson,
   simulationLesson,
+  uploadCaptions,
   videoLesson,
   type LessonPlan,
   type ProgramPlan,
 } from "./programs";
+export { converted, giveFullVersion, giveSmallVersion, uploadUnconverted } from "./recordings";

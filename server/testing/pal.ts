@@ -24,7 +24,13 @@ export async function scratchFolder(): Promise<string> {
 
 /** The `pal` command as a process of its own, which ends with the running test at the latest. */
 export async function spawnPal(words: string[], settings: Environment = {}): Promise<PalProcess> {
-  const env: Environment = { PATH: process.env.PATH, PORT: "0", DATA_DIR: await scratchFolder(), ...settings };
+  const env: Environment = {
+    PATH: process.env.PATH,
+    PORT: "0",
+    FFMPEG: "none",
+    DATA_DIR: await scratchFolder(),
+    ...settings,
+  };
   const child = spawn(process.execPath, ["--import", "tsx", "server/cli.ts", ...words], {
     env: env as NodeJS.ProcessEnv,
   });

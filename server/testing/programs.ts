@@ -10,16 +10,28 @@ export type LessonPlan = LessonInput | ((admin: Client) => Promise<LessonInput>)
 
 export type ProgramPlan = Partial<ProgramInput> & { lessons?: LessonPlan[]; status?: ProgramStatus };
 
+/** `texts` maps languages to WebVTT or SRT. Gives a lesson's `captions`. */
+export function uploadCaptions(admin: Client, texts: Record<string, string>): Promise<LessonInput["captions"]> {
+  return Promise.all(
+    Object.entries(texts).map(async ([language, text]) => ({
+      language,
+      path: (await admin.upload(text, `${language}.vtt`)).path,
+    })),
+  );
+}
+
 /** Without a seed, every call gives a different file. */
 export function videoLesson({
   durationSec,
   sizeBytes,
   seed = randomUUID(),
+  captionTexts,
   ...input
-}: VideoOptions & Partial<LessonInput> = {}): LessonPlan {
+}: VideoOptions & { captionTexts?: Record<string, string> } & Partial<LessonInput> = {}): LessonPlan {
   return async (admin) => {
     const { path } = await admin.upload(videoBytes({ durationSec, sizeBytes, seed }), "lecture.mp4");
-    return { type: "video", title: "Video lesson", mediaPath: path, ...input };
+    const captions = captionTexts && (await uploadCaptions(admin, captionTexts));
+    return { type: "video", title: "Video lesson", mediaPath: path, captions, ...input };
   };
 }
 

@@ -40,11 +40,18 @@ export type TestSchool = {
   close(): Promise<void>;
 };
 
-/** A real, listening server with an empty school. */
+/** A real, listening server with an empty school. It converts videos only with `FFMPEG: "ffmpeg"`. */
 export async function startSchool(settings: Environment = {}): Promise<TestSchool> {
   const folder = await mkdtemp(join(tmpdir(), "pal-school-"));
   const database = await createTestDatabase();
-  const env = { PORT: "0", DATA_DIR: folder, DATABASE_URL: database.url, ADMIN_EMAILS: ADMIN_EMAIL, ...settings };
+  const env = {
+    PORT: "0",
+    DATA_DIR: folder,
+    DATABASE_URL: database.url,
+    ADMIN_EMAILS: ADMIN_EMAIL,
+    FFMPEG: "none",
+    ...settings,
+  };
   const codes = new Map<string, string>();
   const instances: RunningServer[] = [];
   let clockOffset = 0;

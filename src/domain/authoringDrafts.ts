@@ -134,6 +134,7 @@ export function toPreview(lesson: CheckedLesson): PackagedLesson {
     programId: id,
     version: 0,
     files,
+    captions: undefined,
     sizeBytes: files.reduce((sum, file) => sum + file.sizeBytes, 0),
     durationSec: files[0]?.durationSec,
     quizSettings: { passPercent, maxAttempts },

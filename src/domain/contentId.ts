@@ -1,4 +1,5 @@
 import type { Quiz } from "./learning/scoring";
+import { recordingIdOf } from "./recordings";
 import type { PackagedLesson } from "./schemas/catalog";
 
 /**
@@ -26,8 +27,11 @@ export function quizIdOf({ questions, quizSettings }: Quiz): string {
 }
 
 /** Names all that a learner sees of a lesson. A version's number cannot: a restored server gives it out again. */
-export function contentIdOf({ type, title, body, quizSettings, questions, files }: PackagedLesson): string {
+export function contentIdOf({ type, title, body, quizSettings, questions, files, captions }: PackagedLesson): string {
   const quiz = questions && quizSettings && [quizIdOf({ questions, quizSettings }), quizSettings.maxAttempts];
-  const shownFiles = files.map(({ sha256, name }) => [sha256, type === "caseStudy" && name]);
+  const shownFiles = [
+    ...files.map((file) => [recordingIdOf(file), type === "caseStudy" && file.name]),
+    ...(captions ?? []).map(({ sha256, language }) => [sha256, language]),
+  ];
   return fingerprint([title, body ?? "", quiz, shownFiles]);
 }

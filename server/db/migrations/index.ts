@@ -14,6 +14,7 @@ import * as editing from "./0010-editing";
 import * as signIn from "./0011-sign-in";
 import * as files from "./0012-files";
 import * as threads from "./0013-threads";
+import * as recordings from "./0014-recordings";
 
 /** They run in the order of their names. A released migration never changes: add another. */
 const migrations: Record<string, Migration> = {
@@ -30,6 +31,7 @@ const migrations: Record<string, Migration> = {
   "0011-sign-in": signIn,
   "0012-files": files,
   "0013-threads": threads,
+  "0014-recordings": recordings,
 };
 
 /** All pending migrations run in one transaction, under a lock, so instances may start together. */

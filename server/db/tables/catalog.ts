@@ -43,6 +43,8 @@ export type CatalogTables = {
     passPercent: number | null;
     maxAttempts: number | null;
     mediaPath: string | null;
+    /** `{ language, path }[]` */
+    captions: Json | null;
     attachmentPaths: Json | null;
     questions: Json | null;
     body: string | null;

@@ -1,4 +1,5 @@
 import { limits } from "../limits";
+import { recordingIdOf } from "../recordings";
 import type { PackagedLesson } from "../schemas/catalog";
 import type { MediaFile } from "../schemas/media";
 import type { Watched } from "../schemas/progress";
@@ -7,7 +8,7 @@ import type { Work } from "./merge";
 
 export const WATCHED_PERCENT_NEEDED = 90;
 
-export type VideoFile = Pick<MediaFile, "sha256" | "durationSec">;
+export type VideoFile = Pick<MediaFile, "sha256" | "recordingId" | "durationSec">;
 
 export function videoOf(lesson: Pick<PackagedLesson, "type" | "mediaPath" | "files">): MediaFile | undefined {
   return lesson.type === "video" ? lesson.files.find(({ path }) => path === lesson.mediaPath) : undefined;
@@ -17,7 +18,7 @@ export function videoOf(lesson: Pick<PackagedLesson, "type" | "mediaPath" | "fil
 export function watchedPercent(watched: Watched, video: VideoFile): number {
   const duration = Math.round((video.durationSec ?? 0) * 1000);
   const within = (sec: number): number => Math.min(Math.round(sec * 1000), duration);
-  const played = (watched[video.sha256] ?? []).reduce((sum, [from, to]) => sum + within(to) - within(from), 0);
+  const played = (watched[recordingIdOf(video)] ?? []).reduce((sum, [from, to]) => sum + within(to) - within(from), 0);
   return percentOf(played, duration);
 }
 

@@ -26,17 +26,24 @@ export const mediaRefusals = {
   "zipped_file.attachment": "This is a ZIP or similar archive. Unzip it and upload each file by itself.",
   not_utf8:
     "This HTML file is not in the UTF-8 encoding, so its letters would be garbled. Save it as UTF-8, then upload it again.",
+  "not_utf8.captions":
+    "This caption file is not in the UTF-8 encoding, so its letters would be garbled. Open it in Notepad or your caption editor, choose Save As with the encoding UTF-8, then upload it again.",
   "unsupported_file.imageFormat":
     "Some devices cannot show a {{format}} image. Save it as JPEG or PNG, then upload that.",
   "unsupported_file.lesson":
     "This kind of file cannot be used in a lesson. Upload an MP4 or MOV video, an HTML simulation, a PDF, a JPEG, PNG, GIF or WebP image, a CSV or text file, or an office document without macros or a password.",
   "unsupported_file.video": "This kind of file cannot be a lesson's video. Upload an MP4 or MOV video.",
+  "unsupported_file.captions": "This kind of file cannot be captions. Upload a WebVTT (.vtt) or SRT (.srt) file.",
+  "damaged_file.captionTime":
+    "The times on line {{line}} cannot be read, or end before they begin. Write them like 00:01:02,500 --> 00:01:04,000, then upload the file again.",
+  "damaged_file.noCaptions": "This file has no captions in it. Export it again as WebVTT or SRT, then upload it.",
   "unsupported_file.simulation": "This kind of file cannot be a simulation. Upload one self-contained HTML file.",
   "unsupported_file.attachment":
     "This kind of file cannot be attached to a case study. Upload a PDF, a JPEG, PNG, GIF or WebP image, a CSV or text file, or an office document without macros or a password.",
   "unsupported_file.forum": "Only images (JPEG, PNG, GIF or WebP) and PDF files can be attached.",
   "file_too_large.video":
     "A video can be at most {{size}}. Export it at a lower quality, or split it into several lessons.",
+  "file_too_large.captions": "A caption file can be at most {{size}}. Split the lecture into several lessons.",
   "file_too_large.simulation": "A simulation can be at most {{size}}. Make the images and sounds inside it smaller.",
   "file_too_large.attachment":
     "A case study's attachment can be at most {{size}}. Compress it, or split it into several files.",

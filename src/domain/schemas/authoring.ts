@@ -88,11 +88,18 @@ export const quizSettingsInputSchema = z
   .object({ passPercent: z.int().min(0).max(100), maxAttempts: z.int().min(1).max(limits.quizAttempts) })
   .partial();
 
+export const languageTagSchema = z
+  .string()
+  .max(35)
+  .regex(/^[a-z]{2,3}(-[a-z0-9]{1,8})*$/i, "This is not a language code such as en or pt-BR.");
+const captionInputSchema = z.object({ language: languageTagSchema, path: mediaPathSchema });
+
 /** A video or a simulation needs `mediaPath`, and a quiz `questions`. A field of another type is refused unless empty. */
 export const lessonInputSchema = z.object({
   type: lessonTypeSchema,
   title: titleSchema,
   mediaPath: mediaPathSchema.optional(),
+  captions: z.array(captionInputSchema).max(limits.lessonCaptions).optional(),
   body: paragraphs(limits.lessonBodyChars).optional(),
   attachmentPaths: z.array(mediaPathSchema).max(limits.lessonAttachments).optional(),
   questions: z.array(questionInputSchema).max(limits.quizQuestions).optional(),

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { idSchema, levelSchema, timestampSchema } from "./fields";
-import { mediaFileSchema } from "./media";
+import { captionFileSchema, mediaFileSchema } from "./media";
 
 export const areaSchema = z.object({ id: idSchema, name: z.string() });
 export type Area = z.infer<typeof areaSchema>;
@@ -56,7 +56,7 @@ export const questionSchema = z.object({
 });
 export type Question = z.infer<typeof questionSchema>;
 
-/** A lesson as outlines show it. `sizeBytes` is the size of its files. */
+/** A lesson as outlines show it. `sizeBytes` is the size of its files and captions. */
 export const lessonSchema = z.object({
   id: idSchema,
   moduleId: idSchema,
@@ -69,6 +69,9 @@ export const lessonSchema = z.object({
   attachmentPaths: z.array(z.string()).optional(),
   quizSettings: quizSettingsSchema.optional(),
   sizeBytes: z.number(),
+  smallSizeBytes: z.number().optional().describe("`sizeBytes` with the small version, once that is made."),
+  audioOnly: z.boolean().optional().describe("A video lesson without a picture."),
+  preparing: z.boolean().optional().describe("Its recording is being converted, and `files` is empty until then."),
   version: z.number(),
 });
 export type Lesson = z.infer<typeof lessonSchema>;
@@ -76,6 +79,13 @@ export type Lesson = z.infer<typeof lessonSchema>;
 /** One version of a lesson with all that it takes to open it, the answer key included. */
 export const packagedLessonSchema = lessonSchema.extend({
   files: z.array(mediaFileSchema),
+  preparingFailed: z.boolean().optional().describe("It stays `preparing` until an administrator acts."),
+  smallFile: mediaFileSchema.optional().describe("Stands in for `files[0]`. The same file if no smaller can be made."),
+  captions: z.array(captionFileSchema).optional(),
+  upload: mediaFileSchema
+    .omit({ blocks: true })
+    .optional()
+    .describe("The recording as uploaded, where that is not among `files`. Only administrators may read it."),
   questions: z.array(questionSchema).optional(),
 });
 export type PackagedLesson = z.infer<typeof packagedLessonSchema>;
@@ -110,6 +120,7 @@ export const programDetailSchema = programSchema.extend({
   modules: z.array(moduleSchema.extend({ lessons: z.array(lessonSchema) })),
   assignments: z.array(assignmentSchema),
   sizeBytes: z.number(),
+  smallSizeBytes: z.number().optional(),
 });
 export type ProgramDetail = z.infer<typeof programDetailSchema>;
 

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { sha256Schema, timestampSchema } from "./fields";
+import { idSchema, sha256Schema, timestampSchema } from "./fields";
 
 /** `path` ends in the file's true extension; `name` is the uploader's, for display only. */
 export const mediaFileSchema = z.object({
@@ -10,8 +10,13 @@ export const mediaFileSchema = z.object({
   durationSec: z.number().optional(),
   sha256: sha256Schema,
   blocks: z.array(sha256Schema),
+  recordingId: sha256Schema.optional().describe("The file's key in `watched`, where that is not its `sha256`."),
 });
 export type MediaFile = z.infer<typeof mediaFileSchema>;
+
+/** Clean WebVTT, which `readCues` reads. `language` is a BCP 47 tag. */
+export const captionFileSchema = mediaFileSchema.extend({ language: z.string() });
+export type CaptionFile = z.infer<typeof captionFileSchema>;
 
 export const mediaPathSchema = z.string().regex(/^[\w./-]{1,200}$/, "This is not the path of an uploaded file.");
 
@@ -20,5 +25,20 @@ export const mediaLinkSchema = z.object({ url: z.string(), expiresAt: timestampS
 export type MediaLink = z.infer<typeof mediaLinkSchema>;
 
 /** The field of a lesson that an upload is meant for. */
-export const uploadFieldSchema = z.enum(["video", "simulation", "attachment"]);
+export const uploadFieldSchema = z.enum(["video", "captions", "simulation", "attachment"]);
 export type UploadField = z.infer<typeof uploadFieldSchema>;
+
+export const conversionFailureSchema = z.enum(["unreadable", "cutShort", "tooSlow", "tooLarge", "diskFull", "crashed"]);
+export type ConversionFailure = z.infer<typeof conversionFailureSchema>;
+
+/** A lesson whose recording still lacks a version. "off" means that the server has no ffmpeg. */
+export const conversionSchema = z.object({
+  lessonId: idSchema,
+  making: z.enum(["full", "small"]),
+  playable: z.boolean().describe("Whether learners can watch it meanwhile."),
+  state: z.enum(["waiting", "converting", "failed", "off"]),
+  percent: z.number(),
+  failure: conversionFailureSchema.optional(),
+  failureDetail: z.string().optional().describe("The last words of ffmpeg."),
+});
+export type Conversion = z.infer<typeof conversionSchema>;

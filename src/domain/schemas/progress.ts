@@ -158,6 +158,7 @@ export const outlineSchema = z.object({
       modules: z.array(moduleSchema),
       assignments: z.array(assignmentSchema),
       sizeBytes: z.number(),
+      smallSizeBytes: z.number().optional(),
     })
     .optional(),
 });
