@@ -1,12 +1,15 @@
-import { startSchool } from "../../../server/testing";
+import { caseStudyLesson, pdfBytes, startSchool, videoLesson } from "../../../server/testing";
 import { enrolledLearner } from "../../support/enrolledLearner";
 
 const school = await startSchool();
 let learner;
 
 const answers = {
-  async enrolledLearner() {
-    const enrolled = await enrolledLearner(school);
+  /** In a program of all four types, or of one case study or one lecture. */
+  async enrolledLearner({ pdfNames, lecture } = {}) {
+    const attachments = pdfNames && Object.fromEntries(pdfNames.map((name) => [name, pdfBytes(name)]));
+    const only = (attachments && caseStudyLesson({ attachments })) ?? (lecture && videoLesson(lecture));
+    const enrolled = await enrolledLearner(school, only && [only]);
     learner = enrolled.learner;
     return enrolled;
   },
