@@ -4,7 +4,7 @@ import { createApi } from "@/data/api";
 import type { PackagedLesson } from "@/domain/schemas/catalog";
 import { createConnection, SILENCE_MS } from "@/offline/connection";
 import { observable } from "@/offline/observable";
-import { createDownloads, type DownloadStatus, type FileFetcher } from "@/offline/packages";
+import { createDownloads, type DownloadStatus, type FileFetcher, type Quality } from "@/offline/packages";
 import type { Clock } from "@/offline/ports";
 import { systemClock } from "@/offline/systemClock";
 import type { MemoryDisk } from "../support/memoryStore";
@@ -21,6 +21,8 @@ export type AppOptions = {
   offline?: boolean;
   cellular?: boolean;
   completed?: string[];
+  /** The lessons in the order in which the learner will take them. Without it, her progress is not known yet. */
+  order?: string[];
   /** How far the date is ahead. */
   laterMs?: number;
   fetchFile?: FileFetcher;
@@ -77,7 +79,16 @@ export function launchApp(options: AppOptions) {
         : fetch(url, { ...init, signal: AbortSignal.any([life.signal, init.signal!]) }),
   });
   const api = createApi(connection, { token: options.token, onRejected: (code) => rejections.push(code) });
-  const isLessonCompleted = (id: string) => options.completed?.includes(id) ?? false;
+  const completed = observable(options.completed ?? []);
+  const isLessonCompleted = (id: string) => completed.get().includes(id);
+  const order = observable(options.order);
+  const nextLessons = {
+    of: () => order.get()?.filter((id) => !isLessonCompleted(id)),
+    subscribe(listener: () => void) {
+      const ends = [completed.subscribe(listener), order.subscribe(listener)];
+      return () => ends.forEach((end) => end());
+    },
+  };
   const downloads = createDownloads({
     api,
     store,
@@ -87,6 +98,7 @@ export function launchApp(options: AppOptions) {
     random,
     cellular,
     isLessonCompleted,
+    nextLessons,
     fetchFile: options.fetchFile,
   });
   downloads.start();
@@ -121,6 +133,8 @@ export function launchApp(options: AppOptions) {
     store,
     files,
     cellular,
+    completed,
+    order,
     api,
     rejections,
     waits,
@@ -137,13 +151,26 @@ export function launchApp(options: AppOptions) {
     /** The lesson as it opens, or null. Throws if one of its files is not what it says. */
     async read(lessonId: string): Promise<PackagedLesson | null> {
       const open = await downloads.openLesson(lessonId);
-      for (const file of open?.lesson.files ?? []) {
+      for (const file of open?.files ?? []) {
         if (sha256(await readFile(new URL(open!.uriOf(file)))) !== file.sha256)
           throw new Error(`${file.name} is broken.`);
       }
       await open?.release();
       return open?.lesson ?? null;
     },
+    /** The size in which a lesson opens, or null. */
+    async qualityOf(lessonId: string): Promise<Quality | null> {
+      const open = await downloads.openLesson(lessonId);
+      await open?.release();
+      return open?.quality ?? null;
+    },
+    /** Waits until just these lessons are wanted, and all are saved. */
+    holds: (id: string, lessonIds: string[]) =>
+      until(() => {
+        const lessons = packageOf(id)?.lessons ?? {};
+        const allSaved = lessonIds.every((lessonId) => lessons[lessonId]?.saved);
+        return allSaved && Object.keys(lessons).length === lessonIds.length && !downloads.busy.get();
+      }),
     async kill(): Promise<void> {
       store.kill();
       await quiet;

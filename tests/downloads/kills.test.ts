@@ -1,11 +1,11 @@
 import { cp } from "node:fs/promises";
 import { describe, expect, it } from "vitest";
 import type { PackagedLesson } from "@/domain/schemas/catalog";
-import { addLesson, quizLesson } from "../../server/testing";
+import { addLesson, quizLesson, videoLesson } from "../../server/testing";
 import { isWrite } from "../support/memoryStore";
-import type { App } from "./app";
-import { video } from "./programs";
-import { MiB, setUpWorld } from "./world";
+import type { App, AppOptions } from "./app";
+import { captionText, video } from "./programs";
+import { eventually, MiB, setUpWorld } from "./world";
 
 const world = setUpWorld();
 
@@ -16,7 +16,9 @@ type Story = {
   act(app: App): Promise<unknown>;
   /** By lesson, the versions that may open after a kill. Null stands for none. */
   allowed: Map<string, (PackagedLesson | null)[]>;
-  endsWith: string[];
+  /** The programs that are wholly there at the end, or the check of what is. */
+  endsWith: string[] | ((app: App) => Promise<void>);
+  learner?: Pick<AppOptions, "completed" | "order">;
 };
 
 function killAtWrite(app: App, target: number, moment: Moment): void {
@@ -28,14 +30,14 @@ function killAtWrite(app: App, target: number, moment: Moment): void {
 }
 
 /** Tells the story from the device's present state, killed at its first write, then at its second, and so on. */
-async function killAtEveryWrite(moment: Moment, { act, allowed, endsWith }: Story): Promise<number> {
+async function killAtEveryWrite(moment: Moment, { act, allowed, endsWith, learner }: Story): Promise<number> {
   const start = world.device;
   for (let target = 1; ; target++) {
     const { folder, disk } = world.newDevice();
     await cp(start.folder, folder, { recursive: true });
     start.disk.data.forEach((value, key) => disk.data.set(key, value));
 
-    const doomed = world.launch();
+    const doomed = world.launch(learner);
     killAtWrite(doomed, target, moment);
     await Promise.race([act(doomed), doomed.store.killed]);
     const survived = !doomed.store.dead;
@@ -56,9 +58,9 @@ async function killAtEveryWrite(moment: Moment, { act, allowed, endsWith }: Stor
     await offline.downloads.stop();
     await offline.kill();
 
-    const app = world.launch();
+    const app = world.launch(learner);
     await act(app);
-    await world.expectExactly(app, ...endsWith);
+    await (Array.isArray(endsWith) ? world.expectExactly(app, ...endsWith) : endsWith(app));
     await app.kill();
     if (survived) return target - 1;
   }
@@ -109,5 +111,56 @@ describe.each<Moment>(["killBefore", "killMidway", "killAfter"])("%s each write 
     for (const lesson of changed.lessons) allowed.set(lesson.id, [null, lesson]);
     const act = (app: App) => app.downloads.remove(changed.id);
     expect(await killAtEveryWrite(moment, { act, allowed, endsWith: [kept.id] })).toBeGreaterThan(10);
+  });
+
+  it("of a change of quality leaves each lesson playing wholly in one size", async () => {
+    const captioned = videoLesson({ sizeBytes: 200_000, captionTexts: { en: captionText("Welcome") } });
+    const { id, program, lessons } = await world.programInTwoSizes(captioned, video(100_000));
+    await (await world.appWith(program)).kill();
+    const allowed: Story["allowed"] = new Map(lessons.map((lesson) => [lesson.id, [lesson]]));
+
+    async function act(app: App) {
+      await app.downloads.setQuality("full");
+      await app.downloads.resize(id);
+      await app.reaches(id, "done");
+    }
+    const endsWith = (app: App) => world.expectOnly(app, lessons, { quality: "full" });
+    expect(await killAtEveryWrite(moment, { act, allowed, endsWith })).toBeGreaterThan(12);
+  });
+
+  it("of one module's download leaves its lessons whole or absent, and fetches no other", async () => {
+    const { id, ids, program, lessons } = await world.programInTwoSizes(
+      ...[1, 2, 3].map(() => video(100_000)),
+      quizLesson(),
+    );
+    const first = world.launch();
+    await first.downloads.download(program, [ids[0]!]);
+    await first.reaches(id, "partlySaved");
+    await first.kill();
+    const [held, other, ...module] = lessons;
+    const allowed: Story["allowed"] = new Map(module.map((lesson) => [lesson.id, [null, lesson]]));
+    allowed.set(held!.id, [held!]).set(other!.id, [null]);
+
+    const act = (app: App) => app.downloads.download(program, ids.slice(2)).then(() => app.reaches(id, "partlySaved"));
+    const endsWith = (app: App) => world.expectOnly(app, [held!, ...module]);
+    expect(await killAtEveryWrite(moment, { act, allowed, endsWith })).toBeGreaterThan(8);
+  });
+
+  it("of the next three moving on never costs an unfinished lesson, and frees the finished ones", async () => {
+    const { id, ids, program, lessons } = await world.programInTwoSizes(...[1, 2, 3, 4, 5].map(() => video(100_000)));
+    const first = world.launch({ order: ids });
+    await first.downloads.keepNext(program, true);
+    await first.holds(id, ids.slice(0, 3));
+    await first.kill();
+    const allowed: Story["allowed"] = new Map(lessons.map((lesson) => [lesson.id, [null, lesson]]));
+    allowed.set(ids[2]!, [lessons[2]!]);
+
+    async function act(app: App) {
+      await app.holds(id, ids.slice(2));
+      await eventually(async () => app.store.dead || (await world.stored()).length === 7);
+    }
+    const endsWith = (app: App) => world.expectOnly(app, lessons.slice(2));
+    const learner = { order: ids, completed: ids.slice(0, 2) };
+    expect(await killAtEveryWrite(moment, { act, allowed, endsWith, learner })).toBeGreaterThan(15);
   });
 });

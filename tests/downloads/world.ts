@@ -3,12 +3,13 @@ import { open, readdir, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { afterAll, afterEach, beforeAll, beforeEach, expect } from "vitest";
-import type { Package } from "@/domain/schemas/catalog";
+import { filesInQuality, type Quality } from "@/domain/recordings";
+import type { Package, PackagedLesson } from "@/domain/schemas/catalog";
 import { startSchool, type LessonPlan, type TestSchool, type TestUser } from "../../server/testing";
 import { startFaultyProxy, type FaultyProxy } from "../support/faultyProxy";
 import { createMemoryDisk, type MemoryDisk } from "../support/memoryStore";
 import { launchApp, type App, type AppOptions } from "./app";
-import { enrolledIn, replaceVideo } from "./programs";
+import { enrolledIn, enrolledInTwoSizes, replaceVideo } from "./programs";
 
 export const MiB = 1_048_576;
 
@@ -38,6 +39,10 @@ export function setUpWorld() {
       const created = await enrolledIn(world.school, world.learner, { lessons });
       return { ...created, id: created.program.id, paths: created.lessons.map(({ files }) => files[0]?.path ?? "") };
     },
+    async programInTwoSizes(...lessons: LessonPlan[]) {
+      const created = await enrolledInTwoSizes(world.school, world.learner, { lessons });
+      return { ...created, id: created.program.id, ids: created.lessons.map(({ id }) => id) };
+    },
     /** A launched app that holds the whole program. */
     async appWith(program: Package["program"]): Promise<App> {
       const app = world.launch();
@@ -54,15 +59,21 @@ export function setUpWorld() {
     /** The device holds the server's present version of these programs, and not one file or record more. */
     async expectExactly(app: App, ...programIds: string[]): Promise<void> {
       const lessons = (await Promise.all(programIds.map(world.manifest))).flatMap((manifest) => manifest.lessons);
+      await world.expectOnly(app, lessons, { packages: programIds.length });
+    },
+    /** The device holds these lessons in this size, and not one file or record more. */
+    async expectOnly(app: App, lessons: PackagedLesson[], { packages = 1, quality = "small" as Quality } = {}) {
       for (const lesson of lessons) expect(await app.read(lesson.id)).toEqual(lesson);
       const names = await world.stored();
       const media = new Set(
-        lessons.flatMap(({ files }) => files.map((it) => `${it.sha256}.${it.path.split(".").at(-1)}`)),
+        lessons
+          .flatMap((lesson) => filesInQuality(lesson, quality))
+          .map((it) => `${it.sha256}.${it.path.split(".").at(-1)}`),
       );
       expect(names.filter((name) => !name.endsWith(".json")).sort()).toEqual([...media].sort());
-      expect(names.filter((name) => name.endsWith(".json"))).toHaveLength(lessons.length + programIds.length);
+      expect(names.filter((name) => name.endsWith(".json"))).toHaveLength(lessons.length + packages);
       const records = [...world.device.disk.data.keys()].filter((key) => /^downloads\/(request|lesson)\//.test(key));
-      expect(records).toHaveLength(lessons.length + programIds.length);
+      expect(records).toHaveLength(lessons.length + packages);
     },
   };
 

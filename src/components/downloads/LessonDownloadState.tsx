@@ -1,28 +1,44 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Icon, Row, Text } from "@/components/ui";
-import { useDownloadsPhase, useLessonDownload } from "@/hooks/downloads/useDownloads";
+import { sizesOf, type Sized } from "@/hooks/downloads/sizes";
+import { useDownloadsPhase, useLessonDownload, useQuality } from "@/hooks/downloads/useDownloads";
 import { useReachable } from "@/hooks/useReachable";
+import { formatBytes } from "@/i18n/format";
 import { statusLooks } from "./statusLooks";
 import { lessonLine } from "./wording";
 
-export type LessonDownloadStateProps = { programId: string; lessonId: string };
+export type LessonDownloadStateProps = { programId: string; lesson: { id: string } & Sized };
 
-/** A line for a lesson's row, with no control in it. A lesson that was never asked for shows one only offline. */
-export function LessonDownloadState({ programId, lessonId }: LessonDownloadStateProps): ReactElement | null {
+/** A line for a lesson's row, with no control in it. Of a lesson that is not asked for it gives the size, and offline says so. */
+export function LessonDownloadState({ programId, lesson }: LessonDownloadStateProps): ReactElement | null {
   const { t } = useTranslation();
-  const lesson = useLessonDownload(programId, lessonId);
+  const download = useLessonDownload(programId, lesson.id);
   const known = ["ready", "noStorage"].includes(useDownloadsPhase());
+  const quality = useQuality() ?? "small";
   const reachable = useReachable();
-  if (!lesson && (reachable || !known)) return null;
+  if (!known) return null;
 
-  const { icon, ink } = statusLooks[lesson?.damaged ? "failed" : (lesson?.status ?? "needsConnection")];
+  const line = download ? lessonLine(t, download) : !reachable && t("downloads.lesson.absent");
+  // Every other status has its own bytes in the line.
+  const bytes = download ? download.status === "done" && download.totalBytes : sizesOf([lesson])[quality];
+  if (!line && !bytes) return null;
+  const { icon, ink } = statusLooks[download?.damaged ? "failed" : (download?.status ?? "needsConnection")];
   return (
-    <Row gap="xs">
-      <Icon name={icon} size="small" ink={ink} />
-      <Text variant="caption" ink={ink}>
-        {lesson ? lessonLine(t, lesson) : t("downloads.lesson.absent")}
-      </Text>
+    <Row wrap gap="xs">
+      {!!line && (
+        <Row gap="xs">
+          <Icon name={icon} size="small" ink={ink} />
+          <Text variant="caption" ink={ink}>
+            {line}
+          </Text>
+        </Row>
+      )}
+      {!!bytes && (
+        <Text variant="caption" ink="secondary">
+          {formatBytes(bytes)}
+        </Text>
+      )}
     </Row>
   );
 }

@@ -1,11 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AlertPill, Button, ConfirmSheet, Row, type ButtonProps } from "@/components/ui";
-import { limits } from "@/domain/limits";
+import { AlertPill, Button, Row, type ButtonProps } from "@/components/ui";
 import type { PackageAction, PackageActions } from "@/hooks/downloads/usePackageActions";
-import { formatBytes } from "@/i18n/format";
 import type { PackageDownload } from "@/offline/packages";
 import { RemoveSheet } from "./RemoveSheet";
+import { ShortageSheet } from "./ShortageSheet";
 
 const LOOKS: Record<PackageAction, Pick<ButtonProps, "icon" | "variant">> = {
   pause: { icon: "pause", variant: "quiet" },
@@ -22,9 +21,11 @@ export type PackageButtonsProps = {
   item?: PackageDownload;
   /** Stands in when the package offers no action. */
   otherwise?: ButtonProps;
+  /** Follows the package's own actions. */
+  also?: ButtonProps;
 };
 
-export function PackageButtons({ actions, item, otherwise }: PackageButtonsProps): ReactElement {
+export function PackageButtons({ actions, item, otherwise, also }: PackageButtonsProps): ReactElement {
   const { t } = useTranslation();
   const { shortage } = actions;
   const buttons = actions.offered.map<ButtonProps>((action) => ({
@@ -33,7 +34,9 @@ export function PackageButtons({ actions, item, otherwise }: PackageButtonsProps
     compact: true,
     onPress: () => actions.take(action),
   }));
-  if (buttons.length === 0 && otherwise) buttons.push(otherwise);
+  const isIdle = buttons.length === 0;
+  if (also) buttons.push(also);
+  if (isIdle && otherwise) buttons.push(otherwise);
 
   return (
     <>
@@ -46,20 +49,7 @@ export function PackageButtons({ actions, item, otherwise }: PackageButtonsProps
         </Row>
       )}
       {!!actions.error && <AlertPill tone="danger" message={actions.error} />}
-      {shortage && (
-        <ConfirmSheet
-          visible
-          title={t("downloads.space.title")}
-          message={t("downloads.space.message", {
-            size: formatBytes(shortage.sizeBytes),
-            free: formatBytes(shortage.freeBytes),
-            margin: formatBytes(limits.freeSpaceMarginBytes),
-          })}
-          confirmLabel={t("downloads.space.confirm")}
-          onConfirm={shortage.goOn}
-          onClose={actions.dismiss}
-        />
-      )}
+      {shortage && <ShortageSheet shortage={shortage} onClose={actions.dismiss} />}
       {actions.confirmingCancel && item && <RemoveSheet item={item} onClose={actions.dismiss} />}
     </>
   );

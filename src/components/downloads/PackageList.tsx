@@ -11,7 +11,7 @@ import { RemoveSheet } from "./RemoveSheet";
 
 export function PackageList(): ReactElement {
   const { t } = useTranslation();
-  const { downloads: downloads } = useSession();
+  const { downloads } = useSession();
   const { phase, packages, diskBytes } = useDownloads();
   const [removing, setRemoving] = useState<{ item?: PackageDownload }>();
   useUpdateCheck();

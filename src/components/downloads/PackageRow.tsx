@@ -7,6 +7,7 @@ import { formatBytes, joinFacts } from "@/i18n/format";
 import type { PackageDownload } from "@/offline/packages";
 import { PackageButtons } from "./PackageButtons";
 import { PackageProgress } from "./PackageProgress";
+import { ResizeOffer } from "./ResizeOffer";
 import { statusLooks } from "./statusLooks";
 import { lessonsSaved, packageHeadline, updateLine } from "./wording";
 
@@ -33,13 +34,17 @@ export function PackageRow({ item, onDelete }: PackageRowProps): ReactElement {
           >
             <Row wrap gap="xs">
               {status !== "updateAvailable" && (
-                <Badge label={packageHeadline(t, item)} tone={status === "done" ? "success" : tone} />
+                <Badge
+                  label={packageHeadline(t, item)}
+                  tone={status === "done" || status === "partlySaved" ? "success" : tone}
+                />
               )}
               {updateBytes !== null && <Badge label={updateLine(t, updateBytes)} tone="accent" />}
             </Row>
           </ListRow>
           <PackageProgress item={item} />
           <PackageButtons actions={actions} item={item} />
+          <ResizeOffer item={item} />
         </Card>
       </SwipeToDelete>
     </Column>

@@ -1,10 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ConfirmSheet } from "@/components/ui";
 import { useDownloads } from "@/hooks/downloads/useDownloads";
-import { useDownloadCommand } from "@/hooks/downloads/useDownloadCommand";
 import { formatBytes } from "@/i18n/format";
 import type { PackageDownload } from "@/offline/packages";
+import { CommandSheet } from "./CommandSheet";
 
 export type RemoveSheetProps = {
   /** Without it, the sheet deletes every package. */
@@ -14,18 +13,11 @@ export type RemoveSheetProps = {
 
 export function RemoveSheet({ item, onClose }: RemoveSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { run, busy, error } = useDownloadCommand();
   const everything = useDownloads();
   const size = formatBytes((item ?? everything).diskBytes);
 
-  async function remove(): Promise<void> {
-    if (await run((downloads) => (item ? downloads.remove(item.programId) : downloads.removeAll()))) onClose();
-  }
-
   return (
-    <ConfirmSheet
-      visible
-      destructive
+    <CommandSheet
       title={t(item ? "downloads.remove.oneTitle" : "downloads.remove.allTitle")}
       message={
         item
@@ -33,10 +25,7 @@ export function RemoveSheet({ item, onClose }: RemoveSheetProps): ReactElement {
           : t("downloads.remove.allMessage", { size })
       }
       confirmLabel={t(item ? "common.delete" : "downloads.remove.all")}
-      cancelLabel={t("downloads.remove.keep")}
-      busy={busy}
-      error={error}
-      onConfirm={() => void remove()}
+      command={(downloads) => (item ? downloads.remove(item.programId) : downloads.removeAll())}
       onClose={onClose}
     />
   );

@@ -1,11 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AlertPill, Card, Column, HeroCard, Skeleton, SwitchRow } from "@/components/ui";
+import { AlertPill, Card, Column, Field, HeroCard, Skeleton, SwitchRow } from "@/components/ui";
 import { useDownloads } from "@/hooks/downloads/useDownloads";
 import { useDownloadCommand } from "@/hooks/downloads/useDownloadCommand";
 import { formatBytes } from "@/i18n/format";
+import { QualityChoice } from "./QualityChoice";
+import { RemoveFinished } from "./RemoveFinished";
 
-/** The space that downloads take and that is left, and the Wi-Fi switch. */
+/** The space that downloads take and that is left, and the settings that save it. */
 export function StorageCard(): ReactElement | null {
   const { t } = useTranslation();
   const { phase, diskBytes, freeBytes, wifiOnly } = useDownloads();
@@ -27,6 +29,10 @@ export function StorageCard(): ReactElement | null {
           onChange={(value) => void run((downloads) => downloads.setWifiOnly(value))}
         />
         {!!error && <AlertPill tone="danger" message={error} />}
+        <Field label={t("downloads.quality.label")} hint={t("downloads.quality.hint")}>
+          <QualityChoice />
+        </Field>
+        <RemoveFinished />
       </Card>
     </Column>
   );

@@ -13,10 +13,12 @@ export const statusLooks: Record<DownloadStatus, Look & { underWay?: true }> = {
   needsConnection: { icon: "cloud-off", ink: "secondary", underWay: true },
   needsWifi: { icon: "wifi", ink: "secondary", underWay: true },
   needsSignIn: { icon: "login", ink: "secondary", underWay: true },
+  converting: { icon: "hourglass-empty", ink: "secondary" },
   failed: { icon: "error-outline", ink: "danger", tone: "danger" },
   unavailable: { icon: "block", ink: "danger", tone: "warning" },
   notAllowed: { icon: "lock-outline", ink: "danger", tone: "warning" },
   tooLarge: { icon: "block", ink: "danger", tone: "warning" },
   updateAvailable: { icon: "update", ink: "brand", tone: "accent" },
+  partlySaved: { icon: "download-done", ink: "brand", tone: "primary" },
   done: { icon: "offline-pin", ink: "brand", tone: "primary" },
 };

@@ -12,9 +12,14 @@ export function bytesDone(t: TFunction, { doneBytes, totalBytes }: LessonDownloa
   return t("downloads.bytesOf", { done: formatBytes(doneBytes), total: formatBytes(totalBytes) });
 }
 
-export function packageHeadline(t: TFunction, { status, established, onlyRepair }: PackageDownload): string {
-  if (status !== "downloading" || !established) return t(`downloads.status.${status}`);
-  return t(onlyRepair ? "downloads.repairing" : "downloads.updating");
+export function packageHeadline(
+  t: TFunction,
+  { status, replacing, onlyRepair, keepsNext, lessons }: PackageDownload,
+): string {
+  if (status === "partlySaved" && keepsNext && Object.values(lessons).some(({ next }) => next))
+    return t("downloads.next.ready");
+  if (status === "downloading" && onlyRepair) return t("downloads.repairing");
+  return t(status === "downloading" && replacing ? "downloads.updating" : `downloads.status.${status}`);
 }
 
 export function updateLine(t: TFunction, bytes: number): string {
@@ -30,7 +35,7 @@ export function packageDetail(t: TFunction, item: PackageDownload): string {
   if (item.status === "updateAvailable") return sizeToFetch(t, item.updateBytes ?? 0);
   return joinFacts(
     lessonsSaved(t, item),
-    item.status === "done" && formatBytes(item.diskBytes),
+    (item.status === "done" || item.status === "partlySaved") && formatBytes(item.diskBytes),
     item.updateBytes !== null && updateLine(t, item.updateBytes),
   );
 }

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { LessonDownloadState } from "@/components/downloads/LessonDownloadState";
+import { LessonControl, ModuleControl } from "@/components/downloads/PartControl";
 import { lessonTypeLook } from "@/components/lesson/lessonTypeLook";
 import { PendingMark } from "@/components/sync/PendingMark";
 import { Button, Column, ListRow, Row, Section } from "@/components/ui";
@@ -11,9 +12,10 @@ import { formatDuration, joinFacts } from "@/i18n/format";
 /** A program may have 1,000 lessons, and drawing them all would hold up the screen. */
 const LESSONS_AT_A_TIME = 60;
 
-type LessonRowProps = { programId: string; lesson: PageLesson; enrolled: boolean };
+type LessonRowProps = { page: ProgramPage; lesson: PageLesson; number: number };
 
-function LessonRow({ programId, lesson, enrolled }: LessonRowProps): ReactElement {
+function LessonRow({ page, lesson, number }: LessonRowProps): ReactElement {
+  const { id: programId, course: enrolled } = page;
   const { t } = useTranslation();
   const { state = "notStarted", locked } = lesson;
   const look = lessonTypeLook(t, lesson.type);
@@ -29,10 +31,11 @@ function LessonRow({ programId, lesson, enrolled }: LessonRowProps): ReactElemen
         state !== "notStarted" && t(locked ? "program.noAttemptsLeft" : `program.lessonStates.${state}`),
       )}
       onPress={enrolled ? () => router.push(`/lesson/${programId}/${lesson.id}`) : undefined}
+      trailing={enrolled && <LessonControl program={page} lesson={lesson} number={number} />}
     >
       {enrolled && (
         <Row wrap gap="xs">
-          <LessonDownloadState programId={programId} lessonId={lesson.id} />
+          <LessonDownloadState programId={programId} lesson={lesson} />
           <PendingMark lessonId={lesson.id} />
         </Row>
       )}
@@ -46,18 +49,26 @@ export function ModuleList({ page }: ModuleListProps): ReactElement {
   const { t } = useTranslation();
   const [limit, setLimit] = useState(LESSONS_AT_A_TIME);
   const lessons = page.modules.flatMap((module) => module.lessons);
-  const drawn = new Set(lessons.slice(0, limit));
+  const drawn = new Map(lessons.slice(0, limit).map((lesson, index) => [lesson, index + 1]));
   const modules = page.modules.filter((module) => module.lessons.some((lesson) => drawn.has(lesson)));
 
   return (
     <Column gap="lg">
       {modules.map((module) => (
-        <Section key={module.id} title={module.title ?? t("program.lessons")} count={module.lessons.length}>
+        <Section
+          key={module.id}
+          title={module.title ?? t("program.lessons")}
+          count={module.lessons.length}
+          action={
+            page.course &&
+            module.title !== undefined && <ModuleControl program={page} title={module.title} lessons={module.lessons} />
+          }
+        >
           <Column gap="none">
             {module.lessons
               .filter((lesson) => drawn.has(lesson))
               .map((lesson) => (
-                <LessonRow key={lesson.id} lesson={lesson} programId={page.id} enrolled={!!page.course} />
+                <LessonRow key={lesson.id} lesson={lesson} page={page} number={drawn.get(lesson) ?? 0} />
               ))}
           </Column>
         </Section>

@@ -14,7 +14,7 @@ export type DownloadCommand = {
 
 export function useDownloadCommand(): DownloadCommand {
   const { t } = useTranslation();
-  const { downloads: downloads } = useSession();
+  const { downloads } = useSession();
   const [busy, setBusy] = useState(false);
   const [error, setError] = useState<string>();
 

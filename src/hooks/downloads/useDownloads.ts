@@ -1,6 +1,6 @@
 import { useFocusEffect } from "expo-router";
 import { useCallback } from "react";
-import type { LessonDownload, DownloadsState, PackageDownload } from "@/offline/packages";
+import type { LessonDownload, DownloadsState, PackageDownload, Quality } from "@/offline/packages";
 import { useObservable } from "../useObservable";
 import { useSession } from "../useSession";
 
@@ -15,6 +15,13 @@ export function useDownloadsPhase(): DownloadsState["phase"] {
   return useObservable(useSession().downloads.state, (state) => state.phase);
 }
 
+/** The device's one setting, for downloads and streaming. Undefined until it has been read. */
+export function useQuality(): Quality | undefined {
+  return useObservable(useSession().downloads.state, ({ phase, quality }) =>
+    phase === "loading" ? undefined : quality,
+  );
+}
+
 export function usePackageDownload(programId: string): PackageDownload | undefined {
   return useObservable(useSession().downloads.state, (state) => packageOf(state, programId));
 }
@@ -25,6 +32,6 @@ export function useLessonDownload(programId: string, lessonId: string): LessonDo
 
 /** Looks for updates, of one program or all, whenever the screen comes into view. */
 export function useUpdateCheck(programId?: string): void {
-  const { downloads: downloads } = useSession();
+  const { downloads } = useSession();
   useFocusEffect(useCallback(() => void downloads.refresh(programId), [downloads, programId]));
 }

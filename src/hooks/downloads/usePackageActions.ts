@@ -1,19 +1,19 @@
 import { useState } from "react";
 import { MB } from "@/domain/limits";
-import type { DownloadStatus, Downloads, PackageDownload } from "@/offline/packages";
+import type { DownloadStatus, PackageDownload, ProgramRef } from "@/offline/packages";
 import { useSession } from "../useSession";
-import { useDownloadCommand } from "./useDownloadCommand";
+import type { Sizes } from "./sizes";
+import { useSpaceCheck, type Shortage } from "./useSpaceCheck";
 
 /** Cancelling a first download that has come this far is asked about like a delete. */
 const WORTH_ASKING_BYTES = 50 * MB;
 
 export type PackageAction = "pause" | "resume" | "cancel" | "update" | "retry" | "checkAgain" | "allowMobileData";
-export type Shortage = { sizeBytes: number; freeBytes: number; goOn(): void };
 
 export type PackageActions = {
   offered: PackageAction[];
   take(action: PackageAction): void;
-  download(sizeBytes: number): void;
+  download(sizes: Sizes): void;
   /** Set while the learner is being warned of low space. */
   shortage: Shortage | undefined;
   confirmingCancel: boolean;
@@ -29,11 +29,13 @@ const ACTIONS: Record<DownloadStatus, PackageAction[]> = {
   needsWifi: ["allowMobileData", "cancel"],
   paused: ["resume", "cancel"],
   diskFull: ["resume", "cancel"],
+  converting: ["cancel"],
   failed: ["retry"],
   unavailable: ["checkAgain"],
   notAllowed: ["checkAgain"],
   tooLarge: ["checkAgain"],
   updateAvailable: [],
+  partlySaved: [],
   done: [],
 };
 
@@ -43,27 +45,14 @@ function actionsFor({ status, updateBytes, onlyRepair }: PackageDownload): Packa
   return updateBytes === null ? actions : [...actions, "update"];
 }
 
-export function usePackageActions(program: { id: string; title: string }, item?: PackageDownload): PackageActions {
-  const { run, error } = useDownloadCommand();
+export function usePackageActions(program: ProgramRef, item?: PackageDownload): PackageActions {
+  const { run, error, shortage, runIfRoom, download, dismiss: dismissShortage } = useSpaceCheck(program);
   const { sync } = useSession();
-  const [shortage, setShortage] = useState<Shortage>();
   const [confirmingCancel, setConfirmingCancel] = useState(false);
 
   function dismiss(): void {
-    setShortage(undefined);
+    dismissShortage();
     setConfirmingCancel(false);
-  }
-
-  function afterSpaceCheck(sizeBytes: number, command: (downloads: Downloads) => Promise<void>): void {
-    function goOn(): void {
-      dismiss();
-      void run(command);
-    }
-    void run(async (downloads) => {
-      const freeBytes = await downloads.shortOfSpace(sizeBytes);
-      if (freeBytes === null) await command(downloads);
-      else setShortage({ sizeBytes, freeBytes, goOn });
-    });
   }
 
   function take(action: PackageAction): void {
@@ -71,7 +60,7 @@ export function usePackageActions(program: { id: string; title: string }, item?:
     if (action === "update") {
       // The outline that screens show is sync's, and must not lag behind the lessons when the link goes.
       void sync.readChanges();
-      afterSpaceCheck(item?.updateBytes ?? 0, (downloads) => downloads.update(program.id));
+      runIfRoom(item?.updateBytes ?? 0, (downloads) => downloads.update(program.id));
     } else if (action === "cancel" && costly) setConfirmingCancel(true);
     else void run((downloads) => downloads[action === "checkAgain" ? "retry" : action](program.id));
   }
@@ -79,7 +68,7 @@ export function usePackageActions(program: { id: string; title: string }, item?:
   return {
     offered: item ? actionsFor(item) : [],
     take,
-    download: (sizeBytes) => afterSpaceCheck(sizeBytes, (downloads) => downloads.download(program)),
+    download,
     shortage,
     confirmingCancel,
     dismiss,

@@ -15,6 +15,7 @@ export type ProgramPage = {
   title: string;
   program?: Program;
   sizeBytes?: number;
+  smallSizeBytes?: number;
   modules: { id: string; title?: string; lessons: PageLesson[] }[];
   assignments: Assignment[];
   /** Set when the learner is enrolled. */
@@ -40,6 +41,7 @@ function learnerPage(course: Course, reply: ProgramDetail | undefined): ProgramP
     title: course.title,
     program: details?.program,
     sizeBytes: details?.sizeBytes,
+    smallSizeBytes: details?.smallSizeBytes,
     modules: [...modules, { id: "other", lessons: [...unplaced.values()] }],
     assignments: details?.assignments ?? [],
     course,

@@ -5,7 +5,7 @@ import { reportError } from "../reportError";
 import { findBadBlocks } from "./blocks";
 import type { Engine } from "./engine";
 import { pathOf, readJsonFile } from "./folder";
-import { filesOfLesson } from "./manifest";
+import { filesOfLesson, qualityOf } from "./manifest";
 import type { DownloadRecord } from "./records";
 import { throttled } from "./timing";
 
@@ -33,7 +33,8 @@ async function recheck(engine: Engine, record: DownloadRecord, stop: () => boole
   const { storage, clock } = engine;
   const { lessonId, localUri } = record;
   const lesson = await readJsonFile(engine, localUri, packagedLessonSchema);
-  for (const [name, file] of lesson ? filesOfLesson(lesson) : []) await checkFile(engine, name, file, stop);
+  const files = lesson ? filesOfLesson(lesson, qualityOf(lesson, record)) : [];
+  for (const [name, file] of files) await checkFile(engine, name, file, stop);
   await storage.withRequest(record.programId, (request, writer) => {
     if (!request || storage.contents.downloads.get(lessonId)?.localUri !== localUri) return;
     const checkedAt = new Date(clock.now()).toISOString();
@@ -50,7 +51,7 @@ export function createIdleCheck(
   { lifetime, isBusy, afterwards }: { lifetime: AbortSignal; isBusy(): boolean; afterwards(): Promise<void> },
 ): () => void {
   const { storage, clock } = engine;
-  const stop = (): boolean => lifetime.aborted || isBusy() || storage.hasOpenLesson();
+  const stop = (): boolean => lifetime.aborted || isBusy() || storage.openLessons().length > 0;
   // A date that is unreadable, or far ahead because the clock was wrong, is due too.
   const isDue = ({ checkedAt, downloadedAt }: DownloadRecord): boolean =>
     !(Math.abs(clock.now() - Date.parse(checkedAt ?? downloadedAt)) < RECHECK_AFTER_MS);

@@ -1,7 +1,16 @@
 import { BLOCK_BYTES } from "@/domain/limits";
 import type { MediaFile } from "@/domain/schemas/media";
-import { filesOf, partialName, type Manifest, type ManifestLesson, type NamedFiles } from "./manifest";
+import {
+  filesOf,
+  partialName,
+  sumBytes,
+  type BothSizes,
+  type Manifest,
+  type ManifestLesson,
+  type NamedFiles,
+} from "./manifest";
 import type { Damage, DownloadRecord, PackageRequest } from "./records";
+import type { Quality } from "./types";
 
 /** What the device holds, to be read. `storage.ts` is its only writer. */
 export type Contents = Readonly<{
@@ -15,6 +24,7 @@ export type Contents = Readonly<{
   sizes: ReadonlyMap<string, number>;
   damage: ReadonlyMap<string, Damage>;
   wifiOnly: boolean;
+  quality: Quality;
 }>;
 
 export function isHeld({ sizes, damage }: Contents, name: string, file: MediaFile): boolean {
@@ -30,18 +40,56 @@ export function lacksFiles(contents: Contents, files: NamedFiles): boolean {
   return [...files].some(([name, file]) => !isHeld(contents, name, file));
 }
 
+export function isWantedBy({ chosen, next = [] }: PackageRequest): (lessonId: string) => boolean {
+  const ids = chosen && new Set([...chosen, ...next]);
+  return (lessonId) => !ids || ids.has(lessonId);
+}
+
+/** The device's quality, unless the video is here in the other: neither a new setting nor an update fetches it twice. */
+function inWantedSize(contents: Contents, { resizing }: PackageRequest, sizes: BothSizes): ManifestLesson {
+  const { small, full } = sizes;
+  const preferred = sizes[contents.quality];
+  if (small === full || resizing) return preferred;
+  const other = preferred === small ? full : small;
+  const hasVideo = (size: ManifestLesson, has: (name: string) => boolean): boolean =>
+    [...size.files.keys()].some((name) => small.files.has(name) !== full.files.has(name) && has(name));
+  const saved = contents.downloads.get(full.lesson.id)?.files ?? {};
+  if (hasVideo(other, (name) => name in saved)) return other;
+  const onDisk = (name: string): boolean => contents.sizes.has(name);
+  return !hasVideo(preferred, onDisk) && hasVideo(other, onDisk) ? other : preferred;
+}
+
+export function wantedInBothSizes({ manifests }: Contents, request: PackageRequest): BothSizes[] {
+  const isWanted = isWantedBy(request);
+  return manifests.get(request.programId)?.lessons.filter(({ full }) => isWanted(full.lesson.id)) ?? [];
+}
+
+/** Which lessons the learner wants, each in its size. Fetching, sweeping and every status follow from this. */
+export function wantedLessons(contents: Contents, request: PackageRequest): ManifestLesson[] {
+  return wantedInBothSizes(contents, request).map((sizes) => inWantedSize(contents, request, sizes));
+}
+
 /** The number alone does not do: a school restored from a backup gives it out again, for other content. */
-export function isCurrent({ downloads }: Contents, { lesson, contentId, files }: ManifestLesson): boolean {
+export function isCurrent({ downloads }: Contents, { lesson, contentId }: ManifestLesson): boolean {
   const record = downloads.get(lesson.id);
-  if (record?.version !== lesson.version || record.contentId !== contentId) return false;
-  return [...files.keys()].every((name) => name in record.files);
+  return record?.version === lesson.version && record.contentId === contentId;
+}
+
+export function isSavedInSize({ downloads }: Contents, { lesson, files }: ManifestLesson): boolean {
+  const saved = downloads.get(lesson.id)?.files ?? {};
+  return [...files.keys()].every((name) => name in saved);
 }
 
 /** The lessons that are asked for and not yet committed. */
 export function pendingLessons(contents: Contents, request: PackageRequest): ManifestLesson[] {
   const offered = new Set(request.offered);
-  const lessons = contents.manifests.get(request.programId)?.lessons ?? [];
-  return lessons.filter((entry) => !offered.has(entry.lesson.id) && !isCurrent(contents, entry));
+  const isDone = (entry: ManifestLesson): boolean =>
+    isCurrent(contents, entry) && (!request.resizing || isSavedInSize(contents, entry));
+  return wantedLessons(contents, request).filter((entry) => !offered.has(entry.lesson.id) && !isDone(entry));
+}
+
+export function bytesHeldOf(contents: Contents, lessons: ManifestLesson[]): number {
+  return sumBytes(filesOf(lessons), (name, file) => heldBytes(contents, name, file));
 }
 
 /** Of the saved version of a lesson, which may be older than the manifest's. */
@@ -52,13 +100,13 @@ export function damagedFiles({ downloads, damage }: Contents, lessonId: string):
 
 export function recordsOf({ downloads, manifests }: Contents, programId: string): DownloadRecord[] {
   const lessons = manifests.get(programId)?.lessons;
-  if (lessons) return lessons.flatMap(({ lesson }) => downloads.get(lesson.id) ?? []);
+  if (lessons) return lessons.flatMap(({ full }) => downloads.get(full.lesson.id) ?? []);
   return [...downloads.values()].filter((record) => record.programId === programId);
 }
 
 /** Every file that a request or its records refer to, whether or not it is there yet. */
 export function namesOf(contents: Contents, request: PackageRequest): Set<string> {
-  const names = new Set(filesOf(contents.manifests.get(request.programId)?.lessons ?? []).keys());
+  const names = new Set(filesOf(wantedLessons(contents, request)).keys());
   if (request.manifest) names.add(request.manifest);
   for (const [name, file] of filesOf(pendingLessons(contents, request))) {
     if (!isHeld(contents, name, file)) names.add(partialName(name));

@@ -6,27 +6,33 @@ import { reportError } from "../reportError";
 import { createActivity } from "./activity";
 import { createIdleCheck } from "./checkFiles";
 import { createCommands } from "./commands";
-import { lacksFiles, requestsInOrder } from "./contents";
+import { lacksFiles, requestsInOrder, wantedLessons } from "./contents";
 import { createDownloader } from "./downloader";
 import type { Engine } from "./engine";
 import { fetchManifest, MANIFEST_BYTES } from "./fetchManifest";
 import { missingFiles, takeIn } from "./handOver";
 import { TooLargeError } from "./manifest";
+import { advance } from "./nextLessons";
 import { openLesson, type Upkeep } from "./openLesson";
 import { manifestKey, plan, type Job } from "./plan";
 import { createRangeFetcher } from "./rangeFetcher";
 import { KEYS, RECORDS_LOCK } from "./records";
 import { createStorage } from "./storage";
 import { throttled } from "./timing";
-import type { Downloads, DownloadsOptions } from "./types";
+import type { Downloads, DownloadsOptions, NextLessons } from "./types";
 import { createView } from "./view";
 
 /** The start-up checks grow with what is saved, so they let the first screen go first. */
 const START_DELAY_MS = 1_000;
 const OTHER_TAB_DELAY_MS = 250;
+const ADVANCE_DELAY_MS = 500;
+const CONVERSION_POLL_MS = 10_000;
+
+const NOTHING_KNOWN: NextLessons = { of: () => undefined, subscribe: () => () => undefined };
 
 export function createDownloads(options: DownloadsOptions): Downloads {
   const { api, store, files, clock, cellular, fetchFile = createRangeFetcher(api, clock) } = options;
+  const { nextLessons = NOTHING_KNOWN } = options;
   const { handedOver = observable(false) } = options;
   const life = new AbortController();
   const lifetime = life.signal;
@@ -34,7 +40,15 @@ export function createDownloads(options: DownloadsOptions): Downloads {
   const { contents } = storage;
   const activity = createActivity();
   const view = createView(() => engine, clock, lifetime);
-  const engine: Engine = { ...options, fetchFile, handedOver, storage, activity, progressed: view.progressed };
+  const engine: Engine = {
+    ...options,
+    fetchFile,
+    handedOver,
+    nextLessons,
+    storage,
+    activity,
+    progressed: view.progressed,
+  };
   const downloader = createDownloader(engine, lifetime, reconcile);
   const commands = createCommands(engine);
   const checkWhenIdle = createIdleCheck(engine, { lifetime, isBusy: downloader.busy.get, afterwards: reconcile });
@@ -43,12 +57,51 @@ export function createDownloads(options: DownloadsOptions): Downloads {
   let loaded = false;
   let subscriptions: (() => void)[] = [];
 
+  const advanceSoon = throttled(clock, lifetime, ADVANCE_DELAY_MS, () => {
+    advanceAll().catch((error: unknown) => lifetime.aborted || reportError(error, "moving on to the next lessons"));
+  });
+  const pollConversions = throttled(clock, lifetime, CONVERSION_POLL_MS, () => {
+    void Promise.all(converting().map(checkForUpdate)).then(followUp);
+  });
+
+  function converting(): string[] {
+    return requestsInOrder(contents)
+      .filter((request) =>
+        wantedLessons(contents, request).some(({ lesson }) => lesson.preparing && !lesson.preparingFailed),
+      )
+      .map(({ programId }) => programId);
+  }
+
+  /** Sets going what no command starts: asking for videos that are being converted, and moving the next lessons on. */
+  function followUp(): void {
+    if (api.reachable.get() && converting().length > 0) pollConversions();
+    if (requestsInOrder(contents).some(({ keepNext }) => keepNext)) advanceSoon();
+  }
+
+  async function advanceAll(): Promise<void> {
+    for (const request of loaded ? requestsInOrder(contents) : []) {
+      if (!advance(engine, request)) continue;
+      await storage.editRequest(request.programId, (stored) => advance(engine, stored));
+      await sweepUnwanted();
+      // The manifest may be older than the outline that named the lessons.
+      void checkForUpdate(request.programId);
+    }
+  }
+
+  /** Files are swept once no transfer can write to them any more. */
+  async function sweepUnwanted(): Promise<void> {
+    replan();
+    await downloader.windDown();
+    await reconcile();
+  }
+
   function replan(): void {
     downloader.replan();
+    followUp();
     view.changed();
   }
 
-  /** A failed read leaves the last inventory standing, and nothing is swept. */
+  /** A failed read leaves what was last read standing, and nothing is swept. */
   async function reconcile(): Promise<void> {
     const [read, free] = await Promise.allSettled([storage.reconcile(), files.freeBytes()]);
     loaded ||= read.status === "fulfilled";
@@ -56,6 +109,7 @@ export function createDownloads(options: DownloadsOptions): Downloads {
     if (error && !lifetime.aborted) reportError(error, "reading the downloads");
     if (loaded) downloader.replan();
     checkWhenIdle();
+    followUp();
     view.changed({
       phase: loaded ? "ready" : error instanceof NoFileStorageError ? "noStorage" : "unreadable",
       freeBytes: free.status === "fulfilled" && Number.isFinite(free.value) ? free.value : null,
@@ -108,12 +162,11 @@ export function createDownloads(options: DownloadsOptions): Downloads {
     };
   }
 
-  /** A command that frees files. They are swept once no transfer can write to them any more. */
+  /** A command that may free files. */
   function freeing<Args extends unknown[]>(write: (...args: Args) => Promise<void>): (...args: Args) => Promise<void> {
     return async (...args) => {
       await command(write)(...args);
-      await downloader.windDown();
-      await reconcile();
+      await sweepUnwanted();
     };
   }
 
@@ -133,6 +186,7 @@ export function createDownloads(options: DownloadsOptions): Downloads {
 
   const upkeep: Upkeep = {
     reconcile,
+    closed: followUp,
     recommit: (lessonId) => afterJobs((job) => job.entry.lesson.id === lessonId && !lacksFiles(contents, job.files)),
     mend: (name) => afterJobs((job) => job.files.has(name) && contents.damage.has(name)),
   };
@@ -153,6 +207,7 @@ export function createDownloads(options: DownloadsOptions): Downloads {
         clock.after(START_DELAY_MS, () => void load()),
         cellular.subscribe(replan),
         handedOver.subscribe(replan),
+        nextLessons.subscribe(() => requestsInOrder(contents).some(({ keepNext }) => keepNext) && advanceSoon()),
         api.reachable.subscribe(replan),
         store.watch((key) => {
           if (key.startsWith(KEYS)) reconcileSoon();
@@ -197,6 +252,9 @@ export function createDownloads(options: DownloadsOptions): Downloads {
     },
 
     download: command(commands.download),
+    keepNext: freeing(commands.keepNext),
+    resize: command(commands.resize),
+    setQuality: freeing(commands.setQuality),
     update: command(commands.update),
     pause: command(commands.pause),
     resume: command(commands.resume),
@@ -208,6 +266,8 @@ export function createDownloads(options: DownloadsOptions): Downloads {
     },
     cancel: freeing(commands.cancel),
     remove: freeing(commands.remove),
+    removeLessons: freeing(commands.removeLessons),
+    removeFinished: freeing(commands.removeFinished),
     removeAll: freeing(commands.removeAll),
   };
 }

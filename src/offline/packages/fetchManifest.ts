@@ -1,30 +1,26 @@
 import { MB } from "@/domain/limits";
 import { NoAnswerError, type CallOptions } from "../connection";
-import { isCurrent, pendingLessons, type Contents } from "./contents";
+import { isCurrent, isWantedBy, pendingLessons, type Contents } from "./contents";
 import type { Engine } from "./engine";
 import { toJsonFile } from "./folder";
-import {
-  exceedsLimits,
-  filesOf,
-  indexManifest,
-  manifestSchema,
-  sumBytes,
-  TooLargeError,
-  type Manifest,
-} from "./manifest";
+import { exceedsLimits, filesOf, indexManifest, sumBytes, TooLargeError, type Manifest } from "./manifest";
 import { manifestKey } from "./plan";
 import type { PackageRequest } from "./records";
 
 /** About the largest that a school sends, for how long to wait behind a proxy that holds it back. */
 export const MANIFEST_BYTES = 10 * MB;
 
-/** A lesson that was being fetched goes on to its new version. Any other change waits for the learner. */
+/** A lesson that was being fetched goes on to its new version. Any other change to a wanted one waits for the learner. */
 function lessonsToOffer(contents: Contents, request: PackageRequest, next: Manifest): string[] {
   if (!contents.manifests.has(request.programId)) return request.offered;
   const asked = new Set(pendingLessons(contents, request).map(({ lesson }) => lesson.id));
+  const isWanted = isWantedBy(request);
+  // A single lesson that is wanted and not saved was chosen from an outline that is newer than the last manifest.
+  const isNews = (id: string): boolean => isWanted(id) && (!request.chosen || contents.downloads.has(id));
   return next.lessons
-    .filter((entry) => !asked.has(entry.lesson.id) && !isCurrent(contents, entry))
-    .map(({ lesson }) => lesson.id);
+    .filter(({ full }) => !isCurrent(contents, full))
+    .map(({ full }) => full.lesson.id)
+    .filter((id) => !asked.has(id) && isNews(id));
 }
 
 /** Asks for a package's manifest and makes it the one to follow. Resolves with whether one arrived. */
@@ -35,12 +31,12 @@ export async function fetchManifest(engine: Engine, asked: PackageRequest, optio
   const etag = contents.manifests.has(programId) ? asked.etag : undefined;
   const reply = await api.callIfChanged("GET /programs/{id}/package", etag, { params: { id: programId }, ...options });
   if (!reply && etag) return false;
+  const file = await toJsonFile(reply?.body ?? null, hash);
+  const manifest = await indexManifest(file.name, reply?.body);
   // One that could not be read back from the device would be fetched again without end.
-  if (!reply || !manifestSchema.safeParse(reply.body).success) throw new NoAnswerError("The reply holds no manifest.");
-
-  const file = await toJsonFile(reply.body, hash);
-  const manifest = indexManifest(file.name, reply.body);
-  if (exceedsLimits(manifest.lessons.length, sumBytes(filesOf(manifest.lessons)))) throw new TooLargeError();
+  if (!reply || !manifest) throw new NoAnswerError("The reply holds no manifest.");
+  const sizeBytes = sumBytes(filesOf(manifest.lessons.map(({ small }) => small)));
+  if (exceedsLimits(manifest.lessons.length, sizeBytes)) throw new TooLargeError();
 
   await storage.withRequest(programId, async (request, writer) => {
     // The package may have been deleted, or have got a newer manifest, while this reply was on its way.

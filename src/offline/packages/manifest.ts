@@ -1,21 +1,26 @@
 import { z } from "zod";
 import { contentIdOf } from "@/domain/contentId";
 import { BLOCK_BYTES, limits } from "@/domain/limits";
+import { filesInQuality, type Quality } from "@/domain/recordings";
 import { packagedLessonSchema, programSchema, type PackagedLesson } from "@/domain/schemas/catalog";
 import type { MediaFile } from "@/domain/schemas/media";
+import { createPause } from "@/domain/search/pacing";
 
 /** Media files by the name that they have on the device. */
 export type NamedFiles = ReadonlyMap<string, MediaFile>;
+/** A lesson in one size. */
 export type ManifestLesson = { lesson: PackagedLesson; contentId: string; files: NamedFiles };
+/** Both are one object when there is no smaller video. */
+export type BothSizes = Record<Quality, ManifestLesson>;
 
-/** All that downloads read of a manifest, so that a newer server may change the rest. */
+/** All that downloads read of a manifest, so that a newer server may change the rest. `indexManifest` checks the lessons. */
 export const manifestSchema = z.object({
   program: programSchema.pick({ id: true, title: true }),
-  lessons: z.array(packagedLessonSchema),
+  lessons: z.array(z.unknown()),
 });
 
 /** A package as the server described it. `name` is the file that holds this description. */
-export type Manifest = { name: string; title: string; lessons: ManifestLesson[] };
+export type Manifest = { name: string; title: string; lessons: BothSizes[] };
 
 export class TooLargeError extends Error {
   override name = "TooLargeError";
@@ -37,17 +42,36 @@ export function isLarge(file: MediaFile): boolean {
 }
 
 /** What a lesson needs on the device. Everything that fetches, checks, opens or sweeps files goes by this. */
-export function filesOfLesson(lesson: PackagedLesson): NamedFiles {
-  return new Map(lesson.files.map((file) => [storedName(file), file]));
+export function filesOfLesson(lesson: PackagedLesson, quality: Quality): NamedFiles {
+  return new Map(filesInQuality(lesson, quality).map((file) => [storedName(file), file]));
 }
 
-export function indexManifest(name: string, content: z.output<typeof manifestSchema>): Manifest {
-  const lessons = content.lessons.map((lesson) => ({
-    lesson,
-    contentId: contentIdOf(lesson),
-    files: filesOfLesson(lesson),
-  }));
-  return { name, title: content.program.title, lessons };
+/** The size in which a record holds its lesson. */
+export function qualityOf({ files, smallFile }: PackagedLesson, record: { files: Record<string, number> }): Quality {
+  return smallFile && smallFile.sha256 !== files[0]?.sha256 && storedName(smallFile) in record.files ? "small" : "full";
+}
+
+function inBothSizes(lesson: PackagedLesson): BothSizes {
+  const full = { lesson, contentId: contentIdOf(lesson), files: filesOfLesson(lesson, "full") };
+  const hasSmaller = !!lesson.smallFile && !full.files.has(storedName(lesson.smallFile));
+  return { full, small: hasSmaller ? { ...full, files: filesOfLesson(lesson, "small") } : full };
+}
+
+/** Unknown fields are kept. */
+const isLesson = (value: unknown): value is PackagedLesson => packagedLessonSchema.safeParse(value).success;
+
+/** Null if it is no manifest. A long one is read in turns, so that screens stay responsive. */
+export async function indexManifest(name: string, content: unknown): Promise<Manifest | null> {
+  const { data } = manifestSchema.safeParse(content);
+  if (!data) return null;
+  const pause = createPause();
+  const lessons: BothSizes[] = [];
+  for (const lesson of data.lessons) {
+    if (!isLesson(lesson)) return null;
+    lessons.push(inBothSizes(lesson));
+    await pause();
+  }
+  return { name, title: data.program.title, lessons };
 }
 
 /** A file that several of the lessons use counts once. */

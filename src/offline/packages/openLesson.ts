@@ -6,7 +6,7 @@ import { reportError } from "../reportError";
 import { checkFile } from "./checkFiles";
 import type { Engine } from "./engine";
 import { pathOf, readJsonFile } from "./folder";
-import { filesOfLesson, storedName } from "./manifest";
+import { filesOfLesson, qualityOf, storedName } from "./manifest";
 import { manifestKey } from "./plan";
 import { DAMAGE, decodeRecord, downloadRecordSchema, LESSONS, REQUESTS, type DownloadRecord } from "./records";
 import type { OpenLesson } from "./types";
@@ -16,8 +16,10 @@ export class DamagedFileError extends Error {
   override name = "DamagedFileError";
 }
 
-/** Neither rejects. Both read the device again first. */
+/** None rejects. Those that return a promise read the device again first. */
 export type Upkeep = {
+  /** A lesson has been released. */
+  closed(): void;
   reconcile(): Promise<void>;
   /** Resolves when the lesson is committed again, if that needs no link. */
   recommit(lessonId: string): Promise<void>;
@@ -39,11 +41,13 @@ async function hold(
   lesson: PackagedLesson,
 ): Promise<OpenLesson> {
   const { storage, store, files, activity } = engine;
-  const names = [...filesOfLesson(lesson).keys()];
+  const quality = qualityOf(lesson, record);
+  const held = filesOfLesson(lesson, quality);
+  const names = [...held.keys()];
   const damage = await store.getMany(names.map((name) => DAMAGE + name));
   const addresses = new Map<string, FileAddress>();
-  for (const [name, file] of filesOfLesson(lesson)) addresses.set(name, await files.address(pathOf(name), file.mime));
-  const unpin = storage.pin(names);
+  for (const [name, file] of held) addresses.set(name, await files.address(pathOf(name), file.mime));
+  const unpin = storage.pin(lesson.id, names);
   /** In a browser, the address of a file ends when the file is written to. */
   const stale = new Set(names.filter((_, index) => damage[index]));
   let released = false;
@@ -67,6 +71,8 @@ async function hold(
 
   const opened: OpenLesson = {
     lesson,
+    quality,
+    files: [...held.values()],
     uriOf: (file) => addresses.get(storedName(file))?.uri ?? missing(file),
     async readText(file) {
       if ((await opened.repair(file)) === "damaged") throw new DamagedFileError("A file of this lesson is damaged.");
@@ -82,7 +88,9 @@ async function hold(
       released = true;
       unpin();
       await Promise.all([...addresses.values()].map((address) => address.release()));
-      if (storage.contents.downloads.get(lesson.id)?.localUri !== record.localUri) await upkeep.reconcile();
+      const now = storage.contents.downloads.get(lesson.id);
+      if (now?.localUri !== record.localUri || names.some((name) => !(name in now.files))) await upkeep.reconcile();
+      upkeep.closed();
     },
   };
   return opened;

@@ -1,4 +1,4 @@
-import { damagedFiles, lacksFiles, pendingLessons, requestsInOrder, type Contents } from "./contents";
+import { damagedFiles, lacksFiles, pendingLessons, requestsInOrder, wantedLessons, type Contents } from "./contents";
 import type { Engine } from "./engine";
 import { isLarge, type ManifestLesson, type NamedFiles } from "./manifest";
 import type { PackageRequest } from "./records";
@@ -15,37 +15,46 @@ export const manifestKey = (programId: string): string => `${programId}/`;
 /** All that is left to do for a package, in the order of its lessons, whether or not it can go on now. */
 export function jobsOf(contents: Contents, request: PackageRequest): Job[] {
   const prefix = manifestKey(request.programId);
-  const manifest = contents.manifests.get(request.programId);
-  if (!manifest) return [{ kind: "manifest", key: prefix, request }];
+  if (!contents.manifests.has(request.programId)) return [{ kind: "manifest", key: prefix, request }];
   const pending = new Set(pendingLessons(contents, request));
   if (pending.size === 0 && contents.damage.size === 0) return [];
 
-  return manifest.lessons.flatMap((entry): Job[] => {
+  return wantedLessons(contents, request).flatMap((entry): Job[] => {
     const { id, version } = entry.lesson;
     if (pending.has(entry)) {
-      return [
-        { kind: "lesson", key: `${prefix}${id}/${version}/${entry.contentId}`, request, entry, files: entry.files },
-      ];
+      // The files tell one size from the other.
+      const key = `${prefix}${id}/${version}/${entry.contentId}/${[...entry.files.keys()].join()}`;
+      return [{ kind: "lesson", key, request, entry, files: entry.files }];
     }
     const files = damagedFiles(contents, id);
     return files.size > 0 ? [{ kind: "repair", key: `${prefix}${id}/repair`, request, entry, files }] : [];
   });
 }
 
+/** A manifest is not media. Nobody tapped for a lesson that is fetched ahead, so it waits for Wi-Fi whatever the switch says. */
+export function mayUseMobileData({ wifiOnly }: Contents, job: Job): boolean {
+  const { mobileData, next, chosen } = job.request;
+  if (job.kind === "manifest" || mobileData) return true;
+  const { id } = job.entry.lesson;
+  const isAhead = next?.includes(id) && !chosen?.includes(id);
+  return !wifiOnly && !isAhead;
+}
+
 function holdOn({ activity, api, cellular, storage: { contents } }: Engine, job: Job): Hold | undefined {
   if (job.request.paused) return "paused";
+  if (job.kind === "lesson" && job.entry.lesson.preparing) return "converting";
   if (activity.halts.has("diskFull")) return "diskFull";
-  // A lesson whose files are all here, such as a quiz, needs no link. A manifest is not media, so it may use any.
+  // A lesson whose files are all here, such as a quiz, needs no link.
   if (job.kind !== "manifest" && !lacksFiles(contents, job.files)) return undefined;
   if (activity.halts.has("needsSignIn")) return "needsSignIn";
   if (!api.reachable.get()) return "needsConnection";
-  const wifiOnly = job.kind !== "manifest" && contents.wifiOnly && !job.request.mobileData;
-  return wifiOnly && cellular.get() ? "needsWifi" : undefined;
+  return cellular.get() && !mayUseMobileData(contents, job) ? "needsWifi" : undefined;
 }
 
 /** Why a job cannot go on now, if it cannot. */
 export function obstacleTo(engine: Engine, job: Job): Problem | Hold | undefined {
   const lesson = job.kind === "lesson" ? job.entry.lesson : undefined;
+  if (lesson?.preparingFailed) return "unavailable";
   if (lesson && job.request.unavailable[lesson.id] === lesson.version) return "unavailable";
   return engine.activity.problems.get(job.key) ?? holdOn(engine, job);
 }
@@ -54,9 +63,9 @@ export function obstacleTo(engine: Engine, job: Job): Problem | Hold | undefined
 function inLearningOrder(engine: Engine, request: PackageRequest, jobs: Job[]): Job[] {
   if (jobs.length < 2) return jobs;
   const all = engine.storage.contents.manifests.get(request.programId)?.lessons ?? [];
-  const next = all.findIndex(({ lesson }) => !engine.isLessonCompleted(lesson.id));
-  const behind = new Set(all.slice(0, Math.max(0, next)));
-  const isBehind = (job: Job): boolean => job.kind !== "manifest" && behind.has(job.entry);
+  const next = all.findIndex(({ full }) => !engine.isLessonCompleted(full.lesson.id));
+  const behind = new Set(all.slice(0, Math.max(0, next)).map(({ full }) => full.lesson));
+  const isBehind = (job: Job): boolean => job.kind !== "manifest" && behind.has(job.entry.lesson);
   return [...jobs.filter((job) => !isBehind(job)), ...jobs.filter(isBehind)];
 }
 

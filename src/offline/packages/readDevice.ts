@@ -2,12 +2,14 @@ import { z } from "zod";
 import { contentIdOf } from "@/domain/contentId";
 import { packagedLessonSchema } from "@/domain/schemas/catalog";
 import { reportError } from "../reportError";
+import { isWantedBy } from "./contents";
 import { FOLDER, pathOf, readJsonFile } from "./folder";
 import { indexManifest, manifestSchema, type Manifest } from "./manifest";
 import {
   DAMAGE,
   KEYS,
   LESSONS,
+  QUALITY,
   REQUESTS,
   SETTLED,
   WIFI_ONLY,
@@ -15,10 +17,11 @@ import {
   decodeRecord,
   downloadRecordSchema,
   newRequest,
+  qualitySchema,
   requestSchema,
 } from "./records";
 import type { Damage, DownloadRecord, PackageRequest } from "./records";
-import type { DownloadsOptions } from "./types";
+import type { DownloadsOptions, Quality } from "./types";
 
 export type DevicePorts = Pick<DownloadsOptions, "store" | "files" | "hash">;
 
@@ -30,6 +33,7 @@ export type Reading = {
   sizes: Map<string, number>;
   damage: Map<string, Damage>;
   wifiOnly: boolean;
+  quality: Quality;
   /** Each value as it is stored, by key. */
   texts: Map<string, string>;
   /** By key, the value to store instead, or null for a record that no longer stands. */
@@ -39,7 +43,13 @@ export type Reading = {
 };
 
 export function emptyReading(): Reading {
-  const records = { requests: new Map(), downloads: new Map(), damage: new Map(), wifiOnly: true };
+  const records = {
+    requests: new Map(),
+    downloads: new Map(),
+    damage: new Map(),
+    wifiOnly: true,
+    quality: "small" as const,
+  };
   return { ...records, manifests: new Map(), sizes: new Map(), texts: new Map(), corrections: new Map(), whole: true };
 }
 
@@ -58,12 +68,16 @@ function decodeAll<Value>(reading: Reading, prefix: string, schema: z.ZodType<Va
 async function rebuildRequest(ports: DevicePorts, reading: Reading, programId: string): Promise<PackageRequest> {
   const records = [...reading.downloads.values()];
   const named = new Set(records.flatMap(({ files }) => Object.keys(files)));
-  const settled = records.some((record) => record.programId === programId) && SETTLED;
+  const saved = records.filter((record) => record.programId === programId).map(({ lessonId }) => lessonId);
+  // What she had chosen is lost, and what is here is the best guess. The whole program might not fit.
+  const settled = saved.length > 0 && { ...SETTLED, chosen: saved };
   const request = { ...newRequest({ id: programId, programId, title: "", position: 0 }), ...settled };
   for (const name of reading.sizes.keys()) {
     if (!name.endsWith(".json") || named.has(name)) continue;
-    const program = (await readJsonFile(ports, pathOf(name), manifestSchema))?.program;
-    if (program?.id === programId) return { ...request, title: program.title, manifest: name };
+    const content = await readJsonFile(ports, pathOf(name), manifestSchema);
+    if (content?.program.id !== programId) continue;
+    const chosen = saved.length < content.lessons.length ? request.chosen : undefined;
+    return { ...request, title: content.program.title, manifest: name, chosen };
   }
   return request;
 }
@@ -79,8 +93,8 @@ async function readPackage(ports: DevicePorts, reading: Reading, programId: stri
   const name = request.manifest;
   if (!name || !reading.sizes.has(name)) return;
   if (known?.name === name) return void reading.manifests.set(programId, known);
-  const content = await readJsonFile(ports, pathOf(name), manifestSchema);
-  if (content) reading.manifests.set(programId, indexManifest(name, content));
+  const manifest = await indexManifest(name, await readJsonFile(ports, pathOf(name), manifestSchema));
+  if (manifest) reading.manifests.set(programId, manifest);
 }
 
 /** Null if the record no longer stands. One from release 0.1.0 gets its content's id here. */
@@ -107,16 +121,18 @@ export async function readDevice(ports: DevicePorts, known: ReadonlyMap<string, 
   reading.downloads = decodeAll(reading, LESSONS, downloadRecordSchema);
   reading.damage = decodeAll(reading, DAMAGE, damageSchema);
   reading.wifiOnly = decodeAll(reading, WIFI_ONLY, z.boolean()).get("") ?? true;
+  reading.quality = decodeAll(reading, QUALITY, qualitySchema).get("") ?? "small";
 
   for (const programId of keys.filter((key) => key.startsWith(REQUESTS)).map((key) => key.slice(REQUESTS.length))) {
     if (texts.has(REQUESTS + programId))
       await readPackage(ports, reading, programId, known.get(programId)).catch(failed);
   }
 
-  const listed = new Set([...manifests.values()].flatMap(({ lessons }) => lessons.map(({ lesson }) => lesson.id)));
+  const listed = new Set([...manifests.values()].flatMap(({ lessons }) => lessons.map(({ full }) => full.lesson.id)));
+  const wishes = new Map([...reading.requests].map(([programId, request]) => [programId, isWantedBy(request)]));
   for (const [lessonId, record] of reading.downloads) {
     const { programId } = record;
-    const wanted = manifests.has(programId) ? listed.has(lessonId) : reading.requests.has(programId);
+    const wanted = wishes.get(programId)?.(lessonId) && (listed.has(lessonId) || !manifests.has(programId));
     const kept = wanted
       ? await upheld(ports, reading, record).catch((error: unknown) => failed(error) ?? record)
       : null;

@@ -5,7 +5,9 @@ import type { KeyValueStore } from "../ports";
 import { reportError } from "../reportError";
 import { decodeStored, encodeStored } from "../storedValue";
 
-/** The learner's request to keep a program on the device. Removing it is what deletes the package. */
+export const qualitySchema = z.enum(["small", "full"]);
+
+/** The learner's request to keep a program, or some of it, on the device. Removing it is what deletes the package. */
 export const requestSchema = z
   .object({
     /** Tells this request from an earlier one for the same program, whose replies may still arrive. */
@@ -16,14 +18,21 @@ export const requestSchema = z
     /** The file with the newest manifest seen, and its ETag. */
     manifest: z.string().optional(),
     etag: z.string().optional(),
-    /** Changed and added lessons that wait for the learner to ask. Every other lesson is fetched unasked. */
+    /** The lessons that she chose by hand. Without it, the whole program is wanted. */
+    chosen: z.array(z.string()).optional(),
+    /** Whether `next` follows her progress. It is stored, so that nothing is freed before her progress is known. */
+    keepNext: z.boolean().optional(),
+    next: z.array(z.string()).optional(),
+    /** Saved videos of the other size are being replaced. */
+    resizing: z.boolean().optional(),
+    /** Changed and added lessons that wait for the learner to ask. Every other wanted lesson is fetched unasked. */
     offered: z.array(z.string()),
     /** By lesson, the version whose file the server did not have. */
     unavailable: z.record(z.string(), z.number()),
     paused: z.boolean(),
     mobileData: z.boolean(),
-    phase: z.enum(["firstDownload", "updating", "settled"]).optional(),
-    /** The bytes that the present update found already there. */
+    phase: z.enum(["firstDownload", "adding", "updating", "settled"]).optional(),
+    /** The bytes that the present addition or update found already there. */
     keptBytes: z.number().optional(),
   })
   // Release 0.1.0 stored no phase, and left `keptBytes` out during the first download.
@@ -61,6 +70,7 @@ export const REQUESTS = `${KEYS}request/`;
 export const LESSONS = `${KEYS}lesson/`;
 export const DAMAGE = `${KEYS}damage/`;
 export const WIFI_ONLY = `${KEYS}wifiOnly`;
+export const QUALITY = `${KEYS}quality`;
 export const RECORDS_LOCK = `${KEYS}records`;
 
 /** Null for a value that cannot be read. No record holds a learner's work, so each can be made again. */
@@ -86,4 +96,4 @@ export function newRequest(asked: Pick<PackageRequest, "id" | "programId" | "tit
 }
 
 /** The change to a request whose download or update is over. */
-export const SETTLED = { phase: "settled", keptBytes: 0, paused: false, mobileData: false } as const;
+export const SETTLED = { phase: "settled", keptBytes: 0, paused: false, mobileData: false, resizing: false } as const;

@@ -1,9 +1,19 @@
-import { damagedFiles, heldBytes, isCurrent, namesOf, recordsOf } from "./contents";
+import {
+  bytesHeldOf,
+  damagedFiles,
+  isCurrent,
+  isSavedInSize,
+  namesOf,
+  recordsOf,
+  wantedInBothSizes,
+  wantedLessons,
+  type Contents,
+} from "./contents";
 import type { Engine } from "./engine";
 import { filesOf, sumBytes, type ManifestLesson } from "./manifest";
 import { jobsOf, manifestKey, obstacleTo, type Job } from "./plan";
 import type { PackageRequest } from "./records";
-import type { DownloadStatus, LessonDownload, PackageDownload } from "./types";
+import type { DownloadStatus, LessonDownload, PackageDownload, Quality } from "./types";
 
 /** A package shows the first of these that any of its lessons has. */
 const PRECEDENCE: DownloadStatus[] = [
@@ -18,6 +28,7 @@ const PRECEDENCE: DownloadStatus[] = [
   "notAllowed",
   "failed",
   "unavailable",
+  "converting",
   "updateAvailable",
 ];
 
@@ -32,23 +43,35 @@ function reused(before: LessonDownload | undefined, now: LessonDownload): Lesson
   return before && keys.every((key) => before[key] === now[key]) ? before : now;
 }
 
+function otherSizeOf(contents: Contents, request: PackageRequest): PackageDownload["otherSize"] {
+  const { quality } = contents;
+  const other = quality === "small" ? "full" : "small";
+  const lessons = wantedInBothSizes(contents, request).filter(({ small, full }) => {
+    const savedIn = isSavedInSize(contents, small) ? "small" : "full";
+    return small !== full && isCurrent(contents, full) && savedIn === other;
+  });
+  if (lessons.length === 0 || request.resizing) return null;
+  const bytesIn = (size: Quality): number => sumBytes(filesOf(lessons.map((sizes) => sizes[size])));
+  return { count: lessons.length, nowBytes: bytesIn(other), thenBytes: bytesIn(quality) };
+}
+
 export function describePackage(engine: Engine, request: PackageRequest, before?: PackageDownload): PackageDownload {
   const { contents } = engine.storage;
   const { programId, title, keptBytes } = request;
-  const manifest = contents.manifests.get(programId);
-  const entries = manifest?.lessons ?? [];
-  const bytesHeld = (lessons: ManifestLesson[]): number =>
-    sumBytes(filesOf(lessons), (name, file) => heldBytes(contents, name, file));
+  const lessonCount = contents.manifests.get(programId)?.lessons.length ?? 0;
+  const entries = wantedLessons(contents, request);
+  const bytesHeld = (lessons: ManifestLesson[]): number => bytesHeldOf(contents, lessons);
 
   const jobs = new Map(jobsOf(contents, request).map((job) => [job.kind === "manifest" ? null : job.entry, job]));
   const offered = new Set(entries.filter((entry) => jobs.get(entry)?.kind !== "lesson" && !isCurrent(contents, entry)));
   const asked = entries.filter((entry) => !offered.has(entry));
+  const updates = [...offered].filter(({ lesson }) => !lesson.preparing);
 
   const lessons: PackageDownload["lessons"] = {};
   const statuses = new Set<DownloadStatus | undefined>([engine.activity.problems.get(manifestKey(programId))]);
   for (const entry of entries) {
     const { id } = entry.lesson;
-    const settled = offered.has(entry) ? "updateAvailable" : "done";
+    const settled = !offered.has(entry) ? "done" : entry.lesson.preparing ? "converting" : "updateAvailable";
     const job = jobs.get(entry);
     const status = job ? statusOf(engine, job) : settled;
     statuses.add(status);
@@ -56,6 +79,7 @@ export function describePackage(engine: Engine, request: PackageRequest, before?
       status,
       saved: contents.downloads.has(id),
       damaged: damagedFiles(contents, id).size > 0,
+      next: !!request.keepNext && !!request.next?.includes(id),
       doneBytes: bytesHeld([entry]),
       totalBytes: sumBytes(entry.files),
     });
@@ -68,16 +92,21 @@ export function describePackage(engine: Engine, request: PackageRequest, before?
   return {
     programId,
     title,
-    status: PRECEDENCE.find((status) => statuses.has(status)) ?? "done",
+    status:
+      PRECEDENCE.find((status) => statuses.has(status)) ?? (entries.length < lessonCount ? "partlySaved" : "done"),
     established: request.phase !== "firstDownload",
     doneBytes: Math.max(0, bytesHeld(asked) - keptBytes),
     totalBytes: Math.max(0, sumBytes(filesOf(asked)) - keptBytes),
-    updateBytes: offered.size > 0 ? sumBytes(filesOf([...offered])) - bytesHeld([...offered]) : null,
+    updateBytes: updates.length > 0 ? sumBytes(filesOf(updates)) - bytesHeld(updates) : null,
     diskBytes: [...namesOf(contents, request)].reduce((sum, name) => sum + (contents.sizes.get(name) ?? 0), 0),
     savedLessons: recordsOf(contents, programId).length,
     damagedLessons: Object.values(lessons).filter(({ damaged }) => damaged).length,
     onlyRepair: jobs.size > 0 && [...jobs.values()].every(({ kind }) => kind === "repair"),
-    lessonCount: entries.length,
+    replacing: request.phase === "updating",
+    whole: !request.chosen,
+    keepsNext: !!request.keepNext,
+    otherSize: otherSizeOf(contents, request),
+    lessonCount,
     lessons,
   };
 }

@@ -5,8 +5,9 @@ import { namesOf, type Contents } from "./contents";
 import { pathOf, type JsonFile } from "./folder";
 import { partialName, type Manifest } from "./manifest";
 import { emptyReading, readDevice, type DevicePorts } from "./readDevice";
-import { DAMAGE, KEYS, LESSONS, RECORDS_LOCK, REQUESTS, WIFI_ONLY, writeRecord } from "./records";
+import { DAMAGE, KEYS, LESSONS, QUALITY, RECORDS_LOCK, REQUESTS, WIFI_ONLY, writeRecord } from "./records";
 import type { Damage, DownloadRecord, PackageRequest } from "./records";
+import type { Quality } from "./types";
 
 /** The changes to records and files. They are handed only to work that holds the lock. */
 export type Writer = {
@@ -21,6 +22,8 @@ export type Writer = {
   /** For a file whose every block has matched: it gets its final name, or is no longer marked as damaged. */
   finishFile(name: string, sizeBytes: number, wasPartial: boolean): Promise<void>;
   setWifiOnly(wifiOnly: boolean): Promise<void>;
+  setQuality(quality: Quality): Promise<void>;
+  /** Leaves the settings. */
   removeAll(): Promise<void>;
 };
 
@@ -36,8 +39,8 @@ export type DownloadStorage = {
   /** A file was seen to have this size, or to be gone. */
   noteSize(name: string, sizeBytes: number | null): void;
   /** Spares the files of an open lesson from every sweep, until the returned function is called. */
-  pin(names: string[]): () => void;
-  hasOpenLesson(): boolean;
+  pin(lessonId: string, names: string[]): () => void;
+  openLessons(): string[];
   /** Reads the device again, puts its records right, and removes the files that nothing refers to. */
   reconcile(): Promise<void>;
 };
@@ -45,7 +48,7 @@ export type DownloadStorage = {
 export function createStorage(ports: DevicePorts, lifetime: AbortSignal): DownloadStorage {
   const { store, files } = ports;
   const state = emptyReading();
-  const pins = new Set<string[]>();
+  const pins = new Set<{ lessonId: string; names: string[] }>();
 
   async function put(key: string, value: unknown): Promise<void> {
     await (value === null ? store.remove(key) : writeRecord(store, key, value));
@@ -97,10 +100,14 @@ export function createStorage(ports: DevicePorts, lifetime: AbortSignal): Downlo
       await put(WIFI_ONLY, wifiOnly);
       state.wifiOnly = wifiOnly;
     },
+    async setQuality(quality) {
+      await put(QUALITY, quality);
+      state.quality = quality;
+    },
     async removeAll() {
       // From the store, which another tab may have added to.
       for (const key of await store.keys(REQUESTS)) await writer.removeRequest(key.slice(REQUESTS.length));
-      for (const key of await store.keys(KEYS)) if (key !== WIFI_ONLY) await put(key, null);
+      for (const key of await store.keys(KEYS)) if (key !== WIFI_ONLY && key !== QUALITY) await put(key, null);
     },
   };
 
@@ -118,7 +125,7 @@ export function createStorage(ports: DevicePorts, lifetime: AbortSignal): Downlo
     for (const [key, value] of corrections)
       if (value) await put(key, value).catch(reportAs("mending a download record"));
     const requested = [...state.requests.values()].flatMap((request) => [...namesOf(state, request)]);
-    const named = new Set([...requested, ...[...pins].flat()]);
+    const named = new Set([...requested, ...[...pins].flatMap(({ names }) => names)]);
     const strays = [...state.sizes.keys()].filter((name) => !named.has(name));
     // A file that another tab still uses stays until the next sweep.
     await Promise.allSettled(strays.map((name) => files.remove(pathOf(name)).then(() => state.sizes.delete(name))));
@@ -141,11 +148,12 @@ export function createStorage(ports: DevicePorts, lifetime: AbortSignal): Downlo
         return request && change && writer.putRequest({ ...request, ...change });
       }),
     noteSize: (name, size) => void (size === null ? state.sizes.delete(name) : state.sizes.set(name, size)),
-    pin(names) {
-      pins.add(names);
-      return () => void pins.delete(names);
+    pin(lessonId, names) {
+      const pin = { lessonId, names };
+      pins.add(pin);
+      return () => void pins.delete(pin);
     },
-    hasOpenLesson: () => pins.size > 0,
+    openLessons: () => [...pins].map(({ lessonId }) => lessonId),
     reconcile: () =>
       locked(async () => {
         await reload();

@@ -1,3 +1,4 @@
+import type { Quality } from "@/domain/recordings";
 import type { PackagedLesson } from "@/domain/schemas/catalog";
 import type { MediaFile } from "@/domain/schemas/media";
 import type { Api } from "../connection";
@@ -28,6 +29,14 @@ export type Attempt = {
 /** One try at filling a file's gaps, from the first onward. The engine does the retrying. */
 export type FileFetcher = (incoming: IncomingFile, attempt: Attempt) => Promise<void>;
 
+export type { Quality };
+
+export type NextLessons = {
+  /** The unfinished lessons of a program, in the order in which the learner will come to them. Undefined until known. */
+  of(programId: string): string[] | undefined;
+  subscribe(listener: () => void): () => void;
+};
+
 export type MissingFile = {
   name: string;
   file: MediaFile;
@@ -49,6 +58,8 @@ export type DownloadsOptions = {
   /** True only on a link known to be cellular. */
   cellular: Observable<boolean>;
   isLessonCompleted(lessonId: string): boolean;
+  /** What "Keep my next lessons" follows. By default nothing is known, and it holds what it has. */
+  nextLessons?: NextLessons;
   /** By default, ranges through `api`. */
   fetchFile?: FileFetcher;
   /** True while the system fetches in the app's place. The engine then fetches no file itself. */
@@ -56,12 +67,13 @@ export type DownloadsOptions = {
 };
 
 /** Why work that is asked for does not go on. None of these uses a retry. */
-export type Hold = "paused" | "needsSignIn" | "diskFull" | "needsConnection" | "needsWifi";
+export type Hold = "paused" | "needsSignIn" | "diskFull" | "needsConnection" | "needsWifi" | "converting";
 
 /** Why work has stopped until the learner retries. */
 export type Problem = "failed" | "unavailable" | "notAllowed" | "tooLarge";
 
-export type DownloadStatus = Hold | Problem | "queued" | "downloading" | "updateAvailable" | "done";
+/** Only a package is "partlySaved": it has all that the learner wants of it, and that is not the whole program. */
+export type DownloadStatus = Hold | Problem | "queued" | "downloading" | "updateAvailable" | "partlySaved" | "done";
 
 export type LessonDownload = {
   status: DownloadStatus;
@@ -69,6 +81,8 @@ export type LessonDownload = {
   saved: boolean;
   /** A file of the saved version has bad blocks. `status` is that of their repair. */
   damaged: boolean;
+  /** "Keep my next lessons" holds it. */
+  next: boolean;
   doneBytes: number;
   totalBytes: number;
 };
@@ -89,7 +103,16 @@ export type PackageDownload = {
   damagedLessons: number;
   /** All that is left to do is to fetch bad blocks again. */
   onlyRepair: boolean;
+  /** What is under way replaces lessons that are on the device. */
+  replacing: boolean;
+  /** Every lesson is wanted, also those that the school will add. */
+  whole: boolean;
+  keepsNext: boolean;
+  /** The saved videos that are not in the device's quality, with what they take now and would after `resize`. */
+  otherSize: { count: number; nowBytes: number; thenBytes: number } | null;
+  /** Of the program. */
   lessonCount: number;
+  /** Only those that are wanted. */
   lessons: Record<string, LessonDownload>;
 };
 
@@ -102,12 +125,17 @@ export type DownloadsState = {
   diskBytes: number;
   freeBytes: number | null;
   wifiOnly: boolean;
+  quality: Quality;
 };
 
 /** One whole version of a lesson. Its files stay, through an update or a delete, until it is released. */
 export type OpenLesson = {
   lesson: PackagedLesson;
-  /** For one of `lesson.files`: a `file:` address on a phone, a `blob:` address in a browser. */
+  /** The size of its video on the device. `lesson` lists both. */
+  quality: Quality;
+  /** What is on the device, captions included. */
+  files: MediaFile[];
+  /** For one of `files`: a `file:` address on a phone, a `blob:` address in a browser. */
   uriOf(file: MediaFile): string;
   /** Checks and mends the file first. Rejects with `DamagedFileError` if that cannot be done now. */
   readText(file: MediaFile): Promise<string>;
@@ -118,6 +146,8 @@ export type OpenLesson = {
   repair(file: MediaFile): Promise<"intact" | "mended" | "damaged">;
   release(): Promise<void>;
 };
+
+export type ProgramRef = { id: string; title: string };
 
 /** A command resolves once it is stored, not when the download ends, and rejects if it could not be stored. */
 export type Downloads = {
@@ -142,16 +172,27 @@ export type Downloads = {
 
   /** The free bytes if they are below `sizeBytes` plus the margin, otherwise null. */
   shortOfSpace(sizeBytes: number): Promise<number | null>;
-  download(program: { id: string; title: string }): Promise<void>;
+  /** The whole program, or these lessons beside those that are wanted already. */
+  download(program: ProgramRef, lessonIds?: string[]): Promise<void>;
+  /** Turned on, it takes the place of the whole program, and leaves single lessons. Turned off, it removes nothing. */
+  keepNext(program: ProgramRef, on: boolean): Promise<void>;
+  /** Replaces the saved videos by those in the device's quality, each once the new one is whole. */
+  resize(programId: string): Promise<void>;
   update(programId: string): Promise<void>;
   pause(programId: string): Promise<void>;
   resume(programId: string): Promise<void>;
   retry(programId: string): Promise<void>;
   /** Lifts "Wi-Fi only" until this download or update ends. */
   allowMobileData(programId: string): Promise<void>;
-  /** Deletes a first download. Of an update, it drops only what is unfinished. */
+  /** Deletes a first download. Of a later one, it drops only what is unfinished. */
   cancel(programId: string): Promise<void>;
   remove(programId: string): Promise<void>;
+  /** Removing an unfinished one of the next lessons turns "Keep my next lessons" off, or it would come back. */
+  removeLessons(programId: string, lessonIds: string[]): Promise<void>;
+  /** Of one program or all. */
+  removeFinished(programId?: string): Promise<void>;
   removeAll(): Promise<void>;
+  /** For streaming, and for lessons that are not on the device yet. */
+  setQuality(quality: Quality): Promise<void>;
   setWifiOnly(wifiOnly: boolean): Promise<void>;
 };

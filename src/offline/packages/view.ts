@@ -3,9 +3,10 @@ import { requestsInOrder } from "./contents";
 import type { Engine } from "./engine";
 import { describePackage } from "./status";
 import { throttled } from "./timing";
-import type { DownloadsState } from "./types";
+import type { DownloadsState, DownloadStatus } from "./types";
 
 const REDRAW_MS = 200;
+const AT_REST: DownloadStatus[] = ["done", "partlySaved"];
 
 type DeviceState = Pick<DownloadsState, "phase" | "freeBytes">;
 
@@ -26,11 +27,13 @@ export function createView(engine: () => Engine, clock: Engine["clock"], lifetim
     const earlier = new Map(last?.state.packages.map((item) => [item.programId, item]));
     const packages = requestsInOrder(contents).map((request) => {
       const before = earlier.get(request.programId);
-      return onlyProgress && before?.status === "done" ? before : describePackage(engine(), request, before);
+      return onlyProgress && before && AT_REST.includes(before.status)
+        ? before
+        : describePackage(engine(), request, before);
     });
     onlyProgress = true;
     const diskBytes = [...contents.sizes.values()].reduce((sum, size) => sum + size, 0);
-    return { ...device.get(), packages, diskBytes, wifiOnly: contents.wifiOnly };
+    return { ...device.get(), packages, diskBytes, wifiOnly: contents.wifiOnly, quality: contents.quality };
   }
 
   return {
