@@ -190,6 +190,8 @@ export const accessTable: Access[] = [
   row("DELETE /admin/modules/:id", ADMINS, { id: "emptyModule" }),
   row("POST /admin/modules/:id/lessons", ADMINS, { id: "module", body: quizLesson() }),
   row("PATCH /admin/lessons/:id", ADMINS, { id: "lesson", body: title }),
+  row("GET /admin/programs/:id/conversions", ADMINS, { id: "program" }),
+  row("POST /admin/lessons/:id/conversion", [401, 403, 403, 204], { id: "lesson" }),
   row("GET /admin/lessons/:id/removal", ADMINS, { id: "lesson" }),
   row("DELETE /admin/lessons/:id", ADMINS, { id: "lesson" }),
   row("POST /admin/programs/:id/assignments", ADMINS, { id: "program", body: { ...title, dueAt: NEXT_WEEK } }),
