@@ -3,28 +3,9 @@ import { BLOCK_BYTES } from "@/domain/limits";
 import { caseStudyLesson, pdfBytes, simulationLesson, videoBytes, videoLesson } from "../server/testing";
 import { row } from "./steps/controls";
 import { openFirstLesson } from "./steps/enrolled";
+import { flipBit } from "./steps/lectures";
 import { downloadProgram, lessonPath, readyVideo, watchVideo } from "./steps/lessons";
 import { expect, test } from "./support";
-
-/** Flips one bit of a file that the browser holds. */
-function flipBit(device, { sha256 }, position) {
-  return device.page.evaluate(
-    async ([name, position]) => {
-      async function* filesIn(directory) {
-        for await (const entry of directory.values()) yield* entry.kind === "file" ? [entry] : filesIn(entry);
-      }
-      for await (const handle of filesIn(await navigator.storage.getDirectory())) {
-        if (!handle.name.startsWith(name)) continue;
-        const bytes = new Uint8Array(await (await handle.getFile()).arrayBuffer());
-        bytes[position] ^= 0x40;
-        const writable = await handle.createWritable();
-        await writable.write(bytes);
-        await writable.close();
-      }
-    },
-    [sha256, position],
-  );
-}
 
 test("a stored video with one bad bit in its index says so offline, and plays after one block is fetched", async ({
   school,

@@ -1,3 +1,4 @@
+import type { Quality } from "@/domain/recordings";
 import type { PackagedLesson } from "@/domain/schemas/catalog";
 import type { MediaFile } from "@/domain/schemas/media";
 import { SILENCE_MS } from "@/offline/connection";
@@ -13,6 +14,8 @@ import type { Session } from "./session";
 export type LessonFiles = {
   /** For a file that does not play: rejects with the cause if it finds one, and is true if it mended the file. */
   check(file: MediaFile): Promise<boolean>;
+  /** The size in which a recording is on the device. The server has both. */
+  storedQuality?: Quality;
   /** How long a player may wait before the file is checked. */
   patienceMs: number;
   videoAddress(file: MediaFile): Promise<VideoAddress>;
@@ -42,6 +45,7 @@ export function storedFiles(stored: OpenLesson): LessonFiles {
 
   return {
     check,
+    storedQuality: stored.quality,
     patienceMs: STORED_PATIENCE_MS,
     videoAddress: async (file) => ({ uri: stored.uriOf(file) }),
     readText: (file) => stored.readText(file),

@@ -1,6 +1,6 @@
 import type { KeyboardEvent } from "react";
 
-const MEMBERS = ":is([role=radio], [role=tab]):not([aria-disabled=true])";
+const MEMBERS = ":is([role=radio], [role=tab], [role=toolbar] button):not([aria-disabled=true])";
 
 function destination(key: string, from: number): number | undefined {
   return { ArrowRight: from + 1, ArrowDown: from + 1, ArrowLeft: from - 1, ArrowUp: from - 1, Home: 0, End: -1 }[key];

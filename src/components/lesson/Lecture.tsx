@@ -1,76 +1,42 @@
-import { useIsFocused } from "expo-router";
-import type { ReactElement, ReactNode, Ref } from "react";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { EmptyState, Section, Skeleton } from "@/components/ui";
-import { mainFileOf, type LessonContent } from "@/data/lessonFiles";
-import { useVideo } from "@/hooks/lesson/useVideo";
-import type { Playback, VideoControls } from "@/platform/video/types";
-import { VideoSurface } from "@/platform/video/VideoSurface";
-import { theme } from "@/theme";
-import { LessonProblem } from "./LessonProblem";
-import { LessonText } from "./LessonText";
+import { useQuery } from "@tanstack/react-query";
+import type { ReactElement, ReactNode } from "react";
+import { QueryView, Skeleton } from "@/components/ui";
+import type { LessonContent } from "@/data/lessonFiles";
+import { useQuality } from "@/hooks/downloads/useDownloads";
+import { usePlayerChoices } from "@/hooks/lesson/usePlayerChoices";
+import type { Playhead } from "@/hooks/lesson/usePlayhead";
+import type { Playback } from "@/platform/video/types";
 
 export type LectureProps = LessonContent & {
+  playhead: Playhead;
   startSec?: number;
   onPlayback?: (playback: Playback, stopped: boolean) => void;
-  controls?: Ref<VideoControls>;
-  /** Stands between the video and its transcript. */
+  /** Stands between the player and its transcript. */
   children?: ReactNode;
 };
 
-/** A video with its transcript. */
-export function Lecture({ lesson, files, startSec = 0, onPlayback, controls, children }: LectureProps): ReactElement {
-  const { t } = useTranslation();
-  const video = useVideo(files, mainFileOf(lesson), startSec);
-  const covered = !useIsFocused();
-
-  function follow(playback: Playback, stopped: boolean): void {
-    video.listener.onPlayback(playback, stopped);
-    onPlayback?.(playback, stopped);
-  }
+/** A recording with its transcript. The player's code is fetched for the first one, so that the app starts sooner. */
+export function Lecture(props: LectureProps): ReactElement {
+  const code = useQuery({
+    queryKey: ["LecturePlayer"],
+    queryFn: () => import("./lecture/LecturePlayer"),
+    staleTime: "static",
+  });
+  const [choices, changeChoices] = usePlayerChoices();
+  const setting = useQuality();
+  // A downloaded lecture need not wait for the setting to be read.
+  const usualQuality = props.files.storedQuality ?? setting;
+  const skeleton = <Skeleton count={1} />;
 
   return (
-    <>
-      {video.error ? (
-        <LessonProblem error={video.error} onRetry={video.reload} />
-      ) : video.unplayable ? (
-        <EmptyState
-          icon="videocam-off"
-          title={t("lesson.problem.unplayable.title")}
-          message={t("lesson.problem.unplayable.text")}
-          action={{ label: t("common.tryAgain"), onPress: video.reload }}
-        />
-      ) : video.value ? (
-        <View role="group" aria-label={t("common.lessonTypes.video")} style={styles.stage}>
-          <VideoSurface
-            address={video.value}
-            {...video.listener}
-            covered={covered}
-            controls={controls}
-            onPlayback={follow}
-          />
-        </View>
-      ) : (
-        <Skeleton count={1} />
-      )}
-      {children}
-      {!!lesson.body && (
-        <Section title={t("lesson.video.transcript")}>
-          <LessonText text={lesson.body} />
-        </Section>
-      )}
-    </>
+    <QueryView query={code} skeleton={skeleton}>
+      {({ LecturePlayer }) =>
+        choices && usualQuality ? (
+          <LecturePlayer {...props} choices={choices} changeChoices={changeChoices} usualQuality={usualQuality} />
+        ) : (
+          skeleton
+        )
+      }
+    </QueryView>
   );
 }
-
-const styles = StyleSheet.create({
-  stage: {
-    aspectRatio: 16 / 9,
-    borderWidth: theme.sizes.line,
-    borderColor: theme.colors.track,
-    borderRadius: theme.radius.control,
-    overflow: "hidden",
-    backgroundColor: theme.colors.card,
-  },
-});

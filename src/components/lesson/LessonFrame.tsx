@@ -1,6 +1,7 @@
 import { createContext, use, useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, type ScrollView } from "react-native";
+import { LessonDownloadButton } from "@/components/downloads/LessonDownloadButton";
 import { AlertPill, Button, Screen, TwoColumns } from "@/components/ui";
 import type { Lesson } from "@/domain/schemas/catalog";
 import { useWide } from "@/hooks/layout/useWide";
@@ -74,6 +75,7 @@ export function LessonFrame({ lesson, footer, failure, page, children }: LessonF
             {notice}
             {children}
             {!sticky && footer}
+            {lesson && <LessonDownloadButton programId={place.programId} lessonId={place.lessonId} />}
           </>
         }
         second={wide && <LessonOutline place={place} />}

@@ -1,13 +1,15 @@
-import { useCallback, type ReactElement } from "react";
+import { useCallback, useEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AlertPill, EmptyState, ErrorState, Skeleton } from "@/components/ui";
+import { AlertPill, Button, EmptyState, ErrorState, Skeleton } from "@/components/ui";
 import { openLesson } from "@/data/openLesson";
 import { canShow } from "@/domain/learning/knownLessons";
+import { useLessonDownload } from "@/hooks/downloads/useDownloads";
 import { useLessonPlace } from "@/hooks/lesson/useLessonPlace";
 import { useLoaded } from "@/hooks/lesson/useLoaded";
 import { useChangesOnFocus } from "@/hooks/sync/useChangesOnFocus";
 import { useStoredLearning } from "@/hooks/sync/useStoredLearning";
 import { useProfile } from "@/hooks/useProfile";
+import { useReachable } from "@/hooks/useReachable";
 import { useSession } from "@/hooks/useSession";
 import { ServerError } from "@/offline/connection";
 import { DownloadedLesson } from "./DownloadedLesson";
@@ -15,6 +17,7 @@ import { LessonFrame } from "./LessonFrame";
 import { LessonPreview } from "./LessonPreview";
 import { LessonProblem } from "./LessonProblem";
 import { NewerLesson } from "./NewerLesson";
+import { PreparingLesson } from "./PreparingLesson";
 import { RecordedLesson } from "./RecordedLesson";
 
 export function LessonPlayer(): ReactElement {
@@ -32,11 +35,23 @@ export function LessonPlayer(): ReactElement {
     useCallback((signal) => openLesson(session, { programId, lessonId }, signal), [session, programId, lessonId]),
   );
 
+  // A stream would stall, although the lecture has been downloaded since it opened.
+  const arrived = useLessonDownload(programId, lessonId)?.status === "done";
+  const stranded = !useReachable() && arrived && content?.lesson.type === "video" && !content.downloaded;
+  useEffect(() => {
+    if (stranded) reload();
+  }, [stranded, reload]);
+
   if (content && learning.loaded) {
     const { lesson, files, downloaded } = content;
+    const onward = { label: t(next ? "lesson.next" : "lesson.toProgram"), onPress: goOn };
     const screen = !canShow(lesson) ? (
       <LessonFrame lesson={lesson}>
-        <NewerLesson action={{ label: t(next ? "lesson.next" : "lesson.toProgram"), onPress: goOn }} />
+        <NewerLesson action={onward} />
+      </LessonFrame>
+    ) : lesson.preparing ? (
+      <LessonFrame lesson={lesson} footer={<Button variant="quiet" {...onward} />}>
+        <PreparingLesson lesson={lesson} onReady={reload} />
       </LessonFrame>
     ) : course === null && profile.role === "admin" ? (
       <LessonFrame lesson={lesson}>

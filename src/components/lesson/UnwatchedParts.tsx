@@ -4,6 +4,7 @@ import { StyleSheet, View, type DimensionValue } from "react-native";
 import { Chip, Column, Row, Text } from "@/components/ui";
 import type { Span } from "@/domain/schemas/progress";
 import { theme } from "@/theme";
+import { timestamp } from "./timestamp";
 
 const MOST_MARKS = 100;
 const MOST_CHIPS = 6;
@@ -14,14 +15,6 @@ export type UnwatchedPartsProps = { parts: Span[]; durationSec: number; onJump: 
 function longest(count: number, parts: Span[]): Span[] {
   const byLength = [...parts].sort((a, b) => b[1] - b[0] - (a[1] - a[0]));
   return byLength.slice(0, count).sort((a, b) => a[0] - b[0]);
-}
-
-/** As a player shows it: "4:05", "1:04:05". */
-function timestamp(sec: number): string {
-  return new Date(sec * 1000)
-    .toISOString()
-    .slice(11, 19)
-    .replace(/^(00:)?0?/, "");
 }
 
 /** The video's timeline with what is left to watch, and a way to each of the longest parts. */

@@ -1,12 +1,13 @@
-import { useRef, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AlertPill } from "@/components/ui";
 import { mainFileOf, type LessonContent } from "@/data/lessonFiles";
 import { WATCHED_PERCENT_NEEDED } from "@/domain/learning/completion";
 import { unwatchedParts, wasReplaced } from "@/domain/learning/watching";
+import { recordingIdOf } from "@/domain/recordings";
+import { usePlayhead } from "@/hooks/lesson/usePlayhead";
 import { useWatching } from "@/hooks/lesson/useWatching";
 import { useLessonProgress } from "@/hooks/sync/useLessonProgress";
-import type { VideoControls } from "@/platform/video/types";
 import { Completion } from "./Completion";
 import { Lecture } from "./Lecture";
 import { LessonFrame } from "./LessonFrame";
@@ -16,21 +17,17 @@ export function VideoLesson({ lesson, files }: LessonContent): ReactElement {
   const { t } = useTranslation();
   const { startSec, percent, onPlayback, failure } = useWatching(lesson);
   const { state, watched } = useLessonProgress(lesson.id);
-  const controls = useRef<VideoControls>(null);
+  const playhead = usePlayhead();
   const video = mainFileOf(lesson);
   const unfinished = state !== "completed";
-  const parts = unfinished && video.sha256 in watched ? unwatchedParts(watched, video) : [];
+  const parts = unfinished && recordingIdOf(video) in watched ? unwatchedParts(watched, video) : [];
   const missing = t("lesson.missing.video", { percent, needed: WATCHED_PERCENT_NEEDED });
 
   return (
     <LessonFrame lesson={lesson} failure={failure} footer={<Completion missing={missing} />}>
-      <Lecture lesson={lesson} files={files} startSec={startSec} onPlayback={onPlayback} controls={controls}>
+      <Lecture lesson={lesson} files={files} startSec={startSec} onPlayback={onPlayback} playhead={playhead}>
         {parts.length > 0 && (
-          <UnwatchedParts
-            parts={parts}
-            durationSec={video.durationSec ?? 0}
-            onJump={(sec) => controls.current?.seekTo(sec)}
-          />
+          <UnwatchedParts parts={parts} durationSec={video.durationSec ?? 0} onJump={playhead.seekTo} />
         )}
         {unfinished && wasReplaced(watched, video) && (
           <AlertPill message={t("lesson.video.replaced")} detail={t("lesson.video.replacedText")} />

@@ -1,3 +1,4 @@
+import { recordingIdOf } from "../recordings";
 import type { Span, Watched } from "../schemas/progress";
 import type { VideoFile } from "./completion";
 import { gapsIn } from "./spans";
@@ -6,13 +7,13 @@ import { gapsIn } from "./spans";
 const NEGLIGIBLE_SEC = 1;
 
 export function unwatchedParts(watched: Watched, video: VideoFile): Span[] {
-  const gaps = gapsIn(watched[video.sha256] ?? [], video.durationSec ?? 0);
+  const gaps = gapsIn(watched[recordingIdOf(video)] ?? [], video.durationSec ?? 0);
   return gaps.filter(([from, to]) => to - from >= NEGLIGIBLE_SEC);
 }
 
-/** The learner has played another file that this lesson had. */
+/** The learner has played another recording that this lesson had. */
 export function wasReplaced(watched: Watched, video: VideoFile): boolean {
-  return Object.keys(watched).some((file) => file !== video.sha256);
+  return Object.keys(watched).some((file) => file !== recordingIdOf(video));
 }
 
 /** Where she stopped, unless that is the end or a place in another file: then the first part that she has not seen. */
@@ -20,6 +21,6 @@ export function startingPoint(stoppedSec: number, watched: Watched, video: Video
   const atEnd = stoppedSec >= (video.durationSec ?? Infinity) - NEGLIGIBLE_SEC;
   const inThisFile =
     !wasReplaced(watched, video) ||
-    (watched[video.sha256] ?? []).some(([from, to]) => from <= stoppedSec && stoppedSec <= to + NEGLIGIBLE_SEC);
+    (watched[recordingIdOf(video)] ?? []).some(([from, to]) => from <= stoppedSec && stoppedSec <= to + NEGLIGIBLE_SEC);
   return inThisFile && !atEnd ? stoppedSec : (unwatchedParts(watched, video)[0]?.[0] ?? 0);
 }

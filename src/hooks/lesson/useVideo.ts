@@ -2,6 +2,7 @@ import { useCallback, useEffect, useRef, useState } from "react";
 import type { LessonFiles } from "@/data/lessonFiles";
 import type { MediaFile } from "@/domain/schemas/media";
 import { SILENCE_MS } from "@/offline/connection";
+import type { Observable } from "@/offline/observable";
 import type { PlayerListener } from "@/platform/video/followPlayer";
 import type { VideoAddress } from "@/platform/video/types";
 import { useLoaded, type Loaded } from "./useLoaded";
@@ -11,7 +12,10 @@ const SAME_PLACE_SEC = 5;
 /** A player that finds a length further than this from the server's may be reading a damaged index. */
 const SAME_LENGTH_SEC = 2;
 
-export type Video = Loaded<VideoAddress> & { unplayable: boolean; listener: PlayerListener };
+export type Video = Loaded<VideoAddress> & {
+  unplayable: boolean;
+  listener: Pick<PlayerListener, "onWaiting" | "onReady" | "onError">;
+};
 
 type Trouble = { checking?: boolean; unplayable?: boolean; error?: unknown };
 
@@ -19,12 +23,11 @@ type Trouble = { checking?: boolean; unplayable?: boolean; error?: unknown };
  * A player says only that it failed, or waits without end. Checking the file tells offline from missing and mends a
  * damaged download, and asking for the address again renews a signed one that ran out in mid-lecture.
  */
-export function useVideo(files: LessonFiles, file: MediaFile, startSec: number): Video {
+export function useVideo(files: LessonFiles, file: MediaFile, positionSec: Observable<number | undefined>): Video {
   const address = useLoaded(useCallback(() => files.videoAddress(file), [files, file]));
   const { reload } = address;
   const [waiting, setWaiting] = useState(false);
   const [trouble, setTrouble] = useState<Trouble>({});
-  const positionSec = useRef<number>(undefined);
   const failedAtSec = useRef(-Infinity);
 
   const stopFor = useCallback((found: Trouble): void => {
@@ -69,11 +72,7 @@ export function useVideo(files: LessonFiles, file: MediaFile, startSec: number):
     unplayable: trouble.unplayable ?? false,
     reload: () => checkAndReload(false),
     listener: {
-      startSec: () => positionSec.current ?? startSec,
       onWaiting: setWaiting,
-      onPlayback(playback) {
-        positionSec.current = playback.positionSec;
-      },
       onReady(durationSec) {
         if (!(Math.abs(durationSec - (file.durationSec ?? durationSec)) > SAME_LENGTH_SEC)) return;
         files.check(file).then(
@@ -82,7 +81,7 @@ export function useVideo(files: LessonFiles, file: MediaFile, startSec: number):
         );
       },
       onError() {
-        const atSec = positionSec.current ?? 0;
+        const atSec = positionSec.get() ?? 0;
         checkAndReload(Math.abs(atSec - failedAtSec.current) <= SAME_PLACE_SEC);
         failedAtSec.current = atSec;
       },

@@ -4,6 +4,7 @@ import { mergeWork, NO_WORK, sameWork, type Work } from "@/domain/learning/merge
 import { storableText, vectorOfEdit } from "@/domain/learning/reflections";
 import { scoreAnswers } from "@/domain/learning/scoring";
 import { limits } from "@/domain/limits";
+import { recordingIdOf } from "@/domain/recordings";
 import type { PackagedLesson } from "@/domain/schemas/catalog";
 import type { Span } from "@/domain/schemas/progress";
 import { countChars } from "@/domain/text";
@@ -96,7 +97,7 @@ export function createLearningCalls(
       const video = videoOf(lesson);
       if (!video) throw new TypeError(`Lesson ${lesson.id} has no video.`);
       const resumeSec = seconds(positionSec);
-      const watched = { [video.sha256]: played.map(([from, to]): Span => [seconds(from), seconds(to)]) };
+      const watched = { [recordingIdOf(video)]: played.map(([from, to]): Span => [seconds(from), seconds(to)]) };
       await record(lesson, () => ({ positionSec: Math.floor(resumeSec), watched }), { video, resumeSec });
     },
 

@@ -4,21 +4,25 @@ import { fullscreenBeats } from "./fullscreenBeats";
 import { createPlaybackMeter } from "./playbackMeter";
 import type { Playback } from "./types";
 
-const UPDATE_EVERY_SEC = 0.5;
+/** Captions that the app draws are at most this late. */
+const UPDATE_EVERY_SEC = 0.25;
 
 export type PlayerListener = {
   /** Asked when the video is ready to play. */
-  startSec(): number;
+  start(): { positionSec: number; playing: boolean };
   /** `stopped` marks a pause, the end, leaving and going to the background. */
   onPlayback(playback: Playback, stopped: boolean): void;
   /** With the length that the player found. */
   onReady(durationSec: number): void;
+  onPlaying(playing: boolean): void;
+  /** Also for a speed that she chose in the player's own menu. */
+  onSpeed(speed: number): void;
   onWaiting(waiting: boolean): void;
   onError(): void;
 };
 
 /** Resumes the player and reports what it plays. Call the returned function before the player is released. */
-export function followPlayer(player: VideoPlayer, view: VideoView, listener: () => PlayerListener): () => void {
+export function followPlayer(player: VideoPlayer, view: VideoView | null, listener: () => PlayerListener): () => void {
   const read = createPlaybackMeter(player, view);
   let resumed = false;
   let moved = false;
@@ -37,9 +41,10 @@ export function followPlayer(player: VideoPlayer, view: VideoView, listener: () 
     if (status !== "readyToPlay" || resumed) return;
     resumed = true;
     listener().onReady(player.duration);
-    const startSec = listener().startSec();
-    if (startSec > 0) player.currentTime = startSec;
+    const { positionSec, playing } = listener().start();
+    if (positionSec > 0) player.currentTime = positionSec;
     read();
+    if (playing) player.play();
   }
 
   function update(): void {
@@ -52,8 +57,14 @@ export function followPlayer(player: VideoPlayer, view: VideoView, listener: () 
   const subscriptions = [
     player.addListener("statusChange", ({ status }) => followStatus(status)),
     player.addListener("timeUpdate", update),
-    player.addListener("playbackRateChange", () => report(false)),
-    player.addListener("playingChange", ({ isPlaying }) => report(!isPlaying)),
+    player.addListener("playbackRateChange", ({ playbackRate }) => {
+      report(false);
+      listener().onSpeed(playbackRate);
+    }),
+    player.addListener("playingChange", ({ isPlaying }) => {
+      report(!isPlaying);
+      listener().onPlaying(isPlaying);
+    }),
     player.addListener("playToEnd", () => report(true)),
     AppState.addEventListener("change", (state) => report(state !== "active")),
   ];

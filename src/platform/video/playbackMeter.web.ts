@@ -2,7 +2,7 @@ import type { CreatePlaybackMeter } from "./types";
 
 /** A browser keeps its own exact record of what was played. */
 export const createPlaybackMeter: CreatePlaybackMeter = (_player, view) => {
-  const video: HTMLVideoElement = view.nativeRef.current;
+  const video: HTMLVideoElement = view?.nativeRef.current;
   return () => {
     const { currentTime, played } = video;
     return {

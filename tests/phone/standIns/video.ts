@@ -6,8 +6,9 @@ import { pathOf } from "./fileSystem";
 export function videoModule(phone) {
   class VideoPlayer extends globalThis.expo.SharedObject {
     status = "loading";
+    started = false;
     playing = false;
-    playbackRate = 1;
+    rate = 1;
     preservesPitch = !phone.android;
     timeUpdateEventInterval = 0;
     position = 0;
@@ -19,6 +20,7 @@ export function videoModule(phone) {
       void this.canLoad().then((loaded) => {
         this.status = loaded ? "readyToPlay" : "error";
         this.emit("statusChange", { status: this.status });
+        this.setPlaying(this.started);
       });
     }
 
@@ -38,7 +40,19 @@ export function videoModule(phone) {
       setImmediate(() => (this.position = sec));
     }
 
-    setPlaying(isPlaying) {
+    get playbackRate() {
+      return this.rate;
+    }
+    set playbackRate(playbackRate) {
+      if (playbackRate !== this.rate) setImmediate(() => this.emit("playbackRateChange", { playbackRate }));
+      this.rate = playbackRate;
+      // AVPlayer plays whenever its rate is above zero, and expo-video sets that rate.
+      if (!phone.android) this.play();
+    }
+
+    setPlaying(started) {
+      this.started = started;
+      const isPlaying = started && this.status === "readyToPlay";
       if (this.playing === isPlaying) return;
       this.playing = isPlaying;
       this.emit("playingChange", { isPlaying });
