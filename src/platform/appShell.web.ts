@@ -11,6 +11,13 @@ export const releaseWaits = observable(false);
 
 let registration: ServiceWorkerRegistration | undefined;
 
+// Every tab reloads when a new release takes over, because the old one's files are then gone.
+let controlled = !!navigator.serviceWorker?.controller;
+navigator.serviceWorker?.addEventListener("controllerchange", () => {
+  if (controlled) location.reload();
+  controlled = true;
+});
+
 function watchReleases(watched: ServiceWorkerRegistration): void {
   registration = watched;
   const look = (): void => releaseWaits.set(!!watched.waiting && !!watched.active);
@@ -18,11 +25,6 @@ function watchReleases(watched: ServiceWorkerRegistration): void {
   watched.addEventListener("updatefound", follow);
   follow();
   look();
-
-  // Every tab reloads, because the old release's files are gone once the new one has taken over.
-  const { serviceWorker } = navigator;
-  let controlled = !!serviceWorker.controller;
-  serviceWorker.addEventListener("controllerchange", () => (controlled ? location.reload() : (controlled = true)));
 }
 
 export async function storeAppFiles(): Promise<void> {
