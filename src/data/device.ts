@@ -5,6 +5,7 @@ import { observable } from "@/offline/observable";
 import { reportAs } from "@/offline/reportError";
 import { encodeStored } from "@/offline/storedValue";
 import { systemClock } from "@/offline/systemClock";
+import { isIdFromBackup, markIdAsOwn } from "@/platform/backup";
 import { random } from "@/platform/crypto";
 import { httpFetch, serverUrl } from "@/platform/http";
 import { keyValueStore } from "@/platform/keyValueStore";
@@ -32,12 +33,16 @@ export function watchDevice(): void {
 
 let madeId: string | undefined;
 
-/** Random, made once, and kept across sign-ins. With a damaged one, this goes on as a new device. */
+/**
+ * Random, made once, and kept across sign-ins. With a damaged one, this goes on as a new device. So it does with one
+ * from a backup: the merge would take this phone's edits for those of the phone that the backup came from.
+ */
 export function deviceId(): Promise<string> {
   return keyValueStore.exclusive(DEVICE_ID, async () => {
     const stored = decodeOrReport(await keyValueStore.get(DEVICE_ID), idSchema, "reading the device id");
-    if (stored) return stored;
+    if (stored && !isIdFromBackup(stored)) return stored;
     madeId ??= random.uuid();
+    markIdAsOwn(madeId);
     await keyValueStore.set(DEVICE_ID, encodeStored(madeId)).catch(reportAs("storing the device id"));
     return madeId;
   });

@@ -1,0 +1,3 @@
+/** No backup carries a site's storage to another device. */
+export const isIdFromBackup = (): boolean => false;
+export function markIdAsOwn(): void {}
