@@ -1,11 +1,12 @@
 import type { QueryClient } from "@tanstack/react-query";
 import type { Profile } from "@/domain/schemas/accounts";
 import type { Api } from "@/offline/connection";
-import { createDownloads, type Downloads } from "@/offline/packages";
+import type { Downloads } from "@/offline/packages";
 import { reportAs } from "@/offline/reportError";
 import { createSyncEngine, lessonStateOf, type SyncEngine } from "@/offline/sync";
 import { recoverTimeSpent } from "@/offline/sync/timeSpent";
 import { systemClock as clock } from "@/offline/systemClock";
+import { createDeviceDownloads } from "@/platform/background/downloads";
 import { random, sha256 } from "@/platform/crypto";
 import { createApi, type Credentials } from "./api";
 import { keepAppOffline } from "./appFiles";
@@ -36,7 +37,9 @@ export function startSession({ credentials, deviceId, profile: knownProfile, sto
   const profile = keepProfile(knownProfile, api, store);
   const queries = createQueryClient();
   const sync = createSyncEngine({ deviceId, api, store, clock, random });
-  const downloads = createDownloads({
+  const downloads = createDeviceDownloads({
+    token: credentials.token,
+    folder: storage.folder,
     api,
     store,
     files,

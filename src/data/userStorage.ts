@@ -14,6 +14,8 @@ const USERS = "user/";
 export type UserStorage = {
   store: KeyValueStore;
   files: ReturnType<typeof createFileStore>;
+  /** Where `files` lie among the app's documents. */
+  folder: string;
   savedReplies: SavedReplies;
   wipe(): Promise<void>;
 };
@@ -46,11 +48,13 @@ export async function openUserStorage(userId: string): Promise<UserStorage> {
     set: async (key, value) => (wiped ? undefined : keyValueStore.set(key, value)),
   };
   const store = userStore(untilWiped, owner);
-  const files = createFileStore(await fileFolderOf(store, owner));
+  const folder = await fileFolderOf(store, owner);
+  const files = createFileStore(folder);
 
   return {
     store,
     files,
+    folder,
     savedReplies: createSavedReplies(untilWiped, owner),
     async wipe() {
       wiped = true;

@@ -1,5 +1,6 @@
 import type { MediaFile } from "@/domain/schemas/media";
 import { CancelledError, NoAnswerError } from "../connection";
+import { observable } from "../observable";
 import { reportError } from "../reportError";
 import { gapsOf } from "./blocks";
 import { heldBytes, isHeld, requestsInOrder } from "./contents";
@@ -11,12 +12,14 @@ import type { FileFetcher, MissingFile } from "./types";
 /** Every file that is asked for and not whole, in the order of packages and lessons. */
 export function missingFiles(engine: Engine): MissingFile[] {
   const { contents } = engine.storage;
+  // The link may change while the system fetches, so the present one decides nothing.
+  const onMobileData = { ...engine, cellular: observable(true), api: { ...engine.api, reachable: observable(true) } };
   const missing = new Map<string, MissingFile>();
   for (const job of requestsInOrder(contents).flatMap((request) => jobsOf(contents, request))) {
     if (job.kind === "manifest") continue;
-    const obstacle = obstacleTo(engine, job);
-    const stopped = obstacle !== undefined && obstacle !== "needsConnection" && obstacle !== "needsWifi";
-    const mobileData = !contents.wifiOnly || job.request.mobileData;
+    const obstacle = obstacleTo(onMobileData, job);
+    const mobileData = obstacle === undefined;
+    const stopped = !mobileData && obstacle !== "needsWifi";
     for (const [name, file] of job.files) {
       if (isHeld(contents, name, file) || missing.get(name)?.stopped === false) continue;
       const bad = contents.damage.get(name)?.badBlocks;

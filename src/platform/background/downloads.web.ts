@@ -1,0 +1,1 @@
+export { createDownloads as createDeviceDownloads } from "@/offline/packages";
