@@ -4,16 +4,14 @@ import type { ReactElement } from "react";
 import { AppFrame } from "@/components/shell/AppFrame";
 import { RouteGuard } from "@/components/shell/RouteGuard";
 import { SessionGate } from "@/components/shell/SessionGate";
-import { auth } from "@/data/auth";
-import { startErrorLog } from "@/data/errorLog";
+import { launchOnce } from "@/data/launch";
 import { useMotion } from "@/hooks/layout/useMotion";
 import { watchBrowserExits } from "@/platform/browserExits";
 import { theme } from "@/theme";
 
 export { CrashScreen as ErrorBoundary } from "@/components/shell/CrashScreen";
 
-startErrorLog();
-auth.launch();
+launchOnce();
 watchBrowserExits();
 
 export default function RootLayout(): ReactElement {

@@ -1,1 +1,5 @@
 import "expo-router/entry";
+import { defineBackgroundSync } from "@/data/backgroundSync";
+
+// Not in a route: those load only when a screen mounts, and the system starts the task without one.
+defineBackgroundSync();

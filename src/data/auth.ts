@@ -101,9 +101,9 @@ function failedToStart(error: unknown): void {
   if (!currentSession()) state.set({ status: blocked ? "blocked" : "unreadable" });
 }
 
-function restore(): void {
-  inTurn(followSecret).catch(failedToStart);
-}
+/** Resolves once the stored token has been followed, or has failed to be. */
+const restored = (): Promise<void> => inTurn(followSecret).catch(failedToStart);
+const restore = (): void => void restored();
 
 async function reopen(session: Session): Promise<void> {
   if (currentSession() !== session) return;
@@ -138,6 +138,8 @@ export const auth = {
   api: createApi(connection),
   deviceId,
   restore,
+  currentSession,
+  restored,
 
   /** Call once, when the app starts. */
   launch(): void {

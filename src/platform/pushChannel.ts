@@ -5,6 +5,7 @@ import { createLocks } from "@/offline/locks";
 import { LOCAL_PUSH_TOKEN, type PushChannel, type PushPermission } from "./pushChannel.types";
 
 const ANDROID_CHANNEL = "reminders";
+const ANDROID_INBOX_CHANNEL = "inbox";
 const exclusive = createLocks();
 
 Notifications.setNotificationHandler({
@@ -17,10 +18,10 @@ Notifications.setNotificationHandler({
 });
 
 /** Android shows nothing, not even the question for permission, until a channel exists. */
-async function ensureChannel(): Promise<void> {
+async function ensureChannel(id = ANDROID_CHANNEL): Promise<void> {
   if (Platform.OS !== "android") return;
-  await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL, {
-    name: i18n.t("notifications.device.channel"),
+  await Notifications.setNotificationChannelAsync(id, {
+    name: i18n.t(id === ANDROID_CHANNEL ? "notifications.device.channel" : "notifications.device.inboxChannel"),
     importance: Notifications.AndroidImportance.DEFAULT,
   });
 }
@@ -75,6 +76,16 @@ export const pushChannel: PushChannel = {
           trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: fireAt, channelId: ANDROID_CHANNEL },
         });
       }
+    }),
+
+  show: ({ id, title, subtitle, body, targetRoute }) =>
+    exclusive(ANDROID_CHANNEL, async () => {
+      await ensureChannel(ANDROID_INBOX_CHANNEL);
+      await Notifications.scheduleNotificationAsync({
+        identifier: id,
+        content: { title, subtitle, body, data: { targetRoute } },
+        trigger: { channelId: ANDROID_INBOX_CHANNEL },
+      });
     }),
 
   clear: () =>

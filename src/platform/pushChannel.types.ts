@@ -1,14 +1,8 @@
 export type PushPermission = "granted" | "denied" | "unasked";
 
 /** A browser's notifications have no `subtitle`. */
-export type DeviceReminder = {
-  id: string;
-  title: string;
-  subtitle: string;
-  body: string;
-  fireAt: number;
-  targetRoute: string;
-};
+export type DeviceNotice = { id: string; title: string; subtitle?: string; body?: string; targetRoute: string };
+export type DeviceReminder = DeviceNotice & { fireAt: number };
 
 /** `opened` is true when the user tapped the notification, and false when it has only just appeared. */
 export type ReceivedPush = { targetRoute: string; opened: boolean };
@@ -22,6 +16,8 @@ export type PushChannel = {
   onReceive(callback: (push: ReceivedPush) => void): () => void;
   /** Replaces all that is scheduled. */
   schedule(reminders: DeviceReminder[]): Promise<void>;
+  /** At once. */
+  show(notice: DeviceNotice): Promise<void>;
   /** Removes what is scheduled and what is on show. */
   clear(): Promise<void>;
   /** Absent in a browser, where a page cannot open the settings. */

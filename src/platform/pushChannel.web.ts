@@ -2,7 +2,7 @@ import { REMINDER_OPENED } from "@/domain/reminders";
 import { reportAs } from "@/offline/reportError";
 import {
   LOCAL_PUSH_TOKEN,
-  type DeviceReminder,
+  type DeviceNotice,
   type PushChannel,
   type PushPermission,
   type ReceivedPush,
@@ -27,7 +27,7 @@ function tell(push: ReceivedPush): void {
 }
 
 /** Chrome on Android has only the service worker's way, and a page without a worker only the constructor. */
-async function show({ id, title, body, targetRoute }: DeviceReminder): Promise<void> {
+async function show({ id, title, body, targetRoute }: DeviceNotice): Promise<void> {
   tell({ targetRoute, opened: false });
   const options = { body, tag: id, data: { targetRoute } };
   const registration = await workers()?.getRegistration();
@@ -75,6 +75,8 @@ export const pushChannel: PushChannel = {
       }
     }, CHECK_EVERY_MS);
   },
+
+  show,
 
   async clear() {
     clearInterval(timer);

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Badge, ListRow, Row, Text, type IconName } from "@/components/ui";
 import type { InboxItem, NotificationCategory } from "@/domain/schemas/notifications";
-import { useNoticeWords } from "@/hooks/notifications/useNoticeWords";
+import { noticeWords } from "@/i18n/noticeWords";
 import { formatDateTime } from "@/i18n/format";
 
 export type InboxRowProps = { item: InboxItem; onOpen: (item: InboxItem) => void };
@@ -16,7 +16,7 @@ const ICONS: Record<NotificationCategory, IconName> = {
 
 export function InboxRow({ item, onOpen }: InboxRowProps): ReactElement {
   const { t } = useTranslation();
-  const { title, body, status } = useNoticeWords(item);
+  const { title, body, status } = noticeWords(item, t);
   return (
     <ListRow
       icon={ICONS[item.category]}

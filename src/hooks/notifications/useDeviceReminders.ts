@@ -2,6 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import { router, type Href } from "expo-router";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
+import { noteScheduled } from "@/data/inboxAlerts";
 import { readOrShowSaved } from "@/data/queries";
 import { HOUR_MS, planReminders } from "@/domain/reminders";
 import { agendaSchema } from "@/domain/schemas/catalog";
@@ -38,8 +39,11 @@ export function useDeviceReminders(): void {
       subtitle: formatDateTime(reminder.fireAt + reminder.hours * HOUR_MS),
       body: t(`notifications.device.${reminder.category}`, { hours: reminder.hours }),
     }));
-    pushChannel.schedule(reminders).catch(reportAs("scheduling reminders"));
-  }, [agenda, dataUpdatedAt, allowed, deadlines, events, t]);
+    pushChannel
+      .schedule(reminders)
+      .then(() => noteScheduled(session, reminders))
+      .catch(reportAs("scheduling reminders"));
+  }, [agenda, dataUpdatedAt, allowed, deadlines, events, session, t]);
 
   useEffect(() => {
     async function registerToken(): Promise<void> {

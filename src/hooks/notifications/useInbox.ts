@@ -6,7 +6,9 @@ import {
 } from "@tanstack/react-query";
 import { router, type Href } from "expo-router";
 import { useEffect } from "react";
+import { noteSeen } from "@/data/inboxAlerts";
 import type { InboxItem } from "@/domain/schemas/notifications";
+import { reportAs } from "@/offline/reportError";
 import { useApiList } from "../api/useApiList";
 import { useApiQuery } from "../api/useApiQuery";
 import { usePolling } from "../usePolling";
@@ -31,8 +33,12 @@ export function refreshInbox(queries: QueryClient, options?: { cancelRefetch: bo
 }
 
 export function useInbox(): Inbox {
-  const { api, queries } = useSession();
+  const session = useSession();
+  const { api, queries } = session;
   const items = useApiList("GET /notifications", { query: { group: "thread" } });
+  useEffect(() => {
+    if (items.data) noteSeen(session, items.data).catch(reportAs("noting what the inbox showed"));
+  }, [session, items.data, items.dataUpdatedAt]);
   const markRead = useMutation({
     mutationFn: (item?: InboxItem): Promise<unknown> =>
       item

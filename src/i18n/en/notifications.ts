@@ -34,6 +34,7 @@ export const notifications = {
   },
   device: {
     channel: "Deadlines and events",
+    inboxChannel: "New in your inbox",
     deadlines: "Due in {{hours}} hours",
     events: "Starts in {{hours}} hours",
   },

@@ -1,14 +1,13 @@
-import { useTranslation } from "react-i18next";
+import type { TFunction } from "i18next";
 import { isNoticeCode } from "@/domain/notices";
 import type { InboxItem } from "@/domain/schemas/notifications";
-import { formatDateTime } from "@/i18n/format";
+import { formatDateTime } from "./format";
 
 /** `status` is a reminder's date, how many replies a row stands for, or that the item leads nowhere any more. */
 export type NoticeWords = { title: string; body?: string; status?: string };
 
 /** An item is worded by its code. Without one that this release knows, it keeps the server's English. */
-export function useNoticeWords(item: InboxItem): NoticeWords {
-  const { t } = useTranslation();
+export function noticeWords(item: InboxItem, t: TFunction): NoticeWords {
   const { code, params, category, date, targetGone, unreadReplies: count = 0 } = item;
   const word = (part: "title" | "body"): string =>
     isNoticeCode(code)

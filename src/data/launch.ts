@@ -1,0 +1,12 @@
+import { auth } from "./auth";
+import { startErrorLog } from "./errorLog";
+
+let launched = false;
+
+/** The first screen and the background task both call this, in either order, and then share one session. */
+export function launchOnce(): void {
+  if (launched) return;
+  launched = true;
+  startErrorLog();
+  auth.launch();
+}
