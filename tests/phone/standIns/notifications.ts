@@ -7,14 +7,19 @@ export const notificationModules = {
   }),
   ExpoNotificationChannelGroupManager: silent,
   ExpoTopicSubscriptionModule: silent,
-  ExpoNotificationsEmitter: () => ({ ...silent(), getLastNotificationResponse: () => null }),
+  ExpoNotificationsEmitter: (phone) => ({
+    ...silent(),
+    getLastNotificationResponse: () => phone.lastTap,
+    clearLastNotificationResponse: () => void (phone.lastTap = null),
+  }),
+  ExpoNotificationPresenter: (phone) => ({ dismissAllNotificationsAsync: async () => void (phone.onShow = []) }),
   ExpoNotificationPermissionsModule: () => ({
     getPermissionsAsync: async () => ({ status: "granted", granted: true, canAskAgain: true }),
   }),
   ExpoNotificationScheduler: (phone) => ({
     async scheduleNotificationAsync(id, content, trigger) {
       if (phone.android && !phone.channels.has(trigger.channelId)) throw new Error("There is no such channel.");
-      phone.reminders.push({ content, trigger });
+      (trigger?.type === "date" ? phone.reminders : phone.onShow).push({ content, trigger });
       return id;
     },
     cancelAllScheduledNotificationsAsync: async () => void (phone.reminders = []),

@@ -1,4 +1,5 @@
 import { createHash, randomFillSync, randomUUID } from "node:crypto";
+import { downloadServiceModule, ownModules, resetBackground, taskModules } from "../standIns/background";
 import { fetchModule } from "../standIns/fetch";
 import { fileSystemModule } from "../standIns/fileSystem";
 import { notificationModules } from "../standIns/notifications";
@@ -9,8 +10,10 @@ import { videoModule } from "../standIns/video";
 
 // Only the native half of each library is replaced, so the app runs against the library's own JavaScript.
 const phone = (globalThis.phone = createPhone());
+resetBackground(phone);
 
 const expoModules = {
+  ...taskModules,
   ...notificationModules,
   ...otherAppModules,
   ExpoGo() {
@@ -34,11 +37,17 @@ jest.doMock("expo-modules-core", () => ({
   useReleasingSharedObject: jest.requireActual("expo-modules-core").useReleasingSharedObject,
   requireNativeViewManager: (module) => module,
   requireNativeModule: (name) => expoModules[name]?.(phone) ?? core.requireNativeModule(name),
+  requireOptionalNativeModule(name) {
+    if (!(name in ownModules)) return core.requireOptionalNativeModule(name);
+    return phone.ownBuild && !phone.android ? ownModules[name](phone) : null;
+  },
 }));
 
 const nativeModules = jest.requireMock("react-native/Libraries/BatchedBridge/NativeModules").default;
 Object.defineProperties(nativeModules, {
   RNCAsyncStorage: { get: () => asyncStorageModule(phone) },
+  RNBackgroundActions: { get: () => downloadServiceModule(phone) },
+  HeadlessJsTaskSupport: { value: { notifyTaskFinished: () => void (phone.headlessTasks -= 1) } },
   RNCNetInfo: {
     value: { getCurrentState: async () => phone.netInfo(), configure() {}, addListener() {}, removeListeners() {} },
   },
@@ -57,4 +66,5 @@ jest.resetModules();
 
 beforeEach(() => phone.reset());
 beforeEach(() => resetOtherApps(phone));
+beforeEach(() => resetBackground(phone));
 afterAll(() => phone.wipe());
