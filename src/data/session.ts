@@ -11,6 +11,7 @@ import { random, sha256 } from "@/platform/crypto";
 import { createApi, type Credentials } from "./api";
 import { keepAppOffline } from "./appFiles";
 import { cellular, connection, wakeups } from "./device";
+import { nextLessonsFrom } from "./nextLessons";
 import { keepProfile, type KeptProfile } from "./profile";
 import { createQueryClient } from "./queries";
 import type { UserStorage } from "./userStorage";
@@ -47,6 +48,7 @@ export function startSession({ credentials, deviceId, profile: knownProfile, sto
     clock,
     random,
     cellular,
+    nextLessons: nextLessonsFrom(sync.state),
     isLessonCompleted: (lessonId) => lessonStateOf(sync.state.get(), lessonId) === "completed",
   });
 
