@@ -1,6 +1,7 @@
 import type { AddressInfo } from "node:net";
 import { setTimeout as sleep } from "node:timers/promises";
 import { buildApp } from "./app";
+import { startConversions, type Conversions } from "./jobs/conversions";
 import { startHousekeeping, type Housekeeping } from "./jobs/housekeeping";
 import type { App } from "./http/routes";
 import { createScheduler, type Scheduler } from "./jobs/scheduler";
@@ -12,6 +13,7 @@ export type RunningServer = {
   school: School;
   app: App;
   scheduler: Scheduler;
+  conversions: Conversions;
   port: number;
   /** Takes no new request, and gives those in progress `graceMs` to finish. */
   close(graceMs?: number): Promise<void>;
@@ -70,11 +72,12 @@ function running(school: School, app: App, housekeeping: Housekeeping, port: num
   school.publicUrl ||= servedAddress(school.settings.HOST, port);
   const scheduler = createScheduler(school, app.log);
   scheduler.start();
+  const conversions = startConversions(school, app.log);
   let closing: Promise<void> | undefined;
 
   async function shutDown(graceMs: number): Promise<void> {
-    await Promise.all([closeApp(app, graceMs), scheduler.stop(), housekeeping.stop()]);
+    await Promise.all([closeApp(app, graceMs), scheduler.stop(), conversions.stop(), housekeeping.stop()]);
     await school.db.destroy();
   }
-  return { school, app, scheduler, port, close: (graceMs = 0) => (closing ??= shutDown(graceMs)) };
+  return { school, app, scheduler, conversions, port, close: (graceMs = 0) => (closing ??= shutDown(graceMs)) };
 }

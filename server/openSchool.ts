@@ -5,6 +5,7 @@ import { MB } from "@/domain/limits";
 import { createMailer } from "./accounts/mailer";
 import { promoteListedAdmins } from "./accounts/sessions";
 import { currentHistory, markSqliteBackup } from "./backup/history";
+import { findFfmpeg } from "./conversion/ffmpeg";
 import { openDatabase } from "./db/connection";
 import { isDiskFull } from "./db/failures";
 import { migrate } from "./db/migrations";
@@ -56,6 +57,7 @@ async function open(settings: Settings, ports: SchoolPorts): Promise<School> {
       mediaDir,
       webDir: ports.webDir ?? BUILT_WEB_DIR,
       mailer: await createMailer(settings, print),
+      ffmpeg: await findFfmpeg(settings.FFMPEG),
       secret: await loadSecret(db),
       historyId: await currentHistory(db, settings, now()),
       publicUrl: settings.PUBLIC_URL ?? "",

@@ -1,3 +1,4 @@
+import type { Ffmpeg } from "./conversion/ffmpeg";
 import type { Db } from "./db/tables";
 import type { Settings } from "./settings";
 
@@ -13,6 +14,8 @@ export type School = {
   mediaDir: string;
   webDir: string;
   mailer: Mailer;
+  /** Without it, only what phones play as it is can be uploaded, and no small versions are made. */
+  ffmpeg?: Ffmpeg;
   /** Signs addresses and hashes codes. It lives in the database, so all instances share it. */
   secret: string;
   /** The same on all instances and across restarts, and new after every restore. */

@@ -20,6 +20,13 @@ export async function serve(
     if (settings.ADMIN_EMAILS.length === 0)
       console.log("ADMIN_EMAILS is not set, so it makes nobody an administrator.");
     if (!settings.SMTP_URL) console.log("SMTP_URL is not set, so sign-in codes are printed here.");
+    if (!server.school.ffmpeg) {
+      const cause =
+        settings.FFMPEG === "none"
+          ? "FFMPEG is none, so ffmpeg is off"
+          : "ffmpeg with ffprobe was not found (see FFMPEG)";
+      console.log(`${cause}. Videos get no small version, and only H.264 in MP4 or MOV can be uploaded.`);
+    }
     console.log(`Listening on ${settings.HOST}:${server.port}`);
     console.log(`${settings.SCHOOL_NAME} is at ${server.school.publicUrl}`);
     await signalled;

@@ -14,11 +14,13 @@ import {
 } from "@/domain/schemas/authoring";
 import { areaSchema, moduleSchema, packagedLessonSchema, programSchema } from "@/domain/schemas/catalog";
 import { pageOf } from "@/domain/schemas/fields";
+import { conversionSchema } from "@/domain/schemas/media";
 import { pageQuery } from "../http/paging";
 import { idParams, noContent, type Routes } from "../http/routes";
 import { countCompletedByRemoval } from "../progress/recounts";
 import { addArea } from "./areas";
 import { readAuthoredProgram } from "./authoredProgram";
+import { listConversions, retryConversion } from "./conversions";
 import { readPart } from "./editing";
 import { lessonBodyOptions } from "./lessonBodies";
 import { addLesson, changeLesson, deleteLesson } from "./lessons";
@@ -179,6 +181,27 @@ export const programAuthoringRoutes: Routes = (app, school) => {
       },
     },
     ({ params, body }) => changeLesson(school, params.id, body),
+  );
+
+  app.get(
+    "/admin/programs/:id/conversions",
+    {
+      schema: {
+        summary: "List the lessons whose recordings are not yet converted",
+        params: idParams,
+        response: { 200: pageOf(conversionSchema) },
+      },
+    },
+    async ({ params }) => ({ items: await listConversions(school, params.id), next: null }),
+  );
+
+  app.post(
+    "/admin/lessons/:id/conversion",
+    { schema: { summary: "Try a lesson's failed conversion again", params: idParams, response: noContent } },
+    async ({ params }, reply) => {
+      await retryConversion(school, params.id);
+      return reply.code(204).send();
+    },
   );
 
   app.get(

@@ -32,6 +32,11 @@ export class Box {
     return this.bytes(offset, 4).toString("latin1");
   }
 
+  /** Whether a pattern for a short byte sequence matches its type or its content. */
+  has(pattern: RegExp): boolean {
+    return pattern.test(this.type) || this.file.has(pattern, this.start, this.end);
+  }
+
   /** The size of the times in a header box, which depends on its version. */
   get timeBytes(): 4 | 8 {
     return this.number(0, 1) === 1 ? 8 : 4;

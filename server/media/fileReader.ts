@@ -45,9 +45,10 @@ export class FileReader {
     return -1;
   }
 
-  /** Whether a pattern for a short byte sequence matches anywhere. */
-  has(pattern: RegExp): boolean {
-    for (let at = 0; at < this.size; at += WINDOW_BYTES - OVERLAP_BYTES) if (pattern.test(this.text(at))) return true;
+  /** Whether a pattern for a short byte sequence matches anywhere in a range. */
+  has(pattern: RegExp, from = 0, to = this.size): boolean {
+    for (let at = from; at < to; at += WINDOW_BYTES - OVERLAP_BYTES)
+      if (pattern.test(this.text(at, Math.min(WINDOW_BYTES, to - at)))) return true;
     return false;
   }
 }

@@ -5,6 +5,7 @@ import { queueRecording } from "../conversion/queue";
 import type { Row } from "../db/tables";
 import type { MediaPurpose } from "../db/tables/media";
 import type { School } from "../school";
+import { inspectRecording } from "./recordingUpload";
 import { receivingLimit, SIZE_LIMITS, type Destination } from "./refusals";
 import { hashBlocks, keep, storedName, withDraft, writeHashed, type Bytes, type Hashes } from "./store";
 import { inUploadWorker } from "./worker";
@@ -46,10 +47,19 @@ export function ingest(school: School, upload: Upload): Promise<MediaFile> {
   const { mediaDir } = school;
   const { content, name, purpose, uploaderId } = upload;
   const destination = destinationOf(upload);
+  const converts = !!school.ffmpeg;
 
   async function store(received: string, cleaned: string): Promise<MediaFile> {
-    const hashes = await writeHashed(received, content, (head) => SIZE_LIMITS[receivingLimit(destination, head)]);
-    const { kind, ext, mime, durationSec } = await inUploadWorker("inspect", received, name, destination);
+    const hashes = await writeHashed(
+      received,
+      content,
+      (head) => SIZE_LIMITS[receivingLimit(destination, head, converts)],
+    );
+    const found = await inUploadWorker("inspect", received, name, destination, converts);
+    const recording = ["video", "audio"].includes(found.kind)
+      ? await inspectRecording(school, received, found)
+      : undefined;
+    const { kind, ext, mime, durationSec } = recording ?? found;
     const wasCleaned =
       (kind === "image" && (await inUploadWorker("stripMetadata", received, cleaned, mime))) ||
       (kind === "captions" && (await inUploadWorker("cleanCaptions", received, cleaned)));
@@ -66,8 +76,10 @@ export function ingest(school: School, upload: Upload): Promise<MediaFile> {
       createdAt: school.now(),
     };
     await keep(mediaDir, wasCleaned ? cleaned : received, storedName(row));
-    if (kind === "video") await queueRecording(school, row.sha256, true);
-    await school.db.insertInto("mediaFiles").values(row).execute();
+    await school.db.transaction().execute(async (trx) => {
+      await trx.insertInto("mediaFiles").values(row).execute();
+      if (recording) await queueRecording(trx, { ...recording.work, sha256: row.sha256, queuedAt: row.createdAt });
+    });
     return toMediaFile(row);
   }
 

@@ -1,11 +1,12 @@
 import { fileTypeFromFile } from "file-type";
+import { DEMUXERS } from "../conversion/formats";
 import type { MediaKind } from "../db/tables/media";
 import { refuse } from "../http/errors";
 import { looksLikeCaptions } from "./captions";
 import { withReader, type FileReader } from "./fileReader";
 import { SIZE_LIMITS, tooLarge, type Destination, type SizeLimit } from "./refusals";
 import { assertUtf8, isPlainText, looksLikeHtml, opening } from "./text";
-import { playableDuration } from "./video";
+import { codecRefusal, wholeMovie } from "./video";
 
 export type FileType = { ext: string; mime: string };
 export type Inspection = FileType & { kind: MediaKind; durationSec?: number };
@@ -41,8 +42,8 @@ const UNKNOWN = { ext: "", mime: "" };
 
 /** What a destination takes, or at least refuses with a remedy of its own. */
 const EXPECTED: Record<Destination, Family[]> = {
-  lesson: ["video", "captions", "simulation", "pdf", "image", "document", "archive"],
-  video: ["video"],
+  lesson: ["video", "audio", "captions", "simulation", "pdf", "image", "document", "archive"],
+  video: ["video", "audio"],
   captions: ["captions"],
   simulation: ["simulation", "archive"],
   attachment: ["pdf", "image", "document", "archive"],
@@ -68,7 +69,8 @@ async function fileType(file: string, reader: FileReader, name: string, destinat
 }
 
 function familyOf({ ext, mime }: FileType): Family {
-  if (mime.startsWith("video/")) return "video";
+  if (mime.startsWith("audio/") && DEMUXERS[ext]) return "audio";
+  if (mime.startsWith("video/") || DEMUXERS[ext]) return "video";
   if (mime.startsWith("image/")) return "image";
   if (ext === "vtt") return "captions";
   if (ext === "html") return "simulation";
@@ -81,8 +83,27 @@ function checkSize({ size }: FileReader, limit: SizeLimit): void {
   if (size > SIZE_LIMITS[limit]) throw tooLarge(limit);
 }
 
-function check(reader: FileReader, { ext, mime }: FileType, destination: Destination): Inspection {
-  const kind = familyOf({ ext, mime });
+/** With conversion, whether it has a picture, and how long it is unless it is an MP4, is for ffprobe to tell. */
+function checkRecording(reader: FileReader, type: FileType, kind: "video" | "audio", converts: boolean): Inspection {
+  const { ext } = type;
+  if (!converts && kind === "audio") throw refuse(415, "unsupported_video.audio");
+  if (converts ? !DEMUXERS[ext] : !VIDEOS.includes(ext))
+    throw refuse(415, "unsupported_video.format", { format: VIDEO_FORMAT_NAMES[ext] ?? ext.toUpperCase() });
+  checkSize(reader, "video");
+  if (DEMUXERS[ext] !== "mov") return { ...type, kind };
+
+  const movie = wholeMovie(reader);
+  if (!movie) throw refuse(400, "damaged_file.video");
+  const refusal = !converts && codecRefusal(movie);
+  if (refusal) throw refusal;
+  return { ...type, kind, durationSec: movie.seconds };
+}
+
+function check(reader: FileReader, { ext, mime }: FileType, destination: Destination, converts: boolean): Inspection {
+  const family = familyOf({ ext, mime });
+  // Audio that can only be attached is handed on unchanged, like any document.
+  const isAttached = destination === "attachment" || (destination === "lesson" && !converts);
+  const kind = family === "audio" && isAttached ? "document" : family;
   if (kind === "unknown" || !EXPECTED[destination].includes(kind)) throw refuse(415, `unsupported_file.${destination}`);
   if (kind === "archive") {
     const ownRemedy = destination === "simulation" || destination === "attachment";
@@ -90,21 +111,20 @@ function check(reader: FileReader, { ext, mime }: FileType, destination: Destina
   }
   if (kind === "image" && !IMAGES.includes(ext))
     throw refuse(415, "unsupported_file.imageFormat", { format: ext.toUpperCase() });
-  if (kind === "video" && !VIDEOS.includes(ext))
-    throw refuse(415, "unsupported_video.format", { format: VIDEO_FORMAT_NAMES[ext] ?? ext.toUpperCase() });
+  if (kind === "video" || kind === "audio") return checkRecording(reader, { ext, mime }, kind, converts);
 
-  checkSize(reader, kind === "video" || kind === "captions" || kind === "simulation" ? kind : "attachment");
+  checkSize(reader, kind === "captions" || kind === "simulation" ? kind : "attachment");
   if (kind === "simulation") assertUtf8(reader);
   if (kind === "pdf" && reader.lastIndexOf("%%EOF") < reader.lastIndexOf("endobj"))
     throw refuse(400, "damaged_file.pdf");
-  return { kind, ext, mime, durationSec: kind === "video" ? playableDuration(reader) : undefined };
+  return { kind, ext, mime };
 }
 
 /** What an upload is. One that cannot serve its destination is refused with the cause and the remedy. */
-export function inspect(file: string, name: string, destination: Destination): Promise<Inspection> {
+export function inspect(file: string, name: string, destination: Destination, converts = false): Promise<Inspection> {
   return withReader(file, async (reader) => {
     if (reader.size === 0) throw refuse(400, "empty_file");
     if (destination === "forum") checkSize(reader, "forum");
-    return check(reader, await fileType(file, reader, name, destination), destination);
+    return check(reader, await fileType(file, reader, name, destination), destination, converts);
   });
 }

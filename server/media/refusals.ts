@@ -21,8 +21,8 @@ export function tooLarge(limit: SizeLimit): ApiError {
   return refuse(413, `file_too_large.${limit}`, { size: sizeInWords(SIZE_LIMITS[limit]) });
 }
 
-/** The limit up to which an upload is worth receiving, judged by its first bytes. Only an MP4 or MOV may be large. */
-export function receivingLimit(destination: Destination, head?: Buffer): SizeLimit {
+/** The limit up to which an upload is worth receiving, judged by its first bytes. Without conversion, only an MP4 or MOV may be large. */
+export function receivingLimit(destination: Destination, head?: Buffer, converts = false): SizeLimit {
   if (destination !== "lesson" && destination !== "video") return destination;
-  return !head || head.toString("latin1", 4, 8) === "ftyp" ? "video" : "attachment";
+  return converts || !head || head.toString("latin1", 4, 8) === "ftyp" ? "video" : "attachment";
 }

@@ -2,3 +2,4 @@
 export { inspect } from "./inspect";
 export { stripMetadata } from "./pictures";
 export { cleanCaptions } from "./captions";
+export { describeMovie } from "./video";

@@ -1,6 +1,7 @@
-import { refuse } from "../http/errors";
-import type { FileReader } from "./fileReader";
+import { refuse, type ApiError } from "../http/errors";
+import { withReader, type FileReader } from "./fileReader";
 import { readMovie, type Movie } from "./movie";
+import { mayTellPosition } from "./moviePosition";
 
 /** Baseline, Main and High. The higher profiles have 10-bit or full-resolution colour, which phones lack. */
 const PHONE_H264 = /^avc[13]\.(42|4d|64)/;
@@ -13,31 +14,36 @@ const CODEC_NAMES: [RegExp, string][] = [
   [/^mp4v/, "MPEG-4 Part 2"],
 ];
 
-function checkCodecs({ pictureCodecs, soundCodecs }: Movie): void {
+/** Why some phones cannot play it, if so. */
+export function codecRefusal({ pictureCodecs, soundCodecs }: Movie): ApiError | undefined {
   const [first] = pictureCodecs;
-  if (first === undefined) throw refuse(415, "unsupported_video.noPicture");
+  if (first === undefined) return refuse(415, "unsupported_video.noPicture");
   if (!PHONE_H264.test(first)) {
     const codec = CODEC_NAMES.find(([pattern]) => pattern.test(first))?.[1];
-    if (codec) throw refuse(415, "unsupported_video.codec", { codec });
-    throw refuse(415, first.startsWith("avc") ? "unsupported_video.colour" : "unsupported_video.otherCodec");
+    if (codec) return refuse(415, "unsupported_video.codec", { codec });
+    return refuse(415, first.startsWith("avc") ? "unsupported_video.colour" : "unsupported_video.otherCodec");
   }
   if (soundCodecs.length > 0 && !soundCodecs.some((codec) => PHONE_SOUND.test(codec)))
-    throw refuse(415, "unsupported_video.sound");
+    return refuse(415, "unsupported_video.sound");
+  return undefined;
 }
 
-function wholeMovie(reader: FileReader): Movie {
+/** Undefined for anything but a whole MP4 or MOV with a duration. */
+export function wholeMovie(reader: FileReader): Movie | undefined {
   try {
-    return readMovie(reader);
+    const movie = readMovie(reader);
+    const seconds = Math.round(movie.seconds * 1000) / 1000;
+    return seconds > 0 && Number.isFinite(seconds) ? { ...movie, seconds } : undefined;
   } catch (error) {
-    throw error instanceof RangeError ? refuse(400, "damaged_file.video") : error;
+    if (error instanceof RangeError) return undefined;
+    throw error;
   }
 }
 
-/** The duration in seconds of an MP4 or MOV that every phone can play. Any other is refused. */
-export function playableDuration(reader: FileReader): number {
-  const movie = wholeMovie(reader);
-  checkCodecs(movie);
-  const seconds = Math.round(movie.seconds * 1000) / 1000;
-  if (!(seconds > 0 && Number.isFinite(seconds))) throw refuse(400, "damaged_file.video");
-  return seconds;
+/** Fit for learners is what every phone plays, and what does not say where it was recorded. */
+export function describeMovie(file: string): Promise<{ seconds: number; isFitForLearners: boolean } | undefined> {
+  return withReader(file, (reader) => {
+    const movie = wholeMovie(reader);
+    return movie && { seconds: movie.seconds, isFitForLearners: !codecRefusal(movie) && !mayTellPosition(reader) };
+  });
 }

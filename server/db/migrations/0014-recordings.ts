@@ -18,7 +18,7 @@ export async function up(db: AnyDb): Promise<void> {
     .addColumn("leaseId", "text")
     .addColumn("leaseUntil", "bigint", defaultsTo(0))
     .execute();
-  await db.schema.createIndex("recordingsByStep").on("recordings").columns(["step", "playsAsIs", "queuedAt"]).execute();
+  await db.schema.createIndex("recordingsByStep").on("recordings").column("step").execute();
   await db
     .insertInto("recordings")
     .columns(["sha256", "queuedAt"])

@@ -17,6 +17,8 @@ export const mediaRefusals = {
     "This video uses H.264 with 10-bit, 4:2:2 or 4:4:4 colour instead of 8-bit 4:2:0, which some phones cannot play. Export it as an MP4 with H.264 video and AAC sound, then upload that.",
   "unsupported_video.sound":
     "This video uses a sound format other than AAC, which some phones cannot play. Export it as an MP4 with H.264 video and AAC sound, then upload that.",
+  "unsupported_video.audio":
+    "This school's server cannot take audio lectures, because it has no ffmpeg. Ask whoever runs it to install ffmpeg, or attach the file to a case study.",
   "unsupported_video.noPicture":
     "This file has no picture. Export it as an MP4 with H.264 video and AAC sound, then upload that.",
   zipped_file:
@@ -31,15 +33,16 @@ export const mediaRefusals = {
   "unsupported_file.imageFormat":
     "Some devices cannot show a {{format}} image. Save it as JPEG or PNG, then upload that.",
   "unsupported_file.lesson":
-    "This kind of file cannot be used in a lesson. Upload an MP4 or MOV video, an HTML simulation, a PDF, a JPEG, PNG, GIF or WebP image, a CSV or text file, or an office document without macros or a password.",
-  "unsupported_file.video": "This kind of file cannot be a lesson's video. Upload an MP4 or MOV video.",
+    "This kind of file cannot be used in a lesson. Upload an MP4 or MOV video or another recording, WebVTT or SRT captions, an HTML simulation, a PDF, a JPEG, PNG, GIF or WebP image, a CSV or text file, or an office document without macros or a password.",
+  "unsupported_file.video":
+    "This kind of file cannot be a lesson's video. Upload an MP4 or MOV video, or another recording.",
   "unsupported_file.captions": "This kind of file cannot be captions. Upload a WebVTT (.vtt) or SRT (.srt) file.",
   "damaged_file.captionTime":
     "The times on line {{line}} cannot be read, or end before they begin. Write them like 00:01:02,500 --> 00:01:04,000, then upload the file again.",
   "damaged_file.noCaptions": "This file has no captions in it. Export it again as WebVTT or SRT, then upload it.",
   "unsupported_file.simulation": "This kind of file cannot be a simulation. Upload one self-contained HTML file.",
   "unsupported_file.attachment":
-    "This kind of file cannot be attached to a case study. Upload a PDF, a JPEG, PNG, GIF or WebP image, a CSV or text file, or an office document without macros or a password.",
+    "This kind of file cannot be attached to a case study. Upload a PDF, a JPEG, PNG, GIF or WebP image, a CSV or text file, an audio file, or an office document without macros or a password.",
   "unsupported_file.forum": "Only images (JPEG, PNG, GIF or WebP) and PDF files can be attached.",
   "file_too_large.video":
     "A video can be at most {{size}}. Export it at a lower quality, or split it into several lessons.",

@@ -34,8 +34,7 @@ export type ConversionFailure = z.infer<typeof conversionFailureSchema>;
 /** A lesson whose recording still lacks a version. "off" means that the server has no ffmpeg. */
 export const conversionSchema = z.object({
   lessonId: idSchema,
-  making: z.enum(["full", "small"]),
-  playable: z.boolean().describe("Whether learners can watch it meanwhile."),
+  playable: z.boolean().describe("Learners can watch it, and only its small version is missing."),
   state: z.enum(["waiting", "converting", "failed", "off"]),
   percent: z.number(),
   failure: conversionFailureSchema.optional(),
