@@ -1,8 +1,9 @@
 import type { LessonInput, ProgramInput, QuestionInput } from "@/domain/schemas/authoring";
 
-/** `media` and `attachments` name files in `demo/media`. */
-export type DemoLesson = Omit<LessonInput, "mediaPath" | "attachmentPaths"> & {
+/** `media` and `attachments` name files in `demo/media`. `captions` is the text of an English caption file. */
+export type DemoLesson = Omit<LessonInput, "mediaPath" | "captions" | "attachmentPaths"> & {
   media?: string;
+  captions?: string;
   attachments?: string[];
 };
 

@@ -33,6 +33,7 @@ test("the demo loads once, and a learner finds a complete program with dates sti
   const { lessons } = await learner.get(`/programs/${program.id}/package`);
   expect(lessons.map((lesson) => lesson.type)).toEqual(["video", "quiz", "simulation", "caseStudy"]);
   expect(lessons[0].durationSec).toBeCloseTo(65, 0);
+  expect(lessons[0].captions).toMatchObject([{ language: "en", mime: "text/vtt" }]);
   expect(lessons[1].questions).toHaveLength(10);
   const files = lessons.flatMap((lesson) => lesson.files);
   expect(files.map((file) => file.mime.split(";")[0])).toEqual(["video/mp4", "text/html", "application/pdf"]);

@@ -75,16 +75,17 @@ async function ensureListed<Item extends { title: string }>(call: Call, path: st
   return titled(items, item.title) ?? call("POST", path, item);
 }
 
-async function withUploads(call: Call, { media, attachments, ...lesson }: DemoLesson): Promise<LessonInput> {
-  async function upload(name: string): Promise<string> {
+async function withUploads(call: Call, { media, captions, attachments, ...lesson }: DemoLesson): Promise<LessonInput> {
+  async function upload(name: string, text?: string): Promise<string> {
     const form = new FormData();
-    form.set("file", new Blob([await readFile(join("demo", "media", name))]), name);
+    form.set("file", new Blob([text ?? (await readFile(join("demo", "media", name)))]), name);
     return (await call<MediaFile>("POST", "/media?purpose=lesson", form)).path;
   }
   return {
     ...lesson,
     mediaPath: media && (await upload(media)),
-    attachmentPaths: attachments && (await Promise.all(attachments.map(upload))),
+    captions: captions ? [{ language: "en", path: await upload("English.vtt", captions) }] : undefined,
+    attachmentPaths: attachments && (await Promise.all(attachments.map((name) => upload(name)))),
   };
 }
 

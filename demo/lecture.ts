@@ -1,3 +1,7 @@
+import { writeCues } from "@/domain/captions";
+
+export const SECONDS_PER_CAPTION = 5;
+
 /** One slide of the lecture. Its captions appear in turn, and together they are the transcript. */
 export type Slide = { label: string; heading: string; points: string[]; captions: string[] };
 
@@ -53,3 +57,9 @@ export const slides: Slide[] = [
 ];
 
 export const transcript = slides.map(({ heading, captions }) => `${heading}\n${captions.join(" ")}`).join("\n\n");
+
+export const captions = writeCues(
+  slides
+    .flatMap((slide) => slide.captions)
+    .map((text, index) => ({ startSec: index * SECONDS_PER_CAPTION, endSec: (index + 1) * SECONDS_PER_CAPTION, text })),
+);

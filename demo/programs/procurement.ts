@@ -1,5 +1,5 @@
 import { multi, prose, single, trueFalse, type DemoProgram } from "../content";
-import { transcript } from "../lecture";
+import { captions, transcript } from "../lecture";
 
 export const procurementEssentials: DemoProgram = {
   title: "Public Procurement Essentials",
@@ -18,7 +18,13 @@ export const procurementEssentials: DemoProgram = {
     {
       title: "The principles",
       lessons: [
-        { type: "video", title: "Five principles of public buying", media: "five-principles.mp4", body: transcript },
+        {
+          type: "video",
+          title: "Five principles of public buying",
+          media: "five-principles.mp4",
+          captions,
+          body: transcript,
+        },
         {
           type: "quiz",
           title: "Check your understanding",

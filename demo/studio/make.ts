@@ -5,10 +5,8 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { chromium, type Page } from "@playwright/test";
 import { chromiumOptions } from "../../scripts/lib/chromium";
-import { slides } from "../lecture";
+import { SECONDS_PER_CAPTION, slides } from "../lecture";
 import { baseStyle } from "./look";
-
-const SECONDS_PER_CAPTION = 5;
 
 async function open(page: Page, name: string): Promise<void> {
   await page.setContent(await readFile(join("demo/studio", name), "utf8"));
