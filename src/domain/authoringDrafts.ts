@@ -3,6 +3,7 @@ import { z } from "zod";
 import {
   DEFAULT_QUIZ_SETTINGS,
   eventInputSchema,
+  languageTagSchema,
   lessonInputSchema,
   programInputSchema,
   questionInputSchema,
@@ -13,7 +14,7 @@ import {
   type QuestionInput,
 } from "./schemas/authoring";
 import type { Assignment, LessonType, PackagedLesson, Program, SchoolEvent } from "./schemas/catalog";
-import { mediaFileSchema } from "./schemas/media";
+import { captionFileSchema, mediaFileSchema } from "./schemas/media";
 import { parseTypedNumber } from "./typedNumber";
 
 /** What any of these forms may have left on the device. Text need not be valid yet. */
@@ -22,6 +23,7 @@ export const draftFieldsSchema = z
     areaIds: z.array(z.string()),
     programId: z.string().nullable(),
     files: z.array(mediaFileSchema),
+    captions: z.array(captionFileSchema),
     questions: z.array(questionInputSchema),
     options: z.array(z.object({ text: z.string() })),
     correct: z.array(z.number()),
@@ -86,6 +88,7 @@ const lessonDraftFields = z.object({
   title: lessonFields.title,
   body: lessonFields.body.unwrap(),
   files: z.array(mediaFileSchema),
+  captions: z.array(captionFileSchema.extend({ language: z.string().trim() })),
   questions: lessonFields.questions.unwrap(),
   passPercent: typedNumber(settingsFields.passPercent.unwrap(), /%$/),
   maxAttempts: typedNumber(settingsFields.maxAttempts.unwrap()),
@@ -101,21 +104,38 @@ export const lessonDraftSchema = lessonDraftFields.superRefine((draft, context) 
   if (draft[field].length === 0) refuse(`admin.lesson.missing.${field}`);
   // Two administrators have each replaced the file.
   if (field === "files" && draft.files.length > 1) refuse("admin.conflict.twoFiles");
+
+  const languages = draft.captions.map(({ language }) => language.toLowerCase());
+  const refuseCaptions = (code: string): void =>
+    context.addIssue({ code: "custom", path: ["captions"], params: { code: `admin.captions.${code}` } });
+  if (languages.some((language) => !languageTagSchema.safeParse(language).success)) refuseCaptions("noLanguage");
+  else if (new Set(languages).size < languages.length) refuseCaptions("twice");
 });
 
 export function draftOfLesson(type: LessonType, lesson?: PackagedLesson): LessonDraft {
-  const { title = "", body = "", files = [], quizSettings = DEFAULT_QUIZ_SETTINGS } = lesson ?? {};
+  const { title = "", body = "", captions = [], upload, quizSettings = DEFAULT_QUIZ_SETTINGS } = lesson ?? {};
+  // The recording as it was uploaded, which stays the same while it is converted.
+  const files = upload ? [{ ...upload, blocks: [] }] : (lesson?.files ?? []);
   // Without their ids, which follow their places, so that a moved question is still the same question.
   const questions = (lesson?.questions ?? []).map(({ id: _id, lessonId: _lessonId, ...question }) => question);
   const { passPercent, maxAttempts } = quizSettings;
-  return { type, title, body, files, questions, passPercent: String(passPercent), maxAttempts: String(maxAttempts) };
+  return {
+    type,
+    title,
+    body,
+    files,
+    captions,
+    questions,
+    passPercent: String(passPercent),
+    maxAttempts: String(maxAttempts),
+  };
 }
 
 export function toLessonInput(lesson: CheckedLesson): LessonInput {
   const { type, title, body, files, questions, passPercent, maxAttempts } = lesson;
   const paths = files.map((file) => file.path);
   const ofType = {
-    video: { mediaPath: paths[0] },
+    video: { mediaPath: paths[0], captions: lesson.captions.map(({ language, path }) => ({ language, path })) },
     simulation: { mediaPath: paths[0] },
     caseStudy: { attachmentPaths: paths },
     quiz: { questions, quizSettings: { passPercent, maxAttempts } },
@@ -123,23 +143,32 @@ export function toLessonInput(lesson: CheckedLesson): LessonInput {
   return { type, title, body, ...ofType[type] };
 }
 
-/** The lesson as a learner would get it, were it saved now. */
-export function toPreview(lesson: CheckedLesson): PackagedLesson {
-  const { files, passPercent, maxAttempts } = lesson;
+/** The lesson as a learner would get it, were it saved now. A recording that is not yet converted is tried as it is. */
+export function toPreview(lesson: CheckedLesson, saved?: PackagedLesson): PackagedLesson {
+  const { captions, passPercent, maxAttempts } = lesson;
+  const isSavedRecording = saved?.type === "video" && (saved.upload ?? saved.files[0])?.path === lesson.files[0]?.path;
+  const { files, smallFile } = isSavedRecording && !saved.preparing ? saved : { ...lesson, smallFile: undefined };
   const id = "preview";
   return {
-    ...toLessonInput(lesson),
+    ...toLessonInput({ ...lesson, files }),
     id,
     moduleId: id,
     programId: id,
     version: 0,
     files,
-    captions: undefined,
+    smallFile,
+    captions,
+    audioOnly: lesson.type === "video" && files[0]?.mime.startsWith("audio/"),
     sizeBytes: files.reduce((sum, file) => sum + file.sizeBytes, 0),
     durationSec: files[0]?.durationSec,
     quizSettings: { passPercent, maxAttempts },
     questions: lesson.questions.map((question, index) => ({ ...question, id: String(index), lessonId: id })),
   };
+}
+
+/** The language that a file's name ends in, as in "lecture.pt-BR.vtt" or "captions_it.srt", or else nothing. */
+export function languageInName(name: string): string {
+  return /(?:^|[._ -])([a-z]{2}(?:[-_](?:[A-Z]{2}|[A-Z][a-z]{3}))?)\.\w+$/.exec(name)?.[1]?.replace("_", "-") ?? "";
 }
 
 /** What a new date starts from. */

@@ -11,6 +11,10 @@ export const FILE_RULES = {
   caseStudy: { field: "attachment", maxBytes: limits.caseStudyAttachmentBytes },
 } as const;
 
+export function useCaptionUpload(): Upload {
+  return useUpload({ purpose: "lesson", field: "captions", maxBytes: limits.captionBytes });
+}
+
 export function useLessonUpload(type: LessonType): Upload {
   const { t } = useTranslation();
   // A quiz has no field for files, so its upload is never started.

@@ -102,8 +102,8 @@ export const adminAuthoring = {
     video: {
       label: "Video file",
       add: "Upload video",
-      hint: "H.264 in MP4 or MOV, up to {{max}}.",
-      wrongKind: "{{name}} is not a video. Choose an MP4 or MOV file.",
+      hint: "A video or an audio lecture, up to {{max}}. What phones cannot play is converted first.",
+      wrongKind: "{{name}} is not a video. Choose an MP4 or MOV file, or another recording.",
     },
     simulation: {
       label: "Simulation file",
@@ -114,9 +114,45 @@ export const adminAuthoring = {
     caseStudy: {
       label: "Attachments",
       add: "Add attachment",
-      hint: "PDFs, images, office documents, CSV and plain text, up to {{max}} each.",
+      hint: "PDFs, images, office documents, CSV, plain text and audio, up to {{max}} each.",
       wrongKind:
         "{{name}} cannot be attached. Choose a PDF, an image, a CSV or text file, or an office document without macros or a password.",
+    },
+  },
+  captions: {
+    label: "Captions",
+    hint: "One WebVTT or SRT file for each language, up to {{max}}.",
+    add: "Add captions",
+    replaceNamed: "Replace {{name}}",
+    language: "Language code",
+    languageOf: "Language code of {{name}}",
+    languageHint: "Such as en, fr or pt-BR.",
+    noLanguage: "Give each caption file a language code, such as en, fr or pt-BR.",
+    twice: "Two caption files have the same language. Change or delete one of them.",
+  },
+  conversion: {
+    smallSize: "Small: {{size}}",
+    full: {
+      waiting: "Waiting to be converted. Learners cannot play it yet.",
+      converting: "Converting for phones",
+      failed: "The conversion failed, so learners cannot play it.",
+      off: "Learners cannot play it until the server has ffmpeg.",
+    },
+    small: {
+      waiting: "Waiting for its small version.",
+      converting: "Making the small version",
+      failed: "No small version could be made. Learners get the full one.",
+      off: "The server has no ffmpeg, so learners get no small version.",
+    },
+    causes: {
+      unreadable:
+        "The recording is damaged, or in a form that ffmpeg cannot read. Export it again and replace the file.",
+      cutShort:
+        "The recording ends before its stated length. It may have been cut off. Export it again and replace the file.",
+      tooSlow: "It took too long. Try again when the server is less busy, or split the recording.",
+      tooLarge: "The converted video would be too large. Split the recording into several lessons.",
+      diskFull: "The server's disk is full. Ask whoever runs the server to free some space.",
+      crashed: "ffmpeg or the server was stopped, perhaps for lack of memory.",
     },
   },
   quiz: {

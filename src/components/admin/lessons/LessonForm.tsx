@@ -6,11 +6,14 @@ import { Button, DiscardSheet, FormTextField, Screen, Sheet, TwoColumns } from "
 import { toPreview } from "@/domain/authoringDrafts";
 import type { AuthoredProgram } from "@/domain/schemas/authoring";
 import type { PackagedLesson } from "@/domain/schemas/catalog";
+import { useConversions } from "@/hooks/admin/useConversions";
 import { useLessonEditor, type LessonSubject } from "@/hooks/admin/useEditors";
-import { useLessonUpload } from "@/hooks/admin/useLessonUpload";
+import { useCaptionUpload, useLessonUpload } from "@/hooks/admin/useLessonUpload";
 import { useLeaveGuard } from "@/hooks/forms/useLeaveGuard";
 import { EditorNotices } from "../shared/EditorNotices";
 import { SaveButton } from "../shared/SaveButton";
+import { CaptionsField } from "./CaptionsField";
+import { ConversionNotice } from "./ConversionStatus";
 import { FilesField } from "./FilesField";
 import { QuestionsField } from "./QuestionsField";
 
@@ -21,7 +24,9 @@ export function LessonForm({ authored, ...subject }: LessonFormProps): ReactElem
   const { type } = subject;
   const programPage = `/manage/program/${authored.program.id}` as const;
   const upload = useLessonUpload(type);
-  const uploading = upload.sending !== undefined;
+  const captionUpload = useCaptionUpload();
+  const uploading = !!(upload.sending ?? captionUpload.sending);
+  const conversion = useConversions(authored).get(subject.lesson?.id ?? "");
   const editor = useLessonEditor(authored, subject, leave);
   const { control, handleSubmit } = editor.form;
   const guard = useLeaveGuard(editor.unsaved || uploading, editor.draft.forget);
@@ -32,7 +37,8 @@ export function LessonForm({ authored, ...subject }: LessonFormProps): ReactElem
     router.dismissTo(programPage);
   }
 
-  const showPreview = handleSubmit((checked) => setPreview(toPreview(checked)));
+  const saved = authored.lessons.find(({ id }) => id === subject.lesson?.id);
+  const showPreview = handleSubmit((checked) => setPreview(toPreview(checked, saved)));
 
   const words = (
     <>
@@ -59,7 +65,11 @@ export function LessonForm({ authored, ...subject }: LessonFormProps): ReactElem
     type === "quiz" ? (
       <QuestionsField control={control} draftKey={editor.draftKey} />
     ) : (
-      <FilesField control={control} type={type} upload={upload} />
+      <>
+        {conversion && <ConversionNotice conversion={conversion} />}
+        <FilesField control={control} type={type} upload={upload} />
+        {type === "video" && <CaptionsField control={control} upload={captionUpload} />}
+      </>
     );
 
   return (

@@ -5,20 +5,34 @@ import { lessonTypeLook } from "@/components/lesson/lessonTypeLook";
 import { Button, Card, Column, lessonIcons, ListRow, Row, Sheet, Text } from "@/components/ui";
 import type { AuthoredProgram } from "@/domain/schemas/authoring";
 import { lessonTypeSchema, type LessonType, type Module, type PackagedLesson } from "@/domain/schemas/catalog";
-import { formatDuration, joinFacts } from "@/i18n/format";
+import type { Conversion } from "@/domain/schemas/media";
+import { formatBytes, formatDuration, joinFacts } from "@/i18n/format";
+import { ConversionStatus } from "../lessons/ConversionStatus";
 import { DeleteButton } from "../shared/DeleteButton";
 import { Gradually } from "../shared/Gradually";
 import { ModuleSheet } from "./ModuleSheet";
 import { RemovalSheet, type RemovalSheetProps } from "./RemovalSheet";
 
-export type ModuleCardProps = { authored: AuthoredProgram; module: Module; lessons: PackagedLesson[] };
+export type ModuleCardProps = {
+  authored: AuthoredProgram;
+  module: Module;
+  lessons: PackagedLesson[];
+  conversions: ReadonlyMap<string, Conversion>;
+};
 
-export function ModuleCard({ authored, module, lessons }: ModuleCardProps): ReactElement {
+export function ModuleCard({ authored, module, lessons, conversions }: ModuleCardProps): ReactElement {
   const { t } = useTranslation();
   const [sheet, setSheet] = useState<"rename" | "type">();
   const [removing, setRemoving] = useState<Omit<RemovalSheetProps, "onClose">>();
   const { id, programId, title } = module;
   const close = (): void => setSheet(undefined);
+
+  function statusOf(lesson: PackagedLesson): ReactElement | undefined {
+    const conversion = conversions.get(lesson.id);
+    // Without ffmpeg every video would say so. Its editor does.
+    const isUsual = conversion?.state === "off" && conversion.playable;
+    return conversion && !isUsual ? <ConversionStatus conversion={conversion} /> : undefined;
+  }
 
   function addLesson(type: LessonType): void {
     close();
@@ -52,6 +66,8 @@ export function ModuleCard({ authored, module, lessons }: ModuleCardProps): Reac
                 detail={joinFacts(
                   lessonTypeLook(t, lesson.type).label,
                   !!lesson.durationSec && formatDuration(lesson.durationSec),
+                  !!lesson.smallSizeBytes &&
+                    t("admin.conversion.smallSize", { size: formatBytes(lesson.smallSizeBytes) }),
                   !!lesson.questions?.length && t("admin.quiz.count", { count: lesson.questions.length }),
                 )}
                 onPress={() => router.push(`/manage/lesson/${programId}/${lesson.id}`)}
@@ -61,7 +77,9 @@ export function ModuleCard({ authored, module, lessons }: ModuleCardProps): Reac
                     onPress={() => setRemoving({ kind: "lessons", id: lesson.id, title: lesson.title })}
                   />
                 }
-              />
+              >
+                {statusOf(lesson)}
+              </ListRow>
             ))}
           </Gradually>
         </Column>

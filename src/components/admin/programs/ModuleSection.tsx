@@ -3,6 +3,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Section, Text } from "@/components/ui";
 import type { AuthoredProgram } from "@/domain/schemas/authoring";
+import { useConversions } from "@/hooks/admin/useConversions";
 import { Gradually } from "../shared/Gradually";
 import { ModuleCard } from "./ModuleCard";
 import { ModuleSheet } from "./ModuleSheet";
@@ -13,6 +14,7 @@ export function ModuleSection({ authored }: ModuleSectionProps): ReactElement {
   const { t } = useTranslation();
   const { program, modules, lessons } = authored;
   const [adding, setAdding] = useState(false);
+  const conversions = useConversions(authored);
   const byId = new Map(lessons.map((lesson) => [lesson.id, lesson]));
 
   const reorder = (modules.length > 1 || lessons.length > 1) && (
@@ -34,6 +36,7 @@ export function ModuleSection({ authored }: ModuleSectionProps): ReactElement {
             key={module.id}
             authored={authored}
             module={module}
+            conversions={conversions}
             lessons={module.lessonOrder.flatMap((id) => byId.get(id) ?? [])}
           />
         ))}
