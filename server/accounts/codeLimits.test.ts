@@ -1,4 +1,5 @@
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
+import { refuse } from "../http/errors";
 import { outcome, withSchool } from "../testing/suite";
 import { codeDigits, codeLimits } from "./codeLimits";
 
@@ -108,4 +109,22 @@ test("a client that has codes sent to hundreds of addresses is stopped, and its 
   // Only unanswered codes count, so a whole ministry can sign in.
   expect(await enter(OFFICE, school.codeFor(flood(0).email), flood(0))).toBe("200");
   expect(await start(OFFICE, flood(99))).toBe("204");
+});
+
+async function unanswered() {
+  const allowances = await school.db.selectFrom("rateLimits").select("hits").where("key", "like", "%:new:%").execute();
+  return allowances.reduce((sum, { hits }) => sum + hits, 0);
+}
+
+test("an address that is sent code after code draws on the network's allowance each time, until it signs in", async () => {
+  for (let count = 0; count < 3; count++) await start(OFFICE);
+  expect(await unanswered()).toBe(3);
+  await enter(OFFICE, school.codeFor(email));
+  expect(await unanswered()).toBe(0);
+});
+
+test("a mail server that is down does not use up a ministry's allowance", async () => {
+  vi.spyOn(school.server.school.mailer, "sendCode").mockRejectedValue(refuse(502, "mail_failed"));
+  expect(await start(OFFICE)).toMatch(/^502/);
+  expect(await unanswered()).toBe(0);
 });

@@ -12,10 +12,10 @@ export const codeLimits = {
   perNetwork: 10,
   /** How long wrong guesses at an address are remembered. Signing in does not reset them. */
   memoryMs: 90 * 24 * 60 * MINUTE_MS,
-  /** Addresses that one network has had a code sent to, and that have not used it. Printing one bothers nobody. */
+  /** Codes that one network has had sent, to addresses that have not used one. Printing one bothers nobody. */
   unansweredMailed: { hits: 300, windowMs: 60 * MINUTE_MS },
   unansweredPrinted: { hits: 600, windowMs: 60 * MINUTE_MS },
-  /** Addresses without an account that one network may sign up, answered or not. */
+  /** Codes that one network may ask for addresses without an account, answered or not. */
   newAddresses: { hits: 5_000, windowMs: 10 * MINUTE_MS },
 };
 

@@ -71,7 +71,6 @@ async function admit(school: School, { trx, codes }: AddressState, client: CodeC
 
   const fromNetwork = codes.filter((code) => code.networkHash === networkHash);
   assertFewerThan(codeLimits.perNetwork, fromNetwork, school.now());
-  if (fromNetwork[0]) return fromNetwork[0].allowanceKey;
 
   const allowanceKey = [networkHash, account ? "account" : "new", client.deviceId ? "app" : "other"].join(":");
   const allowance = school.settings.SMTP_URL ? codeLimits.unansweredMailed : codeLimits.unansweredPrinted;
@@ -85,7 +84,7 @@ async function admit(school: School, { trx, codes }: AddressState, client: CodeC
 export async function sendCode(school: School, client: CodeClient): Promise<void> {
   const hashes = hashesOf(school, client);
   const id = randomUUID();
-  const { code, replaced } = await withAddress(school, hashes.emailHash, async (state) => {
+  const { code, allowanceKey, replaced } = await withAddress(school, hashes.emailHash, async (state) => {
     const allowanceKey = await admit(school, state, client);
     const length = codeDigits(state.wrongGuesses, state.codes.length);
     const code = Array.from({ length }, () => randomInt(10)).join("");
@@ -95,13 +94,14 @@ export async function sendCode(school: School, client: CodeClient): Promise<void
       .values({ id, ...hashes, codeHash, allowanceKey, expiresAt: school.now() + codeLimits.lifetimeMs })
       .execute();
     const earlier = state.codes.filter(({ askerHash }) => askerHash === hashes.askerHash);
-    return { code, replaced: earlier.map((old) => old.id) };
+    return { code, allowanceKey, replaced: earlier.map((old) => old.id) };
   });
 
   try {
     await school.mailer.sendCode(client.email, code);
   } catch (error) {
     await school.db.deleteFrom("signInCodes").where("id", "=", id).execute();
+    if (allowanceKey) await addHits(school.db, allowanceKey, -1);
     throw error;
   }
   if (replaced.length === 0) return;
@@ -117,12 +117,12 @@ async function addHits(trx: Db, key: string, hits: number): Promise<void> {
     .execute();
 }
 
-/** Once for an address, however many of its codes drew on the allowance. */
+/** Using one code answers all that were sent to its address on the same allowance. */
 async function refundAllowance(trx: Db, { emailHash, allowanceKey }: Code): Promise<void> {
   if (!allowanceKey) return;
-  await addHits(trx, allowanceKey, -1);
-  const others = trx.updateTable("signInCodes").where("emailHash", "=", emailHash);
-  await others.where("allowanceKey", "=", allowanceKey).set({ allowanceKey: null }).execute();
+  const drawn = trx.updateTable("signInCodes").where((row) => row.and({ emailHash, allowanceKey }));
+  const answered = await drawn.set({ allowanceKey: null }).returning("id").execute();
+  await addHits(trx, allowanceKey, -answered.length);
 }
 
 /**
@@ -144,8 +144,8 @@ export async function redeemCode(
     const open = codes.filter((code) => code.tries < codeLimits.tries && code[counterOf(code)] < codeLimits.tries);
     const right = open.find(({ codeHash }) => codeHash === guessHash);
     if (right) {
-      await trx.deleteFrom("signInCodes").where("id", "=", right.id).execute();
       await refundAllowance(trx, right);
+      await trx.deleteFrom("signInCodes").where("id", "=", right.id).execute();
       return undefined;
     }
     if (open.length === 0) throw refuse(400, "code_expired");
