@@ -171,6 +171,15 @@ describe("posts", () => {
     expect(await refusal(author, "GET", `/threads/${thread.id}`)).toEqual([404, "not_found"]);
   });
 
+  test("a deletion that is repeated, at once or later, is counted once", async () => {
+    const thread = await startThread(other);
+    const path = `/posts/${(await replyTo(thread, author)).id}`;
+    const answers = await Promise.all([1, 2, 3].map(() => author.request("DELETE", path)));
+    expect(answers.map(({ status }) => status).sort()).toEqual([200, 404, 404]);
+    expect(await refusal(author, "DELETE", path)).toEqual([404, "not_found"]);
+    expect(await author.get(`/threads/${thread.id}`)).toMatchObject({ postCount: 1 });
+  });
+
   test("a hidden post's text comes back by no route, to its author neither, until it is restored", async () => {
     const thread = await startThread(other);
     const draft = { id: randomUUID(), body: "Offensive words" };

@@ -1,3 +1,4 @@
+import { request } from "node:http";
 import { killApp, launchApp, signIn } from "./support/app";
 import { startSchoolProcess } from "./support/school";
 
@@ -90,22 +91,42 @@ test("a draft of release 0.1.0 comes back, and damaged drafts or a damaged agend
   expect(phone.storage.get(`${user}draft/forum/forums/general/threads`)).toContain("Typed last year");
 });
 
-test("a thread's socket carries the token as a header, and what it hears is shown", async () => {
+async function inOwnThread() {
   const { app } = await signedIn();
   app.router.push("/forum/general/new");
   await app.type("Title", "Framework agreements");
   await app.type("Message", "How long may one run?");
   await app.press("Post thread");
   await app.see("How long may one run?");
+  const [thread] = (await school.get("/forums/general/threads")).items;
+  return { app, thread, socket: sockets.at(-1) };
+}
 
-  const socket = sockets.at(-1);
+test("a thread's socket carries the token as a header, and what it hears is shown", async () => {
+  const { app, thread, socket } = await inOwnThread();
   expect(socket.url).toBe(`${school.url.replace("http", "ws")}/ws/forums`);
   expect(socket.headers.Authorization).toMatch(/^Bearer \S+$/);
-  const [thread] = (await school.get("/forums/general/threads")).items;
   const [post] = (await school.get(`/threads/${thread.id}/posts`)).items;
   const hidden = { ...post, hidden: true, body: "" };
   socket.onmessage({
     data: JSON.stringify({ type: "post.hidden", threadId: thread.id, postId: post.id, post: hidden }),
   });
   await app.see("Removed by moderator");
+});
+
+test("deleting a post again, after the first answer was lost, takes it off the screen", async () => {
+  const { app, thread, socket } = await inOwnThread();
+  await app.type("Reply", "Four years.");
+  await app.press("Send");
+  const deleteButtons = () => app.screen.getAllByRole("button", { name: "Delete post" });
+  await app.eventually(() => expect(deleteButtons()).toHaveLength(2));
+  const [, reply] = (await school.get(`/threads/${thread.id}/posts`)).items;
+  const firstTry = { method: "DELETE", headers: socket.headers };
+  const lost = await new Promise((resolve) => request(`${school.url}/posts/${reply.id}`, firstTry, resolve).end());
+  expect(lost.resume().statusCode).toBe(200);
+
+  app.fire.press(deleteButtons()[1]);
+  await app.press("Delete");
+  await app.eventually(() => expect(app.screen.queryByText("Four years.")).toBeNull());
+  expect(app.screen.queryByRole("alert")).toBeNull();
 });
