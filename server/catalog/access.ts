@@ -1,4 +1,3 @@
-import { sql, type RawBuilder } from "kysely";
 import type { ProgramStatus } from "@/domain/schemas/catalog";
 import { prepared } from "../db/prepared";
 import type { Db } from "../db/tables";
@@ -28,11 +27,4 @@ export async function studiedProgram(db: Db, caller: Caller, programId: string):
   const program = await visibleProgram(db, caller, programId);
   if (!program.enrolled && caller.role !== "admin") throw forbidden();
   return program;
-}
-
-/** The rule of `visibleProgram`, as a condition for a query on `programs`. */
-export function isVisibleTo(caller: Caller): RawBuilder<boolean> {
-  if (caller.role === "admin") return sql`1 = 1`;
-  return sql`(programs.status = 'published' or programs.id in (
-    select "programId" from enrollments where "userId" = ${caller.userId} and enrollments.status <> 'withdrawn'))`;
 }

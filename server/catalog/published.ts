@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
+import { createPause } from "@/domain/pause";
 import { indexCatalog, toCatalogEntry, type CatalogEntry, type CatalogIndex } from "@/domain/search/catalogIndex";
-import { createPause } from "@/domain/search/pacing";
 import { prepared } from "../db/prepared";
 import type { Db } from "../db/tables";
 import type { OutlineLesson } from "../db/tables/catalog";

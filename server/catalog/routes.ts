@@ -1,5 +1,4 @@
 import { LRUCache } from "lru-cache";
-import { z } from "zod";
 import { MB } from "@/domain/limits";
 import {
   agendaSchema,
@@ -10,15 +9,13 @@ import {
   programSchema,
   publishedProgramSchema,
 } from "@/domain/schemas/catalog";
-import { idSchema, pageOf } from "@/domain/schemas/fields";
-import { enrollmentSchema } from "@/domain/schemas/progress";
+import { pageOf } from "@/domain/schemas/fields";
 import { cachedReplyBytes, sendCached, toCachedReply, type CachedReply } from "../http/cachedReply";
 import { pageQuery } from "../http/paging";
 import { idParams, type Routes } from "../http/routes";
 import { studiedProgram, visibleProgram } from "./access";
 import { readAgenda } from "./agenda";
 import { listAreas } from "./areas";
-import { enroll, unenroll } from "./enrollments";
 import { programIdOfLesson, readLesson, readPackage, readProgramDetail } from "./packages";
 import { watchCatalog } from "./published";
 import { recommend } from "./recommendations";
@@ -136,23 +133,5 @@ export const catalogRoutes: Routes = (app, school) => {
     "/agenda",
     { schema: { summary: "List the caller's coming deadlines and events", response: { 200: agendaSchema } } },
     ({ caller }) => readAgenda(db, caller.userId, school.now()),
-  );
-
-  app.post(
-    "/enrollments",
-    {
-      schema: {
-        summary: "Enroll in a program",
-        body: z.object({ programId: idSchema }),
-        response: { 200: enrollmentSchema },
-      },
-    },
-    ({ caller, body }) => enroll(school, caller, body.programId),
-  );
-
-  app.delete(
-    "/enrollments/:id",
-    { schema: { summary: "Unenroll, at 0 % only", params: idParams, response: { 200: enrollmentSchema } } },
-    ({ caller, params }) => unenroll(school, caller, params.id),
   );
 };

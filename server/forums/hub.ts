@@ -1,7 +1,7 @@
-import { setImmediate as yieldToRequests } from "node:timers/promises";
 import type { FastifyBaseLogger } from "fastify";
 import type { WebSocket } from "ws";
 import { postEvent } from "@/domain/forums";
+import { createPause } from "@/domain/pause";
 import type { SocketMessage, ThreadEvent } from "@/domain/schemas/forums";
 import type { Caller } from "../http/caller";
 import type { School } from "../school";
@@ -35,9 +35,10 @@ export function send(subscriber: Subscriber, message: SocketMessage): void {
 
 /** Other requests are answered between batches. */
 async function inBatches(all: Subscriber[], serve: (batch: Subscriber[]) => Promise<unknown>): Promise<void> {
+  const pause = createPause();
   for (let start = 0; start < all.length; start += SERVED_AT_ONCE) {
     await serve(all.slice(start, start + SERVED_AT_ONCE));
-    await yieldToRequests();
+    await pause();
   }
 }
 

@@ -1,11 +1,11 @@
 import { earnsExtraAttempt, scoreAnswers, type Quiz } from "@/domain/learning/scoring";
+import type { Pause } from "@/domain/pause";
 import type { AttemptItem } from "@/domain/schemas/progress";
 import { toFlag } from "../db/columns";
 import type { Db, Row } from "../db/tables";
 import type { Caller } from "../http/caller";
 import type { KnownLesson } from "./heldRows";
 import { groupBy, refuseItem, type Judged } from "./items";
-import type { Pause } from "./pauses";
 import { readQuizVersions, versionTaken, type QuizVersion } from "./quizVersions";
 import { toQuizAttempt } from "./rows";
 

@@ -3,13 +3,13 @@ import { LRUCache } from "lru-cache";
 import { CHECKSUM_MODULUS } from "@/domain/checksum";
 import { contentIdOf } from "@/domain/contentId";
 import { MB } from "@/domain/limits";
+import { createPause } from "@/domain/pause";
 import { outlineLessonSchema, type Changes } from "@/domain/schemas/progress";
 import { readAssignments, readPackage, toProgramDetail } from "../catalog/packages";
-import { toEnrollment } from "../catalog/rows";
 import { prepared } from "../db/prepared";
 import type { Db } from "../db/tables";
-import { createPause } from "./pauses";
-import { stampsOf, toLessonProgress, toScoredAttempt } from "./rows";
+import type { School } from "../school";
+import { stampsOf, toLessonProgress, toOwnEnrollment, toScoredAttempt } from "./rows";
 
 type Asked = { userId: string; since: number };
 
@@ -76,7 +76,8 @@ async function readOutline(db: Db, programId: string, stamp: number): Promise<Ch
 }
 
 /** Gives the JSON of the `Changes` after a stamp. An outline is built once per edit, for all of its learners. */
-export function createChangeReader(db: Db): (asked: Asked) => Promise<string> {
+export function createChangeReader(school: School): (asked: Asked) => Promise<string> {
+  const { db } = school;
   const outlines = new LRUCache<string, string, { programId: string; stamp: number }>({
     maxSize: 64 * MB,
     sizeCalculation: (json) => json.length * 2,
@@ -108,7 +109,7 @@ export function createChangeReader(db: Db): (asked: Asked) => Promise<string> {
       checksum: rows.checksum,
       progress: rows.progress.map(toLessonProgress),
       attempts: rows.attempts.map(toScoredAttempt),
-      enrollments: rows.enrollments.map(toEnrollment),
+      enrollments: rows.enrollments.map((row) => toOwnEnrollment(school, row)),
       stamps: stampsOf(rows),
     };
     return `${JSON.stringify(rest).slice(0, -1)},"outlines":[${outlinesJson.join(",")}]}`;

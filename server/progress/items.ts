@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { limits } from "@/domain/limits";
+import type { Pause } from "@/domain/pause";
 import {
   attemptItemSchema,
   progressItemSchema,
@@ -10,7 +11,6 @@ import {
   type Verdict,
   type Watched,
 } from "@/domain/schemas/progress";
-import type { Pause } from "./pauses";
 
 const itemsSchema = z.array(z.unknown()).default([]);
 

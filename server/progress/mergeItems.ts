@@ -1,11 +1,11 @@
 import { applyCompletionRule } from "@/domain/learning/completion";
 import { mergeAllWork, NO_WORK, sameWork, type Work } from "@/domain/learning/merge";
 import { keepsMoreThan } from "@/domain/learning/reflections";
+import type { Pause } from "@/domain/pause";
 import type { ProgressItem } from "@/domain/schemas/progress";
 import { toIso } from "../db/columns";
 import type { KnownLesson } from "./heldRows";
 import { refuseItem, tooManyCounters, type Judged } from "./items";
-import type { Pause } from "./pauses";
 
 /** A row must come back to every device, and Android cannot read a stored value above 2 MB. */
 const MAX_ROW_BYTES = 1_000_000;

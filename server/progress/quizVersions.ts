@@ -1,9 +1,9 @@
 import { quizIdOf } from "@/domain/contentId";
 import { scoreAnswers, type Quiz } from "@/domain/learning/scoring";
+import type { Pause } from "@/domain/pause";
 import type { AttemptItem } from "@/domain/schemas/progress";
 import type { Db } from "../db/tables";
 import type { KnownLesson } from "./heldRows";
-import type { Pause } from "./pauses";
 
 export type QuizVersion = Quiz & { version: number; quizId: string };
 type Taken = { item: AttemptItem; lesson: KnownLesson };

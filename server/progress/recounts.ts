@@ -1,4 +1,4 @@
-import { setImmediate as yieldToRequests } from "node:timers/promises";
+import { createPause } from "@/domain/pause";
 import type { Db } from "../db/tables";
 import { nextMembers } from "../notifications/audiences";
 import { countLessons, lockEnrollments, settleEnrollments } from "./recompute";
@@ -39,12 +39,13 @@ export async function startRecount(trx: Db, programId: string, now: number): Pro
 
 /** How many active enrollments would complete if these lessons were removed from the program. */
 export async function countCompletedByRemoval(db: Db, programId: string, lessonIds: string[]): Promise<number> {
+  const pause = createPause();
   let completes = 0;
   let userIds = await nextLearners(db, programId, "");
   while (userIds.length > 0) {
     const enrollments = await countLessons(db, { programIds: [programId], userIds }, lessonIds);
     completes += enrollments.filter(({ done, total }) => done === total).length;
-    await yieldToRequests();
+    await pause();
     userIds = await nextLearners(db, programId, userIds.at(-1)!);
   }
   return completes;

@@ -3,6 +3,8 @@ import { validatorCompiler } from "fastify-type-provider-zod";
 import { z } from "zod";
 import { etagOf } from "@/domain/checksum";
 import { limits } from "@/domain/limits";
+import { createPause } from "@/domain/pause";
+import { idSchema } from "@/domain/schemas/fields";
 import {
   changesSchema,
   enrollmentSchema,
@@ -11,13 +13,12 @@ import {
   snapshotSchema,
   uploadSchema,
 } from "@/domain/schemas/progress";
-import { returnEnrollments } from "../catalog/enrollments";
 import { holdsEtag, sendCached } from "../http/cachedReply";
-import type { Routes } from "../http/routes";
+import { idParams, type Routes } from "../http/routes";
 import { createChangeReader, readChecksum } from "./changes";
+import { enroll, returnEnrollments, unenroll } from "./enrollments";
 import { UPLOAD_BYTES } from "./heldRows";
 import { envelopeSchema, readItems } from "./items";
-import { createPause } from "./pauses";
 import { readSnapshot } from "./snapshot";
 import { lessonIdsOf, receiveUploads } from "./upload";
 import { createUploadQueue } from "./uploadQueue";
@@ -28,7 +29,7 @@ const unchanged = z.undefined().describe("Unchanged since If-None-Match");
 
 export const progressRoutes: Routes = (app, school) => {
   const { db } = school;
-  const readChanges = createChangeReader(db);
+  const readChanges = createChangeReader(school);
   // SQLite has one writer. On PostgreSQL, part of the pool is left for other writes.
   const groupsAtOnce = school.settings.DATABASE_URL ? 4 : 1;
   const uploads = createUploadQueue((group) => receiveUploads(school, group), { groupsAtOnce });
@@ -51,7 +52,7 @@ export const progressRoutes: Routes = (app, school) => {
         response: { 200: snapshotSchema, 304: unchanged },
       },
     },
-    (request, reply) => sendIfChanged(request, reply, () => readSnapshot(db, request.caller.userId)),
+    (request, reply) => sendIfChanged(request, reply, () => readSnapshot(school, request.caller.userId)),
   );
 
   app.get(
@@ -82,11 +83,33 @@ export const progressRoutes: Routes = (app, school) => {
       validatorCompiler: (route) => validatorCompiler({ ...route, schema: envelopeSchema }),
     },
     async ({ caller, body, headers }) => {
-      const items = await readItems(body, createPause());
+      const pause = createPause();
+      const items = await readItems(body, pause);
       if (lessonIdsOf(items).length === 0)
         return { results: items.results, progress: [], attempts: [], enrollments: [] };
-      return uploads.store({ caller, items, bytes: Number(headers["content-length"] ?? UPLOAD_BYTES) });
+      const receipt = await uploads.store({ caller, items, bytes: Number(headers["content-length"] ?? UPLOAD_BYTES) });
+      // The commit and the reply each pass over all of the upload's bytes.
+      await pause();
+      return receipt;
     },
+  );
+
+  app.post(
+    "/enrollments",
+    {
+      schema: {
+        summary: "Enroll in a program",
+        body: z.object({ programId: idSchema }),
+        response: { 200: enrollmentSchema },
+      },
+    },
+    ({ caller, body }) => enroll(school, caller, body.programId),
+  );
+
+  app.delete(
+    "/enrollments/:id",
+    { schema: { summary: "Unenroll, at 0 % only", params: idParams, response: { 200: enrollmentSchema } } },
+    ({ caller, params }) => unenroll(school, caller, params.id),
   );
 
   app.put(

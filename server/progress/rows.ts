@@ -1,6 +1,9 @@
-import type { LessonProgress, QuizAttempt, Stamps } from "@/domain/schemas/progress";
+import type { Enrollment, LessonProgress, QuizAttempt, Stamps } from "@/domain/schemas/progress";
+import { toEnrollment } from "../catalog/rows";
 import { toIso } from "../db/columns";
 import type { Row } from "../db/tables";
+import type { School } from "../school";
+import { sign } from "../signing";
 
 export const progressId = (userId: string, lessonId: string): string => `${userId}_${lessonId}`;
 
@@ -39,6 +42,19 @@ export function toQuizAttempt(row: Row<"quizAttempts">): QuizAttempt {
 /** With what it takes to show the attempt truly, and to send it again after a restore. */
 export function toScoredAttempt(row: Row<"quizAttempts">): QuizAttempt {
   return { ...toQuizAttempt(row), passPercent: row.passPercent ?? undefined, quizId: row.quizId ?? undefined };
+}
+
+/** It names the learner by her address, because a restore may lose her account too. */
+export function proofOfStart(
+  school: School,
+  start: Pick<Row<"enrollments">, "email" | "programId" | "startedAt">,
+): string {
+  return sign(school, "enrollment", start.email, start.programId, start.startedAt);
+}
+
+/** For the learner's own devices, which give it back after a restore. */
+export function toOwnEnrollment(school: School, row: Row<"enrollments">): Enrollment {
+  return { ...toEnrollment(row), startProof: proofOfStart(school, row) };
 }
 
 type LearnerRows = {

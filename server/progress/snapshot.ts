@@ -1,7 +1,6 @@
-import { toEnrollment } from "../catalog/rows";
 import { prepared } from "../db/prepared";
-import type { Db } from "../db/tables";
-import { toLessonProgress, toQuizAttempt } from "./rows";
+import type { School } from "../school";
+import { toLessonProgress, toOwnEnrollment, toQuizAttempt } from "./rows";
 
 type Owner = { userId: string };
 
@@ -23,7 +22,8 @@ const findAttempts = prepared((db, { userId }: Owner) =>
 );
 
 /** The JSON of a `Snapshot`. */
-export async function readSnapshot(db: Db, userId: string): Promise<string> {
+export async function readSnapshot(school: School, userId: string): Promise<string> {
+  const { db } = school;
   // In this order, an upload in between can never show a completion without the rows that earned it.
   const enrollments = await findEnrollments(db, { userId });
   const progress = await findProgress(db, { userId });
@@ -31,7 +31,7 @@ export async function readSnapshot(db: Db, userId: string): Promise<string> {
   const rows = JSON.stringify({
     progress: progress.map(toLessonProgress),
     attempts: attempts.map(toQuizAttempt),
-    enrollments: enrollments.map(toEnrollment),
+    enrollments: enrollments.map((row) => toOwnEnrollment(school, row)),
   });
   // An outline is stored as JSON and is most of the reply, so it goes out without being parsed.
   const outlines = enrollments.map(

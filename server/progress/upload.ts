@@ -1,6 +1,6 @@
 import { mergeAllWork, NO_WORK, type Work } from "@/domain/learning/merge";
+import { createPause } from "@/domain/pause";
 import type { LessonProgress, Receipt } from "@/domain/schemas/progress";
-import { toEnrollment } from "../catalog/rows";
 import { toIso } from "../db/columns";
 import type { Db, Row } from "../db/tables";
 import type { Caller } from "../http/caller";
@@ -9,9 +9,8 @@ import { judgeAttempts, readQuizHistory, type Receiving } from "./attempts";
 import { lockHeldRows, ownKey, type HeldRows, type KnownLesson } from "./heldRows";
 import { groupBy, refuseItem, type Items, type Judged } from "./items";
 import { mergeItems } from "./mergeItems";
-import { createPause } from "./pauses";
 import { settleEnrollments } from "./recompute";
-import { progressId, stampsOf, toLessonProgress, toScoredAttempt } from "./rows";
+import { progressId, stampsOf, toLessonProgress, toOwnEnrollment, toScoredAttempt } from "./rows";
 import { nextStamp } from "./stamps";
 
 type ProgressRow = Row<"lessonProgress">;
@@ -126,7 +125,12 @@ async function saveRows({ trx, now, pause }: Receiving, held: HeldRows, rows: Pr
     held.enrollments.set(ownKey(row.userId, row.programId), row);
 }
 
-async function storeUploads(receiving: Receiving, held: HeldRows, uploads: ReceivedUpload[]): Promise<Receipt[]> {
+async function storeUploads(
+  school: School,
+  receiving: Receiving,
+  held: HeldRows,
+  uploads: ReceivedUpload[],
+): Promise<Receipt[]> {
   const offered = uploads.map(({ caller, items }) => admit(held, caller.userId, items.attempts));
   const history = await readQuizHistory(
     receiving,
@@ -155,7 +159,7 @@ async function storeUploads(receiving: Receiving, held: HeldRows, uploads: Recei
       results: items.results,
       progress,
       attempts: answered.map(toScoredAttempt),
-      enrollments: enrollments.map(toEnrollment),
+      enrollments: enrollments.map((row) => toOwnEnrollment(school, row)),
       stamps: stampsOf({ progress: rows, attempts: answered, enrollments }),
     };
   });
@@ -180,6 +184,6 @@ export function receiveUploads(school: School, uploads: ReceivedUpload[]): Promi
     const pause = createPause();
     const held = await lockHeldRows(trx, userIds, lessonIds, played);
     const now = school.now();
-    return storeUploads({ trx, now, stamp: nextStamp(now), pause }, held, uploads);
+    return storeUploads(school, { trx, now, stamp: nextStamp(now), pause }, held, uploads);
   });
 }

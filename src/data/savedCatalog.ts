@@ -1,8 +1,8 @@
 import { z } from "zod";
+import { createPause } from "@/domain/pause";
 import { programSchema, publishedProgramSchema, type Area, type Program } from "@/domain/schemas/catalog";
 import { pageOf } from "@/domain/schemas/fields";
 import { indexCatalog, toCatalogEntry, type CatalogEntry } from "@/domain/search/catalogIndex";
-import { createPause } from "@/domain/search/pacing";
 import { searchCatalog, type CatalogSearch } from "@/domain/search/searchCatalog";
 import type { Api } from "@/offline/connection";
 import type { SavedReplies } from "@/offline/savedReplies";

@@ -60,6 +60,8 @@ export const enrollmentSchema = z.object({
   status: z.enum(["active", "completed", "withdrawn"]),
   percent: z.number(),
   startedAt: timestampSchema,
+  /** The server's signature of the start, for the learner alone. With it, a restored server believes her device. */
+  startProof: idSchema.optional(),
   completedAt: timestampSchema.optional(),
 });
 export type Enrollment = z.infer<typeof enrollmentSchema>;
@@ -179,5 +181,10 @@ export const changesSchema = learningSchema.extend({
 export type Changes = z.infer<typeof changesSchema>;
 
 /** An enrollment or a withdrawal that a device holds and a restored server lacks. */
-export const lostEnrollmentSchema = enrollmentSchema.pick({ programId: true, status: true, startedAt: true });
+export const lostEnrollmentSchema = enrollmentSchema.pick({
+  programId: true,
+  status: true,
+  startedAt: true,
+  startProof: true,
+});
 export type LostEnrollment = z.infer<typeof lostEnrollmentSchema>;

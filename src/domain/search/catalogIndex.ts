@@ -1,5 +1,5 @@
+import { createPause } from "../pause";
 import type { Area, LessonType, Program } from "../schemas/catalog";
-import { createPause } from "./pacing";
 import { indexTags, type Marks } from "./ranking";
 import { indexWords, type WordIndex } from "./wordIndex";
 import { indexedWords } from "./words";

@@ -1,6 +1,6 @@
+import { createPause, type Pause } from "../pause";
 import { newestFirst, type CatalogEntry, type CatalogIndex } from "./catalogIndex";
 import { needlesFor, needlesForTypo, searchedWords, type Match } from "./needles";
-import { createPause, type Pause } from "./pacing";
 import { addPoints, bestPlaces, type Marks } from "./ranking";
 import type { Needle } from "./wordIndex";
 

@@ -1,4 +1,4 @@
-import type { Pause } from "./pacing";
+import type { Pause } from "../pause";
 import type { Marks } from "./ranking";
 
 /** What to look for in a word. A space in it stands for an end of the word. A pattern needs the `g` flag. */

@@ -28,8 +28,9 @@ export async function returnLostEnrollments(
   held: Records,
   signal: AbortSignal,
 ): Promise<boolean> {
-  const lost = [...held.courses.values()].flatMap(({ lost, enrollment: { programId, status, startedAt } }) =>
-    lost ? [{ programId, status, startedAt }] : [],
+  const lost = [...held.courses.values()].flatMap(
+    ({ lost, enrollment: { programId, status, startedAt, startProof } }) =>
+      lost ? [{ programId, status, startedAt, startProof }] : [],
   );
   let answered = false;
   while (lost.length > 0) {

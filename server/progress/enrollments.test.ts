@@ -2,6 +2,7 @@ import { expect, test } from "vitest";
 import { addLesson, caseStudyLesson, createProgram, enroll, quizLesson } from "../testing";
 import { outcome, withSchool } from "../testing/suite";
 
+const DAY_MS = 86_400_000;
 let school;
 withSchool("all", (started) => (school = started));
 
@@ -112,4 +113,46 @@ test("deleting the last lesson of a withdrawn program hands out no certificates"
   expect(await school.admin.get(`/admin/lessons/${lessons[0].id}/removal`)).toEqual({ completes: 0 });
   await school.admin.delete(`/admin/lessons/${lessons[0].id}`);
   expect((await learner.get("/certificates")).items).toEqual([]);
+});
+
+const giveBack = async (learner, claim) =>
+  (await learner.put("/progress/enrollments", { enrollments: [claim] })).enrollments[0];
+
+test("giving back an enrollment backdates neither it nor its completion without the proof of that very start", async () => {
+  const { program, lessons, learner, enrollment } = await enrolledIn([reading]);
+  const [newcomer, borrower] = [await school.learner(), await school.learner()];
+  await learner.delete(`/enrollments/${enrollment.id}`);
+  school.advance(30 * DAY_MS);
+  const today = school.server.school.now();
+  const startedAt = new Date(Date.parse(enrollment.startedAt) + DAY_MS).toISOString();
+  for (const [who, claim] of [
+    [newcomer, { programId: program.id, status: "completed", startedAt }],
+    [borrower, enrollment],
+    [learner, { ...enrollment, startedAt }],
+  ]) {
+    expect((await giveBack(who, claim)).status).toBe("active");
+    await record(who, lessons[0]);
+    const stored = await enrollmentOf(who);
+    expect(Math.min(Date.parse(stored.startedAt), Date.parse(stored.completedAt))).toBeGreaterThanOrEqual(today);
+  }
+});
+
+test.each(["archived", "draft"])("giving back an enrollment opens no program set to %s", async (status) => {
+  const { program, learner, enrollment } = await enrolledIn([reading]);
+  await learner.delete(`/enrollments/${enrollment.id}`);
+  await school.admin.patch(`/admin/programs/${program.id}`, { status });
+  const claim = { programId: program.id, status: "active", startedAt: "2999-01-01T00:00:00Z" };
+  expect((await giveBack(learner, claim)).status).toBe("withdrawn");
+  expect(await giveBack(await school.learner(), claim)).toBeUndefined();
+});
+
+test("giving back a withdrawal ends no enrollment that has progress", async () => {
+  const { lessons, learner, enrollment } = await enrolledIn([reading, reading]);
+  for (const [index, status] of ["active", "completed"].entries()) {
+    await record(learner, lessons[index]);
+    for (const startProof of [enrollment.startProof, undefined]) {
+      const claim = { ...enrollment, status: "withdrawn", startProof };
+      expect(await giveBack(learner, claim)).toMatchObject({ status, startedAt: enrollment.startedAt });
+    }
+  }
 });

@@ -1,15 +1,15 @@
 import { randomUUID } from "node:crypto";
 import { sql, type InsertObject } from "kysely";
 import type { Enrollment, LostEnrollment } from "@/domain/schemas/progress";
+import { visibleProgram } from "../catalog/access";
 import type { Db, Row, Tables } from "../db/tables";
 import type { Caller } from "../http/caller";
 import { forbidden, found, refuse } from "../http/errors";
 import { catchUpReminders } from "../notifications/announcements";
-import { settleEnrollments } from "../progress/recompute";
-import { nextStamp } from "../progress/stamps";
 import type { School } from "../school";
-import { visibleProgram } from "./access";
-import { toEnrollment } from "./rows";
+import { settleEnrollments } from "./recompute";
+import { proofOfStart, toOwnEnrollment } from "./rows";
+import { nextStamp } from "./stamps";
 
 type Start = Pick<Row<"enrollments">, "programId" | "status" | "startedAt">;
 
@@ -53,11 +53,12 @@ export async function enroll(school: School, caller: Caller, programId: string):
       .executeTakeFirstOrThrow();
   });
   await catchUpReminders(school.db, userId, school.now());
-  return toEnrollment(row);
+  return toOwnEnrollment(school, row);
 }
 
 /** The row stays, as withdrawn, so that the user's other devices hear of it. */
-export async function unenroll({ db, now }: School, caller: Caller, enrollmentId: string): Promise<Enrollment> {
+export async function unenroll(school: School, caller: Caller, enrollmentId: string): Promise<Enrollment> {
+  const { db, now } = school;
   const owner = await db.selectFrom("enrollments").select("userId").where("id", "=", enrollmentId).executeTakeFirst();
   if (found(owner, "enrollment").userId !== caller.userId) throw forbidden();
   const row = await db
@@ -68,12 +69,13 @@ export async function unenroll({ db, now }: School, caller: Caller, enrollmentId
     .returningAll()
     .executeTakeFirst();
   if (!row) throw refuse(409, "has_progress");
-  return toEnrollment(row);
+  return toOwnEnrollment(school, row);
 }
 
 /**
  * Takes back the enrollments and withdrawals that a restore lost, and returns what now stands for their programs.
- * The later start wins, and at the same start a withdrawal does. It allows nothing that enrolling and unenrolling do not.
+ * The later start wins, and at the same start a withdrawal does. A start without its proof counts as now, so this allows
+ * nothing that enrolling and unenrolling do not.
  */
 export async function returnEnrollments(school: School, userId: string, lost: LostEnrollment[]): Promise<Enrollment[]> {
   const claims = new Map(lost.map((claim) => [claim.programId, claim]));
@@ -83,14 +85,17 @@ export async function returnEnrollments(school: School, userId: string, lost: Lo
     const stamp = nextStamp(now);
     const open = await trx
       .selectFrom("programs")
-      .select(["id", "publishedAt"])
+      .select("id")
       .where("id", "in", programIds)
       .where("status", "=", "published")
       .orderBy("id")
       .execute();
-    const values = open.map(({ id: programId, publishedAt }) => {
+    const user = await trx.selectFrom("users").select("email").where("id", "=", userId).executeTakeFirst();
+    const { email } = found(user, "account");
+    const values = open.map(({ id: programId }) => {
       const claim = claims.get(programId)!;
-      const startedAt = Math.min(Math.max(Date.parse(claim.startedAt), publishedAt ?? 0), now);
+      const claimed = { email, programId, startedAt: Date.parse(claim.startedAt) };
+      const startedAt = claim.startProof === proofOfStart(school, claimed) ? claimed.startedAt : now;
       const status = claim.status === "withdrawn" ? "withdrawn" : "active";
       return newEnrollment(trx, userId, { programId, status, startedAt }, stamp);
     });
@@ -120,5 +125,5 @@ export async function returnEnrollments(school: School, userId: string, lost: Lo
     return own.where("programId", "in", programIds).execute();
   });
   await catchUpReminders(school.db, userId, school.now());
-  return rows.map(toEnrollment);
+  return rows.map((row) => toOwnEnrollment(school, row));
 }
