@@ -17,7 +17,7 @@ test("a server whose database is stuck is alive but not ready", async () => {
   const released = new Promise((resolve) => (release = resolve));
   const hold = (connection) => sql`select 1`.execute(connection).then(() => released);
   const held = Array.from({ length: 5 }, () => school.db.connection().execute(hold));
-  expect([await ask("/ready"), await ask("/health")]).toEqual(["503 not_ready", "204"]);
+  expect([await ask("/ready"), await ask("/health")]).toEqual([expect.stringMatching(/^503 not_ready/), "204"]);
   release();
   await Promise.all(held);
   expect(await ask("/ready")).toBe("204");

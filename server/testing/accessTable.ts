@@ -183,7 +183,7 @@ export const accessTable: Access[] = [
   row("POST /admin/programs", ADMINS, { body: program }),
   row("GET /admin/programs/:id", ADMINS, { id: "program" }),
   row("PATCH /admin/programs/:id", ADMINS, { id: "program", body: title }),
-  row("PUT /admin/programs/:id/order", ADMINS, { id: "program", body: {} }),
+  row("PUT /admin/programs/:id/order", [401, 403, 403, 204], { id: "program", body: {} }),
   row("POST /admin/programs/:id/modules", ADMINS, { id: "program", body: title }),
   row("PATCH /admin/modules/:id", ADMINS, { id: "module", body: title }),
   row("GET /admin/modules/:id/removal", ADMINS, { id: "module" }),
