@@ -6,20 +6,21 @@ import { UpdateNotice } from "./UpdateNotice";
 
 export type DownloadedLessonProps = { onUpdated: () => void; children: ReactNode };
 
-/** Offers the update of the lesson inside it, and calls `onUpdated` once the one that it offered is on the device. */
+/** Offers the update of the lesson inside it, and calls `onUpdated` once she has asked for it here and it is on the device. */
 export function DownloadedLesson({ onUpdated, children }: DownloadedLessonProps): ReactElement {
   const { programId, lessonId } = useLessonPlace();
   useUpdateCheck(programId);
   const item = usePackageDownload(programId);
   const download = item?.lessons[lessonId];
   const [offered, setOffered] = useState(false);
+  const [asked, setAsked] = useState(false);
   if (!offered && download?.status === "updateAvailable") setOffered(true);
 
-  const updated = offered && download?.status === "done";
+  const updated = asked && download?.status === "done";
   useEffect(() => {
     if (updated) onUpdated();
   }, [updated, onUpdated]);
 
-  const notice = offered && item && download && <UpdateNotice item={item} download={download} />;
+  const notice = offered && item && download && <UpdateNotice item={item} download={download} onAsk={setAsked} />;
   return <LessonNoticeContext value={notice}>{children}</LessonNoticeContext>;
 }
