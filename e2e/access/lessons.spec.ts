@@ -1,5 +1,16 @@
-import { button, heading, sheet, shown } from "../steps/controls";
-import { lessonPath, readyVideo, simulationFrame, takeQuiz } from "../steps/lessons";
+import {
+  giveSmallVersion,
+  questions,
+  quizLesson,
+  uploadUnconverted,
+  videoBytes,
+  videoLesson,
+} from "../../server/testing";
+import { enrolledLearner } from "../../tests/support/enrolledLearner";
+import { markSoundOnly } from "../../tests/support/soundOnly";
+import { button, heading, radio, sheet, shown } from "../steps/controls";
+import { ARABIC, flipBit, numberedCues } from "../steps/lectures";
+import { downloadProgram, lessonPath, readyVideo, simulationFrame, takeQuiz, watchVideo } from "../steps/lessons";
 import { signInEnrolled, tour } from "./tour";
 
 tour("lessons", async (walk) => {
@@ -33,4 +44,46 @@ tour("lessons", async (walk) => {
   await device.open(lessonPath(study));
   await audit(button(page, "Discard this text"));
   await peek(button(page, "Discard this text"));
+});
+
+tour("player", async ({ school, device, page, audit, visit, peek }) => {
+  const video = { durationSec: 200, seed: 1 };
+  const { learner, lessons } = await enrolledLearner(school, [
+    videoLesson({ ...video, body: "Read the notice first.", captionTexts: { en: numberedCues(100, 2), ar: ARABIC } }),
+    videoLesson({ title: "Audio lesson", captionTexts: { en: numberedCues(4, 2) } }),
+    quizLesson({ questions: questions(1), quizSettings: { maxAttempts: 1 } }),
+    { type: "video", title: "Recorded on a phone", mediaPath: await uploadUnconverted(school) },
+  ]);
+  const [lecture, audio, quiz, unconverted] = lessons;
+  await markSoundOnly(school, audio);
+  await device.signIn(learner.email);
+  await device.open(lessonPath(unconverted));
+  await audit(shown(page, "This lesson is still being prepared"));
+  await school.admin.delete(`/admin/lessons/${unconverted.id}`);
+
+  const { smallFile } = await giveSmallVersion(school, lecture, { sizeBytes: 9_500, ...video, seed: 2 });
+  await device.open(lessonPath(lecture));
+  await watchVideo(page, { toSec: 3 });
+  await audit(button(page, /^Jump to/));
+  await peek(button(page, /^Speed/));
+  await peek(button(page, /^Video quality/));
+  await visit(button(page, /^Captions/), sheet(page));
+  await visit(radio(page, "العربية"), button(page, "Captions: العربية"));
+
+  await device.open(lessonPath(audio));
+  await audit(page.getByRole("toolbar", { name: "Transcript" }));
+  await device.open(lessonPath(quiz));
+  await takeQuiz(page, quiz.questions, 0);
+  await audit(shown(page, /The quiz is locked/));
+
+  await downloadProgram(device, lecture);
+  await school.admin.patch(`/admin/lessons/${lecture.id}`, { body: "Read the new notice first." });
+  await device.open(lessonPath(lecture));
+  await audit(shown(page, /The school has changed this lesson/));
+  await device.goOffline();
+  await flipBit(device, smallFile, videoBytes(video).indexOf("stco"));
+  for (const captions of lecture.captions) await flipBit(device, captions, 20);
+  await device.open(lessonPath(lecture));
+  await shown(page, "The captions could not be read").waitFor();
+  await audit(shown(page, "This download is damaged"));
 });

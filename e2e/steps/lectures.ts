@@ -1,5 +1,4 @@
 import { writeCues } from "@/domain/captions";
-import { fixture, uploadCaptions } from "../../server/testing";
 import { button, radio } from "./controls";
 
 export const ARABIC = writeCues([
@@ -16,13 +15,6 @@ export const numberedCues = (count, eachSec, word = "Line") =>
       text: `${word} ${index + 1}`,
     })),
   );
-
-export const audioLesson = (captionTexts) => async (admin) => ({
-  type: "video",
-  title: "Audio lesson",
-  mediaPath: (await admin.upload(fixture("sound-only.mp4"), "lecture.m4a")).path,
-  captions: await uploadCaptions(admin, captionTexts),
-});
 
 /** Picks an option in the menu whose chip begins with `menu`. */
 export async function choose(page, menu, option) {

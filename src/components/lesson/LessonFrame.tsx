@@ -75,7 +75,7 @@ export function LessonFrame({ lesson, footer, failure, page, children }: LessonF
             {notice}
             {children}
             {!sticky && footer}
-            {lesson && <LessonDownloadButton programId={place.programId} lessonId={place.lessonId} />}
+            {lesson && !notice && <LessonDownloadButton programId={place.programId} lessonId={place.lessonId} />}
           </>
         }
         second={wide && <LessonOutline place={place} />}

@@ -1,15 +1,17 @@
 import { caseStudyLesson, pdfBytes, startSchool, videoLesson } from "../../../server/testing";
 import { enrolledLearner } from "../../support/enrolledLearner";
+import { markSoundOnly } from "../../support/soundOnly";
 
 const school = await startSchool();
 let learner;
 
 const answers = {
   /** In a program of all four types, or of one case study or one lecture. */
-  async enrolledLearner({ pdfNames, lecture } = {}) {
+  async enrolledLearner({ pdfNames, lecture, soundOnly } = {}) {
     const attachments = pdfNames && Object.fromEntries(pdfNames.map((name) => [name, pdfBytes(name)]));
     const only = (attachments && caseStudyLesson({ attachments })) ?? (lecture && videoLesson(lecture));
     const enrolled = await enrolledLearner(school, only && [only]);
+    if (soundOnly) await markSoundOnly(school, enrolled.lessons[0]);
     learner = enrolled.learner;
     return enrolled;
   },
