@@ -21,6 +21,8 @@ const config: ExpoConfig = {
     bundleIdentifier: appId,
     buildNumber,
     supportsTablet: true,
+    // Unsent work lies in AsyncStorage, which keeps itself out of backups unless told otherwise.
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
     associatedDomains: passkeyHost ? [`webcredentials:${passkeyHost}`] : [],
   },
   android: {

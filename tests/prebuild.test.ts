@@ -14,7 +14,7 @@ const IOS = "ios/PublicAdministrationLearning";
 let output, manifest;
 
 beforeAll(async () => {
-  for (const part of ["package.json", "app.config.ts", "plugins", "assets"]) {
+  for (const part of ["package.json", "app.config.ts", "plugins", "modules", "assets"]) {
     cpSync(part, join(copy, part), { recursive: true });
   }
   symlinkSync(resolve("node_modules"), join(copy, "node_modules"));
@@ -86,6 +86,20 @@ test("iOS is entitled to the school's passkeys and not to push, and may sync in 
   ]);
   expect(read(`${IOS}/Info.plist`)).toMatch(/UIBackgroundModes<\/key>\s*<array>[^]*?<string>processing</);
   expect(read(`${IOS}/Info.plist`)).toContain("com.expo.modules.backgroundtask.processing");
+});
+
+test("unsent work is in iOS backups, which AsyncStorage would keep it out of", () => {
+  expect(read(`${IOS}/Info.plist`)).toMatch(/RCTAsyncStorageExcludeFromBackup<\/key>\s*<false\/>/);
+});
+
+test("autolinking finds the app's own Swift modules, without which they would be silently absent", () => {
+  const command = ["expo-modules-autolinking", "resolve", "--platform", "apple", "--json"];
+  const { modules } = JSON.parse(spawnSync("npx", command, { cwd: copy, encoding: "utf8" }).stdout);
+  const own = modules.filter(({ pods }) => pods.some(({ podspecDir }) => !podspecDir.includes("node_modules")));
+  expect(own.map((module) => [module.pods[0].podName, module.modules[0].class])).toEqual([
+    ["BackgroundTransfers", "BackgroundTransfersModule"],
+    ["BackupExclusion", "BackupExclusionModule"],
+  ]);
 });
 
 test("a phone in dark mode still gets the light app", () => {
