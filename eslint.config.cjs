@@ -2,7 +2,7 @@ const { defineConfig, globalIgnores } = require("eslint/config");
 const expo = require("eslint-config-expo/flat");
 const i18next = require("eslint-plugin-i18next");
 
-const TESTS = ["**/*.test.{ts,tsx}", "tests/**", "e2e/**"];
+const TESTS = ["**/*.{test,testing}.{ts,tsx}", "tests/**", "e2e/**"];
 const APP_CODE = ["app/**/*.{ts,tsx}", "src/**/*.{ts,tsx}"];
 
 /** The folders of src/ that each layer may import, besides its own. */
@@ -17,6 +17,14 @@ const LAYERS = {
   components: ["domain", "offline", "platform", "i18n", "data", "theme", "hooks"],
 };
 
+/** The parts of server/, lowest first. Each may import those before it. */
+const SERVER_ORDER =
+  `settings.ts db conversion school.ts signing.ts http workers visibility media notifications certificates catalog
+  accounts progress administration authoring backup deletion forums passkeys delivery jobs workerTasks.ts app.ts
+  openSchool.ts main.ts openApiDocument.ts serve.ts cli.ts`
+    .split(/\s+/)
+    .map((part) => `server/${part}`);
+
 const DIRECTION = "Imports point one way: routes, components, hooks, data and offline, domain.";
 const zones = [
   ...Object.entries(LAYERS).map(([layer, allowed]) => ({
@@ -25,6 +33,17 @@ const zones = [
     except: [layer, ...allowed].map((folder) => `./${folder}`),
     message: DIRECTION,
   })),
+  ...SERVER_ORDER.slice(0, -1).map((target, index) => ({
+    target,
+    from: SERVER_ORDER.slice(index + 1),
+    message: "The server's folders point one way: see SERVER_ORDER in eslint.config.cjs.",
+  })),
+  {
+    target: "server/db/migrations/[0-9]*",
+    from: ["server", "src"],
+    except: ["./db/migrations"],
+    message: "A migration calls no code that may change.",
+  },
   { target: "src", from: "app", message: DIRECTION },
   { target: ["src", "app"], from: "server", message: "The app reaches the server over HTTP only." },
   { target: "server", from: "src", except: ["./domain"], message: "The server shares only the domain with the app." },
@@ -43,6 +62,11 @@ const NOT_IN_HERMES = ban(
   "MemberExpression[object.name=/^(Object|Map)$/][property.name='groupBy']",
   "MemberExpression[object.name='globalThis'][property.name='crypto']",
   "MemberExpression[property.name=/^(toSorted|throwIfAborted)$/]",
+);
+
+const SILENT_FAILURES = ban(
+  "Report it with `reportAs`.",
+  "CallExpression[callee.property.name='catch'] > Identifier.arguments[name='String']",
 );
 
 const MEASURE = "Property[key.name=/^(margin|padding)|[gG]ap$|Radius$|^(fontSize|lineHeight|letterSpacing)$/]";
@@ -64,6 +88,7 @@ module.exports = defineConfig([
     "build/",
     "data/",
     ".expo/",
+    "src/domain/openApi.generated.d.ts",
     "test-results/",
     "playwright-report/",
     ".rnstorybook/storybook.requires.ts",
@@ -84,6 +109,21 @@ module.exports = defineConfig([
   {
     files: ["**/*.{ts,tsx}"],
     rules: { "@typescript-eslint/no-explicit-any": "error", "@typescript-eslint/ban-ts-comment": "error" },
+  },
+  {
+    files: ["{app,src,server,scripts,bench,demo,web,plugins}/**/*.{ts,tsx}"],
+    ignores: TESTS,
+    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: __dirname } },
+    rules: { "@typescript-eslint/no-floating-promises": "error", "@typescript-eslint/no-misused-promises": "error" },
+  },
+  {
+    files: ["app/**", "src/components/**"],
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        { patterns: [{ regex: "^@/hooks/api/|^@/domain/endpoints", message: "A screen calls a named hook." }] },
+      ],
+    },
   },
   { files: ["app/**"], rules: { "max-lines": ["error", 120] } },
   { files: [".rnstorybook/**"], rules: { "import/no-unresolved": ["error", { ignore: ["storybook.requires$"] }] } },
@@ -106,7 +146,7 @@ module.exports = defineConfig([
   {
     files: APP_CODE,
     ignores: [...TESTS, "src/theme/**"],
-    rules: { "no-restricted-syntax": ["error", ...NOT_IN_HERMES, ...LITERAL_STYLES] },
+    rules: { "no-restricted-syntax": ["error", ...NOT_IN_HERMES, ...LITERAL_STYLES, ...SILENT_FAILURES] },
   },
   {
     files: APP_CODE,
@@ -123,6 +163,7 @@ module.exports = defineConfig([
         "error",
         ...NOT_IN_HERMES,
         ...LITERAL_STYLES,
+        ...SILENT_FAILURES,
         ...ban("Words come from i18n.", `JSXAttribute[name.name=/^${WORDED_PROPS}$/] > Literal[value=/[a-z]/i]`),
       ],
     },

@@ -24,6 +24,7 @@ function createPool(connectionString: string, max: number): pg.Pool {
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
     // A broken connection fails its query and leaves the pool. Unheard, its event would also end the process.
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- The pool awaits it, though its types say not.
     onConnect: (client) => client.on("error", () => undefined).query(SET_TIMEOUTS),
   });
   return pool.on("error", () => undefined);

@@ -35,7 +35,7 @@ export async function listen(url: string, channel: string, listener: ChannelList
 
   function reconnectSoon(): void {
     if (stopped) return;
-    retry = setTimeout(() => (connecting = connect().then(listener.onResumed, reconnectSoon)), RETRY_MS);
+    retry = setTimeout(() => void (connecting = connect().then(listener.onResumed, reconnectSoon)), RETRY_MS);
   }
 
   await (connecting = connect());

@@ -12,7 +12,7 @@ function CheckedForm(): ReactElement {
   return (
     <Column>
       <FormTextField control={form.control} name="email" label="E-mail" />
-      <Button label="Check" onPress={form.handleSubmit(action("submit"))} />
+      <Button label="Check" onPress={() => void form.handleSubmit(action("submit"))()} />
     </Column>
   );
 }
