@@ -55,6 +55,10 @@ async function downloadAndWork(device, learner, { program, lessons }) {
 async function signOut(device) {
   await device.open("/account");
   await button(device.page, "Sign out").click();
+  // The last seconds of a lesson may still have been on their way. The app then asks, and says when they have arrived.
+  const allSent = button(device.page.getByRole("dialog"), "Sign out");
+  await expect(allSent.or(box(device.page, "E-mail"))).toBeVisible();
+  if (await allSent.isVisible()) await allSent.click();
   await expect(box(device.page, "E-mail")).toBeVisible();
 }
 
