@@ -2,13 +2,14 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createLocks } from "@/offline/locks";
 import type { KeyValueStore } from "@/offline/ports";
 
-/** `multiGet` compares each key with every other, so a long list goes in parts. */
+/** `multiGet` joins the calls of one moment and compares each key with every other, so parts take turns. */
 const KEYS_AT_ONCE = 500;
+const inTurn = createLocks();
 
 async function getMany(keys: string[]): Promise<(string | null)[]> {
   const values: (string | null)[] = [];
   for (let from = 0; from < keys.length; from += KEYS_AT_ONCE) {
-    const pairs = await AsyncStorage.multiGet(keys.slice(from, from + KEYS_AT_ONCE));
+    const pairs = await inTurn("multiGet", () => AsyncStorage.multiGet(keys.slice(from, from + KEYS_AT_ONCE)));
     values.push(...pairs.map(([, value]) => value ?? null));
   }
   return values;

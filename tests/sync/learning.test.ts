@@ -36,9 +36,10 @@ test("Home and Progress count local work on a cold start without a connection", 
       timeSpentSec: 95,
       nextLesson: { id: simulation.id },
       quizzes: [{ bestPercent: 80, passed: true, attemptsUsed: 2 }],
-      lessons: [{ pendingSync: true }, { pendingSync: true }, { pendingSync: false }, { pendingSync: false }],
     },
   ]);
+  const waiting = coursesOf(phone.state)[0].lessons.map(({ id }) => lessonViewOf(phone.state, id).pendingSync);
+  expect(waiting).toEqual([true, true, false, false]);
 });
 
 test("enrolling shows at once, and unenrolling is refused once a lesson is finished here", async () => {

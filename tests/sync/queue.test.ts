@@ -77,7 +77,22 @@ describe("a long queue", () => {
     expect(phone.state.storageFailure).toBe("write");
   });
 
-  test("a cold start takes two calls to the store, however long the history", async () => {
+  test("a failed read of one part of a long history is not taken for the whole, and is tried again", async () => {
+    const phone = await phoneWithWaiting(1_100);
+    phone.tab.store.kill();
+    const { engine, store } = phone.prepareTab();
+    let reads = 0;
+    store.fault = ({ op }) => (op === "getMany" && (reads += 1) % 2 === 0 ? "fail" : undefined);
+    await engine.start();
+    await phone.settle();
+    expect(engine.state.get()).toMatchObject({ loaded: false, storageFailure: "read" });
+
+    store.fault = () => undefined;
+    await phone.clock.advance(60_000);
+    expect([engine.state.get().loaded, countWaiting(engine.state.get())]).toEqual([true, 1_100]);
+  });
+
+  test("a cold start takes two calls to the store for hundreds of records", async () => {
     const phone = await phoneWithWaiting(600);
     phone.tab.store.kill();
     const { engine, store } = phone.prepareTab();

@@ -2,13 +2,13 @@ import { percentOf } from "@/domain/learning/completion";
 import { resultsOf, type QuizResults } from "@/domain/learning/scoring";
 import type { Program } from "@/domain/schemas/catalog";
 import type { Enrollment, LessonState, Outline, OutlineLesson } from "@/domain/schemas/progress";
-import { attemptsOf, lessonViewOf, quizStatusOf } from "./lessonViews";
+import { attemptsOf, lessonStateOf, quizStatusOf } from "./lessonViews";
 import type { Records, SavedCourse } from "./types";
 
 type Learned = Pick<Records, "progress" | "attempts" | "drafts" | "courses">;
 
 /** `locked` is a quiz that is not passed and has no attempt left. */
-export type CourseLesson = OutlineLesson & { state: LessonState; pendingSync: boolean; locked: boolean };
+export type CourseLesson = OutlineLesson & { state: LessonState; locked: boolean };
 export type CourseQuiz = QuizResults & { lessonId: string; title: string };
 
 /** An enrolled program, with this device's unsent work counted in. */
@@ -47,9 +47,10 @@ function activityOf({ progress, attempts }: Learned): Map<string, Activity> {
 }
 
 function withState(records: Learned, lesson: OutlineLesson): CourseLesson {
-  const { state, pendingSync } = lessonViewOf(records, lesson.id);
+  const state = lessonStateOf(records, lesson.id);
   const locked = state === "inProgress" && !!lesson.quizSettings && quizStatusOf(records, lesson).locked;
-  return { ...lesson, state, pendingSync, locked };
+  // A spread that comes first is slower, and Progress does this for every lesson.
+  return { state, locked, ...lesson };
 }
 
 function nextLessonOf(lessons: CourseLesson[], lastLessonId: string | undefined): CourseLesson | undefined {

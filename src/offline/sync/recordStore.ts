@@ -27,6 +27,7 @@ export type RecordStore = {
 };
 
 export const PREFIX = "sync/";
+const KEYS_PER_READ = 1_000;
 
 /** Only a later release writes a whole value in a later format, and it will want to find it again. */
 const NEWER_FORMAT = /^\{"format":(?:[2-9]|[1-9]\d+),.*\}$/s;
@@ -51,6 +52,25 @@ export function emptyRecords(): { [T in Table]: Map<string, Tables[T]> } {
     marks: new Map(),
     damaged: new Map(),
   };
+}
+
+/** Asks for every part at once, so that the device reads the later ones while the first are being checked. */
+async function readInParts(
+  store: KeyValueStore,
+  keys: string[],
+  take: (key: string, text: string | null) => void,
+): Promise<void> {
+  const parts: { keys: string[]; reading: Promise<(string | null)[]> }[] = [];
+  for (let from = 0; from < keys.length; from += KEYS_PER_READ) {
+    const some = keys.slice(from, from + KEYS_PER_READ);
+    parts.push({ keys: some, reading: store.getMany(some) });
+  }
+  // The first failure is thrown below, and those after it must not count as unhandled.
+  void Promise.allSettled(parts.map(({ reading }) => reading));
+  for (const part of parts) {
+    const texts = await part.reading;
+    part.keys.forEach((key, index) => take(key, texts[index] ?? null));
+  }
 }
 
 export function createRecordStore(store: KeyValueStore, state: Settable<SyncState>): RecordStore {
@@ -118,11 +138,12 @@ export function createRecordStore(store: KeyValueStore, state: Settable<SyncStat
     loads.add(seen);
     try {
       const keys = await store.keys(PREFIX);
-      const values = await store.getMany(keys);
-      const found = new Map(keys.map((key, index) => [key, values[index] ?? null]));
-      for (const key of new Set([...keys, ...texts.keys()])) {
-        if (!seen.has(key)) remember(key, found.get(key) ?? null);
-      }
+      const gone = new Set(texts.keys());
+      await readInParts(store, keys, (key, text) => {
+        gone.delete(key);
+        if (!seen.has(key)) remember(key, text);
+      });
+      for (const key of gone) if (!seen.has(key)) remember(key, null);
       loaded = true;
       readFailed = false;
     } catch (cause) {

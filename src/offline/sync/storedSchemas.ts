@@ -1,10 +1,9 @@
 import { z } from "zod";
-import { questionSchema, quizSettingsSchema, type LessonType } from "@/domain/schemas/catalog";
+import { questionSchema, quizSettingsSchema } from "@/domain/schemas/catalog";
 import { idSchema, timestampSchema } from "@/domain/schemas/fields";
 import {
   enrollmentSchema,
   lessonProgressSchema,
-  outlineLessonSchema,
   outlineSchema,
   quizAttemptSchema,
   refusalCodeSchema,
@@ -47,13 +46,10 @@ const draftSchema = z.object({
   answers: z.array(z.array(z.number())),
 });
 
-/** A newer server may list a type of lesson that this app cannot open, and the rest of its program must work. */
-const anyLessonType = z.custom<LessonType>((type) => typeof type === "string");
-
 /** The one place on the device that says what an enrolled program holds. A withdrawn enrollment is kept, too. */
 const courseSchema = z.object({
   enrollment: enrollmentSchema,
-  outline: outlineSchema.extend({ lessons: z.array(outlineLessonSchema.extend({ type: anyLessonType })) }),
+  outline: outlineSchema,
   enrollmentStamp: z.number().optional(),
   outlineStamp: z.number().optional(),
   /** The server has lost this enrollment or withdrawal, and has yet to take it back. */
