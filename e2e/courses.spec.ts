@@ -169,3 +169,19 @@ test("Progress draws ten programs, counts them all, and shows the rest on reques
   await button(page, "Show more programs").click();
   await expect(page.getByTestId("course-card")).toHaveCount(12);
 });
+
+test("a new device whose first read fails on the server is not told that it needs a connection", async ({
+  school,
+  newDevice,
+}) => {
+  const learner = await school.learner();
+  const device = await newDevice({ serviceWorkers: "block" });
+  const json = { error: { code: "server_error", message: "Failed." } };
+  await device.context.route("**/progress/changes*", (route) =>
+    route.fulfill({ status: 500, headers: { "X-Api-Version": "1" }, json }),
+  );
+  await device.signIn(learner.email);
+  await device.open("/my-progress");
+  await expect(device.page.getByText(/Your programs could not be fetched/)).toBeVisible();
+  await expect(device.page.getByText(/needs a connection/i)).toHaveCount(0);
+});

@@ -1,3 +1,5 @@
+import { once } from "node:events";
+import { SMTPServer } from "smtp-server";
 import { createProgram } from "../server/testing";
 import { expectPrograms, onboard } from "./steps/discovery";
 import { expect, test } from "./support";
@@ -74,6 +76,44 @@ test("a mistyped address or a wrong code is named beside its field, and a pasted
   await code.fill(`${right.slice(0, 3)} ${right.slice(3)}`);
   await code.press("Enter");
   await expect(page).toHaveURL(/onboarding/);
+});
+
+test("an address that the mail server refuses is told so beside its field", async ({ school, device }) => {
+  const { email } = await school.learner();
+  const mail = new SMTPServer({
+    disabledCommands: ["STARTTLS", "AUTH"],
+    disableReverseLookup: true,
+    closeTimeout: 100,
+    onRcptTo: (_address, _session, done) => done(new Error("No such user")),
+  });
+  await once(mail.listen(0, "127.0.0.1"), "listening");
+  try {
+    Object.assign(school.env, { SMTP_URL: `smtp://127.0.0.1:${mail.server.address().port}`, LOG_LEVEL: "silent" });
+    await school.restart();
+    await device.open();
+    const field = device.page.getByRole("textbox", { name: "E-mail" });
+    await field.fill(email);
+    await field.press("Enter");
+    await expect(field).toHaveAccessibleDescription(/mail server refuses this address/);
+    await expect(field).toHaveValue(email);
+  } finally {
+    mail.close();
+  }
+});
+
+test("a failed sign-in says that she is back online only while she is", async ({ device }) => {
+  const { page, context } = device;
+  await device.open();
+  const field = page.getByRole("textbox", { name: "E-mail" });
+  await field.fill("clerk@example.org");
+  await page.waitForLoadState("networkidle");
+  await context.setOffline(true);
+  await field.press("Enter");
+  await expect(field).toHaveAccessibleDescription(/needs a connection/);
+  await context.setOffline(false);
+  await expect(field).toHaveAccessibleDescription(/You are back online/);
+  await context.setOffline(true);
+  await expect(field).toHaveAccessibleDescription(/needs a connection/);
 });
 
 test("Onboarding needs a printable name and an area, and a refusal loses nothing typed", async ({ device }) => {

@@ -1,6 +1,7 @@
 import { useMemo } from "react";
 import { NoAnswerError } from "@/offline/connection";
-import { courseOf, coursesOf, type Course, type SyncState } from "@/offline/sync";
+import { courseOf, coursesOf, SyncError, type Course, type SyncState } from "@/offline/sync";
+import { useReachable } from "../useReachable";
 import { useChangesOnFocus } from "./useChangesOnFocus";
 import { useStoredLearning } from "./useStoredLearning";
 import { useSyncState } from "./useSyncState";
@@ -10,7 +11,8 @@ export type Learned<Data> = { data: Data | undefined; error: Error | null; refet
 
 type Tables = Pick<SyncState, "courses" | "progress" | "attempts" | "drafts">;
 
-const NEVER_SYNCED = new NoAnswerError("This device has not yet read the learner's enrollments.");
+const OUT_OF_REACH = new NoAnswerError("This device has not yet read the learner's enrollments.");
+const NOT_READ = new SyncError("not_read");
 
 function useLearned<Data>(view: (tables: Tables, programId: string) => Data, programId = ""): Learned<Data> {
   useChangesOnFocus();
@@ -22,11 +24,12 @@ function useLearned<Data>(view: (tables: Tables, programId: string) => Data, pro
   // On a new device, no courses means nothing until the server has been read once.
   const known = useSyncState((state) => state.courses.size > 0 || state.marks.has("last")) && loaded;
   const retrying = useSyncState((state) => state.retrying);
+  const whyUnknown = useReachable() ? NOT_READ : OUT_OF_REACH;
   const data = useMemo(
     () => (known ? view({ courses, progress, attempts, drafts }, programId) : undefined),
     [known, view, courses, progress, attempts, drafts, programId],
   );
-  return { data, error: error ?? (!known && retrying ? NEVER_SYNCED : null), refetch: retry };
+  return { data, error: error ?? (!known && retrying ? whyUnknown : null), refetch: retry };
 }
 
 /** The learner's enrollments with unsent work counted in, the most recently used first. */

@@ -43,6 +43,7 @@ export const sync = {
   },
   errors: {
     storage_failed: "This device could not save or read your progress. Free some space, then try again.",
+    not_read: "Your programs could not be fetched from the school. Trying again shortly.",
     quiz_locked: "You have used every attempt at this quiz.",
     reflection_too_long: "Not saved: a reflection may have at most 10,000 characters.",
   },

@@ -1,6 +1,6 @@
-export type SyncErrorCode = "storage_failed" | "quiz_locked" | "reflection_too_long";
+export type SyncErrorCode = "storage_failed" | "not_read" | "quiz_locked" | "reflection_too_long";
 
-/** A learning call stored nothing. */
+/** A learning call stored nothing, or there is nothing to show yet. */
 export class SyncError extends Error {
   override name = "SyncError";
 
