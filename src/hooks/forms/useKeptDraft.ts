@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import type { DefaultValues, FieldValues, UseFormReturn } from "react-hook-form";
 import { z } from "zod";
 import { sameValue } from "@/domain/mergeEdits";
@@ -52,45 +52,47 @@ export function useKeptDraft<Input extends FieldValues, Output>(
   const { defaultValues } = form.formState;
   const [fresh] = useState({ values: defaultValues as DefaultValues<Input>, notes: firstNotes });
   const [notes, setNotes] = useState(firstNotes);
-  const [phase, setPhase] = useState<"reading" | "fresh" | "restored">("reading");
+  const [restored, setRestored] = useState(false);
+  /** The form has shown what is stored. A draft that could not be read is never removed for matching an empty form. */
+  const shown = useRef(false);
 
   const restore = useEffectEvent((text: string | null): void => {
     if (text === null || !sameValue(form.getValues(), defaultValues)) return;
     const draft = decodeStored(text, z.object({ before: fields, typed: fields, notes: notesSchema }));
     showEdits(form, { ...form.getValues(), ...draft.before }, { ...form.getValues(), ...draft.typed });
     setNotes(draft.notes);
-    setPhase("restored");
+    setRestored(true);
+    shown.current = true;
   });
 
   useEffect(() => {
-    void store
+    store
       .get(name)
       .then((text) => restore(text))
-      .catch(reportAs("reading a draft"))
-      .then(() => setPhase((now) => (now === "reading" ? "fresh" : now)));
+      .catch(reportAs("reading a draft"));
   }, [store, name]);
 
-  const reading = phase === "reading";
   useEffect(() => {
     function keep({ values }: { values: FieldValues }): void {
       const base: FieldValues = defaultValues ?? {};
       const changed = Object.keys(values).filter((field) => !sameValue(values[field], base[field]));
       const partOf = (all: FieldValues): FieldValues => Object.fromEntries(changed.map((field) => [field, all[field]]));
       const text = encodeStored({ before: partOf(base), typed: partOf(values), notes });
+      shown.current ||= changed.length > 0;
       if (changed.length > 0 && text.length <= MAX_CHARS) store.set(name, text).catch(reportAs("storing a draft"));
-      if (changed.length === 0 && !reading) store.remove(name).catch(reportAs("removing a draft"));
+      if (changed.length === 0 && shown.current) store.remove(name).catch(reportAs("removing a draft"));
     }
     keep({ values: form.getValues() });
     return form.subscribe({ formState: { values: true }, callback: keep });
-  }, [reading, form, store, name, defaultValues, notes]);
+  }, [form, store, name, defaultValues, notes]);
 
   function forget(): void {
     removeDrafts(store, name).catch(reportAs("removing a draft"));
-    setPhase("fresh");
+    setRestored(false);
   }
 
   return {
-    restored: phase === "restored",
+    restored,
     notes,
     addNotes: (added) => setNotes((earlier) => ({ ...earlier, ...added })),
     forget,
