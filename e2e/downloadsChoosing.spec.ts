@@ -85,7 +85,7 @@ test("low space offers the next three, which follow what she finishes elsewhere"
   await completeLessons(learner, lessons.slice(0, 1));
   await device.open(`/program/${program.id}`);
   await expect(downloaded(page)).toHaveText([/Lecture 2/, /Lecture 3/, /Lecture 4/]);
-  await expect(panel(page)).toContainText("Your next lessons are on this device");
+  await expect(panel(page)).toContainText("Next lessons are ready");
 });
 
 test("finished lessons are removed on Downloads, and the progress stays", async ({ school, device }) => {

@@ -25,7 +25,7 @@ export function LessonDownloadState({ programId, lesson }: LessonDownloadStatePr
   if (!line && !bytes) return null;
   const { icon, ink } = statusLooks[download?.damaged ? "failed" : (download?.status ?? "needsConnection")];
   return (
-    <Row wrap gap="xs">
+    <Row wrap>
       {!!line && (
         <Row gap="xs">
           <Icon name={icon} size="small" ink={ink} />

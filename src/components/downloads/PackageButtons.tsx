@@ -19,7 +19,7 @@ const LOOKS: Record<PackageAction, Pick<ButtonProps, "icon" | "variant">> = {
 export type PackageButtonsProps = {
   actions: PackageActions;
   item?: PackageDownload;
-  /** Stands in when the package offers no action. */
+  /** Stands in when there is no other button. */
   otherwise?: ButtonProps;
   /** Follows the package's own actions. */
   also?: ButtonProps;
@@ -34,9 +34,8 @@ export function PackageButtons({ actions, item, otherwise, also }: PackageButton
     compact: true,
     onPress: () => actions.take(action),
   }));
-  const isIdle = buttons.length === 0;
   if (also) buttons.push(also);
-  if (isIdle && otherwise) buttons.push(otherwise);
+  if (buttons.length === 0 && otherwise) buttons.push(otherwise);
 
   return (
     <>

@@ -55,15 +55,15 @@ export function ModuleList({ page }: ModuleListProps): ReactElement {
   return (
     <Column gap="lg">
       {modules.map((module) => (
-        <Section
-          key={module.id}
-          title={module.title ?? t("program.lessons")}
-          count={module.lessons.length}
-          action={
-            page.course &&
-            module.title !== undefined && <ModuleControl program={page} title={module.title} lessons={module.lessons} />
-          }
-        >
+        <Column key={module.id}>
+          <Row>
+            <Column grow>
+              <Section title={module.title ?? t("program.lessons")} count={module.lessons.length} />
+            </Column>
+            {page.course && module.title !== undefined && (
+              <ModuleControl program={page} title={module.title} lessons={module.lessons} />
+            )}
+          </Row>
           <Column gap="none">
             {module.lessons
               .filter((lesson) => drawn.has(lesson))
@@ -71,7 +71,7 @@ export function ModuleList({ page }: ModuleListProps): ReactElement {
                 <LessonRow key={lesson.id} lesson={lesson} page={page} number={drawn.get(lesson) ?? 0} />
               ))}
           </Column>
-        </Section>
+        </Column>
       ))}
       {lessons.length > limit && (
         <Button variant="quiet" label={t("program.moreLessons")} onPress={() => setLimit(limit + LESSONS_AT_A_TIME)} />

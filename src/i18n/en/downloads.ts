@@ -35,7 +35,7 @@ export const downloads = {
     notAllowed: "Not allowed",
     tooLarge: "Too large to download",
     updateAvailable: "Update available",
-    partlySaved: "Some lessons are on this device",
+    partlySaved: "Partly on this device",
     done: "Available offline",
   },
   hints: {
@@ -71,7 +71,7 @@ export const downloads = {
   next: {
     label: "Keep my next lessons",
     hint: "The next three come over Wi-Fi, and finished ones make room.",
-    ready: "Your next lessons are on this device",
+    ready: "Next lessons are ready",
     replaceTitle: "Keep only your next lessons?",
     replaceMessage:
       "The next three lessons stay, and the rest of “{{title}}” will need a connection again. Your progress and certificates stay.",
@@ -104,7 +104,7 @@ export const downloads = {
     small: "Download small videos",
     next: "The next three, {{size}}",
     choose: "Choose a module or a lesson",
-    chooseHint: "Each has its size and its own button.",
+    chooseHint: "Each shows its size.",
   },
   storage: {
     overline: "On this device",

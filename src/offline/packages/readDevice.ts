@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { contentIdOf } from "@/domain/contentId";
 import { packagedLessonSchema } from "@/domain/schemas/catalog";
+import { createPause } from "@/domain/search/pacing";
 import { reportError } from "../reportError";
 import { isWantedBy } from "./contents";
 import { FOLDER, pathOf, readJsonFile } from "./folder";
@@ -53,13 +54,15 @@ export function emptyReading(): Reading {
   return { ...records, manifests: new Map(), sizes: new Map(), texts: new Map(), corrections: new Map(), whole: true };
 }
 
-function decodeAll<Value>(reading: Reading, prefix: string, schema: z.ZodType<Value>): Map<string, Value> {
+async function decodeAll<Value>(reading: Reading, prefix: string, schema: z.ZodType<Value>): Promise<Map<string, Value>> {
+  const pause = createPause();
   const values = new Map<string, Value>();
   for (const [key, text] of reading.texts) {
     if (!key.startsWith(prefix)) continue;
     const value = decodeRecord(text, schema);
     if (value === null) reading.corrections.set(key, null);
     else values.set(key.slice(prefix.length), value);
+    await pause();
   }
   return values;
 }
@@ -117,11 +120,11 @@ export async function readDevice(ports: DevicePorts, known: ReadonlyMap<string, 
   const keys = await ports.store.keys(KEYS);
   (await ports.store.getMany(keys)).forEach((text, index) => text !== null && texts.set(keys[index] ?? "", text));
   for (const { name, sizeBytes } of await ports.files.list(FOLDER)) sizes.set(name, sizeBytes);
-  reading.requests = decodeAll(reading, REQUESTS, requestSchema);
-  reading.downloads = decodeAll(reading, LESSONS, downloadRecordSchema);
-  reading.damage = decodeAll(reading, DAMAGE, damageSchema);
-  reading.wifiOnly = decodeAll(reading, WIFI_ONLY, z.boolean()).get("") ?? true;
-  reading.quality = decodeAll(reading, QUALITY, qualitySchema).get("") ?? "small";
+  reading.requests = await decodeAll(reading, REQUESTS, requestSchema);
+  reading.downloads = await decodeAll(reading, LESSONS, downloadRecordSchema);
+  reading.damage = await decodeAll(reading, DAMAGE, damageSchema);
+  reading.wifiOnly = (await decodeAll(reading, WIFI_ONLY, z.boolean())).get("") ?? true;
+  reading.quality = (await decodeAll(reading, QUALITY, qualitySchema)).get("") ?? "small";
 
   for (const programId of keys.filter((key) => key.startsWith(REQUESTS)).map((key) => key.slice(REQUESTS.length))) {
     if (texts.has(REQUESTS + programId))
