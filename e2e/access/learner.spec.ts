@@ -45,13 +45,19 @@ tour("program", async ({ school, device, page, audit, visit, peek }) => {
   await peek(button(page, "Download for offline"));
   await button(page, "Download for offline").click();
   await visit(button(page, "Download anyway"), shown(page, "Available offline"));
-  await visit(button(page, "Manage downloads"), button(page, "Delete all"));
+  await peek(button(page, "Remove lesson 1"));
+  await peek(page.getByRole("switch", { name: "Keep my next lessons" }));
+  await completeLessons(learner, lessons.slice(0, 1));
+  await visit(button(page, "Manage downloads"), button(page, "Remove finished lessons"));
+  await visit(button(page, "Remove finished lessons"), sheet(page));
+  await confirm(page, "Remove");
+  await audit(shown(page, "Partly on this device"));
   await peek(button(page, `Delete ${ESSENTIALS}`));
   await visit(button(page, "Delete all"), sheet(page));
   await confirm(page, "Delete all");
   await audit(shown(page, "Nothing downloaded yet"));
 
-  await completeLessons(learner, lessons);
+  await completeLessons(learner, lessons.slice(1));
   await device.open("/my-progress");
   await page.getByRole("img", { name: /Bar chart/ }).waitFor();
   await audit(row(page, "Download PDF"));
