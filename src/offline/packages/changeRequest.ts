@@ -1,4 +1,5 @@
 import { bytesHeldOf, isWantedBy, pendingLessons, wantedLessons, type Contents } from "./contents";
+import { filesOf } from "./manifest";
 import { SETTLED, type PackageRequest } from "./records";
 
 /**
@@ -19,14 +20,15 @@ export function changeRequest(
   const offered = new Set(changed.offered);
   const asked = wantedLessons(contents, changed).filter(({ lesson }) => !offered.has(lesson.id));
   const phase = changed.phase === "settled" ? "adding" : changed.phase;
-  return { ...changed, phase, keptBytes: bytesHeldOf(contents, asked) };
+  return { ...changed, phase, keptBytes: bytesHeldOf(contents, filesOf(asked)) };
 }
 
 /** The change that takes lessons out of a request. */
 export function without(contents: Contents, request: PackageRequest, lessonIds: string[]): Partial<PackageRequest> {
-  const gone = new Set(lessonIds);
+  if (!lessonIds.some(isWantedBy(request))) return {};
+  // A lesson that the school added, and that still waits for "Update", was never her choice.
+  const gone = new Set([...lessonIds, ...request.offered.filter((id) => !contents.downloads.has(id))]);
   const stays = (id: string): boolean => !gone.has(id);
   const all = contents.manifests.get(request.programId)?.lessons.map(({ full }) => full.lesson.id);
-  if (!lessonIds.some(isWantedBy(request))) return {};
   return { chosen: (request.chosen ?? all)?.filter(stays), next: request.next?.filter(stays) };
 }

@@ -7,9 +7,9 @@ import { newRequest, SETTLED, type PackageRequest } from "./records";
 import type { Downloads, ProgramRef } from "./types";
 
 type Choosing = "download" | "keepNext" | "resize" | "update" | "setQuality" | "setWifiOnly";
-type Steering = "pause" | "resume" | "retry" | "allowMobileData";
+type Running = "pause" | "resume" | "retry" | "allowMobileData";
 type Removing = "cancel" | "remove" | "removeLessons" | "removeFinished" | "removeAll";
-export type Commands = Pick<Downloads, Choosing | Steering | Removing>;
+export type Commands = Pick<Downloads, Choosing | Running | Removing>;
 
 type Edit = (request: PackageRequest) => Partial<PackageRequest> | null;
 

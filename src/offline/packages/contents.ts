@@ -1,14 +1,6 @@
 import { BLOCK_BYTES } from "@/domain/limits";
 import type { MediaFile } from "@/domain/schemas/media";
-import {
-  filesOf,
-  partialName,
-  sumBytes,
-  type BothSizes,
-  type Manifest,
-  type ManifestLesson,
-  type NamedFiles,
-} from "./manifest";
+import { partialName, type BothSizes, type Manifest, type ManifestLesson, type NamedFiles } from "./manifest";
 import type { Damage, DownloadRecord, PackageRequest } from "./records";
 import type { Quality } from "./types";
 
@@ -37,7 +29,8 @@ export function heldBytes({ sizes, damage }: Contents, name: string, file: Media
 }
 
 export function lacksFiles(contents: Contents, files: NamedFiles): boolean {
-  return [...files].some(([name, file]) => !isHeld(contents, name, file));
+  for (const [name, file] of files) if (!isHeld(contents, name, file)) return true;
+  return false;
 }
 
 export function isWantedBy({ chosen, next = [] }: PackageRequest): (lessonId: string) => boolean {
@@ -51,12 +44,8 @@ function inWantedSize(contents: Contents, { resizing }: PackageRequest, sizes: B
   const preferred = sizes[contents.quality];
   if (small === full || resizing) return preferred;
   const other = preferred === small ? full : small;
-  const hasVideo = (size: ManifestLesson, has: (name: string) => boolean): boolean =>
-    [...size.files.keys()].some((name) => small.files.has(name) !== full.files.has(name) && has(name));
-  const saved = contents.downloads.get(full.lesson.id)?.files ?? {};
-  if (hasVideo(other, (name) => name in saved)) return other;
-  const onDisk = (name: string): boolean => contents.sizes.has(name);
-  return !hasVideo(preferred, onDisk) && hasVideo(other, onDisk) ? other : preferred;
+  if (isSavedInSize(contents, other)) return other;
+  return !contents.sizes.has(preferred.video) && contents.sizes.has(other.video) ? other : preferred;
 }
 
 export function wantedInBothSizes({ manifests }: Contents, request: PackageRequest): BothSizes[] {
@@ -75,25 +64,33 @@ export function isCurrent({ downloads }: Contents, { lesson, contentId }: Manife
   return record?.version === lesson.version && record.contentId === contentId;
 }
 
-export function isSavedInSize({ downloads }: Contents, { lesson, files }: ManifestLesson): boolean {
-  const saved = downloads.get(lesson.id)?.files ?? {};
-  return [...files.keys()].every((name) => name in saved);
+export function isSavedInSize({ downloads }: Contents, { lesson, video }: ManifestLesson): boolean {
+  return video === "" || downloads.get(lesson.id)?.files[video] !== undefined;
 }
 
 /** The lessons that are asked for and not yet committed. */
-export function pendingLessons(contents: Contents, request: PackageRequest): ManifestLesson[] {
+export function pendingLessons(
+  contents: Contents,
+  request: PackageRequest,
+  wanted = wantedLessons(contents, request),
+): ManifestLesson[] {
   const offered = new Set(request.offered);
   const isDone = (entry: ManifestLesson): boolean =>
     isCurrent(contents, entry) && (!request.resizing || isSavedInSize(contents, entry));
-  return wantedLessons(contents, request).filter((entry) => !offered.has(entry.lesson.id) && !isDone(entry));
+  return wanted.filter((entry) => !offered.has(entry.lesson.id) && !isDone(entry));
 }
 
-export function bytesHeldOf(contents: Contents, lessons: ManifestLesson[]): number {
-  return sumBytes(filesOf(lessons), (name, file) => heldBytes(contents, name, file));
+export function bytesHeldOf(contents: Contents, files: NamedFiles): number {
+  let sum = 0;
+  files.forEach((file, name) => (sum += heldBytes(contents, name, file)));
+  return sum;
 }
+
+const NO_FILES: NamedFiles = new Map();
 
 /** Of the saved version of a lesson, which may be older than the manifest's. */
 export function damagedFiles({ downloads, damage }: Contents, lessonId: string): NamedFiles {
+  if (damage.size === 0) return NO_FILES;
   const saved = downloads.get(lessonId)?.files ?? {};
   return new Map([...damage].filter(([name]) => name in saved).map(([name, { file }]) => [name, file]));
 }
@@ -106,10 +103,11 @@ export function recordsOf({ downloads, manifests }: Contents, programId: string)
 
 /** Every file that a request or its records refer to, whether or not it is there yet. */
 export function namesOf(contents: Contents, request: PackageRequest): Set<string> {
-  const names = new Set(filesOf(wantedLessons(contents, request)).keys());
-  if (request.manifest) names.add(request.manifest);
-  for (const [name, file] of filesOf(pendingLessons(contents, request))) {
-    if (!isHeld(contents, name, file)) names.add(partialName(name));
+  const names = new Set(request.manifest ? [request.manifest] : []);
+  const wanted = wantedLessons(contents, request);
+  for (const { files } of wanted) files.forEach((_, name) => names.add(name));
+  for (const { files } of pendingLessons(contents, request, wanted)) {
+    files.forEach((file, name) => isHeld(contents, name, file) || names.add(partialName(name)));
   }
   for (const { files } of recordsOf(contents, request.programId)) for (const name in files) names.add(name);
   return names;

@@ -1,4 +1,5 @@
 import { limits } from "@/domain/limits";
+import { createPause } from "@/domain/search/pacing";
 import { CancelledError, NoAnswerError, patiently } from "../connection";
 import { NoFileStorageError } from "../fileStore";
 import { observable } from "../observable";
@@ -107,7 +108,9 @@ export function createDownloads(options: DownloadsOptions): Downloads {
     loaded ||= read.status === "fulfilled";
     const error: unknown = read.status === "rejected" && read.reason;
     if (error && !lifetime.aborted) reportError(error, "reading the downloads");
+    const pause = createPause();
     if (loaded) downloader.replan();
+    await pause();
     checkWhenIdle();
     followUp();
     view.changed({

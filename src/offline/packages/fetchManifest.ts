@@ -1,4 +1,5 @@
 import { MB } from "@/domain/limits";
+import { createPause } from "@/domain/search/pacing";
 import { NoAnswerError, type CallOptions } from "../connection";
 import { isCurrent, isWantedBy, pendingLessons, type Contents } from "./contents";
 import type { Engine } from "./engine";
@@ -31,8 +32,9 @@ export async function fetchManifest(engine: Engine, asked: PackageRequest, optio
   const etag = contents.manifests.has(programId) ? asked.etag : undefined;
   const reply = await api.callIfChanged("GET /programs/{id}/package", etag, { params: { id: programId }, ...options });
   if (!reply && etag) return false;
+  const pause = createPause();
   const file = await toJsonFile(reply?.body ?? null, hash);
-  const manifest = await indexManifest(file.name, reply?.body);
+  const manifest = await indexManifest(file.name, reply?.body, pause);
   // One that could not be read back from the device would be fetched again without end.
   if (!reply || !manifest) throw new NoAnswerError("The reply holds no manifest.");
   const sizeBytes = sumBytes(filesOf(manifest.lessons.map(({ small }) => small)));

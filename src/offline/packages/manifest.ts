@@ -8,8 +8,8 @@ import { createPause } from "@/domain/search/pacing";
 
 /** Media files by the name that they have on the device. */
 export type NamedFiles = ReadonlyMap<string, MediaFile>;
-/** A lesson in one size. */
-export type ManifestLesson = { lesson: PackagedLesson; contentId: string; files: NamedFiles };
+/** A lesson in one size. `video` names the file in which the sizes differ, and is empty if they do not. */
+export type ManifestLesson = { lesson: PackagedLesson; contentId: string; files: NamedFiles; video: string };
 /** Both are one object when there is no smaller video. */
 export type BothSizes = Record<Quality, ManifestLesson>;
 
@@ -52,24 +52,30 @@ export function qualityOf({ files, smallFile }: PackagedLesson, record: { files:
 }
 
 function inBothSizes(lesson: PackagedLesson): BothSizes {
-  const full = { lesson, contentId: contentIdOf(lesson), files: filesOfLesson(lesson, "full") };
-  const hasSmaller = !!lesson.smallFile && !full.files.has(storedName(lesson.smallFile));
-  return { full, small: hasSmaller ? { ...full, files: filesOfLesson(lesson, "small") } : full };
+  const {
+    smallFile,
+    files: [fullFile],
+  } = lesson;
+  const only = { lesson, contentId: contentIdOf(lesson), files: filesOfLesson(lesson, "full"), video: "" };
+  if (!smallFile || !fullFile || smallFile.sha256 === fullFile.sha256) return { full: only, small: only };
+  return {
+    full: { ...only, video: storedName(fullFile) },
+    small: { ...only, video: storedName(smallFile), files: filesOfLesson(lesson, "small") },
+  };
 }
 
 /** Unknown fields are kept. */
 const isLesson = (value: unknown): value is PackagedLesson => packagedLessonSchema.safeParse(value).success;
 
 /** Null if it is no manifest. A long one is read in turns, so that screens stay responsive. */
-export async function indexManifest(name: string, content: unknown): Promise<Manifest | null> {
+export async function indexManifest(name: string, content: unknown, pause = createPause()): Promise<Manifest | null> {
   const { data } = manifestSchema.safeParse(content);
   if (!data) return null;
-  const pause = createPause();
   const lessons: BothSizes[] = [];
   for (const lesson of data.lessons) {
+    await pause();
     if (!isLesson(lesson)) return null;
     lessons.push(inBothSizes(lesson));
-    await pause();
   }
   return { name, title: data.program.title, lessons };
 }
@@ -77,16 +83,13 @@ export async function indexManifest(name: string, content: unknown): Promise<Man
 /** A file that several of the lessons use counts once. */
 export function filesOf(lessons: { files: NamedFiles }[]): NamedFiles {
   const all = new Map<string, MediaFile>();
-  for (const { files } of lessons) for (const [name, file] of files) all.set(name, file);
+  for (const { files } of lessons) files.forEach((file, name) => all.set(name, file));
   return all;
 }
 
-export function sumBytes(
-  files: NamedFiles,
-  bytesOf: (name: string, file: MediaFile) => number = (_, file) => file.sizeBytes,
-): number {
+export function sumBytes(files: NamedFiles): number {
   let sum = 0;
-  for (const [name, file] of files) sum += bytesOf(name, file);
+  files.forEach(({ sizeBytes }) => (sum += sizeBytes));
   return sum;
 }
 

@@ -16,14 +16,14 @@ export const manifestKey = (programId: string): string => `${programId}/`;
 export function jobsOf(contents: Contents, request: PackageRequest): Job[] {
   const prefix = manifestKey(request.programId);
   if (!contents.manifests.has(request.programId)) return [{ kind: "manifest", key: prefix, request }];
-  const pending = new Set(pendingLessons(contents, request));
+  const wanted = wantedLessons(contents, request);
+  const pending = new Set(pendingLessons(contents, request, wanted));
   if (pending.size === 0 && contents.damage.size === 0) return [];
 
-  return wantedLessons(contents, request).flatMap((entry): Job[] => {
+  return wanted.flatMap((entry): Job[] => {
     const { id, version } = entry.lesson;
     if (pending.has(entry)) {
-      // The files tell one size from the other.
-      const key = `${prefix}${id}/${version}/${entry.contentId}/${[...entry.files.keys()].join()}`;
+      const key = `${prefix}${id}/${version}/${entry.contentId}/${entry.video}`;
       return [{ kind: "lesson", key, request, entry, files: entry.files }];
     }
     const files = damagedFiles(contents, id);
@@ -56,7 +56,9 @@ export function obstacleTo(engine: Engine, job: Job): Problem | Hold | undefined
   const lesson = job.kind === "lesson" ? job.entry.lesson : undefined;
   if (lesson?.preparingFailed) return "unavailable";
   if (lesson && job.request.unavailable[lesson.id] === lesson.version) return "unavailable";
-  return engine.activity.problems.get(job.key) ?? holdOn(engine, job);
+  const { problems } = engine.activity;
+  // Looking up a thousand new keys takes a while, and mostly there is nothing to find.
+  return (problems.size > 0 ? problems.get(job.key) : undefined) ?? holdOn(engine, job);
 }
 
 /** From the learner's next unfinished lesson onward, then what lies before it. */

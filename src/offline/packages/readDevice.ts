@@ -54,7 +54,11 @@ export function emptyReading(): Reading {
   return { ...records, manifests: new Map(), sizes: new Map(), texts: new Map(), corrections: new Map(), whole: true };
 }
 
-async function decodeAll<Value>(reading: Reading, prefix: string, schema: z.ZodType<Value>): Promise<Map<string, Value>> {
+async function decodeAll<Value>(
+  reading: Reading,
+  prefix: string,
+  schema: z.ZodType<Value>,
+): Promise<Map<string, Value>> {
   const pause = createPause();
   const values = new Map<string, Value>();
   for (const [key, text] of reading.texts) {

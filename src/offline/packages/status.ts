@@ -10,7 +10,7 @@ import {
   type Contents,
 } from "./contents";
 import type { Engine } from "./engine";
-import { filesOf, sumBytes, type ManifestLesson } from "./manifest";
+import { filesOf, sumBytes } from "./manifest";
 import { jobsOf, manifestKey, obstacleTo, type Job } from "./plan";
 import type { PackageRequest } from "./records";
 import type { DownloadStatus, LessonDownload, PackageDownload, Quality } from "./types";
@@ -32,23 +32,25 @@ const PRECEDENCE: DownloadStatus[] = [
   "updateAvailable",
 ];
 
-function statusOf(engine: Engine, job: Job): DownloadStatus {
-  const isMoving = job.kind !== "manifest" && [...job.files.keys()].some((name) => engine.activity.inFlight.has(name));
+function statusOf(engine: Engine, job: Job, moving: string[]): DownloadStatus {
+  const isMoving = job.kind !== "manifest" && moving.some((name) => job.files.has(name));
   return obstacleTo(engine, job) ?? (isMoving ? "downloading" : "queued");
 }
 
+const FIELDS = ["status", "saved", "damaged", "next", "doneBytes", "totalBytes"] as const;
+
 /** An unchanged lesson keeps its object, so that a long outline redraws only the rows that moved. */
 function reused(before: LessonDownload | undefined, now: LessonDownload): LessonDownload {
-  const keys = Object.keys(now) as (keyof LessonDownload)[];
-  return before && keys.every((key) => before[key] === now[key]) ? before : now;
+  return before && FIELDS.every((key) => before[key] === now[key]) ? before : now;
 }
 
 function otherSizeOf(contents: Contents, request: PackageRequest): PackageDownload["otherSize"] {
   const { quality } = contents;
   const other = quality === "small" ? "full" : "small";
   const lessons = wantedInBothSizes(contents, request).filter(({ small, full }) => {
+    if (small === full || !isCurrent(contents, full)) return false;
     const savedIn = isSavedInSize(contents, small) ? "small" : "full";
-    return small !== full && isCurrent(contents, full) && savedIn === other;
+    return savedIn === other;
   });
   if (lessons.length === 0 || request.resizing) return null;
   const bytesIn = (size: Quality): number => sumBytes(filesOf(lessons.map((sizes) => sizes[size])));
@@ -60,34 +62,34 @@ export function describePackage(engine: Engine, request: PackageRequest, before?
   const { programId, title, keptBytes } = request;
   const lessonCount = contents.manifests.get(programId)?.lessons.length ?? 0;
   const entries = wantedLessons(contents, request);
-  const bytesHeld = (lessons: ManifestLesson[]): number => bytesHeldOf(contents, lessons);
 
   const jobs = new Map(jobsOf(contents, request).map((job) => [job.kind === "manifest" ? null : job.entry, job]));
   const offered = new Set(entries.filter((entry) => jobs.get(entry)?.kind !== "lesson" && !isCurrent(contents, entry)));
-  const asked = entries.filter((entry) => !offered.has(entry));
+  const asked = filesOf(entries.filter((entry) => !offered.has(entry)));
   const updates = [...offered].filter(({ lesson }) => !lesson.preparing);
 
+  const moving = [...engine.activity.inFlight];
   const lessons: PackageDownload["lessons"] = {};
   const statuses = new Set<DownloadStatus | undefined>([engine.activity.problems.get(manifestKey(programId))]);
   for (const entry of entries) {
     const { id } = entry.lesson;
     const settled = !offered.has(entry) ? "done" : entry.lesson.preparing ? "converting" : "updateAvailable";
     const job = jobs.get(entry);
-    const status = job ? statusOf(engine, job) : settled;
+    const status = job ? statusOf(engine, job, moving) : settled;
     statuses.add(status);
     lessons[id] = reused(before?.lessons[id], {
       status,
       saved: contents.downloads.has(id),
       damaged: damagedFiles(contents, id).size > 0,
       next: !!request.keepNext && !!request.next?.includes(id),
-      doneBytes: bytesHeld([entry]),
+      doneBytes: bytesHeldOf(contents, entry.files),
       totalBytes: sumBytes(entry.files),
     });
   }
   const manifestJob = jobs.get(null);
-  if (manifestJob) statuses.add(statusOf(engine, manifestJob));
+  if (manifestJob) statuses.add(statusOf(engine, manifestJob, moving));
   // With nothing in flight, a package is between two files or in another tab's hands, not behind another package.
-  if (statuses.has("queued") && engine.activity.inFlight.size === 0) statuses.add("downloading");
+  if (statuses.has("queued") && moving.length === 0) statuses.add("downloading");
 
   return {
     programId,
@@ -95,9 +97,9 @@ export function describePackage(engine: Engine, request: PackageRequest, before?
     status:
       PRECEDENCE.find((status) => statuses.has(status)) ?? (entries.length < lessonCount ? "partlySaved" : "done"),
     established: request.phase !== "firstDownload",
-    doneBytes: Math.max(0, bytesHeld(asked) - keptBytes),
-    totalBytes: Math.max(0, sumBytes(filesOf(asked)) - keptBytes),
-    updateBytes: updates.length > 0 ? sumBytes(filesOf(updates)) - bytesHeld(updates) : null,
+    doneBytes: Math.max(0, bytesHeldOf(contents, asked) - keptBytes),
+    totalBytes: Math.max(0, sumBytes(asked) - keptBytes),
+    updateBytes: updates.length > 0 ? sumBytes(filesOf(updates)) - bytesHeldOf(contents, filesOf(updates)) : null,
     diskBytes: [...namesOf(contents, request)].reduce((sum, name) => sum + (contents.sizes.get(name) ?? 0), 0),
     savedLessons: recordsOf(contents, programId).length,
     damagedLessons: Object.values(lessons).filter(({ damaged }) => damaged).length,
