@@ -1,5 +1,5 @@
 import { limits } from "@/domain/limits";
-import { createPause } from "@/domain/search/pacing";
+import { createPause } from "@/domain/pause";
 import { CancelledError, NoAnswerError, patiently } from "../connection";
 import { NoFileStorageError } from "../fileStore";
 import { observable } from "../observable";

@@ -1,5 +1,5 @@
 import { MB } from "@/domain/limits";
-import { createPause } from "@/domain/search/pacing";
+import { createPause } from "@/domain/pause";
 import { NoAnswerError, type CallOptions } from "../connection";
 import { isCurrent, isWantedBy, pendingLessons, type Contents } from "./contents";
 import type { Engine } from "./engine";

@@ -4,7 +4,7 @@ import { BLOCK_BYTES, limits } from "@/domain/limits";
 import { filesInQuality, type Quality } from "@/domain/recordings";
 import { packagedLessonSchema, programSchema, type PackagedLesson } from "@/domain/schemas/catalog";
 import type { MediaFile } from "@/domain/schemas/media";
-import { createPause } from "@/domain/search/pacing";
+import { createPause } from "@/domain/pause";
 
 /** Media files by the name that they have on the device. */
 export type NamedFiles = ReadonlyMap<string, MediaFile>;

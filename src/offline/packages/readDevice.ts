@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { contentIdOf } from "@/domain/contentId";
 import { packagedLessonSchema } from "@/domain/schemas/catalog";
-import { createPause } from "@/domain/search/pacing";
+import { createPause } from "@/domain/pause";
 import { reportError } from "../reportError";
 import { isWantedBy } from "./contents";
 import { FOLDER, pathOf, readJsonFile } from "./folder";

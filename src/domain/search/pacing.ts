@@ -1,1 +1,0 @@
-export { createPause, type Pause } from "../pause";
