@@ -10,6 +10,10 @@
       html, body { height: 100%; }
       body { overflow: hidden; }
       #root { display: flex; flex: 1; height: 100%; }
+      /* A browser sizes captions by the picture's height, which on a phone makes them 9 px. */
+      video::cue {
+        font-size: max(1em, 14px);
+      }
     </style>
   </head>
   <body>
