@@ -77,7 +77,7 @@ export function LessonPlayer(): ReactElement {
       ) : error ? (
         <LessonProblem error={error} onRetry={reload} />
       ) : learning.error ? (
-        <ErrorState error={learning.error} onRetry={learning.retry} />
+        <ErrorState error={learning.error} onRetry={() => void learning.retry()} />
       ) : (
         <Skeleton count={2} />
       )}

@@ -25,7 +25,12 @@ export function OtherReflections({ box: { others, switchTo, discard } }: OtherRe
         <Card key={other.text}>
           <Text selectable>{other.text}</Text>
           <Row wrap>
-            <Button compact variant="quiet" label={t("lesson.caseStudy.editOther")} onPress={() => switchTo(other)} />
+            <Button
+              compact
+              variant="quiet"
+              label={t("lesson.caseStudy.editOther")}
+              onPress={() => void switchTo(other)}
+            />
             <Button
               compact
               variant="quietDanger"

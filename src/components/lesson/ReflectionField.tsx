@@ -16,7 +16,7 @@ export function ReflectionField({ box: { text, status, error, type, retry } }: R
     saving: <Badge label={t("lesson.caseStudy.saving")} />,
     saved: <Badge tone="success" icon="check" label={t("lesson.caseStudy.saved")} />,
     tooLong: <Badge tone="warning" label={t("lesson.caseStudy.tooLong")} />,
-    failed: <Button compact variant="quiet" label={t("lesson.saveAgain")} onPress={retry} />,
+    failed: <Button compact variant="quiet" label={t("lesson.saveAgain")} onPress={() => void retry()} />,
   }[status];
 
   return (
@@ -26,7 +26,7 @@ export function ReflectionField({ box: { text, status, error, type, retry } }: R
         hideLabel
         label={label}
         value={text}
-        onChangeText={type}
+        onChangeText={(typed) => void type(typed)}
         hint={t("lesson.caseStudy.audience")}
         error={error ? errorText(error) : undefined}
         maxChars={limits.reflectionChars}
