@@ -15,14 +15,29 @@ const recordingsInUse = (db: Db) =>
     .where("type", "=", "video");
 
 /** An edit that changes nothing retires the cached replies and makes devices read the outline, and raises no version. */
-export async function markRecordingChanged(trx: Db, school: School, sha256: string): Promise<void> {
+async function markPrograms(trx: Db, school: School, sha256: string, marked: string[] = []): Promise<string[]> {
   const programs = await recordingsInUse(trx)
     .select("lessons.programId")
     .distinct()
     .where("recordings.sha256", "=", sha256)
     .orderBy("lessons.programId")
     .execute();
-  for (const { programId } of programs) await editProgramIn(trx, school, programId, async () => undefined);
+  const ids = programs.map(({ programId }) => programId).filter((id) => !marked.includes(id));
+  for (const id of ids) await editProgramIn(trx, school, id, async () => undefined);
+  return ids;
+}
+
+/** Every change to a recording goes through here. `change` resolves to whether its lessons now read differently. */
+export async function changeRecording(
+  school: School,
+  sha256: string,
+  change: (trx: Db) => Promise<boolean>,
+): Promise<void> {
+  const marked = await school.db
+    .transaction()
+    .execute(async (trx) => (await change(trx)) && markPrograms(trx, school, sha256));
+  // On PostgreSQL, a lesson that was being saved at that moment was not yet to be seen.
+  if (marked) await school.db.transaction().execute((trx) => markPrograms(trx, school, sha256, marked));
 }
 
 export async function listConversions({ db, ffmpeg, now }: School, programId: string): Promise<Conversion[]> {
@@ -46,14 +61,18 @@ export async function listConversions({ db, ffmpeg, now }: School, programId: st
 /** Changes nothing unless the lesson's conversion has failed. */
 export async function retryConversion(school: School, lessonId: string): Promise<void> {
   await readPart(school.db, "lessons", lessonId);
-  await school.db.transaction().execute(async (trx) => {
-    const retried = await trx
+  const failed = await recordingsInUse(school.db)
+    .select("recordings.sha256")
+    .where("lessonId", "=", lessonId)
+    .where("failure", "is not", null)
+    .executeTakeFirst();
+  if (!failed) return;
+  await changeRecording(school, failed.sha256, async (trx) => {
+    await trx
       .updateTable("recordings")
       .set({ ...FRESH_TRY, queuedAt: school.now() })
-      .where("sha256", "in", recordingsInUse(trx).select("recordings.sha256").where("lessonId", "=", lessonId))
-      .where("failure", "is not", null)
-      .returning("sha256")
-      .executeTakeFirst();
-    if (retried) await markRecordingChanged(trx, school, retried.sha256);
+      .where("sha256", "=", failed.sha256)
+      .execute();
+    return true;
   });
 }

@@ -1,5 +1,5 @@
 import { createReadStream } from "node:fs";
-import { markRecordingChanged } from "../authoring/conversions";
+import { changeRecording } from "../authoring/conversions";
 import type { ConversionError } from "../conversion/ffmpeg";
 import { FRESH_TRY, NO_LEASE, updateLeased, type Leased } from "../conversion/queue";
 import type { Row } from "../db/tables";
@@ -29,24 +29,21 @@ async function storeVersion(school: School, { file, kind, durationSec }: MadeVer
 export async function finishStep(school: School, leased: Step, made?: MadeVersion): Promise<void> {
   const { sha256, step } = leased;
   const version = made && (await storeVersion(school, made));
-  await school.db.transaction().execute(async (trx) => {
-    if (!(await updateLeased(trx, leased, { step: step === "full" ? "small" : "done", ...FRESH_TRY, ...NO_LEASE })))
-      return;
-    if (version) {
-      await trx
-        .insertInto("mediaFiles")
-        .values(version)
-        .onConflict((conflict) => conflict.doNothing())
-        .execute();
-      await trx.updateTable("recordings").set(`${step}Path`, version.path).where("sha256", "=", sha256).execute();
-    }
-    if (version || step === "small") await markRecordingChanged(trx, school, sha256);
+  await changeRecording(school, sha256, async (trx) => {
+    const next = step === "full" ? "small" : "done";
+    if (!(await updateLeased(trx, leased, { step: next, ...FRESH_TRY, ...NO_LEASE }))) return false;
+    if (!version) return next === "done";
+    await trx
+      .insertInto("mediaFiles")
+      .values(version)
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    await trx.updateTable("recordings").set(`${step}Path`, version.path).where("sha256", "=", sha256).execute();
+    return true;
   });
 }
 
 export function failStep(school: School, leased: Step, { failure, detail }: ConversionError): Promise<void> {
-  return school.db.transaction().execute(async (trx) => {
-    if (await updateLeased(trx, leased, { failure, failureDetail: detail || null, ...NO_LEASE }))
-      await markRecordingChanged(trx, school, leased.sha256);
-  });
+  const failed = { failure, failureDetail: detail || null, ...NO_LEASE };
+  return changeRecording(school, leased.sha256, (trx) => updateLeased(trx, leased, failed));
 }
