@@ -4,7 +4,7 @@ import { join } from "node:path";
 import { MB } from "@/domain/limits";
 import { createMailer } from "./accounts/mailer";
 import { promoteListedAdmins } from "./accounts/sessions";
-import { currentHistory, markSqliteBackup } from "./backup/history";
+import { markSqliteBackup, noticeRestore } from "./backup/history";
 import { findFfmpeg } from "./conversion/ffmpeg";
 import { openDatabase } from "./db/connection";
 import { isDiskFull } from "./db/failures";
@@ -51,6 +51,7 @@ async function open(settings: Settings, ports: SchoolPorts): Promise<School> {
       if (!isDiskFull(error)) throw error;
       print("The database's disk is full. People can read and download, but nothing can be saved.");
     });
+    await noticeRestore(db, settings, now());
     return {
       settings,
       db,
@@ -59,7 +60,6 @@ async function open(settings: Settings, ports: SchoolPorts): Promise<School> {
       mailer: await createMailer(settings, print),
       ffmpeg: await findFfmpeg(settings.FFMPEG),
       secret: await loadSecret(db),
-      historyId: await currentHistory(db, settings, now()),
       publicUrl: settings.PUBLIC_URL ?? "",
       now,
     };

@@ -18,8 +18,6 @@ export type School = {
   ffmpeg?: Ffmpeg;
   /** Signs addresses and hashes codes. It lives in the database, so all instances share it. */
   secret: string;
-  /** The same on all instances and across restarts, and new after every restore. */
-  historyId: string;
   /** Without `PUBLIC_URL`, this is known once the server listens. */
   publicUrl: string;
   /** Epoch milliseconds. The server reads no other clock. */

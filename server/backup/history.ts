@@ -1,4 +1,3 @@
-import { randomUUID } from "node:crypto";
 import { existsSync } from "node:fs";
 import { chmod, stat } from "node:fs/promises";
 import { join } from "node:path";
@@ -14,7 +13,6 @@ import type { Settings } from "../settings";
  */
 
 const PLACE = "databasePlace";
-const HISTORY = "historyId";
 
 type Place = { id: string; madeFromDump: boolean };
 
@@ -55,24 +53,20 @@ async function readFact(db: Db, name: string): Promise<string | undefined> {
   return (await db.selectFrom("facts").select("value").where("name", "=", name).executeTakeFirst())?.value;
 }
 
-/** The id of the school's history. A restore starts a new one, and moves the certificates' serials on. */
-export async function currentHistory(db: Db, settings: Settings, now: number): Promise<string> {
+/** After a restore, moves the certificates' serials on. */
+export async function noticeRestore(db: Db, settings: Settings, now: number): Promise<void> {
   const place = await (settings.DATABASE_URL ? postgresPlace(db) : sqlitePlace(join(settings.DATA_DIR, SQLITE_FILE)));
   const remembered = await readFact(db, PLACE);
-  if (remembered !== place.id) {
-    await db.transaction().execute(async (trx) => {
-      const write = (name: string, value: string): Promise<unknown> =>
-        trx
-          .insertInto("facts")
-          .values({ name, value })
-          .onConflict((conflict) => conflict.column("name").doUpdateSet({ value }).where("facts.value", "<>", value))
-          .returning("name")
-          .executeTakeFirst();
-      // Of instances that start together, one gets to change the place.
-      if (!(await write(PLACE, place.id))) return;
-      await write(HISTORY, randomUUID());
-      if (remembered !== undefined || place.madeFromDump) await skipLostSerials(trx, now);
-    });
-  }
-  return (await readFact(db, HISTORY)) ?? "";
+  if (remembered === place.id) return;
+  await db.transaction().execute(async (trx) => {
+    const value = place.id;
+    // Of instances that start together, one gets to change the place.
+    const changed = await trx
+      .insertInto("facts")
+      .values({ name: PLACE, value })
+      .onConflict((conflict) => conflict.column("name").doUpdateSet({ value }).where("facts.value", "<>", value))
+      .returning("name")
+      .executeTakeFirst();
+    if (changed && (remembered !== undefined || place.madeFromDump)) await skipLostSerials(trx, now);
+  });
 }

@@ -1,10 +1,11 @@
-import { setImmediate as yieldToRequests } from "node:timers/promises";
+import { createPause } from "@/domain/pause";
 import { recountBatch } from "../progress/recounts";
 import type { School } from "../school";
 
 /** One batch of each unfinished recount. Resolves to whether there was any. */
 export async function recountRound({ db, now }: School): Promise<boolean> {
   const recounts = await db.selectFrom("recounts").select("programId").execute();
+  const pause = createPause();
   for (const { programId } of recounts) {
     await db.transaction().execute(async (trx) => {
       const held = await trx
@@ -15,7 +16,7 @@ export async function recountRound({ db, now }: School): Promise<boolean> {
         .executeTakeFirst();
       if (held) await recountBatch(trx, programId, held.lastUserId, now());
     });
-    await yieldToRequests();
+    await pause();
   }
   return recounts.length > 0;
 }

@@ -1,5 +1,5 @@
-import { setImmediate as yieldToRequests } from "node:timers/promises";
 import type { FastifyBaseLogger } from "fastify";
+import { createPause } from "@/domain/pause";
 import type { School } from "../school";
 import { sendBatch, unfinishedAnnouncements } from "./announcements";
 import { recountRound } from "./recounts";
@@ -19,10 +19,11 @@ export type Scheduler = {
 export async function sendRound({ db, now }: School): Promise<boolean> {
   await queueReminders(db, now());
   let more = false;
+  const pause = createPause();
   for (const announcement of await unfinishedAnnouncements(db)) {
     if (await sendBatch(db, announcement, now())) more = true;
     // SQLite answers without ever leaving the thread.
-    await yieldToRequests();
+    await pause();
   }
   return more;
 }
