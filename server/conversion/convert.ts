@@ -9,6 +9,8 @@ export type Task = { ffmpeg: Ffmpeg; source: Probed; target: string; stop: Abort
 
 const SAMPLES = 4;
 const SAMPLE_SEC = 3;
+/** In a shorter stretch, the encoder cannot yet tell that a still picture is worth more bits. */
+const MIN_SAMPLE_SEC = 2;
 /** The share of a recording that is tried out, at most. */
 const SAMPLED_SHARE = 0.1;
 const MIN_LIMIT_MS = 900_000;
@@ -63,8 +65,8 @@ function unmeasured(error: unknown): number {
 async function bestRung(task: Task, picture: Picture): Promise<Rung> {
   const rungs = rungsFor(picture);
   const { statedSec = 0 } = task.source;
-  const sampledSec = Math.max(1, statedSec * SAMPLED_SHARE);
-  const count = Math.min(SAMPLES, Math.ceil(sampledSec / SAMPLE_SEC));
+  const sampledSec = Math.max(MIN_SAMPLE_SEC, statedSec * SAMPLED_SHARE);
+  const count = Math.min(SAMPLES, Math.floor(sampledSec / MIN_SAMPLE_SEC));
   const lengthSec = Math.min(SAMPLE_SEC, sampledSec / count);
   let totals = rungs.map(() => 0);
   for (let sample = 0; sample < count; sample += 1) {

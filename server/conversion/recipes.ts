@@ -5,9 +5,9 @@ import type { Picture, Probed } from "./probe";
 export type Rung = { lines: number; dropsRepeats: boolean };
 
 const CAMERA_LINES = 480;
-const CAMERA_CRF = 31;
+const CAMERA_CRF = 31.2;
 /** Twice the pixels cost about the same bytes at this much more compression. */
-const CRF_PER_DOUBLING = 5.2;
+const CRF_PER_DOUBLING = 5;
 /** A frame at least this often keeps every player's clock and seeking smooth. */
 const KEPT_FRAMES_PER_SEC = 2;
 
@@ -53,9 +53,12 @@ function pictureWords(picture: Picture, lines?: number, ...lastFilters: string[]
   return ["-map", `0:${index}`, "-vf", filters.join(), ...colours, "-c:v", "libx264", "-profile:v", "high"];
 }
 
-/** Silence fills the gaps in a recording's sound, so that it keeps time with the picture. */
+/**
+ * Silence fills the gaps in a recording's sound, so that it keeps time with the picture. A hiss too faint to hear is
+ * added, because after perfect silence ffmpeg's AAC encoder overshoots its bit rate by half.
+ */
 function soundWords(index: number, channels: number, hertz: number, bitRate: string): string[] {
-  const filter = `aresample=${hertz}:async=1:first_pts=0`;
+  const filter = `aresample=${hertz}:async=1:first_pts=0:osf=s16:dither_method=triangular:dither_scale=4`;
   return ["-map", `0:${index}`, "-af", filter, "-ac", String(channels), "-c:a", "aac", "-b:a", bitRate];
 }
 
@@ -64,7 +67,21 @@ export function smallPictureWords(picture: Picture, { lines, dropsRepeats }: Run
   const maxDropped = Math.max(1, Math.round(picture.framesPerSec / KEPT_FRAMES_PER_SEC) - 1);
   // The last frame comes again at the very end, or dropping its repeats would shorten the video.
   const dropping = dropsRepeats ? [`mpdecimate=max=${maxDropped}`, "tpad=stop=1:stop_mode=clone"] : [];
-  const encoder = ["-preset", "slow", "-tune", "ssim", "-crf", crf.toFixed(1), "-g", "300", "-bf", "8", "-refs", "4"];
+  const preset = lines > 720 ? "medium" : "slow";
+  const encoder = [
+    "-preset",
+    preset,
+    "-tune",
+    "ssim",
+    "-crf",
+    crf.toFixed(1),
+    "-g",
+    "300",
+    "-bf",
+    "8",
+    "-rc-lookahead",
+    "60",
+  ];
   return [...pictureWords(picture, lines, ...dropping), ...encoder];
 }
 

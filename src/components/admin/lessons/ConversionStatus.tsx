@@ -4,7 +4,6 @@ import { AlertPill, Button, ProgressBar, Text } from "@/components/ui";
 import type { Conversion } from "@/domain/schemas/media";
 import { useRetryConversion } from "@/hooks/admin/useConversions";
 import { useErrorText } from "@/hooks/useErrorText";
-import { joinFacts } from "@/i18n/format";
 
 export type ConversionStatusProps = { conversion: Conversion };
 
@@ -27,7 +26,7 @@ export function ConversionNotice({ conversion }: ConversionStatusProps): ReactEl
   const { lessonId, playable, failure, failureDetail } = conversion;
   const retry = useRetryConversion(lessonId);
   if (!failure) return <ConversionStatus conversion={conversion} />;
-  const cause = joinFacts(t(`admin.conversion.causes.${failure}`), failureDetail);
+  const cause = [t(`admin.conversion.causes.${failure}`), failureDetail].filter(Boolean).join("\n\n");
   return (
     <AlertPill
       tone={playable ? "warning" : "danger"}
