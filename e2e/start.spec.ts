@@ -105,8 +105,9 @@ test("a failed sign-in says that she is back online only while she is", async ({
   const { page, context } = device;
   await device.open();
   const field = page.getByRole("textbox", { name: "E-mail" });
+  // The first error on screen fetches the icons' font.
+  await Promise.all([page.waitForResponse(/\.(ttf|woff2)/).then((font) => font.finished()), field.press("Enter")]);
   await field.fill("clerk@example.org");
-  await page.waitForLoadState("networkidle");
   await context.setOffline(true);
   await field.press("Enter");
   await expect(field).toHaveAccessibleDescription(/needs a connection/);
