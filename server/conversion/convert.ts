@@ -46,7 +46,7 @@ async function encode(task: Task, recipe: string[]): Promise<void> {
 /** 1 − SSIM of the brightness, over one stretch of the source. */
 async function lossOf(task: Task, picture: Picture, rung: Rung, stretch: string[]): Promise<number> {
   const input = [...stretch, ...inputWords(task.source)];
-  await runFfmpeg(task, [...input, ...smallPictureWords(picture, rung), ...outputWords(task)]);
+  await runFfmpeg(task, [...input, ...smallPictureWords(picture, rung, "veryfast"), ...outputWords(task)]);
   const shown = `${steadyRate(picture)},fps=2,scale=${sizeOf(picture)}:out_range=tv,format=yuv420p`;
   const graph = `[0:${picture.index}]${shown}[source];[1:v]${shown}[made];[made][source]ssim=stats_file=-`;
   const losses: number[] = [];
