@@ -12,9 +12,11 @@ const setEach = (value: (usual: string) => string): string =>
 
 export const SET_TIMEOUTS = setEach((usual) => usual);
 
+export const isPostgres = (db: Db): boolean => db.getExecutor().adapter instanceof PostgresAdapter;
+
 /** For work that rightly takes long, such as a migration. It must use only the handle that it is given. */
 export function withoutTimeouts<Result>(db: Db, work: (db: Db) => Promise<Result>): Promise<Result> {
-  if (!(db.getExecutor().adapter instanceof PostgresAdapter)) return work(db);
+  if (!isPostgres(db)) return work(db);
   return db.connection().execute(async (connection) => {
     await sql.raw(setEach(() => "0")).execute(connection);
     return work(connection).finally(() => sql.raw(SET_TIMEOUTS).execute(connection));

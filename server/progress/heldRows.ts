@@ -3,6 +3,7 @@ import type { VideoFile } from "@/domain/learning/completion";
 import { MB } from "@/domain/limits";
 import type { Db, Row } from "../db/tables";
 import { refuse } from "../http/errors";
+import { lockEnrollments } from "./recompute";
 
 /** The app sends 256 kB at a time, but one row may be larger, and other clients may send 500 full reflections. */
 export const UPLOAD_BYTES = 8 * MB;
@@ -47,11 +48,8 @@ export async function lockHeldRows(
   const lessons = new Map(lessonRows.map((row): [string, KnownLesson] => [row.id, { ...row, videos: [] }]));
   if (lessons.size === 0) return { lessons, enrollments: new Map(), progress: new Map() };
 
-  const enrollments = await trx
-    .updateTable("enrollments")
-    .set(({ ref }) => ({ percent: ref("percent") }))
-    .where("userId", "in", userIds)
-    .where("programId", "in", [...new Set(lessonRows.map(({ programId }) => programId))])
+  const programIds = [...new Set(lessonRows.map(({ programId }) => programId))];
+  const enrollments = await lockEnrollments(trx, programIds, (row) => row("userId", "in", userIds))
     .returningAll()
     .execute();
   const progress = await readProgress(trx, userIds, lessonIds);

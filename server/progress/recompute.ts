@@ -1,7 +1,8 @@
-import type { ExpressionOrFactory, SqlBool } from "kysely";
+import type { ExpressionOrFactory, SqlBool, UpdateQueryBuilder, UpdateResult } from "kysely";
 import { percentOf } from "@/domain/learning/completion";
 import { issueCertificates } from "../certificates/issue";
 import type { Db, Row, Tables } from "../db/tables";
+import { isPostgres } from "../db/timeouts";
 import { nextStamp } from "./stamps";
 
 type Scope = { programIds: string[]; userIds: string[] };
@@ -94,16 +95,18 @@ export async function settleEnrollments(trx: Db, scope: Scope, now: number): Pro
   return changed;
 }
 
-/** An upload takes the same locks. Whichever of the two comes second counts what the first has committed. */
-export async function lockEnrollments(
+/**
+ * The statement that locks enrollments. Whichever of an upload and a recount comes second counts what the first has
+ * committed. PostgreSQL locks row by row, so both keep to one order, with the withdrawn first as a recount takes them.
+ */
+export function lockEnrollments(
   trx: Db,
-  programId: string,
+  programIds: string[],
   which: ExpressionOrFactory<Tables, "enrollments", SqlBool>,
-): Promise<void> {
-  await trx
-    .updateTable("enrollments")
-    .set(({ ref }) => ({ percent: ref("percent") }))
-    .where("programId", "=", programId)
-    .where(which)
-    .execute();
+): UpdateQueryBuilder<Tables, "enrollments", "enrollments", UpdateResult> {
+  const touch = trx.updateTable("enrollments").set(({ ref }) => ({ percent: ref("percent") }));
+  if (!isPostgres(trx)) return touch.where("programId", "in", programIds).where(which);
+  const rows = trx.selectFrom("enrollments").select("id").where("programId", "in", programIds).where(which);
+  const inOrder = rows.orderBy((row) => row("status", "!=", "withdrawn")).orderBy("id");
+  return touch.where("id", "in", inOrder.forNoKeyUpdate());
 }

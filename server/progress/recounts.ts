@@ -13,7 +13,7 @@ const nextLearners = (db: Db, programId: string, afterId: string): Promise<strin
 export async function recountBatch(trx: Db, programId: string, afterId: string, now: number): Promise<void> {
   const userIds = await nextLearners(trx, programId, afterId);
   if (userIds.length > 0) {
-    await lockEnrollments(trx, programId, (row) => row("userId", "in", userIds));
+    await lockEnrollments(trx, [programId], (row) => row("userId", "in", userIds)).execute();
     await settleEnrollments(trx, { programIds: [programId], userIds }, now);
   }
   const lastUserId = userIds[RECOUNT_BATCH - 1];
@@ -33,7 +33,7 @@ export async function startRecount(trx: Db, programId: string, now: number): Pro
     .onConflict((conflict) => conflict.column("programId").doUpdateSet({ lastUserId: "" }))
     .execute();
   // Someone who is enrolling again either does so before the recount, or counts the new lessons.
-  await lockEnrollments(trx, programId, (row) => row("status", "=", "withdrawn"));
+  await lockEnrollments(trx, [programId], (row) => row("status", "=", "withdrawn")).execute();
   await recountBatch(trx, programId, "", now);
 }
 
