@@ -1,9 +1,11 @@
-import { setImmediate as letOthersRun } from "node:timers/promises";
 import type { FastifyRequest, FastifySchemaCompiler } from "fastify";
 import { validatorCompiler } from "fastify-type-provider-zod";
 import { z } from "zod";
 import { limits, MB } from "@/domain/limits";
+import { createPause } from "@/domain/pause";
 import { questionInputSchema, type QuestionInput } from "@/domain/schemas/authoring";
+
+const pause = createPause();
 
 const questionList = z.array(z.unknown()).max(limits.quizQuestions);
 const withQuestions = z.object({ questions: questionList });
@@ -12,7 +14,7 @@ const verdicts = new WeakMap<object, z.ZodSafeParseResult<QuestionInput>>();
 /** Fastify validates a body in one go, which for the longest quiz would hold up every other request. */
 async function checkQuestionsAhead({ body }: FastifyRequest): Promise<void> {
   for (const question of withQuestions.safeParse(body).data?.questions ?? []) {
-    await letOthersRun();
+    await pause();
     if (question instanceof Object) verdicts.set(question, questionInputSchema.safeParse(question));
   }
 }
@@ -35,6 +37,6 @@ export const lessonBodyOptions = {
   bodyLimit: 12 * MB,
   preValidation: checkQuestionsAhead,
   preSerialization: <Lesson>(_request: unknown, _reply: unknown, lesson: Lesson): Promise<Lesson> =>
-    letOthersRun(lesson),
+    pause().then(() => lesson),
   validatorCompiler: compileWithVerdicts as FastifySchemaCompiler<unknown>,
 };

@@ -1,7 +1,6 @@
 import { randomUUID } from "node:crypto";
-// A quiz can hold megabytes of text, and SQLite's statements never give up the thread by themselves.
-import { setImmediate as letOthersRun } from "node:timers/promises";
 import { GB, limits, MB } from "@/domain/limits";
+import { createPause } from "@/domain/pause";
 import type { LessonChange, LessonInput, Stamped } from "@/domain/schemas/authoring";
 import type { PackagedLesson } from "@/domain/schemas/catalog";
 import { readLessonsWithId, toPackagedLesson } from "../catalog/packages";
@@ -12,6 +11,9 @@ import { appended, editPart, readPart, without } from "./editing";
 import { toLessonContent, type CheckedLesson } from "./lessonContent";
 import { saveChange, saveNew } from "./saving";
 import { versionOf } from "./versions";
+
+// A quiz can hold megabytes of text, and SQLite's statements never give up the thread by themselves.
+const pause = createPause();
 
 async function checkPackageLimits(trx: Db, programId: string): Promise<void> {
   const files = trx
@@ -51,14 +53,14 @@ async function storeVersion(
   { content, uploads }: CheckedLesson,
 ): Promise<PackagedLesson> {
   const { id: lessonId, programId, moduleId, type, version } = lesson;
-  await letOthersRun();
+  await pause();
   const current = { version, manifestBytes: Buffer.byteLength(JSON.stringify(lesson)) };
   await trx
     .insertInto("lessons")
     .values({ id: lessonId, programId, moduleId, type, ...current })
     .onConflict((conflict) => conflict.column("id").doUpdateSet(current))
     .execute();
-  await letOthersRun();
+  await pause();
   await trx
     .insertInto("lessonVersions")
     .values({ lessonId, version, ...content })
@@ -72,14 +74,14 @@ async function storeVersion(
       .execute();
   }
   await checkPackageLimits(trx, programId);
-  await letOthersRun();
+  await pause();
   return lesson;
 }
 
 async function insertLesson(trx: Db, module: Row<"modules">, input: LessonInput): Promise<PackagedLesson> {
   const { id: moduleId, programId, lessonOrder } = module;
   const id = randomUUID();
-  await letOthersRun();
+  await pause();
   const checked = await toLessonContent(trx, id, input);
   await trx
     .updateTable("modules")
@@ -93,19 +95,19 @@ async function insertLesson(trx: Db, module: Row<"modules">, input: LessonInput)
 /** The version rises when, and only when, something that a learner sees changes. */
 async function updateLesson(trx: Db, before: PackagedLesson, input: LessonInput): Promise<PackagedLesson> {
   if (input.type !== before.type) throw refuse(400, "invalid_input.lessonType");
-  await letOthersRun();
+  await pause();
   const checked = await toLessonContent(trx, before.id, input);
   const after = toPackagedLesson({ ...before, ...checked.content, version: before.version + 1 }, checked.uploads);
-  await letOthersRun();
+  await pause();
   const wanted = versionOf.lesson(after);
-  await letOthersRun();
+  await pause();
   return wanted === versionOf.lesson(before) ? before : storeVersion(trx, after, checked);
 }
 
 async function findLesson(db: Db, id: string): Promise<PackagedLesson | undefined> {
-  await letOthersRun();
+  await pause();
   const [lesson] = await readLessonsWithId(db, id);
-  await letOthersRun();
+  await pause();
   return lesson;
 }
 
