@@ -1,32 +1,12 @@
 import { cp, readFile, rm } from "node:fs/promises";
-import type { Page } from "@playwright/test";
 import Database from "better-sqlite3";
 import { caseStudyLesson, createProgram, enroll, startSchool, videoLesson } from "../server/testing";
 import { browserReaching, ORIGIN } from "./releases/origin";
 import { box, button, heading, shown } from "./steps/controls";
 import { expectOnServer } from "./steps/enrolled";
 import { lessonPath, readyVideo, REFLECTION, reflectionBox, writeReflection } from "./steps/lessons";
+import { storedValues } from "./steps/storage";
 import { Device, expect, PHONE, test } from "./support";
-
-/** Gives the stored values whose keys end like this, and cuts them in half if asked to. */
-function storedValues(page: Page, ending: string, cut = false): Promise<string[]> {
-  return page.evaluate(
-    async ([ending, cut]) => {
-      const settled = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-      const database = await settled(indexedDB.open("pal"));
-      const values = database.transaction("values", "readwrite").objectStore("values");
-      const found = [];
-      for (const key of (await settled(values.getAllKeys())).filter((key) => key.endsWith(ending))) {
-        const text = await settled(values.get(key));
-        found.push(text);
-        if (cut) await settled(values.put(text.slice(0, text.length / 2), key));
-      }
-      database.close();
-      return found;
-    },
-    [ending, cut],
-  );
-}
 
 /** Copies the stopped school's folder, and gives the function that puts the copy back. */
 async function backUp(school) {

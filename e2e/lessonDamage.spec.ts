@@ -2,9 +2,10 @@ import { readFile } from "node:fs/promises";
 import { BLOCK_BYTES } from "@/domain/limits";
 import { caseStudyLesson, pdfBytes, simulationLesson, videoBytes, videoLesson } from "../server/testing";
 import { row } from "./steps/controls";
-import { openFirstLesson } from "./steps/enrolled";
+import { expectOnServer, openFirstLesson } from "./steps/enrolled";
 import { flipBit } from "./steps/lectures";
-import { downloadProgram, lessonPath, readyVideo, watchVideo } from "./steps/lessons";
+import { downloadProgram, lessonPath, readyVideo, REFLECTION, watchVideo, writeReflection } from "./steps/lessons";
+import { storedValues } from "./steps/storage";
 import { expect, test } from "./support";
 
 test("a stored video with one bad bit in its index says so offline, and plays after one block is fetched", async ({
@@ -55,4 +56,26 @@ test("a damaged simulation or attachment is never shown, and is mended once conn
   expect(await readFile(await (await saved).path())).toEqual(pdfBytes());
   await device.open(lessonPath(lessons[0]));
   await expect(device.page.getByRole("button", { name: "Restart simulation" })).toBeVisible();
+});
+
+test("a download whose course record is damaged offline still opens, and keeps her work", async ({
+  school,
+  device,
+}) => {
+  const { learner, program, lessons } = await openFirstLesson(school, device, [simulationLesson(), caseStudyLesson()]);
+  const key = `sync/courses/${program.id}`;
+  await downloadProgram(device, lessons[0]);
+  await device.goOffline();
+  expect(await storedValues(device.page, key, true)).toHaveLength(1);
+  await device.reopen("/");
+  await expect(device.page.getByText(program.title).first()).toBeVisible();
+  await device.open(`/program/${program.id}`);
+  await expect(row(device.page, lessons[0].title)).toBeVisible();
+  await row(device.page, lessons[1].title).click();
+  await writeReflection(device.page);
+  expect(await storedValues(device.page, key)).toEqual([]);
+
+  await device.goOnline();
+  await expectOnServer(learner, lessons[1], { reflections: [{ text: REFLECTION }] });
+  await expect.poll(() => storedValues(device.page, key)).toHaveLength(1);
 });

@@ -3,6 +3,7 @@ import { NoAnswerError } from "@/offline/connection";
 import { courseOf, coursesOf, SyncError, type Course, type SyncState } from "@/offline/sync";
 import { useReachable } from "../useReachable";
 import { useChangesOnFocus } from "./useChangesOnFocus";
+import { useCourseRecords } from "./useCourseRecords";
 import { useStoredLearning } from "./useStoredLearning";
 import { useSyncState } from "./useSyncState";
 
@@ -17,16 +18,17 @@ const NOT_READ = new SyncError("not_read");
 function useLearned<Data>(view: (tables: Tables, programId: string) => Data, programId = ""): Learned<Data> {
   useChangesOnFocus();
   const { loaded, error, retry } = useStoredLearning();
-  const courses = useSyncState((state) => state.courses);
+  const courses = useCourseRecords();
   const progress = useSyncState((state) => state.progress);
   const attempts = useSyncState((state) => state.attempts);
   const drafts = useSyncState((state) => state.drafts);
   // On a new device, no courses means nothing until the server has been read once.
-  const known = useSyncState((state) => state.courses.size > 0 || state.marks.has("last")) && loaded;
+  const everRead = useSyncState((state) => state.marks.has("last"));
+  const known = loaded && (everRead || !!courses?.size);
   const retrying = useSyncState((state) => state.retrying);
   const whyUnknown = useReachable() ? NOT_READ : OUT_OF_REACH;
   const data = useMemo(
-    () => (known ? view({ courses, progress, attempts, drafts }, programId) : undefined),
+    () => (known && courses ? view({ courses, progress, attempts, drafts }, programId) : undefined),
     [known, view, courses, progress, attempts, drafts, programId],
   );
   return { data, error: error ?? (!known && retrying ? whyUnknown : null), refetch: retry };

@@ -247,6 +247,10 @@ export function createDownloads(options: DownloadsOptions): Downloads {
       replan();
     },
 
+    outlineOf(programId) {
+      const manifest = contents.manifests.get(programId);
+      return manifest && { programId, title: manifest.title, lessons: manifest.lessons.map(({ full }) => full.lesson) };
+    },
     openLesson: (lessonId) => openLesson(engine, upkeep, lessonId),
 
     async shortOfSpace(sizeBytes) {

@@ -1,6 +1,7 @@
 import type { Quality } from "@/domain/recordings";
 import type { PackagedLesson } from "@/domain/schemas/catalog";
 import type { MediaFile } from "@/domain/schemas/media";
+import type { Outline } from "@/domain/schemas/progress";
 import type { Api } from "../connection";
 import type { FileStore } from "../fileStore";
 import type { Observable } from "../observable";
@@ -167,6 +168,8 @@ export type Downloads = {
   /** While `handedOver` holds: passes bytes that are on the device already through the block check. Never rejects. */
   takeIn(missing: MissingFile, source: FileFetcher): Promise<void>;
 
+  /** As the stored manifest has it, which may be out of date. */
+  outlineOf(programId: string): Outline | undefined;
   /** Null unless a whole version is on the device. Needs no connection. */
   openLesson(lessonId: string): Promise<OpenLesson | null>;
 

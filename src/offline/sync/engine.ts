@@ -22,6 +22,7 @@ export function createSyncEngine(ports: SyncPorts): SyncEngine {
     storageFailure: undefined,
     syncing: false,
     retrying: false,
+    serverRead: false,
   });
   const lifetime = new AbortController();
   const records = createRecordStore(store, state);
@@ -65,7 +66,8 @@ export function createSyncEngine(ports: SyncPorts): SyncEngine {
       const asked = asksToWait(outcome.failure) ? (outcome.failure.retryAfterMs ?? 0) : 0;
       runAfter(Math.max(backoffMs(failures, random), Math.min(asked, LONGEST_RETRY_AFTER_MS)));
     }
-    state.set({ ...state.get(), syncing: false, retrying: failures > 0 });
+    const serverRead = state.get().serverRead || outcome.read;
+    state.set({ ...state.get(), syncing: false, retrying: failures > 0, serverRead });
     return outcome;
   }
 

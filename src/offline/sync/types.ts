@@ -22,6 +22,8 @@ export type SyncState = Records & {
   syncing: boolean;
   /** The last exchange with the server failed, and another is scheduled. */
   retrying: boolean;
+  /** The server's rows have been read since the engine started. */
+  serverRead: boolean;
 };
 
 export type LessonRef = Pick<PackagedLesson, "id" | "programId" | "type">;
