@@ -3,14 +3,13 @@ import { idSchema } from "@/domain/schemas/fields";
 import { createConnection } from "@/offline/connection";
 import { observable } from "@/offline/observable";
 import { reportAs } from "@/offline/reportError";
-import { encodeStored } from "@/offline/storedValue";
+import { decodeOrReport, encodeStored } from "@/offline/storedValue";
 import { systemClock } from "@/offline/systemClock";
 import { isIdFromBackup, markIdAsOwn } from "@/platform/backup";
 import { random } from "@/platform/crypto";
 import { httpFetch, serverUrl } from "@/platform/http";
 import { keyValueStore } from "@/platform/keyValueStore";
 import { watchNetwork } from "@/platform/network";
-import { decodeOrReport } from "./decodeOrReport";
 
 const DEVICE_ID = "device-id";
 

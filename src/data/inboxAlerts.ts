@@ -3,10 +3,9 @@ import { HOUR_MS, REMINDER_HOURS, type PlannedReminder } from "@/domain/reminder
 import type { InboxItem } from "@/domain/schemas/notifications";
 import { i18n } from "@/i18n";
 import { noticeWords } from "@/i18n/noticeWords";
-import { encodeStored } from "@/offline/storedValue";
+import { decodeOrReport, encodeStored } from "@/offline/storedValue";
 import { inFront } from "@/platform/background/inFront";
 import { pushChannel } from "@/platform/pushChannel";
-import { decodeOrReport } from "./decodeOrReport";
 import type { Session } from "./session";
 
 /** The ids of the inbox items that she knows of, newest first. */

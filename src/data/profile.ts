@@ -3,9 +3,8 @@ import type { Api } from "@/offline/connection";
 import { observable, type Observable } from "@/offline/observable";
 import type { KeyValueStore } from "@/offline/ports";
 import { reportAs } from "@/offline/reportError";
-import { encodeStored } from "@/offline/storedValue";
+import { decodeOrReport, encodeStored } from "@/offline/storedValue";
 import { PROFILE_KEY } from "@/offline/takeOver";
-import { decodeOrReport } from "./decodeOrReport";
 
 /** The one owner of the profile on a device. */
 export type KeptProfile = Observable<Profile> & {

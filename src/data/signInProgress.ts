@@ -2,10 +2,9 @@ import type { Href } from "expo-router";
 import { z } from "zod";
 import { observable } from "@/offline/observable";
 import { reportAs } from "@/offline/reportError";
-import { encodeStored } from "@/offline/storedValue";
+import { decodeOrReport, encodeStored } from "@/offline/storedValue";
 import { systemClock } from "@/offline/systemClock";
 import { tabStore } from "@/platform/tabStore";
-import { decodeOrReport } from "./decodeOrReport";
 
 const KEY = "pal.signing-in";
 const KEPT_MS = 30 * 60_000;

@@ -1,11 +1,10 @@
 import { z } from "zod";
 import { tokenSchema } from "@/domain/schemas/accounts";
 import { ServerError } from "@/offline/connection";
-import { encodeStored } from "@/offline/storedValue";
+import { decodeOrReport, encodeStored } from "@/offline/storedValue";
 import { keyValueStore } from "@/platform/keyValueStore";
 import { secretNamed } from "@/platform/secret";
 import { createApi } from "./api";
-import { decodeOrReport } from "./decodeOrReport";
 import { connection } from "./device";
 
 const KEY = "pal.signed-out";

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import type { KeyValueStore } from "./ports";
 import { reportAs, reportError } from "./reportError";
-import { decodeStored, encodeStored } from "./storedValue";
+import { decodeOrReport, encodeStored } from "./storedValue";
 
 const PREFIX = "saved/";
 const INDEX = "saved-index";
@@ -23,13 +23,10 @@ export type SavedReplies = {
 /** A damaged index is made again from the copies themselves. */
 async function readIndex(store: KeyValueStore): Promise<Index> {
   const stored = await store.get(INDEX);
-  try {
-    return stored ? decodeStored(stored, indexSchema) : [];
-  } catch (error) {
-    reportError(error, "reading the index of saved replies");
-    const keys = await store.keys(PREFIX);
-    return (await store.getMany(keys)).map((text, index) => [keys[index]!, text?.length ?? 0]);
-  }
+  const listed = stored ? decodeOrReport(stored, indexSchema, "reading the index of saved replies") : [];
+  if (listed) return listed;
+  const keys = await store.keys(PREFIX);
+  return (await store.getMany(keys)).map((text, index) => [keys[index]!, text?.length ?? 0]);
 }
 
 /** All users of a device share one cap. The copy that was refreshed longest ago goes first. */
@@ -51,7 +48,7 @@ export function createSavedReplies(store: KeyValueStore, owner: string): SavedRe
     read: (path, schema) =>
       store
         .get(keyOf(path))
-        .then((text) => (text ? decodeStored(text, schema) : undefined))
+        .then((text) => decodeOrReport(text, schema, "reading a saved reply"))
         .catch(reportAs("reading a saved reply")),
     async write(path, body) {
       const text = encodeStored(body);

@@ -5,7 +5,7 @@ import { NoAnswerError, type Api } from "./connection";
 import type { FileStore } from "./fileStore";
 import type { Hasher, KeyValueStore } from "./ports";
 import { reportAs } from "./reportError";
-import { decodeStored, encodeStored } from "./storedValue";
+import { decodeOrReport, encodeStored } from "./storedValue";
 import { receiveWholeFile } from "./wholeFile";
 
 const PREFIX = "certificates/";
@@ -35,7 +35,7 @@ export function readCopy(storage: CertificateStorage, certificateId: string): Pr
   return storage.store
     .exclusive(key, async () => {
       const text = await storage.store.get(key);
-      const record = text === null ? undefined : decodeStored(text, recordSchema);
+      const record = decodeOrReport(text, recordSchema, "reading a stored certificate");
       if (record?.certificate.id !== certificateId) return undefined;
       return { certificate: record.certificate, whole: await isWhole(storage, record) };
     })

@@ -1,4 +1,5 @@
 import type { z } from "zod";
+import { reportError } from "./reportError";
 
 /** Raise this when an older release would misread what is stored. A schema accepts every released shape of its value. */
 const FORMAT = 1;
@@ -20,5 +21,19 @@ export function decodeStored<Value>(text: string, schema: z.ZodType<Value>): Val
     return schema.parse(value);
   } catch (cause) {
     throw new DamagedValueError("A stored value cannot be read.", { cause });
+  }
+}
+
+/** For a value that holds nobody's work and can be had again: a damaged one is reported, and counts as absent. */
+export function decodeOrReport<Value>(
+  text: string | null,
+  schema: z.ZodType<Value>,
+  during: string,
+): Value | undefined {
+  try {
+    return text === null ? undefined : decodeStored(text, schema);
+  } catch (error) {
+    reportError(error, during);
+    return undefined;
   }
 }

@@ -1,8 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { z } from "zod";
-import { decodeOrReport } from "@/data/decodeOrReport";
 import { reportAs } from "@/offline/reportError";
-import { encodeStored } from "@/offline/storedValue";
+import { decodeOrReport, encodeStored } from "@/offline/storedValue";
 import { useSession } from "../useSession";
 
 const KEY = "player-choices";

@@ -3,12 +3,13 @@ import type { MediaFile } from "@/domain/schemas/media";
 import { CancelledError } from "../connection";
 import type { FileAddress } from "../fileStore";
 import { reportError } from "../reportError";
+import { decodeOrReport } from "../storedValue";
 import { checkFile } from "./checkFiles";
 import type { Engine } from "./engine";
 import { pathOf, readJsonFile } from "./folder";
 import { filesOfLesson, qualityOf, storedName } from "./manifest";
 import { manifestKey } from "./plan";
-import { DAMAGE, decodeRecord, downloadRecordSchema, LESSONS, REQUESTS, type DownloadRecord } from "./records";
+import { DAMAGE, downloadRecordSchema, LESSONS, REQUESTS, type DownloadRecord } from "./records";
 import type { OpenLesson } from "./types";
 
 /** A stored file has bad blocks that cannot be fetched now. */
@@ -103,7 +104,7 @@ export async function openLesson(engine: Engine, upkeep: Upkeep, lessonId: strin
     storage.locked(async (writer) => {
       const text = await store.get(LESSONS + lessonId);
       if (text === null) return null;
-      const record = decodeRecord(text, downloadRecordSchema);
+      const record = decodeOrReport(text, downloadRecordSchema, "reading a download record");
       const lesson = record && (await store.get(REQUESTS + record.programId)) && (await readWhole(engine, record));
       if (record && lesson) return hold(engine, upkeep, record, lesson);
       await writer.removeLesson(lessonId);

@@ -3,6 +3,7 @@ import { contentIdOf } from "@/domain/contentId";
 import { packagedLessonSchema } from "@/domain/schemas/catalog";
 import { createPause } from "@/domain/pause";
 import { reportError } from "../reportError";
+import { decodeOrReport } from "../storedValue";
 import { isWantedBy } from "./contents";
 import { FOLDER, pathOf, readJsonFile } from "./folder";
 import { indexManifest, manifestSchema, type Manifest } from "./manifest";
@@ -15,7 +16,6 @@ import {
   SETTLED,
   WIFI_ONLY,
   damageSchema,
-  decodeRecord,
   downloadRecordSchema,
   newRequest,
   qualitySchema,
@@ -63,8 +63,8 @@ async function decodeAll<Value>(
   const values = new Map<string, Value>();
   for (const [key, text] of reading.texts) {
     if (!key.startsWith(prefix)) continue;
-    const value = decodeRecord(text, schema);
-    if (value === null) reading.corrections.set(key, null);
+    const value = decodeOrReport(text, schema, "reading a download record");
+    if (value === undefined) reading.corrections.set(key, null);
     else values.set(key.slice(prefix.length), value);
     await pause();
   }

@@ -2,8 +2,7 @@ import { z } from "zod";
 import { mediaFileSchema } from "@/domain/schemas/media";
 import { DiskFullError } from "../fileStore";
 import type { KeyValueStore } from "../ports";
-import { reportError } from "../reportError";
-import { decodeStored, encodeStored } from "../storedValue";
+import { encodeStored } from "../storedValue";
 
 export const qualitySchema = z.enum(["small", "full"]);
 
@@ -72,16 +71,6 @@ export const DAMAGE = `${KEYS}damage/`;
 export const WIFI_ONLY = `${KEYS}wifiOnly`;
 export const QUALITY = `${KEYS}quality`;
 export const RECORDS_LOCK = `${KEYS}records`;
-
-/** Null for a value that cannot be read. No record holds a learner's work, so each can be made again. */
-export function decodeRecord<Value>(text: string, schema: z.ZodType<Value>): Value | null {
-  try {
-    return decodeStored(text, schema);
-  } catch (error) {
-    reportError(error, "reading a download record");
-    return null;
-  }
-}
 
 /** The key-value stores give no usable cause, and lack of space is the one that a learner can mend. */
 export function writeRecord(store: KeyValueStore, key: string, value: unknown): Promise<void> {
