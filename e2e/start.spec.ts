@@ -105,14 +105,15 @@ test("a failed sign-in says that she is back online only while she is", async ({
   const { page, context } = device;
   await device.open();
   const field = page.getByRole("textbox", { name: "E-mail" });
-  // The first error on screen fetches the icons' font.
-  await Promise.all([page.waitForResponse(/\.(ttf|woff2)/).then((font) => font.finished()), field.press("Enter")]);
   await field.fill("clerk@example.org");
   await context.setOffline(true);
   await field.press("Enter");
   await expect(field).toHaveAccessibleDescription(/needs a connection/);
   await context.setOffline(false);
   await expect(field).toHaveAccessibleDescription(/You are back online/);
+  // The first error on screen asked for the icons' font, offline.
+  await page.waitForFunction(() => [...document.fonts].some(({ family }) => family.includes("material")));
+  await expect(page.getByText(/[\ue000-\uf8ff]/).first()).toBeVisible();
   await context.setOffline(true);
   await expect(field).toHaveAccessibleDescription(/needs a connection/);
 });

@@ -2,7 +2,6 @@ import { Asset } from "expo-asset";
 import { fontFiles } from "@/theme/fontFiles";
 
 // expo-font inserts its style sheet anew for each font, and Firefox then abandons the one that was loading.
-// An icon that waits for that font would stay blank, so expo-font loads only the icons.
 for (const [family, { uri, display }] of Object.entries(fontFiles)) {
   document.fonts.add(new FontFace(family, `url("${Asset.fromModule(uri).uri}")`, { display }));
 }
