@@ -1,4 +1,7 @@
+import { StringDecoder } from "node:string_decoder";
+import { promisify } from "node:util";
 import type { FastifyRequest } from "fastify";
+import { createPause, type Pause } from "@/domain/pause";
 import { refuse } from "./errors";
 import type { App } from "./routes";
 
@@ -6,28 +9,39 @@ import type { App } from "./routes";
 export const BODY_BYTES = 256_000;
 export const JSON_VALUES = 20_000;
 
-const [QUOTE, BACKSLASH, COMMA, BRACKET, BRACE] = Buffer.from('"\\,[{');
+const SLICE_BYTES = 500_000;
+const [QUOTE, BACKSLASH, COMMA, COLON, BRACKET, BRACE] = Buffer.from('"\\,:[{');
 
-/** Counts in one pass, and stops at the limit. Parsing and checking cost far more for each value than for each byte. */
-function hasMoreValues(json: Buffer, limit: number): boolean {
+/** Refuses too many keys and values before they are parsed and checked, which costs far more than a byte of text. */
+async function textWithin(maxValues: number, json: Buffer, pause: Pause): Promise<string> {
+  const decoder = new StringDecoder();
+  let text = "";
   let values = 0;
   let inText = false;
-  for (let at = 0; at < json.length && values <= limit; at += 1) {
-    const byte = json[at];
-    if (byte === QUOTE) inText = !inText;
-    else if (byte === BACKSLASH) at += 1;
-    else if (!inText && (byte === COMMA || byte === BRACKET || byte === BRACE)) values += 1;
+  for (let start = 0, at = 0; start < json.length; start += SLICE_BYTES) {
+    const end = Math.min(json.length, start + SLICE_BYTES);
+    for (; at < end; at += 1) {
+      const byte = json[at];
+      if (byte === QUOTE) inText = !inText;
+      else if (byte === BACKSLASH) at += 1;
+      else if (!inText && (byte === COMMA || byte === COLON || byte === BRACKET || byte === BRACE)) values += 1;
+    }
+    if (values > maxValues) throw refuse(413, "too_large.values", { max: maxValues });
+    text += decoder.write(json.subarray(start, end));
+    await pause();
   }
-  return values > limit;
+  return text + decoder.end();
 }
 
 export function parseJsonWithinLimits(app: App): void {
-  const parseJson = app.getDefaultJsonParser("error", "error");
-  app.addContentTypeParser<Buffer>("application/json", { parseAs: "buffer" }, (request: FastifyRequest, body, done) => {
-    const max = request.routeOptions.config.maxJsonValues ?? JSON_VALUES;
+  const parseJson = promisify(app.getDefaultJsonParser("error", "error"));
+  app.addContentTypeParser("application/json", { parseAs: "buffer" }, async (request: FastifyRequest, json: Buffer) => {
     // Many clients name JSON as the type of every request, also of one without a body.
-    if (body.length === 0) done(null, undefined);
-    else if (hasMoreValues(body, max)) done(refuse(413, "too_large.values", { max }));
-    else void parseJson(request, body.toString(), done);
+    if (json.length === 0) return undefined;
+    const pause = createPause();
+    const text = await textWithin(request.routeOptions.config.maxJsonValues ?? JSON_VALUES, json, pause);
+    const body: unknown = await parseJson(request, text);
+    await pause();
+    return body;
   });
 }
