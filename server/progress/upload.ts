@@ -31,6 +31,8 @@ function admit<Item extends { lessonId: string }>(
   });
 }
 
+/** SQLite holds the thread for a whole statement. */
+const CHARS_A_STATEMENT = 1_000_000;
 const WORK_COLUMNS = ["state", "positionSec", "timeSpentSec", "updatedAt", "watched", "reflections"] as const;
 
 export async function saveProgress(trx: Db, rows: ProgressRow[]): Promise<void> {
@@ -113,8 +115,14 @@ async function saveRows({ trx, now, pause }: Receiving, held: HeldRows, rows: Pr
   const before = ({ userId, lessonId }: ProgressRow): ProgressRow | undefined =>
     held.progress.get(ownKey(userId, lessonId));
   const changed = rows.filter((row) => row !== before(row));
-  await saveProgress(trx, changed);
-  await pause();
+  let chars = 0;
+  const parts = groupBy(changed, ({ watched, reflections }) =>
+    String(Math.floor((chars += watched.length + reflections.length) / CHARS_A_STATEMENT)),
+  );
+  for (const part of parts.values()) {
+    await saveProgress(trx, part);
+    await pause();
+  }
   const advanced = changed.filter((row) => row.state === "completed" && before(row)?.state !== "completed");
   if (advanced.length === 0) return;
   const scope = {
