@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
-import { up } from "../db/migrations/0011-sign-in";
+import { up } from "../db/migrations/0010-sign-in";
 import { withSchool } from "../testing/suite";
 
 let school;

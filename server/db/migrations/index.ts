@@ -9,12 +9,11 @@ import * as passkeys from "./0005-passkeys";
 import * as forums from "./0006-forums";
 import * as notifications from "./0007-notifications";
 import * as sync from "./0008-sync";
-import * as catalogChanges from "./0009-catalog-changes";
-import * as editing from "./0010-editing";
-import * as signIn from "./0011-sign-in";
-import * as files from "./0012-files";
-import * as threads from "./0013-threads";
-import * as recordings from "./0014-recordings";
+import * as editing from "./0009-editing";
+import * as signIn from "./0010-sign-in";
+import * as files from "./0011-files";
+import * as threads from "./0012-threads";
+import * as recordings from "./0013-recordings";
 
 /** They run in the order of their names. A released migration never changes: add another. */
 const migrations: Record<string, Migration> = {
@@ -26,12 +25,11 @@ const migrations: Record<string, Migration> = {
   "0006-forums": forums,
   "0007-notifications": notifications,
   "0008-sync": sync,
-  "0009-catalog-changes": catalogChanges,
-  "0010-editing": editing,
-  "0011-sign-in": signIn,
-  "0012-files": files,
-  "0013-threads": threads,
-  "0014-recordings": recordings,
+  "0009-editing": editing,
+  "0010-sign-in": signIn,
+  "0011-files": files,
+  "0012-threads": threads,
+  "0013-recordings": recordings,
 };
 
 /** All pending migrations run in one transaction, under a lock, so instances may start together. */
