@@ -6,7 +6,7 @@ import { ProgramBody } from "@/components/program/ProgramBody";
 import { Badge, QueryView, Screen } from "@/components/ui";
 import { nameAreas, useAreas } from "@/hooks/catalog/useAreas";
 import { useProgramPage } from "@/hooks/program/useProgramPage";
-import { joinFacts } from "@/i18n/format";
+import { joinDetails } from "@/i18n/format";
 
 export default function ProgramScreen(): ReactElement {
   const { t } = useTranslation();
@@ -22,7 +22,7 @@ export default function ProgramScreen(): ReactElement {
       back="/catalog"
       titleBelow
       title={page?.title ?? t("program.title")}
-      overline={page?.program && joinFacts(...nameAreas(areas, page.program.areaIds))}
+      overline={page?.program && joinDetails(...nameAreas(areas, page.program.areaIds))}
       actions={page && <Badge tone={course ? "primary" : "neutral"} label={t(`program.status.${status}`)} />}
       footer={page && <ProgramActions page={page} />}
     >

@@ -42,7 +42,7 @@ export const formatDateTime = dateFormatter({ ...DATE, hour: "2-digit", minute: 
 /** "Wednesday 6 January" */
 export const formatDay = dateFormatter({ weekday: "long", day: "numeric", month: "long" });
 
-/** The parts of one line of facts, with the absent ones left out: "Beginner · 3 h". */
-export function joinFacts(...facts: (string | false | null | undefined)[]): string {
+/** The parts of one line of details, with the absent ones left out: "Beginner · 3 h". */
+export function joinDetails(...facts: (string | false | null | undefined)[]): string {
   return facts.filter(Boolean).join(" · ");
 }

@@ -4,13 +4,13 @@ import { StyleSheet } from "react-native";
 import { Card, Column, Text } from "@/components/ui";
 import type { Area, Program } from "@/domain/schemas/catalog";
 import { nameAreas } from "@/hooks/catalog/useAreas";
-import { joinFacts } from "@/i18n/format";
-import { ProgramFacts } from "./ProgramFacts";
+import { joinDetails } from "@/i18n/format";
+import { ProgramBadges } from "./ProgramBadges";
 
 export type ProgramCardProps = { program: Program; areas: Area[] | undefined };
 
 export function ProgramCard({ program, areas }: ProgramCardProps): ReactElement {
-  const subject = joinFacts(...nameAreas(areas, program.areaIds));
+  const subject = joinDetails(...nameAreas(areas, program.areaIds));
   return (
     <Card testID="program-card" style={styles.card} onPress={() => router.push(`/program/${program.id}`)}>
       <Column gap="xs">
@@ -21,7 +21,7 @@ export function ProgramCard({ program, areas }: ProgramCardProps): ReactElement 
         )}
         <Text variant="section">{program.title}</Text>
       </Column>
-      <ProgramFacts program={program} />
+      <ProgramBadges program={program} />
     </Card>
   );
 }

@@ -5,7 +5,7 @@ import { sizesOf } from "@/hooks/downloads/sizes";
 import { useDownloadsPhase, useLessonDownload, useQuality } from "@/hooks/downloads/useDownloads";
 import { useSpaceCheck } from "@/hooks/downloads/useSpaceCheck";
 import { useSyncState } from "@/hooks/sync/useSyncState";
-import { formatBytes, joinFacts } from "@/i18n/format";
+import { formatBytes, joinDetails } from "@/i18n/format";
 import { LessonDownloadState } from "./LessonDownloadState";
 import { SpaceCheckSheets } from "./SpaceCheckSheets";
 
@@ -32,7 +32,7 @@ export function LessonDownloadButton({ programId, lessonId }: LessonDownloadButt
           compact
           variant="quiet"
           icon="download"
-          label={joinFacts(t("downloads.lesson.downloadThis"), sizes[quality] > 0 && formatBytes(sizes[quality]))}
+          label={joinDetails(t("downloads.lesson.downloadThis"), sizes[quality] > 0 && formatBytes(sizes[quality]))}
           onPress={() => check.download(sizes, [lessonId])}
         />
       )}

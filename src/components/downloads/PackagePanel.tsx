@@ -5,7 +5,7 @@ import { Card, Skeleton, Text, type ButtonProps } from "@/components/ui";
 import { sizesOf, type Sized } from "@/hooks/downloads/sizes";
 import { useDownloadsPhase, usePackageDownload, useQuality, useUpdateCheck } from "@/hooks/downloads/useDownloads";
 import { usePackageActions } from "@/hooks/downloads/usePackageActions";
-import { joinFacts } from "@/i18n/format";
+import { joinDetails } from "@/i18n/format";
 import { exceedsLimits, type ProgramRef } from "@/offline/packages";
 import { AppFilesNote } from "./AppFilesNote";
 import { KeepNextSwitch } from "./KeepNextSwitch";
@@ -49,7 +49,7 @@ export function PackagePanel({ program }: PackagePanelProps): ReactElement {
     : {
         icon: refused ? statusLooks.tooLarge.icon : "cloud-download",
         headline: t(refused ? "downloads.status.tooLarge" : "downloads.panelTitle"),
-        detail: joinFacts(
+        detail: joinDetails(
           t("downloads.lessonCount", { count }),
           program.sizeBytes !== undefined && sizeToFetch(t, sizes[quality]),
         ),

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Badge, Button, Card, Column, ListRow, Row, SwipeToDelete } from "@/components/ui";
 import { usePackageActions } from "@/hooks/downloads/usePackageActions";
-import { formatBytes, joinFacts } from "@/i18n/format";
+import { formatBytes, joinDetails } from "@/i18n/format";
 import type { PackageDownload } from "@/offline/packages";
 import { PackageButtons } from "./PackageButtons";
 import { PackageProgress } from "./PackageProgress";
@@ -28,7 +28,7 @@ export function PackageRow({ item, onDelete }: PackageRowProps): ReactElement {
           <ListRow
             icon={icon}
             title={title}
-            detail={joinFacts(formatBytes(item.diskBytes), lessonsSaved(t, item))}
+            detail={joinDetails(formatBytes(item.diskBytes), lessonsSaved(t, item))}
             onPress={() => router.push(`/program/${programId}`)}
             trailing={<Button iconOnly icon="delete-outline" label={deleteLabel} onPress={onDelete} />}
           >

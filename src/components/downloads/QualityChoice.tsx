@@ -4,7 +4,7 @@ import { AlertPill, SegmentedControl } from "@/components/ui";
 import type { Sizes } from "@/hooks/downloads/sizes";
 import { useDownloadCommand } from "@/hooks/downloads/useDownloadCommand";
 import { useQuality } from "@/hooks/downloads/useDownloads";
-import { formatBytes, joinFacts } from "@/i18n/format";
+import { formatBytes, joinDetails } from "@/i18n/format";
 
 const QUALITIES = ["small", "full"] as const;
 
@@ -17,7 +17,7 @@ export function QualityChoice({ sizes }: QualityChoiceProps): ReactElement {
   const quality = useQuality() ?? "small";
   const options = QUALITIES.map((value) => ({
     value,
-    label: joinFacts(t(`downloads.quality.${value}`), sizes && formatBytes(sizes[value])),
+    label: joinDetails(t(`downloads.quality.${value}`), sizes && formatBytes(sizes[value])),
   }));
   return (
     <>

@@ -1,6 +1,6 @@
 import type { TFunction } from "i18next";
 import { limits } from "@/domain/limits";
-import { formatBytes, joinFacts } from "@/i18n/format";
+import { formatBytes, joinDetails } from "@/i18n/format";
 import type { DownloadStatus, LessonDownload, PackageDownload } from "@/offline/packages";
 
 /** Text comes with the manifest, so a quiz or a reworded lesson has no file to count. */
@@ -23,7 +23,7 @@ export function packageHeadline(
 }
 
 export function updateLine(t: TFunction, bytes: number): string {
-  return joinFacts(t("downloads.status.updateAvailable"), sizeToFetch(t, bytes));
+  return joinDetails(t("downloads.status.updateAvailable"), sizeToFetch(t, bytes));
 }
 
 export function lessonsSaved(t: TFunction, { savedLessons: saved, lessonCount: count }: PackageDownload): string {
@@ -33,7 +33,7 @@ export function lessonsSaved(t: TFunction, { savedLessons: saved, lessonCount: c
 
 export function packageDetail(t: TFunction, item: PackageDownload): string {
   if (item.status === "updateAvailable") return sizeToFetch(t, item.updateBytes ?? 0);
-  return joinFacts(
+  return joinDetails(
     lessonsSaved(t, item),
     (item.status === "done" || item.status === "partlySaved") && formatBytes(item.diskBytes),
     item.updateBytes !== null && updateLine(t, item.updateBytes),
@@ -48,13 +48,13 @@ export function hintFor(t: TFunction, status: DownloadStatus): string | undefine
 
 export function lessonLine(t: TFunction, lesson: LessonDownload): string {
   const { status, saved, damaged, doneBytes, totalBytes } = lesson;
-  if (damaged) return joinFacts(t("downloads.lesson.damaged"), t(`downloads.status.${status}`));
+  if (damaged) return joinDetails(t("downloads.lesson.damaged"), t(`downloads.status.${status}`));
   if (status === "done") return t("downloads.lesson.done");
   if (status === "updateAvailable") return updateLine(t, totalBytes - doneBytes);
   if (status === "failed" || status === "unavailable") {
-    return joinFacts(t(`downloads.lesson.${status}`), saved && t("downloads.lesson.olderOpens"));
+    return joinDetails(t(`downloads.lesson.${status}`), saved && t("downloads.lesson.olderOpens"));
   }
-  return joinFacts(
+  return joinDetails(
     t(`downloads.status.${status}`),
     (status === "downloading" || doneBytes > 0) && bytesDone(t, lesson),
   );

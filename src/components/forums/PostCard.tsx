@@ -4,7 +4,7 @@ import { Card, Column, Icon, Row, Text } from "@/components/ui";
 import type { ThreadLog } from "@/data/forums/threadLog";
 import type { Post } from "@/domain/schemas/forums";
 import { useForumWords } from "@/hooks/forums/useForumWords";
-import { formatDateTime, joinFacts } from "@/i18n/format";
+import { formatDateTime, joinDetails } from "@/i18n/format";
 import { AttachmentLink } from "./AttachmentLink";
 import { LessonLink } from "./LessonLink";
 import { PostActions } from "./PostActions";
@@ -22,7 +22,7 @@ export const PostCard = memo(function PostCard({ post, log }: PostCardProps): Re
           {authorOf(post)}
         </Text>
         <Text variant="caption" ink="faint">
-          {joinFacts(formatDateTime(post.createdAt), post.editedAt && t("forums.post.edited"))}
+          {joinDetails(formatDateTime(post.createdAt), post.editedAt && t("forums.post.edited"))}
         </Text>
       </Column>
       {post.hidden ? (

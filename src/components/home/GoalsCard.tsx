@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Button, Card, Chip, Column, Row, Text } from "@/components/ui";
 import { nameAreas, useAreas } from "@/hooks/catalog/useAreas";
 import { useProfile } from "@/hooks/useProfile";
-import { joinFacts } from "@/i18n/format";
+import { joinDetails } from "@/i18n/format";
 
 export function GoalsCard(): ReactElement {
   const { t } = useTranslation();
@@ -17,7 +17,7 @@ export function GoalsCard(): ReactElement {
           {t("home.goals")}
         </Text>
         <Text variant="detail" ink="secondary">
-          {joinFacts(t(`common.levels.${level}`), ...nameAreas(areas, areaIds))}
+          {joinDetails(t(`common.levels.${level}`), ...nameAreas(areas, areaIds))}
         </Text>
       </Column>
       {goals.length === 0 ? (

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Button, Column, ListRow, Section, Skeleton, Text } from "@/components/ui";
 import { useAgenda } from "@/hooks/home/useAgenda";
 import { useErrorText } from "@/hooks/useErrorText";
-import { formatDateTime, joinFacts } from "@/i18n/format";
+import { formatDateTime, joinDetails } from "@/i18n/format";
 
 const AT_FIRST = 3;
 
@@ -25,7 +25,7 @@ export function Upcoming(): ReactElement {
               key={id}
               icon={kind === "due" ? "flag" : "event"}
               title={title}
-              detail={joinFacts(t(`home.${kind}`, { date: formatDateTime(at) }), programTitle)}
+              detail={joinDetails(t(`home.${kind}`, { date: formatDateTime(at) }), programTitle)}
               onPress={programId ? () => router.push(`/program/${programId}`) : undefined}
             />
           ))}

@@ -8,7 +8,7 @@ import { useWide } from "@/hooks/layout/useWide";
 import { useLessonPlace } from "@/hooks/lesson/useLessonPlace";
 import type { SaveFailure } from "@/hooks/lesson/useSaver";
 import { useErrorText } from "@/hooks/useErrorText";
-import { joinFacts } from "@/i18n/format";
+import { joinDetails } from "@/i18n/format";
 import { LessonOutline } from "./LessonOutline";
 import { lessonTypeLook } from "./lessonTypeLook";
 
@@ -42,7 +42,7 @@ export function LessonFrame({ lesson, footer, failure, page, children }: LessonF
 
   const lessons = place.course?.lessons ?? [];
   const named = lesson ?? lessons[place.index];
-  const overline = joinFacts(
+  const overline = joinDetails(
     place.index !== -1 && t("lesson.place", { number: place.index + 1, total: lessons.length }),
     named && lessonTypeLook(t, named.type).label,
   );

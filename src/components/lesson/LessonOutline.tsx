@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Card, Column, ListRow, ProgressBar, Text } from "@/components/ui";
 import type { LessonPlace } from "@/hooks/lesson/useLessonPlace";
-import { joinFacts } from "@/i18n/format";
+import { joinDetails } from "@/i18n/format";
 import { lessonTypeLook } from "./lessonTypeLook";
 
 /** A long program shows the lessons around the open one. Its own screen lists them all. */
@@ -28,7 +28,7 @@ export function LessonOutline({ place: { course, index, lessonId, goTo } }: Less
           <ListRow
             key={id}
             title={title}
-            detail={joinFacts(lessonTypeLook(t, type).label, state === "completed" && t("lesson.completed"))}
+            detail={joinDetails(lessonTypeLook(t, type).label, state === "completed" && t("lesson.completed"))}
             icon={state === "completed" ? "check" : lessonTypeLook(t, type).icon}
             iconTone={state === "completed" ? "primary" : undefined}
             selected={id === lessonId}

@@ -7,7 +7,7 @@ import { lessonTypeLook } from "@/components/lesson/lessonTypeLook";
 import { PendingMark } from "@/components/sync/PendingMark";
 import { Button, Column, ListRow, Row, Section } from "@/components/ui";
 import type { PageLesson, ProgramPage } from "@/hooks/program/useProgramPage";
-import { formatDuration, joinFacts } from "@/i18n/format";
+import { formatDuration, joinDetails } from "@/i18n/format";
 
 /** A program may have 1,000 lessons, and drawing them all would hold up the screen. */
 const LESSONS_AT_A_TIME = 60;
@@ -25,7 +25,7 @@ function LessonRow({ page, lesson, number }: LessonRowProps): ReactElement {
       icon={done ? "check" : look.icon}
       iconTone={done ? "accent" : undefined}
       title={lesson.title}
-      detail={joinFacts(
+      detail={joinDetails(
         look.label,
         !!lesson.durationSec && formatDuration(lesson.durationSec),
         state !== "notStarted" && t(locked ? "program.noAttemptsLeft" : `program.lessonStates.${state}`),

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ProgramFacts } from "@/components/catalog/ProgramFacts";
+import { ProgramBadges } from "@/components/catalog/ProgramBadges";
 import { Column, ListRow, Section, SlabGap, TwoColumns } from "@/components/ui";
 import { useWide } from "@/hooks/layout/useWide";
 import type { ProgramPage } from "@/hooks/program/useProgramPage";
@@ -22,7 +22,7 @@ export function ProgramBody({ page }: ProgramBodyProps): ReactElement {
 
   const summary = (
     <>
-      {program && <ProgramFacts program={program} />}
+      {program && <ProgramBadges program={program} />}
       {course && <CourseSummary page={page} course={course} />}
       {!overviewLast && overview}
     </>

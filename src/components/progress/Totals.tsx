@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { HeroCard } from "@/components/ui";
-import { formatDuration, joinFacts } from "@/i18n/format";
+import { formatDuration, joinDetails } from "@/i18n/format";
 import type { Course } from "@/offline/sync";
 
 export type TotalsProps = { courses: Course[] };
@@ -15,7 +15,7 @@ export function Totals({ courses }: TotalsProps): ReactElement {
     <HeroCard
       overline={t("progress.soFar")}
       title={t("progress.lessonsDone", { count: sum("completedLessons") })}
-      detail={joinFacts(
+      detail={joinDetails(
         t("progress.programsDone", { done: finished, count: courses.length }),
         formatDuration(sum("timeSpentSec")),
       )}

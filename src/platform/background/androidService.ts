@@ -1,7 +1,7 @@
 import { NativeModules, Platform } from "react-native";
 import type BackgroundService from "react-native-background-actions";
 import { i18n } from "@/i18n";
-import { formatBytes, joinFacts } from "@/i18n/format";
+import { formatBytes, joinDetails } from "@/i18n/format";
 import type { Downloads, PackageDownload } from "@/offline/packages";
 import { sleep } from "@/offline/packages/timing";
 import type { Clock } from "@/offline/ports";
@@ -30,7 +30,7 @@ function progressOf(packages: PackageDownload[]): Progress | undefined {
   const total = counted.reduce((sum, item) => sum + item.totalBytes, 0);
   const bytes = total > 0 && i18n.t("downloads.bytesOf", { done: formatBytes(done), total: formatBytes(total) });
   return {
-    taskDesc: joinFacts(i18n.t(`downloads.status.${status}`), bytes),
+    taskDesc: joinDetails(i18n.t(`downloads.status.${status}`), bytes),
     progressBar: { max: 100, value: Math.floor((100 * done) / (total || 1)), indeterminate: total === 0 },
   };
 }

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { lessonTypeLook } from "@/components/lesson/lessonTypeLook";
 import { Badge, Card, Column, ListRow, Text, ValueRow } from "@/components/ui";
 import type { LessonResult } from "@/domain/schemas/administration";
-import { formatDateTime, formatDuration, formatPercent, joinFacts } from "@/i18n/format";
+import { formatDateTime, formatDuration, formatPercent, joinDetails } from "@/i18n/format";
 
 export type LessonResultRowProps = { result: LessonResult };
 
@@ -16,14 +16,14 @@ export function LessonResultRow({ result }: LessonResultRowProps): ReactElement 
         icon={lessonTypeLook(t, type).icon}
         iconTone={state === "completed" ? "accent" : undefined}
         title={title}
-        detail={joinFacts(t(`admin.enrollments.states.${state}`), timeSpentSec > 0 && formatDuration(timeSpentSec))}
+        detail={joinDetails(t(`admin.enrollments.states.${state}`), timeSpentSec > 0 && formatDuration(timeSpentSec))}
       />
       {attempts.length > 0 && (
         <Card>
           {attempts.map(({ id, at, scorePercent, passed, overLimit, passPercent }) => (
             <ValueRow
               key={id}
-              label={joinFacts(
+              label={joinDetails(
                 formatDateTime(at),
                 passPercent !== undefined && t("admin.enrollments.passMark", { percent: formatPercent(passPercent) }),
               )}

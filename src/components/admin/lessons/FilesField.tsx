@@ -6,7 +6,7 @@ import type { CheckedLesson, LessonDraft } from "@/domain/authoringDrafts";
 import { limits } from "@/domain/limits";
 import { FILE_RULES, type TypeWithFiles } from "@/hooks/admin/useLessonUpload";
 import type { Upload } from "@/hooks/uploads/useUpload";
-import { formatBytes, formatDuration, joinFacts } from "@/i18n/format";
+import { formatBytes, formatDuration, joinDetails } from "@/i18n/format";
 import { pickDocument } from "@/platform/documentPicker";
 import { DeleteButton } from "../shared/DeleteButton";
 
@@ -44,7 +44,7 @@ export function FilesField({ control, type, upload }: FilesFieldProps): ReactEle
           key={path}
           icon={several ? "attach-file" : lessonIcons[type]}
           title={name}
-          detail={joinFacts(formatBytes(sizeBytes), !!durationSec && formatDuration(durationSec))}
+          detail={joinDetails(formatBytes(sizeBytes), !!durationSec && formatDuration(durationSec))}
           trailing={
             (several || files.length > 1) &&
             !sending && <DeleteButton title={name} onPress={() => onChange(without(path))} />

@@ -6,7 +6,7 @@ import { moved, type CheckedLesson, type LessonDraft } from "@/domain/authoringD
 import { limits } from "@/domain/limits";
 import type { QuestionInput } from "@/domain/schemas/authoring";
 import { useDraftLeftUnder } from "@/hooks/forms/useKeptDraft";
-import { joinFacts } from "@/i18n/format";
+import { joinDetails } from "@/i18n/format";
 import { DeleteButton } from "../shared/DeleteButton";
 import { MoveButtons } from "../shared/MoveButtons";
 import { QuestionSheet } from "./QuestionSheet";
@@ -35,12 +35,12 @@ export function QuestionsField({ control, draftKey }: QuestionsFieldProps): Reac
         <Card key={index}>
           <Column gap="xs">
             <Text variant="detail" ink="secondary">
-              {joinFacts(nameOf(index), t(`admin.quiz.kinds.${kind}`), t("admin.quiz.pointCount", { count: points }))}
+              {joinDetails(nameOf(index), t(`admin.quiz.kinds.${kind}`), t("admin.quiz.pointCount", { count: points }))}
             </Text>
             <Text variant="strong">{text}</Text>
             <Text variant="detail" ink="secondary">
               {t("admin.quiz.answerIs", {
-                answer: joinFacts(...options.filter((_, option) => correct.includes(option))),
+                answer: joinDetails(...options.filter((_, option) => correct.includes(option))),
               })}
             </Text>
           </Column>

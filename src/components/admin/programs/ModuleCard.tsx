@@ -6,7 +6,7 @@ import { Button, Card, Column, lessonIcons, ListRow, Row, Sheet, Text } from "@/
 import type { AuthoredProgram } from "@/domain/schemas/authoring";
 import { lessonTypeSchema, type LessonType, type Module, type PackagedLesson } from "@/domain/schemas/catalog";
 import type { Conversion } from "@/domain/schemas/media";
-import { formatBytes, formatDuration, joinFacts } from "@/i18n/format";
+import { formatBytes, formatDuration, joinDetails } from "@/i18n/format";
 import { ConversionStatus } from "../lessons/ConversionStatus";
 import { DeleteButton } from "../shared/DeleteButton";
 import { Gradually } from "../shared/Gradually";
@@ -63,7 +63,7 @@ export function ModuleCard({ authored, module, lessons, conversions }: ModuleCar
                 key={lesson.id}
                 icon={lessonTypeLook(t, lesson.type).icon}
                 title={lesson.title}
-                detail={joinFacts(
+                detail={joinDetails(
                   lessonTypeLook(t, lesson.type).label,
                   !!lesson.durationSec && formatDuration(lesson.durationSec),
                   !!lesson.smallSizeBytes &&

@@ -4,7 +4,7 @@ import { Chip, ChoiceSheet, type ChoiceSheetProps } from "@/components/ui";
 import type { Captions } from "@/hooks/lesson/useCaptions";
 import { SPEEDS } from "@/hooks/lesson/usePlayerChoices";
 import type { Recording } from "@/hooks/lesson/useRecording";
-import { formatBytes, joinFacts } from "@/i18n/format";
+import { formatBytes, joinDetails } from "@/i18n/format";
 
 const OFF = "";
 
@@ -61,7 +61,7 @@ export function QualityMenu({ recording, audio }: { recording: Recording; audio:
   if (!sizes) return null;
 
   const title = t(audio ? "lesson.quality.sound" : "downloads.quality.label");
-  const label = joinFacts(t(`downloads.quality.${quality}`), formatBytes(file.sizeBytes));
+  const label = joinDetails(t(`downloads.quality.${quality}`), formatBytes(file.sizeBytes));
   const options = (["small", "full"] as const).map((value) => {
     const size = formatBytes(sizes[value].sizeBytes);
     const where = !stored ? "remembered" : value === stored ? "onDevice" : "streamed";

@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import { Badge, Row } from "@/components/ui";
 import type { Program } from "@/domain/schemas/catalog";
 
-export type ProgramFactsProps = { program: Program };
+export type ProgramBadgesProps = { program: Program };
 
-export function ProgramFacts({ program }: ProgramFactsProps): ReactElement {
+export function ProgramBadges({ program }: ProgramBadgesProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Row wrap gap="xs">
