@@ -43,6 +43,6 @@ export const formatDateTime = dateFormatter({ ...DATE, hour: "2-digit", minute: 
 export const formatDay = dateFormatter({ weekday: "long", day: "numeric", month: "long" });
 
 /** The parts of one line of details, with the absent ones left out: "Beginner · 3 h". */
-export function joinDetails(...facts: (string | false | null | undefined)[]): string {
-  return facts.filter(Boolean).join(" · ");
+export function joinDetails(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(" · ");
 }

@@ -4,6 +4,7 @@ import type { Level } from "@/domain/schemas/fields";
 import type { Flag, Json } from "../columns";
 
 export type AccountTables = {
+  /** The school's single values, such as its secret, by name. */
   facts: { name: string; value: string };
   users: {
     id: string;
