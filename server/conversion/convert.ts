@@ -1,4 +1,4 @@
-import { stat } from "node:fs/promises";
+import { rm, stat } from "node:fs/promises";
 import { limits } from "@/domain/limits";
 import { ConversionError, run, THREADS, type Ffmpeg } from "./ffmpeg";
 import { inputWords, type Picture, type Probed } from "./probe";
@@ -24,7 +24,7 @@ function runFfmpeg({ ffmpeg, source, stop }: Task, words: string[], onLine?: (li
 }
 
 /** Only the picture and the sound are taken over: no tags, chapters, covers or data tracks, which may hold a position. */
-function outputWords({ ffmpeg, target }: Task): string[] {
+function outputWords({ ffmpeg }: Task, target: string): string[] {
   return [
     ...["-map_metadata", "-1", "-map_chapters", "-1", ffmpeg.rateModeOption, "vfr", "-threads", THREADS],
     ...["-fs", String(limits.videoBytes), "-movflags", "+faststart", "-f", "mp4", `file:${target}`],
@@ -34,7 +34,7 @@ function outputWords({ ffmpeg, target }: Task): string[] {
 async function encode(task: Task, recipe: string[]): Promise<void> {
   await runFfmpeg(
     task,
-    ["-progress", "pipe:1", ...inputWords(task.source), ...recipe, ...outputWords(task)],
+    ["-progress", "pipe:1", ...inputWords(task.source), ...recipe, ...outputWords(task, task.target)],
     (line) => {
       const microseconds = /^out_time_us=(\d+)$/.exec(line)?.[1];
       if (microseconds) task.onProgress(Number(microseconds) / 1e6);
@@ -43,21 +43,34 @@ async function encode(task: Task, recipe: string[]): Promise<void> {
   if ((await stat(task.target)).size >= limits.videoBytes) throw new ConversionError("tooLarge");
 }
 
-/** 1 − SSIM of the brightness, over one stretch of the source. */
-async function lossOf(task: Task, picture: Picture, rung: Rung, stretch: string[]): Promise<number> {
-  const input = [...stretch, ...inputWords(task.source)];
-  await runFfmpeg(task, [...input, ...smallPictureWords(picture, rung, "veryfast"), ...outputWords(task)]);
+/** What each rung loses over one stretch of the source: 1 − SSIM of the brightness, at two frames a second. */
+async function lossesOf(task: Task, picture: Picture, rungs: Rung[], stretch: string[]): Promise<number[]> {
   const shown = `${steadyRate(picture)},fps=2,scale=${sizeOf(picture)}:out_range=tv,format=yuv420p`;
-  const graph = `[0:${picture.index}]${shown}[source];[1:v]${shown}[made];[made][source]ssim=stats_file=-`;
-  const losses: number[] = [];
-  const words = [...input, ...inputWords({ file: task.target, ext: "mp4" }), "-lavfi", graph, "-an", "-f", "null", "-"];
-  await runFfmpeg(task, words, (line) => losses.push(1 - Number(/ Y:(\S+)/.exec(line)?.[1])));
-  return losses.reduce((sum, loss) => sum + loss, 0) / losses.length;
+  const lossless = ["-map", `0:${picture.index}`, "-vf", shown, "-c:v", "libx264", "-preset", "ultrafast", "-qp", "0"];
+  const recipes = [lossless, ...rungs.map((rung) => smallPictureWords(picture, rung, "veryfast"))];
+  const files = recipes.map((_, index) => `${task.target}-${index}`);
+  try {
+    // Decoding the source costs more than a trial does, so one run makes the reference and every trial.
+    const outputs = recipes.flatMap((recipe, index) => [...recipe, ...outputWords(task, files[index]!)]);
+    await runFfmpeg(task, [...stretch, ...inputWords(task.source), ...outputs]);
+    const [reference = [], ...trials] = files.map((file) => inputWords({ file, ext: "mp4" }));
+    const graph = `[1:v]${shown}[made];[made][0:v]ssim=stats_file=-`;
+    const losses: number[] = [];
+    for (const trial of trials) {
+      const frames: number[] = [];
+      const words = [...reference, ...trial, "-lavfi", graph, "-f", "null", "-"];
+      await runFfmpeg(task, words, (line) => frames.push(1 - Number(/ Y:(\S+)/.exec(line)?.[1])));
+      losses.push(frames.reduce((sum, loss) => sum + loss, 0) / frames.length);
+    }
+    return losses;
+  } finally {
+    await Promise.all(files.map((file) => rm(file, { force: true })));
+  }
 }
 
 /** A stretch that cannot be measured, such as one after the picture's end, speaks for no rung. */
-function unmeasured(error: unknown): number {
-  if (error instanceof ConversionError && error.failure === "unreadable") return NaN;
+function unmeasured(error: unknown): number[] {
+  if (error instanceof ConversionError && error.failure === "unreadable") return [NaN];
   throw error;
 }
 
@@ -72,8 +85,7 @@ async function bestRung(task: Task, picture: Picture): Promise<Rung> {
   for (let sample = 0; sample < count; sample += 1) {
     const startSec = (Math.max(0, statedSec - lengthSec) * (sample + 0.5)) / count;
     const stretch = ["-ss", startSec.toFixed(3), "-t", lengthSec.toFixed(3)];
-    const losses: number[] = [];
-    for (const rung of rungs) losses.push(await lossOf(task, picture, rung, stretch).catch(unmeasured));
+    const losses = await lossesOf(task, picture, rungs, stretch).catch(unmeasured);
     if (losses.every(Number.isFinite)) totals = totals.map((total, index) => total + (losses[index] ?? 0));
   }
   return rungs[totals.indexOf(Math.min(...totals))] ?? rungs[0];

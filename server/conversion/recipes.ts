@@ -62,11 +62,7 @@ function soundWords(index: number, channels: number, hertz: number, bitRate: str
   return ["-map", `0:${index}`, "-af", filter, "-ac", String(channels), "-c:a", "aac", "-b:a", bitRate];
 }
 
-export function smallPictureWords(
-  picture: Picture,
-  { lines, dropsRepeats }: Rung,
-  preset = lines > 720 ? "medium" : "slow",
-): string[] {
+export function smallPictureWords(picture: Picture, { lines, dropsRepeats }: Rung, preset = "medium"): string[] {
   const crf = CAMERA_CRF + CRF_PER_DOUBLING * 2 * Math.log2(Math.max(1, lines / CAMERA_LINES));
   const maxDropped = Math.max(1, Math.round(picture.framesPerSec / KEPT_FRAMES_PER_SEC) - 1);
   // The last frame comes again at the very end, or dropping its repeats would shorten the video.
