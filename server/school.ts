@@ -1,10 +1,13 @@
-import type { Ffmpeg } from "./conversion/ffmpeg";
 import type { Db } from "./db/tables";
 import type { Settings } from "./settings";
 
 export const MEDIA_FOLDER = "media";
 
 export type Mailer = { sendCode(email: string, code: string): Promise<void> };
+
+/** A program with the words that come before its arguments. */
+export type Command = [string, ...string[]];
+export type Ffmpeg = { ffmpeg: Command; ffprobe: Command; rateModeOption: "-fps_mode" | "-vsync" };
 
 /** What every part of the server works with. */
 export type School = {

@@ -1,6 +1,7 @@
 import { rm, stat } from "node:fs/promises";
 import { limits } from "@/domain/limits";
-import { ConversionError, run, THREADS, type Ffmpeg } from "./ffmpeg";
+import type { Ffmpeg } from "../school";
+import { ConversionError, run, THREADS } from "./ffmpeg";
 import { inputWords, type Picture, type Probed } from "./probe";
 import { fullWords, rungsFor, sizeOf, smallPictureWords, smallSoundWords, steadyRate, type Rung } from "./recipes";
 

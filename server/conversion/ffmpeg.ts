@@ -5,10 +5,7 @@ import { basename, dirname, join } from "node:path";
 import { createInterface } from "node:readline";
 import { promisify } from "node:util";
 import type { ConversionFailure } from "@/domain/schemas/media";
-
-/** A program with the words that come before its arguments. */
-type Command = [string, ...string[]];
-export type Ffmpeg = { ffmpeg: Command; ffprobe: Command; rateModeOption: "-fps_mode" | "-vsync" };
+import type { Command, Ffmpeg } from "../school";
 
 export class ConversionError extends Error {
   override name = "ConversionError";

@@ -1,5 +1,6 @@
 import { z } from "zod";
-import { ConversionError, run, THREADS, type Ffmpeg, type RunOptions } from "./ffmpeg";
+import type { Ffmpeg } from "../school";
+import { ConversionError, run, THREADS, type RunOptions } from "./ffmpeg";
 import { DEMUXERS } from "./formats";
 
 /** A stored file, and the extension that its bytes gave it. */

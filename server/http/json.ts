@@ -1,5 +1,4 @@
 import { StringDecoder } from "node:string_decoder";
-import { promisify } from "node:util";
 import type { FastifyRequest } from "fastify";
 import { createPause, type Pause } from "@/domain/pause";
 import { refuse } from "./errors";
@@ -34,13 +33,15 @@ async function textWithin(maxValues: number, json: Buffer, pause: Pause): Promis
 }
 
 export function parseJsonWithinLimits(app: App): void {
-  const parseJson = promisify(app.getDefaultJsonParser("error", "error"));
+  const parseJson = app.getDefaultJsonParser("error", "error");
   app.addContentTypeParser("application/json", { parseAs: "buffer" }, async (request: FastifyRequest, json: Buffer) => {
     // Many clients name JSON as the type of every request, also of one without a body.
     if (json.length === 0) return undefined;
     const pause = createPause();
     const text = await textWithin(request.routeOptions.config.maxJsonValues ?? JSON_VALUES, json, pause);
-    const body: unknown = await parseJson(request, text);
+    const body = await new Promise(
+      (resolve, reject) => void parseJson(request, text, (error, value) => (error ? reject(error) : resolve(value))),
+    );
     await pause();
     return body;
   });

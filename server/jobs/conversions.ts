@@ -3,7 +3,7 @@ import { extname, join } from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 import type { FastifyBaseLogger } from "fastify";
 import { makeFull, makeSmall, type Task } from "../conversion/convert";
-import { ConversionError, type Ffmpeg } from "../conversion/ffmpeg";
+import { ConversionError } from "../conversion/ffmpeg";
 import { probe } from "../conversion/probe";
 import { LEASE_MS, leaseNext, NO_LEASE, updateLeased, type Leased } from "../conversion/queue";
 import { isDiskFull } from "../db/failures";
@@ -11,7 +11,7 @@ import type { Row } from "../db/tables";
 import { ApiError } from "../http/errors";
 import { storedName, withDraft } from "../media/store";
 import { inUploadWorker } from "../media/worker";
-import type { School } from "../school";
+import type { Ffmpeg, School } from "../school";
 import { failStep, finishStep, type MadeVersion } from "./conversionResults";
 
 const IDLE_MS = 1_000;

@@ -34,7 +34,7 @@ export function startHousekeeping(school: School, log: FastifyBaseLogger): House
     await checkOldFiles(school, log, stopping.signal).catch(failed);
   }
   let round = run();
-  const timer = setInterval(() => (round = round.then(run)), EVERY_MS);
+  const timer = setInterval(() => void (round = round.then(run)), EVERY_MS);
   return {
     done: () => round,
     stop() {
