@@ -3,7 +3,7 @@ export const TOURS = {
   start: ["sign-in", "onboarding", "(tabs)/index", "(tabs)/catalog", "+not-found"],
   program: ["program/[programId]", "downloads", "(tabs)/my-progress"],
   lessons: ["lesson/[programId]/[lessonId]"],
-  player: ["lesson/[programId]/[lessonId]"],
+  player: [],
   account: ["account"],
   community: [
     "(tabs)/inbox",

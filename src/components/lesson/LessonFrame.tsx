@@ -75,7 +75,9 @@ export function LessonFrame({ lesson, footer, failure, page, children }: LessonF
             {notice}
             {children}
             {!sticky && footer}
-            {lesson && !notice && <LessonDownloadButton programId={place.programId} lessonId={place.lessonId} />}
+            {lesson?.type === "video" && !notice && (
+              <LessonDownloadButton programId={place.programId} lessonId={place.lessonId} />
+            )}
           </>
         }
         second={wide && <LessonOutline place={place} />}
