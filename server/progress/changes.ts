@@ -20,8 +20,11 @@ const enrolled = (db: Db, userId: string) =>
     .where("userId", "=", userId)
     .where("status", "!=", "withdrawn");
 
-const sumOf = (column: string) =>
-  sql<number>`coalesce(sum(${sql.ref(column)} % ${sql.lit(CHECKSUM_MODULUS)}), 0)`.$castTo<number>();
+function sumOf(column: string) {
+  const modulus = sql.lit(CHECKSUM_MODULUS);
+  const reduced = sql`(${sql.ref(column)} % ${modulus})`;
+  return sql<number>`coalesce(sum(${reduced} * ${reduced} % ${modulus}), 0)`;
+}
 
 const findSums = prepared((db, { userId }: { userId: string }) =>
   enrolled(db, userId).select([

@@ -16,7 +16,7 @@ const queueFieldsSchema = z.object({
   /** The learner has read the refusal, and put it away. */
   dismissed: z.boolean().optional(),
   /** The server's stamp on its copy. */
-  stamp: z.number().optional(),
+  stamp: z.int().optional(),
 });
 export type QueueFields = z.infer<typeof queueFieldsSchema>;
 
@@ -50,8 +50,8 @@ const draftSchema = z.object({
 const courseSchema = z.object({
   enrollment: enrollmentSchema,
   outline: outlineSchema,
-  enrollmentStamp: z.number().optional(),
-  outlineStamp: z.number().optional(),
+  enrollmentStamp: z.int().optional(),
+  outlineStamp: z.int().optional(),
   /** The server has lost this enrollment or withdrawal, and has yet to take it back. */
   lost: z.boolean().optional(),
 });
