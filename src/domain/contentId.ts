@@ -27,10 +27,11 @@ export function quizIdOf({ questions, quizSettings }: Quiz): string {
 }
 
 /** Names all that a learner sees of a lesson. A version's number cannot: a restored server gives it out again. */
-export function contentIdOf({ type, title, body, quizSettings, questions, files, captions }: PackagedLesson): string {
+export function contentIdOf(lesson: PackagedLesson): string {
+  const { type, title, body, quizSettings, questions, files, captions, course } = lesson;
   const quiz = questions && quizSettings && [quizIdOf({ questions, quizSettings }), quizSettings.maxAttempts];
   const shownFiles = [
-    ...files.map((file) => [recordingIdOf(file), type === "caseStudy" && file.name]),
+    ...files.map((file) => [recordingIdOf(file), (type === "caseStudy" || !!course) && file.name]),
     ...(captions ?? []).map(({ sha256, language }) => [sha256, language]),
   ];
   return fingerprint([title, body ?? "", quiz, shownFiles]);

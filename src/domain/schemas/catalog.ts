@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { courseSchema } from "./course";
 import { idSchema, levelSchema, timestampSchema } from "./fields";
 import { captionFileSchema, mediaFileSchema } from "./media";
 
@@ -79,13 +80,14 @@ export type Lesson = z.infer<typeof lessonSchema>;
 /** One version of a lesson with all that it takes to open it, the answer key included. */
 export const packagedLessonSchema = lessonSchema.extend({
   files: z.array(mediaFileSchema),
+  course: courseSchema.optional(),
   preparingFailed: z.boolean().optional().describe("It stays `preparing` until an administrator acts."),
   smallFile: mediaFileSchema.optional().describe("Stands in for `files[0]`. The same file if no smaller can be made."),
   captions: z.array(captionFileSchema).optional(),
   upload: mediaFileSchema
     .omit({ blocks: true })
     .optional()
-    .describe("The recording as uploaded, where that is not among `files`. Only administrators may read it."),
+    .describe("The recording or ZIP as uploaded, where that is not among `files`. Only administrators may read it."),
   questions: z.array(questionSchema).optional(),
 });
 export type PackagedLesson = z.infer<typeof packagedLessonSchema>;
