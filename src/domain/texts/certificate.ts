@@ -1,0 +1,3 @@
+export const certificate = {
+  heading: "Certificate of attendance",
+} as const;

@@ -1,0 +1,3 @@
+export const report = {
+  name: "Name",
+} as const;
