@@ -1,4 +1,5 @@
 import type { Profile, ProfileChange } from "@/domain/schemas/accounts";
+import { foldText } from "@/domain/search/words";
 import { knownAreaIds } from "../catalog/areas";
 import { assertPrintableName } from "../certificates/nameCheck";
 import { toFlag, toIso, type Flag } from "../db/columns";
@@ -23,6 +24,8 @@ export function toProfile(user: Row<"users">): Profile {
     },
     pushTokens: JSON.parse(user.pushTokens),
     createdAt: toIso(user.createdAt),
+    language: user.language ?? undefined,
+    awaitsOnboarding: user.awaitsOnboarding === 1 || undefined,
   };
 }
 
@@ -45,6 +48,9 @@ export async function changeProfile(db: Db, userId: string, change: ProfileChang
         // Always set, so that an empty change is still a valid statement.
         level: change.level ?? row.ref("level"),
         displayName: change.displayName,
+        foldedName: change.displayName && foldText(change.displayName),
+        awaitsOnboarding: change.displayName || areaIds ? 0 : undefined,
+        language: change.language,
         areaIds: JSON.stringify(areaIds),
         goals: JSON.stringify(change.goals),
         pushTokens: JSON.stringify(change.pushTokens && [...new Set(change.pushTokens)]),

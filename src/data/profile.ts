@@ -41,7 +41,8 @@ export function blankProfile(id: string): Profile {
   };
 }
 
-export const needsOnboarding = ({ email, displayName }: Profile): boolean => email !== "" && displayName === "";
+export const needsOnboarding = ({ email, displayName, awaitsOnboarding }: Profile): boolean =>
+  email !== "" && (displayName === "" || awaitsOnboarding === true);
 
 /** The profile is kept on the device, so that the app starts without the server. */
 export function keepProfile(initial: Profile, api: Api, store: KeyValueStore): KeptProfile {

@@ -2,7 +2,7 @@ import { STORED_ACCOUNTS_AT_ONCE, type Profile } from "@/domain/schemas/accounts
 import { ServerError, type Api } from "@/offline/connection";
 import { reportAs } from "@/offline/reportError";
 import { beginTakeOver } from "@/offline/takeOver";
-import { readProfile, writeProfile } from "./profile";
+import { needsOnboarding, readProfile, writeProfile } from "./profile";
 import { deviceStorage, openUserStorage, ownerOf, storedOwners } from "./userStorage";
 
 /** Everyone else of this school who has signed in here, newest account first. */
@@ -18,9 +18,9 @@ async function otherProfiles(ownOwner: string): Promise<Profile[]> {
 /** Before her work is sent, since a certificate takes the name that the server has at that moment. */
 async function restoreProfile(api: Api, earlier: Profile): Promise<Profile> {
   const current = await api.call("GET /me");
-  if (current.displayName || !earlier.displayName) return current;
-  const { displayName, areaIds, goals, level, notificationPrefs } = earlier;
-  const body = { displayName, goals, level, notificationPrefs };
+  if (!needsOnboarding(current) || needsOnboarding(earlier)) return current;
+  const { displayName, areaIds, goals, level, notificationPrefs, language } = earlier;
+  const body = { displayName, goals, level, notificationPrefs, language };
   return api.call("PATCH /me", { body: { ...body, areaIds } }).catch((error: unknown) => {
     // The restore may have taken one of her areas too.
     if (error instanceof ServerError && error.status === 400) return api.call("PATCH /me", { body });

@@ -14,6 +14,7 @@ import * as signIn from "./0010-sign-in";
 import * as files from "./0011-files";
 import * as threads from "./0012-threads";
 import * as recordings from "./0013-recordings";
+import * as people from "./0016-people";
 
 /** They run in the order of their names. A released migration never changes: add another. */
 const migrations: Record<string, Migration> = {
@@ -30,6 +31,7 @@ const migrations: Record<string, Migration> = {
   "0011-files": files,
   "0012-threads": threads,
   "0013-recordings": recordings,
+  "0016-people": people,
 };
 
 /** All pending migrations run in one transaction, under a lock, so instances may start together. */

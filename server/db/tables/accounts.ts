@@ -1,5 +1,6 @@
 import type { Generated } from "kysely";
 import type { Profile } from "@/domain/schemas/accounts";
+import type { AuditEvent } from "@/domain/schemas/audit";
 import type { Level } from "@/domain/schemas/fields";
 import type { Flag, Json } from "../columns";
 
@@ -21,6 +22,25 @@ export type AccountTables = {
     notifyReplies: Generated<Flag>;
     pushTokens: Generated<Json>;
     createdAt: number;
+    /** Empty when none was given. */
+    organisation: Generated<string>;
+    /** A BCP 47 tag. Null follows the device. */
+    language: Generated<string | null>;
+    suspendedAt: Generated<number | null>;
+    /** Added by an administrator, and not yet through Onboarding, though it may have a name. */
+    awaitsOnboarding: Generated<Flag>;
+    /** `displayName` as a search compares it. Null until it has been worked out for an account from an earlier release. */
+    foldedName: Generated<string | null>;
+  };
+  /** `place` orders entries whatever the clock does. `params` is the rest of an `AuditEvent`. */
+  auditEntries: {
+    id: string;
+    place: number;
+    at: number;
+    action: AuditEvent["action"];
+    actorId: string | null;
+    subjectId: string | null;
+    params: Json;
   };
   /** `users.areaIds` again, to find an area's learners by index. */
   userAreas: { areaId: string; userId: string };

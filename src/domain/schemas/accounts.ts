@@ -27,7 +27,12 @@ export const notificationPrefsSchema = z.object({
 });
 export type NotificationPrefs = z.infer<typeof notificationPrefsSchema>;
 
-/** `displayName` is empty until Onboarding is done. */
+export const languageTagSchema = z
+  .string()
+  .max(35)
+  .regex(/^[a-z]{2,3}(-[a-z\d]{2,8})*$/i, "Use a language tag, such as fr or pt-BR.");
+
+/** Until Onboarding is done, `displayName` is empty or `awaitsOnboarding` is set. */
 export const profileSchema = z.object({
   id: idSchema,
   email: z.string(),
@@ -40,6 +45,8 @@ export const profileSchema = z.object({
   notificationPrefs: notificationPrefsSchema,
   pushTokens: z.array(z.string()),
   createdAt: timestampSchema,
+  language: z.string().optional().describe("Absent while the app follows the device"),
+  awaitsOnboarding: z.literal(true).optional(),
 });
 export type Profile = z.infer<typeof profileSchema>;
 
@@ -51,9 +58,17 @@ export const profileChangeSchema = z
     level: levelSchema,
     notificationPrefs: notificationPrefsSchema.partial(),
     pushTokens: z.array(singleLine(200)).max(20),
+    language: languageTagSchema.nullable(),
   })
   .partial();
 export type ProfileChange = z.infer<typeof profileChangeSchema>;
+
+export const newPersonSchema = z.object({
+  email: emailSchema,
+  displayName: singleLine(limits.nameChars).optional(),
+  organisation: singleLine(limits.titleChars).optional(),
+});
+export type NewPerson = z.infer<typeof newPersonSchema>;
 
 export const signInStartSchema = z.object({
   email: emailSchema,
