@@ -144,6 +144,22 @@ describe.each([
   });
 });
 
+it("a lesson opens in the moment between the start-up checks dropping its record and writing it again", async () => {
+  const { lessons } = await damaged(video(50_000));
+  const { data } = world.device.disk;
+  data.delete(`downloads/lesson/${lessons[0]!.id}`);
+  const app = world.launch({ offline: true });
+  // Asked for while the checks hold the lock, so that it gets its turn before the commit.
+  const opened = new Promise((resolve) => {
+    app.store.fault = ({ op }) => {
+      if (op !== "getMany") return;
+      app.store.fault = () => undefined;
+      resolve(app.read(lessons[0]!.id));
+    };
+  });
+  expect(await opened).toEqual(lessons[0]);
+});
+
 it("a damaged Wi-Fi switch is on", async () => {
   world.device.disk.data.set("downloads/wifiOnly", '{"format":1,"value":0}');
   const app = world.launch();

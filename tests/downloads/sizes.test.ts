@@ -120,3 +120,14 @@ it.each(["small", "full"] as const)(
     expect(await open!.readText(corrected)).toContain("Welcome");
   },
 );
+
+it("a change of quality does not write over the JSON that a saved lesson opens with", async () => {
+  const { id, program } = await world.programInTwoSizes(video(100_000));
+  const app = await world.appWith(program);
+  const written = [];
+  app.files.fault = ({ op, path }) => void (op === "write" && written.push(path));
+  await app.downloads.setQuality("full");
+  await app.downloads.resize(id);
+  await app.reaches(id, "done");
+  expect(written.filter((path) => path.endsWith(".json"))).toEqual([]);
+});

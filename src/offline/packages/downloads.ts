@@ -173,12 +173,15 @@ export function createDownloads(options: DownloadsOptions): Downloads {
     };
   }
 
-  /** Resolves when no such job can go on any more: it is done, has failed or is held. */
-  async function afterJobs(matches: (job: Exclude<Job, { kind: "manifest" }>) => boolean): Promise<void> {
+  const isPlanned = (matches: (job: Exclude<Job, { kind: "manifest" }>) => boolean): boolean =>
+    plan(engine).some((job) => job.kind !== "manifest" && matches(job));
+
+  /** Resolves when the job in question cannot go on any more: it is done, has failed or is held. */
+  async function workWhile(isPending: () => boolean): Promise<void> {
     await (loaded ? reconcile() : load());
     await new Promise<void>((resolve) => {
       function look(): void {
-        if (downloader.busy.get() && plan(engine).some((job) => job.kind !== "manifest" && matches(job))) return;
+        if (downloader.busy.get() && isPending()) return;
         for (const end of ends) end();
         resolve();
       }
@@ -187,11 +190,15 @@ export function createDownloads(options: DownloadsOptions): Downloads {
     });
   }
 
+  const awaitsCommit = (lessonId: string): boolean =>
+    isPlanned((job) => job.entry.lesson.id === lessonId && !lacksFiles(contents, job.files));
+
   const upkeep: Upkeep = {
     reconcile,
     closed: followUp,
-    recommit: (lessonId) => afterJobs((job) => job.entry.lesson.id === lessonId && !lacksFiles(contents, job.files)),
-    mend: (name) => afterJobs((job) => job.files.has(name) && contents.damage.has(name)),
+    awaitsCommit,
+    recommit: (lessonId) => workWhile(() => awaitsCommit(lessonId)),
+    mend: (name) => workWhile(() => isPlanned((job) => job.files.has(name) && contents.damage.has(name))),
   };
 
   return {

@@ -22,6 +22,8 @@ export type Upkeep = {
   /** A lesson has been released. */
   closed(): void;
   reconcile(): Promise<void>;
+  /** All of the lesson's files are on the device, and only its record is missing. */
+  awaitsCommit(lessonId: string): boolean;
   /** Resolves when the lesson is committed again, if that needs no link. */
   recommit(lessonId: string): Promise<void>;
   /** Resolves when the file is mended, or cannot be now. */
@@ -112,8 +114,8 @@ export async function openLesson(engine: Engine, upkeep: Upkeep, lessonId: strin
     });
 
   const first = await tryOpening();
-  if (first !== "broken") return first;
-  // A record and a lesson's JSON can be written again from the manifest.
+  // A record and a lesson's JSON can be written again from the manifest. The start-up checks may be about to.
+  if (first !== "broken" && (first || !upkeep.awaitsCommit(lessonId))) return first;
   await upkeep.recommit(lessonId);
   const second = await tryOpening();
   return second === "broken" ? null : second;

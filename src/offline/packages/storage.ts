@@ -77,7 +77,8 @@ export function createStorage(ports: DevicePorts, lifetime: AbortSignal): Downlo
       state.requests.delete(programId);
     },
     async putLesson(record, json) {
-      if (json) await putFile(json);
+      // Both sizes of a lesson have the same JSON, and a kill must not leave the one in use half written.
+      if (json && state.downloads.get(record.lessonId)?.localUri !== record.localUri) await putFile(json);
       await put(LESSONS + record.lessonId, record);
       state.downloads.set(record.lessonId, record);
     },
