@@ -10,12 +10,14 @@ import {
   publishedProgramSchema,
 } from "@/domain/schemas/catalog";
 import { pageOf } from "@/domain/schemas/fields";
+import { packageIndexSchema } from "@/domain/schemas/packageIndex";
 import { cachedReplyBytes, sendCached, toCachedReply, type CachedReply } from "../http/cachedReply";
 import { pageQuery } from "../http/paging";
 import { idParams, type Routes } from "../http/routes";
 import { studiedProgram, visibleProgram } from "./access";
 import { readAgenda } from "./agenda";
 import { listAreas } from "./areas";
+import { toPackageIndex } from "./packageIndex";
 import { programIdOfLesson, readLesson, readPackage, readProgramDetail } from "./packages";
 import { watchCatalog } from "./published";
 import { recommend } from "./recommendations";
@@ -33,6 +35,8 @@ export const catalogRoutes: Routes = (app, school) => {
   });
   const cached = (key: string, build: () => unknown): CachedReply | Promise<CachedReply> =>
     replies.get(key) ?? replies.forceFetch(key, { context: build });
+  const cachedPackage = ({ id, revision }: { id: string; revision: number }): ReturnType<typeof cached> =>
+    cached(`package ${id} ${revision}`, () => readPackage(db, id));
 
   app.get("/areas", { schema: { summary: "List the areas", response: { 200: pageOf(areaSchema) } } }, async () => ({
     items: await listAreas(db),
@@ -97,8 +101,24 @@ export const catalogRoutes: Routes = (app, school) => {
       },
     },
     async (request, reply) => {
-      const { id, revision } = await studiedProgram(db, request.caller, request.params.id);
-      return sendCached(request, reply, await cached(`package ${id} ${revision}`, () => readPackage(db, id)));
+      const program = await studiedProgram(db, request.caller, request.params.id);
+      return sendCached(request, reply, await cachedPackage(program));
+    },
+  );
+
+  app.get(
+    "/programs/:id/package/index",
+    {
+      schema: {
+        summary: "Read a hash of each lesson in a program's manifest, with the manifest's ETag",
+        params: idParams,
+        response: { 200: packageIndexSchema },
+      },
+    },
+    async (request, reply) => {
+      const { json, etag } = await cachedPackage(await studiedProgram(db, request.caller, request.params.id));
+      const index = await cached(`index ${etag}`, () => toPackageIndex(JSON.parse(json.toString())));
+      return sendCached(request, reply, { ...index, etag });
     },
   );
 

@@ -113,6 +113,8 @@ export const accessTable: Access[] = [
   row("GET /programs/:id", ADMINS_IN_SECRET, { id: "draft" }),
   row("GET /programs/:id/package", LEARNER_AND_ADMINS, { id: "program" }),
   row("GET /programs/:id/package", ADMINS_IN_SECRET, { id: "draft" }),
+  row("GET /programs/:id/package/index", LEARNER_AND_ADMINS, { id: "program" }),
+  row("GET /programs/:id/package/index", ADMINS_IN_SECRET, { id: "draft" }),
   row("GET /lessons/:id", LEARNER_AND_ADMINS, { id: "lesson" }),
   row("GET /recommendations", signedIn()),
   row("GET /agenda", signedIn()),

@@ -5,6 +5,7 @@ import { isCurrent, isWantedBy, pendingLessons, type Contents } from "./contents
 import type { Engine } from "./engine";
 import { toJsonFile } from "./folder";
 import { exceedsLimits, filesOf, indexManifest, sumBytes, TooLargeError, type Manifest } from "./manifest";
+import { newerManifest } from "./newerManifest";
 import { manifestKey } from "./plan";
 import type { PackageRequest } from "./records";
 
@@ -26,17 +27,16 @@ function lessonsToOffer(contents: Contents, request: PackageRequest, next: Manif
 
 /** Asks for a package's manifest and makes it the one to follow. Resolves with whether one arrived. */
 export async function fetchManifest(engine: Engine, asked: PackageRequest, options: CallOptions): Promise<boolean> {
-  const { api, storage, hash, activity } = engine;
+  const { storage, hash, activity } = engine;
   const { contents } = storage;
   const { programId } = asked;
-  const etag = contents.manifests.has(programId) ? asked.etag : undefined;
-  const reply = await api.callIfChanged("GET /programs/{id}/package", etag, { params: { id: programId }, ...options });
-  if (!reply && etag) return false;
+  const reply = await newerManifest(engine, asked, options);
+  if (!reply) return false;
   const pause = createPause();
-  const file = await toJsonFile(reply?.body ?? null, hash);
-  const manifest = await indexManifest(file.name, reply?.body, pause);
+  const file = await toJsonFile(reply.body ?? null, hash);
+  const manifest = await indexManifest(file.name, reply.body, pause);
   // One that could not be read back from the device would be fetched again without end.
-  if (!reply || !manifest) throw new NoAnswerError("The reply holds no manifest.");
+  if (!manifest) throw new NoAnswerError("The reply holds no manifest.");
   const sizeBytes = sumBytes(filesOf(manifest.lessons.map(({ small }) => small)));
   if (exceedsLimits(manifest.lessons.length, sizeBytes)) throw new TooLargeError();
 
