@@ -6,7 +6,7 @@ import type { PackagedLesson } from "./schemas/catalog";
  * 64 bits, in two multiplicative lanes. It tells one edit of a lesson from another and guards nothing, and it must be
  * synchronous, which no platform's SHA-256 is. Devices store its results, so it can never change.
  */
-function fingerprint(value: unknown): string {
+export function fingerprint(value: unknown): string {
   const text = JSON.stringify(value);
   let first = 0x811c9dc5;
   let second = 0x9e3779b9;

@@ -1,11 +1,12 @@
 import type { LessonProgress, LessonState } from "../schemas/progress";
 import { latestReflections } from "./reflections";
+import { mergeScos } from "./scos";
 import { mergeWatched } from "./spans";
 
 /** What a learner did in one lesson. `updatedAt` is as `toISOString` writes it, so that text order is time order. */
 export type Work = Pick<
   LessonProgress,
-  "state" | "positionSec" | "timeSpentSec" | "updatedAt" | "watched" | "reflections"
+  "state" | "positionSec" | "timeSpentSec" | "updatedAt" | "watched" | "reflections" | "scos"
 >;
 
 /** Merging this into any work changes nothing. */
@@ -34,7 +35,8 @@ export function mergeAllWork(works: readonly Work[]): Work {
   }
   const watched = mergeWatched(works.map((work) => work.watched));
   const reflections = latestReflections(works.flatMap((work) => work.reflections));
-  return { state, positionSec, timeSpentSec, updatedAt, watched, reflections };
+  const scos = mergeScos(works.map((work) => work.scos));
+  return { state, positionSec, timeSpentSec, updatedAt, watched, reflections, ...(scos && { scos }) };
 }
 
 export function mergeWork(a: Work, b: Work): Work {
@@ -47,6 +49,16 @@ export function sameWork(a: Work, b: Work): boolean {
     a.state === b.state &&
     a.positionSec === b.positionSec &&
     a.timeSpentSec === b.timeSpentSec &&
-    JSON.stringify([a.watched, a.reflections]) === JSON.stringify([b.watched, b.reflections])
+    detailsOf(a) === detailsOf(b)
   );
+}
+
+const detailsOf = ({ watched, reflections, scos }: Work): string => JSON.stringify([watched, reflections, scos]);
+
+/** A row must come back to every device, and Android cannot read a stored value above 2 MB. */
+const MAX_ROW_BYTES = 1_000_000;
+
+export function isTooLarge(work: Work): boolean {
+  const details = detailsOf(work);
+  return details.length * 3 > MAX_ROW_BYTES && new TextEncoder().encode(details).length > MAX_ROW_BYTES;
 }

@@ -22,6 +22,27 @@ export const reflectionSchema = z.object({
 });
 export type Reflection = z.infer<typeof reflectionSchema>;
 
+/** From the least to the furthest. "completed" is completed and not failed. */
+export const scoStatusSchema = z.enum(["incomplete", "failed", "completed", "passed"]);
+export type ScoStatus = z.infer<typeof scoStatusSchema>;
+
+const countSchema = z.int32().min(0);
+
+/** Where a learner is in one SCO of a SCORM course. The counts run on through every launch that led here. */
+export const scoStateSchema = z.object({
+  status: scoStatusSchema.describe("The furthest that it has reported."),
+  scorePercent: z.number().min(0).max(100).optional(),
+  moves: countSchema.describe("Changes of the bookmark."),
+  steps: countSchema.describe("Changes of the suspend data."),
+  saves: countSchema.describe("Changes of anything."),
+  cmi: z.string().describe('The elements that the course has set, as JSON: {"cmi.location":"3"}.'),
+});
+export type ScoState = z.infer<typeof scoStateSchema>;
+
+/** By `scoKeyOf` each SCO that the lesson has had. */
+export const scosSchema = z.record(z.string().regex(/^[0-9a-f]{16}$/), scoStateSchema);
+export type Scos = z.infer<typeof scosSchema>;
+
 export const lessonProgressSchema = z.object({
   id: z.string(),
   userId: idSchema,
@@ -33,6 +54,7 @@ export const lessonProgressSchema = z.object({
   updatedAt: timestampSchema,
   watched: watchedSchema,
   reflections: z.array(reflectionSchema),
+  scos: scosSchema.optional(),
 });
 export type LessonProgress = z.infer<typeof lessonProgressSchema>;
 
@@ -74,6 +96,7 @@ export const progressItemSchema = z.object({
   updatedAt: timestampSchema,
   watched: watchedSchema.optional(),
   reflections: z.array(reflectionSchema).optional(),
+  scos: scosSchema.optional(),
   /** When the device saw the lesson become complete. Without it, `updatedAt` counts. */
   completedAt: timestampSchema.optional(),
 });

@@ -46,5 +46,7 @@ export const sync = {
     not_read: "Your programs could not be fetched from the school. Trying again shortly.",
     quiz_locked: "You have used every attempt at this quiz.",
     reflection_too_long: "Not saved: a reflection may have at most 10,000 characters.",
+    course_state_too_large:
+      "This course wants to keep more than 1 MB, so your place in it is no longer saved. Your result still counts. Finish it before you leave, or tell the school.",
   },
 } as const;

@@ -1,4 +1,5 @@
-export type SyncErrorCode = "storage_failed" | "not_read" | "quiz_locked" | "reflection_too_long";
+export type SyncErrorCode =
+  "storage_failed" | "not_read" | "quiz_locked" | "reflection_too_long" | "course_state_too_large";
 
 /** A learning call stored nothing, or there is nothing to show yet. */
 export class SyncError extends Error {

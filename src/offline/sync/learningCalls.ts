@@ -1,12 +1,13 @@
 import { quizIdOf } from "@/domain/contentId";
 import { applyCompletionRule, videoOf, type VideoFile } from "@/domain/learning/completion";
-import { mergeWork, NO_WORK, sameWork, type Work } from "@/domain/learning/merge";
+import { isTooLarge, mergeWork, NO_WORK, sameWork, type Work } from "@/domain/learning/merge";
 import { storableText, vectorOfEdit } from "@/domain/learning/reflections";
 import { scoreAnswers } from "@/domain/learning/scoring";
+import { finishesCourse, NOT_BEGUN, scoKeyOf, scoStateOf } from "@/domain/learning/scos";
 import { limits } from "@/domain/limits";
 import { recordingIdOf } from "@/domain/recordings";
 import type { PackagedLesson } from "@/domain/schemas/catalog";
-import type { Span } from "@/domain/schemas/progress";
+import type { ScoState, Span } from "@/domain/schemas/progress";
 import { countChars } from "@/domain/text";
 import type { Observable } from "../observable";
 import { reportAs } from "../reportError";
@@ -102,6 +103,22 @@ export function createLearningCalls(
     },
 
     completeSimulation: (lesson) => record(lesson, () => (lesson.type === "simulation" ? { state: "completed" } : {})),
+
+    async saveSco(lesson, id, reported) {
+      let fits = true;
+      await record(lesson, (held) => {
+        const joined = (state: ScoState): Work =>
+          mergeWork(held, { ...NO_WORK, scos: { [scoKeyOf(lesson, id)]: state } });
+        const whole = joined(reported);
+        fits = !isTooLarge(whole) || sameWork(whole, held);
+        const { status, scorePercent } = reported;
+        const { scos } = fits
+          ? whole
+          : joined({ ...(scoStateOf(held.scos, lesson, id) ?? NOT_BEGUN), status, scorePercent });
+        return { scos, state: finishesCourse(scos, lesson) ? "completed" : "inProgress" };
+      });
+      if (!fits) throw new SyncError("course_state_too_large");
+    },
 
     async saveReflection(lesson, typed, typedInto) {
       if (countChars(typed) > limits.reflectionChars) throw new SyncError("reflection_too_long");

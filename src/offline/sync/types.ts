@@ -1,6 +1,6 @@
 import type { Seen } from "@/domain/learning/reflections";
 import type { PackagedLesson } from "@/domain/schemas/catalog";
-import type { Span } from "@/domain/schemas/progress";
+import type { ScoState, Span } from "@/domain/schemas/progress";
 import type { Api } from "../connection";
 import type { Observable } from "../observable";
 import type { Clock, KeyValueStore, Randomness } from "../ports";
@@ -39,6 +39,11 @@ export type LearningCalls = {
   /** `played` are spans really played; sending one again is harmless. Pass the version that is playing. */
   savePlayback(lesson: PackagedLesson, playback: { positionSec: number; played: Span[] }): Promise<void>;
   completeSimulation(lesson: LessonRef): Promise<void>;
+  /**
+   * Call it through `openSco`. With `course_state_too_large`, the status and the score were stored, and the course
+   * resumes from the last state that fitted.
+   */
+  saveSco(lesson: PackagedLesson, scoId: string, state: ScoState): Promise<void>;
   /** Replaces only the text that has `typedInto`, and returns the vector to pass next. "" discards that text. */
   saveReflection(lesson: LessonRef, text: string, typedInto: Seen): Promise<Seen>;
   /** Returns the attempt under way, or begins one. Rejects with `quiz_locked` when none is left. */
