@@ -9,6 +9,8 @@ export const sizes = {
   largestText: 48,
   /** From this window width, screens use two columns. */
   wideFrom: 768,
+  /** From this window width, the tabs stand at the side and administrators' lists are tables. */
+  deskFrom: 1024,
   narrowPage: 640,
   widePage: 1120,
 } as const;

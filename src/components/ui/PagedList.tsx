@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode, Ref } from "react";
-import { FlatList, StyleSheet, View, type FlatListProps } from "react-native";
+import { FlatList, ScrollView, StyleSheet, View, type FlatListProps, type ScrollViewProps } from "react-native";
 import { useWide } from "@/hooks/layout/useWide";
 import { theme } from "@/theme";
 import { Column } from "./Column";
@@ -28,14 +28,29 @@ export type PagedListProps<Item> = {
   shape?: Exclude<SkeletonProps["shape"], "line">;
   /** Two columns from 768 wide. */
   grid?: boolean;
+  /** Wraps the items, and neither the header nor the empty state. A table needs that. */
+  frame?: (items: ReactNode) => ReactNode;
   /** Passed on to the `FlatList`, over what is set here. */
   listProps?: Partial<FlatListProps<Item>>;
   ref?: Ref<FlatList<Item>>;
 };
 
+type FramedItemsProps = ScrollViewProps &
+  Pick<PagedListProps<unknown>, "frame"> & { above: ReactNode; below: ReactNode };
+
+function FramedItems({ above, below, frame, children, ...scrolling }: FramedItemsProps): ReactElement {
+  return (
+    <ScrollView {...scrolling}>
+      {above}
+      {frame ? frame(children) : children}
+      {below}
+    </ScrollView>
+  );
+}
+
 /** A virtualised list that fetches the next page near its end. It fills a `Screen` whose body is "list". */
 export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>): ReactElement {
-  const { query, renderItem, header, empty, shape = "card", grid, listProps, ref } = props;
+  const { query, renderItem, header, empty, shape = "card", grid, frame, listProps, ref } = props;
   const columns = useWide() && grid ? 2 : 1;
   // Padding and not a gap, which the list would leave out when it stands in for items that are not drawn.
   const cell = [shape === "card" && styles.apart, columns === 2 && styles.half];
@@ -44,6 +59,16 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
   ) : (
     <Skeleton shape={shape} count={1} />
   );
+
+  const above = header ? <Column style={styles.apart}>{header}</Column> : null;
+  const below = query.hasNextPage ? more : null;
+  const around: Partial<FlatListProps<Item>> = frame
+    ? {
+        renderScrollComponent: (scrolling) => (
+          <FramedItems {...scrolling} above={above} below={below} frame={query.data?.length ? frame : undefined} />
+        ),
+      }
+    : { ListHeaderComponent: above, ListFooterComponent: below };
 
   function reachEnd(): void {
     if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) void query.fetchNextPage?.();
@@ -58,7 +83,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       numColumns={columns}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => <View style={cell}>{renderItem(item)}</View>}
-      ListHeaderComponent={header ? <Column style={styles.apart}>{header}</Column> : null}
+      {...around}
       ListEmptyComponent={
         <View>
           <QueryView query={query} skeleton={<Skeleton shape={shape} count={4} />}>
@@ -66,7 +91,6 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
           </QueryView>
         </View>
       }
-      ListFooterComponent={query.hasNextPage ? more : null}
       // Dropped during a fetch and then armed again, because the list reports each end only once.
       onEndReached={query.isFetching ? undefined : reachEnd}
       onEndReachedThreshold={1}

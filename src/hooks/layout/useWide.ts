@@ -5,3 +5,8 @@ import { theme } from "@/theme";
 export function useWide(): boolean {
   return useWindowDimensions().width >= theme.sizes.wideFrom;
 }
+
+/** Whether there is room for tabs at the side, and for tables. */
+export function useDesk(): boolean {
+  return useWindowDimensions().width >= theme.sizes.deskFrom;
+}
