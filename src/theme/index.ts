@@ -4,10 +4,10 @@ import { surfaces, tones } from "./palettes";
 import { radius } from "./radius";
 import { sizes } from "./sizes";
 import { spacing } from "./spacing";
-import { typography } from "./typography";
+import { emphasis, typography } from "./typography";
 
 export type { Ink, Surface, Tone } from "./palettes";
 export type { SpacingName } from "./spacing";
 export type { TextVariant } from "./typography";
 
-export const theme = { colors, surfaces, tones, typography, spacing, radius, sizes, opacity } as const;
+export const theme = { colors, surfaces, tones, typography, emphasis, spacing, radius, sizes, opacity } as const;

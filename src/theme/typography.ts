@@ -10,6 +10,16 @@ function face(name: string, fontWeight: "400" | "600"): { fontFamily: string } {
 const regular = face(fonts.regular, "400");
 const semiBold = face(fonts.semiBold, "600");
 
+/** Emphasis inside a text. Inter's italics are not bundled: a browser and Android slant it, and iOS lends its own. */
+export const emphasis = {
+  bold: semiBold,
+  italic: {
+    fontStyle: "italic",
+    ...Platform.select<object>({ web: { fontSynthesis: "style" }, ios: { fontFamily: "System" } }),
+  },
+  code: { fontFamily: Platform.select({ ios: "Menlo", default: "monospace" }) },
+} as const;
+
 export const typography = {
   pageTitle: { ...semiBold, fontSize: 32, lineHeight: 38, letterSpacing: -0.8 },
   cardTitle: { ...semiBold, fontSize: 24, lineHeight: 31, letterSpacing: -0.5 },

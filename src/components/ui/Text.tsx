@@ -7,7 +7,7 @@ export type TextProps = NativeTextProps & {
   variant?: TextVariant;
   ink?: Ink;
   /** Makes it a heading of this level. The screen's title is level 1. */
-  heading?: 1 | 2 | 3;
+  heading?: 1 | 2 | 3 | 4;
   centered?: boolean;
   ref?: Ref<NativeText>;
 };

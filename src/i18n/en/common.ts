@@ -1,6 +1,7 @@
 export const common = {
   appName: "Public Administration Learning",
   documentTitle: "{{title}} – Public Administration Learning",
+  actions: "Actions",
   back: "Back",
   cancel: "Cancel",
   clearSearch: "Clear search",
@@ -9,7 +10,9 @@ export const common = {
   done: "Done",
   edit: "Edit",
   loading: "Loading",
+  markdownHint: "Markdown works here: ## heading, - list, **bold**, [words](https://…) and tables.",
   open: "Open",
+  table: "Table",
   save: "Save",
   tryAgain: "Try again",
   loadFailed: "This could not be loaded",
