@@ -34,7 +34,7 @@ const compileWithVerdicts: FastifySchemaCompiler<z.ZodObject> = (route) => {
 /** The options of a route whose body is a lesson. */
 export const lessonBodyOptions = {
   // The longest quiz with six bytes to a character, which is how many JSON libraries write Chinese.
-  bodyLimit: 12 * MB,
+  bodyLimit: 14 * MB,
   preValidation: checkQuestionsAhead,
   preSerialization: <Lesson>(_request: unknown, _reply: unknown, lesson: Lesson): Promise<Lesson> =>
     pause().then(() => lesson),

@@ -82,7 +82,7 @@ async function readCaptions(db: Db, input: LessonInput): Promise<{ stored: strin
 
 function toQuestion(
   lessonId: string,
-  { kind, text, options, correct, points }: QuestionInput,
+  { kind, text, options, correct, points, explanation }: QuestionInput,
   index: number,
 ): Question {
   return {
@@ -93,6 +93,7 @@ function toQuestion(
     options,
     correct: [...new Set(correct)].sort((a, b) => a - b),
     points,
+    explanation: explanation || undefined,
   };
 }
 

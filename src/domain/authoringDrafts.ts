@@ -66,13 +66,24 @@ export const questionDraftSchema = z
     options: z.array(z.object({ text: questionFields.options.element })),
     points: typedNumber(questionFields.points),
   })
-  .transform((draft) => ({ ...draft, options: draft.options.map((option) => option.text) }))
+  .transform(({ explanation, ...draft }): z.input<typeof questionInputSchema> => ({
+    ...draft,
+    options: draft.options.map((option) => option.text),
+    ...(explanation && { explanation }),
+  }))
   .pipe(questionInputSchema);
 export type QuestionDraft = z.input<typeof questionDraftSchema>;
 
 export function draftOfQuestion(question?: QuestionInput): QuestionDraft {
-  const { kind = "single", text = "", options = ["", ""], correct = [], points = 1 } = question ?? {};
-  return { kind, text, options: options.map((option) => ({ text: option })), correct, points: String(points) };
+  const { kind = "single", text = "", options = ["", ""], correct = [], points = 1, explanation = "" } = question ?? {};
+  return {
+    kind,
+    text,
+    options: options.map((option) => ({ text: option })),
+    correct,
+    points: String(points),
+    explanation,
+  };
 }
 
 /** The marks of the correct options, once the option at `removed` is gone. */

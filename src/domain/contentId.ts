@@ -34,5 +34,7 @@ export function contentIdOf(lesson: PackagedLesson): string {
     ...files.map((file) => [recordingIdOf(file), (type === "caseStudy" || !!course) && file.name]),
     ...(captions ?? []).map(({ sha256, language }) => [sha256, language]),
   ];
-  return fingerprint([title, body ?? "", quiz, shownFiles]);
+  // Left out where there are none, so that the ids which devices already hold stay true.
+  const explanations = questions?.some(({ explanation }) => explanation) ? questions.map((q) => q.explanation) : [];
+  return fingerprint([title, body ?? "", quiz, shownFiles, ...explanations]);
 }

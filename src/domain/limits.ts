@@ -24,6 +24,7 @@ export const limits = {
   questionChars: 2_000,
   questionOptions: 12,
   optionChars: 500,
+  explanationChars: 2_000,
   reflectionMinChars: 50,
   reflectionChars: 10_000,
   postChars: 5_000,

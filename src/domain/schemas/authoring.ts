@@ -70,6 +70,7 @@ export const questionInputSchema = z
     options: z.array(singleLine(limits.optionChars)).min(2).max(limits.questionOptions),
     correct: z.array(z.int().min(0)).max(limits.questionOptions),
     points: z.int().min(1).max(1_000),
+    explanation: paragraphs(limits.explanationChars).optional(),
   })
   .superRefine(({ kind, options, correct }, context) => {
     const refuse = (field: string, code: string, message: string): void =>

@@ -54,6 +54,7 @@ export const questionSchema = z.object({
   options: z.array(z.string()),
   correct: z.array(z.number()),
   points: z.number(),
+  explanation: z.string().optional().describe("Markdown. A learner sees it once she has passed."),
 });
 export type Question = z.infer<typeof questionSchema>;
 

@@ -12,6 +12,7 @@ import { notifications } from "./notifications";
 import { onboarding } from "./onboarding";
 import { program } from "./program";
 import { progress } from "./progress";
+import { quizReview } from "./quizReview";
 import { shell } from "./shell";
 import { signIn } from "./signIn";
 import { sync } from "./sync";
@@ -30,6 +31,7 @@ export const en = {
   onboarding,
   program,
   progress,
+  quizReview,
   refusals,
   shell,
   signIn,

@@ -113,6 +113,13 @@ export function QuestionSheet({ title, draftKey, question, onDone, onClose }: Qu
         />
       )}
       <FormTextField control={control} name="points" inputMode="numeric" label={t("admin.quiz.points")} />
+      <FormTextField
+        multiline
+        control={control}
+        name="explanation"
+        label={t("quizReview.explanationField")}
+        hint={t("quizReview.explanationHint")}
+      />
     </FormSheet>
   );
 }
