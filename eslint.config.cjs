@@ -19,7 +19,7 @@ const LAYERS = {
 
 /** The parts of server/, lowest first. Each may import those before it. */
 const SERVER_ORDER =
-  `settings.ts db school.ts signing.ts audit http conversion workers visibility media notifications certificates catalog
+  `settings.ts db school.ts signing.ts identity audit http conversion workers visibility media notifications certificates catalog
   accounts progress administration authoring backup deletion forums passkeys delivery jobs workerTasks.ts app.ts
   openSchool.ts main.ts openApiDocument.ts serve.ts cli.ts`
     .split(/\s+/)

@@ -6,6 +6,7 @@ import { authenticate, bearerToken } from "./accounts/sessions";
 import { administrationRoutes } from "./administration/routes";
 import { calendarAuthoringRoutes } from "./authoring/calendarRoutes";
 import { programAuthoringRoutes } from "./authoring/programRoutes";
+import { schoolRoutes } from "./authoring/schoolRoutes";
 import { catalogRoutes } from "./catalog/routes";
 import { certificateRoutes } from "./certificates/routes";
 import { deletionRoutes } from "./deletion/routes";
@@ -36,6 +37,7 @@ const areas: Routes[] = [
   deliveryRoutes,
   programAuthoringRoutes,
   calendarAuthoringRoutes,
+  schoolRoutes,
   progressRoutes,
   certificateRoutes,
   forumRoutes,

@@ -19,7 +19,8 @@ async function storeEvent(trx: Db, id: string, input: EventInput): Promise<Schoo
     throw refuse(400, "invalid_input.eventProgram");
   }
   const startsAt = Date.parse(input.startsAt);
-  const fields = { title: input.title, startsAt, programId, areaIds: JSON.stringify(areaIds) };
+  const { title, place = "", description = "" } = input;
+  const fields = { title, startsAt, programId, areaIds: JSON.stringify(areaIds), place, description };
   await trx
     .insertInto("events")
     .values({ id, ...fields })

@@ -1,4 +1,3 @@
-import { randomUUID } from "node:crypto";
 import { sql } from "kysely";
 import type { ProgramChange, ProgramInput, Stamped } from "@/domain/schemas/authoring";
 import type { Program } from "@/domain/schemas/catalog";
@@ -6,6 +5,7 @@ import type { Page } from "@/domain/schemas/fields";
 import { foldedWords, foldText } from "@/domain/search/words";
 import { knownAreaIds } from "../catalog/areas";
 import { programColumns, toProgram } from "../catalog/rows";
+import { newProgramId } from "../certificates/spokenIds";
 import type { Db, Row } from "../db/tables";
 import { readCursor, timeAndId, toPage, type PageQuery } from "../http/paging";
 import { announceProgram } from "../notifications/announcements";
@@ -19,7 +19,7 @@ async function insertProgram(trx: Db, input: ProgramInput, now: number): Promise
   const row = await trx
     .insertInto("programs")
     .values({
-      id: randomUUID(),
+      id: newProgramId(),
       title: input.title,
       foldedTitle: foldText(input.title),
       description: input.description,

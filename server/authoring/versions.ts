@@ -8,7 +8,7 @@ function digest(...fields: unknown[]): string {
 
 /** Each version covers what one form edits, so that publishing or reordering is no conflict for someone renaming. */
 export const versionOf = {
-  area: ({ name }: Area) => digest(name),
+  area: ({ name, icon }: Area) => digest(name, icon),
   program: ({ title, description, outcomes, areaIds, level, hours }: Program) =>
     digest(title, description, outcomes, areaIds, level, hours),
   order: ({ modules }: { modules: Module[] }) => digest(modules.map(({ id, lessonOrder }) => [id, lessonOrder])),
@@ -24,5 +24,6 @@ export const versionOf = {
       captions?.map(({ language, sha256 }) => [language, sha256]),
     ),
   assignment: ({ title, dueAt }: Assignment) => digest(title, dueAt),
-  event: ({ title, startsAt, areaIds, programId }: SchoolEvent) => digest(title, startsAt, areaIds, programId),
+  event: ({ title, startsAt, areaIds, programId, place, description }: SchoolEvent) =>
+    digest(title, startsAt, areaIds, programId, place, description),
 };

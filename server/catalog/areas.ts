@@ -1,9 +1,14 @@
 import type { Area } from "@/domain/schemas/catalog";
-import type { Db } from "../db/tables";
+import type { Db, Row } from "../db/tables";
 import { refuse } from "../http/errors";
 
-export function listAreas(db: Db): Promise<Area[]> {
-  return db.selectFrom("areas").select(["id", "name"]).orderBy("foldedName").execute();
+export function toArea({ id, name, icon, retired }: Row<"areas">): Area {
+  return { id, name, icon: icon ?? undefined, retired: retired === 1 || undefined };
+}
+
+/** Retired ones too: programs and people keep them. */
+export async function listAreas(db: Db): Promise<Area[]> {
+  return (await db.selectFrom("areas").selectAll().orderBy("foldedName").execute()).map(toArea);
 }
 
 /** The ids without repeats. An unknown one is refused. */

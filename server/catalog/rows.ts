@@ -39,8 +39,16 @@ export function toAssignment({ id, programId, title, dueAt }: Row<"assignments">
   return { id, programId, title, dueAt: toIso(dueAt) };
 }
 
-export function toEvent({ id, title, startsAt, areaIds, programId }: Row<"events">): SchoolEvent {
-  return { id, title, startsAt: toIso(startsAt), areaIds: JSON.parse(areaIds), programId: programId ?? undefined };
+export function toEvent(row: Row<"events">): SchoolEvent {
+  return {
+    id: row.id,
+    title: row.title,
+    startsAt: toIso(row.startsAt),
+    areaIds: JSON.parse(row.areaIds),
+    programId: row.programId ?? undefined,
+    place: row.place || undefined,
+    description: row.description || undefined,
+  };
 }
 
 export function toEnrollment(row: Row<"enrollments">): Enrollment {

@@ -2,6 +2,9 @@ import { randomUUID } from "node:crypto";
 import type { Certificate } from "@/domain/schemas/certificates";
 import { toIso } from "../db/columns";
 import type { Db, Row } from "../db/tables";
+import { dayIn } from "../identity/days";
+import { readChosenSettings, timeZoneOf } from "../identity/settings";
+import { newVerifyCode } from "./spokenIds";
 
 export type Recipient = { userId: string; programId: string };
 
@@ -30,7 +33,9 @@ async function count(trx: Db, year: number, added: Map<string, number>): Promise
 }
 
 async function issueBatch(trx: Db, recipients: Recipient[], now: number): Promise<void> {
-  const year = new Date(now).getUTCFullYear();
+  const chosen = await readChosenSettings(trx);
+  const { signatory = "", signatoryTitle = "" } = chosen;
+  const year = parseInt(dayIn(timeZoneOf(chosen), now));
   const added = new Map(recipients.map(({ programId }) => [programId, 0]));
   // Whoever waited for the lock then sees the winner's certificate, so a race takes no serial.
   const issuedBefore = await count(trx, year, added);
@@ -42,6 +47,7 @@ async function issueBatch(trx: Db, recipients: Recipient[], now: number): Promis
       join.onRef("certificates.userId", "=", "users.id").onRef("certificates.programId", "=", "programs.id"),
     )
     .select(["enrollments.userId", "enrollments.programId", "displayName", "users.email", "title", "programs.hours"])
+    .select("enrollments.completedAt")
     .where("enrollments.userId", "in", [...new Set(recipients.map(({ userId }) => userId))])
     .where("enrollments.programId", "in", [...added.keys()])
     .where("certificates.id", "is", null)
@@ -50,13 +56,21 @@ async function issueBatch(trx: Db, recipients: Recipient[], now: number): Promis
   const asked = new Set(recipients.map(({ userId, programId }) => `${userId} ${programId}`));
   const certificates = lacking
     .filter(({ userId, programId }) => asked.has(`${userId} ${programId}`))
-    .map(({ userId, programId, displayName, email, title, hours }) => {
+    .map(({ userId, programId, displayName, email, title, hours, completedAt }) => {
       const place = (added.get(programId) ?? 0) + 1;
       added.set(programId, place);
       const serial = `${year}-${programId}-${(issuedBefore.get(programId) ?? 0) + place}`;
       // Only a client that skips Onboarding has no name. Its work still earns the certificate.
       const learnerName = displayName || email;
-      return { id: randomUUID(), userId, programId, serial, learnerName, programTitle: title, hours, issuedAt: now };
+      const shown = {
+        learnerName,
+        programTitle: title,
+        hours,
+        completedAt: completedAt ?? now,
+        signatory,
+        signatoryTitle,
+      };
+      return { id: randomUUID(), userId, programId, serial, issuedAt: now, verifyCode: newVerifyCode(), ...shown };
     });
   if (certificates.length === 0) return;
 
@@ -70,7 +84,7 @@ async function issueBatch(trx: Db, recipients: Recipient[], now: number): Promis
 }
 
 /**
- * Gives each enrolled recipient who lacks one a certificate, in four statements of the caller's transaction.
+ * Gives each enrolled recipient who lacks one a certificate, in five statements of the caller's transaction.
  * Nothing follows the commit: the PDF is rendered when it is first asked for.
  */
 export async function issueCertificates(trx: Db, recipients: Recipient[], now: number): Promise<void> {

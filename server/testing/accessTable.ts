@@ -87,6 +87,7 @@ export const accessTable: Access[] = [
   // The web app's files. Beside them it has nothing to give.
   row("GET /*", anyone(404), { send: (_scene, caller) => caller.request("GET", "/school.sqlite") }),
   row("GET /manifest.webmanifest", anyone()),
+  row("GET /school", anyone()),
   row("GET /openapi.json", signedIn()),
   row("GET /.well-known/apple-app-site-association", anyone()),
   row("GET /.well-known/assetlinks.json", anyone()),

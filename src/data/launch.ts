@@ -1,5 +1,6 @@
 import { auth } from "./auth";
 import { startErrorLog } from "./errorLog";
+import { watchSchool } from "./school";
 
 let launched = false;
 
@@ -9,4 +10,5 @@ export function launchOnce(): void {
   launched = true;
   startErrorLog();
   auth.launch();
+  watchSchool();
 }

@@ -15,6 +15,7 @@ import * as files from "./0011-files";
 import * as threads from "./0012-threads";
 import * as recordings from "./0013-recordings";
 import * as people from "./0016-people";
+import * as school from "./0017-school";
 
 /** They run in the order of their names. A released migration never changes: add another. */
 const migrations: Record<string, Migration> = {
@@ -32,6 +33,7 @@ const migrations: Record<string, Migration> = {
   "0012-threads": threads,
   "0013-recordings": recordings,
   "0016-people": people,
+  "0017-school": school,
 };
 
 /** All pending migrations run in one transaction, under a lock, so instances may start together. */

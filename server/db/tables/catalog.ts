@@ -1,3 +1,4 @@
+import type { Generated } from "kysely";
 import type { LessonType, ProgramStatus } from "@/domain/schemas/catalog";
 import type { Level } from "@/domain/schemas/fields";
 import type { Flag, Json } from "../columns";
@@ -5,7 +6,7 @@ import type { Flag, Json } from "../columns";
 export type OutlineLesson = { id: string; type: LessonType; title: string };
 
 export type CatalogTables = {
-  areas: { id: string; name: string; foldedName: string };
+  areas: { id: string; name: string; foldedName: string; icon: string | null; retired: Generated<Flag> };
   programs: {
     id: string;
     status: ProgramStatus;
@@ -52,7 +53,15 @@ export type CatalogTables = {
   /** The files of every version. `inUse` marks those of a lesson's current version. */
   lessonFiles: { lessonId: string; path: string; programId: string; inUse: Flag };
   assignments: { id: string; programId: string; title: string; dueAt: number };
-  events: { id: string; programId: string | null; title: string; startsAt: number; areaIds: Json };
+  events: {
+    id: string;
+    programId: string | null;
+    title: string;
+    startsAt: number;
+    areaIds: Json;
+    place: Generated<string>;
+    description: Generated<string>;
+  };
   /** `events.areaIds` again, to join with `userAreas`. */
   eventAreas: { areaId: string; eventId: string };
 };

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { AREA_ICONS } from "../areaIcons";
 import { limits } from "../limits";
 import {
   assignmentSchema,
@@ -8,7 +9,7 @@ import {
   questionKindSchema,
   schoolEventSchema,
 } from "./catalog";
-import { idSchema, levelSchema, paragraphs, singleLine, timestampSchema } from "./fields";
+import { idSchema, levelSchema, optionalLine, paragraphs, singleLine, timestampSchema } from "./fields";
 import { mediaPathSchema } from "./media";
 
 export const DEFAULT_QUIZ_SETTINGS = { passPercent: 70, maxAttempts: 3 } as const;
@@ -28,8 +29,13 @@ export const saveStampSchema = z.object({
 export type SaveStamp = z.infer<typeof saveStampSchema>;
 export type Stamped<Input> = Input & SaveStamp;
 
-export const areaInputSchema = z.object({ name: singleLine(limits.areaNameChars) });
+export const areaInputSchema = z.object({
+  name: singleLine(limits.areaNameChars),
+  icon: z.enum(AREA_ICONS).optional(),
+});
 export type AreaInput = z.infer<typeof areaInputSchema>;
+export const areaChangeSchema = areaInputSchema.extend({ retired: z.boolean() }).partial();
+export type AreaChange = z.infer<typeof areaChangeSchema>;
 
 export const programInputSchema = z.object({
   title: titleSchema,
@@ -120,6 +126,8 @@ export const eventInputSchema = z.object({
   startsAt: timestampSchema,
   areaIds: areaIdsSchema,
   programId: idSchema.nullish(),
+  place: optionalLine(limits.addressChars).optional(),
+  description: paragraphs(limits.descriptionChars).optional(),
 });
 export type EventInput = z.infer<typeof eventInputSchema>;
 

@@ -3,7 +3,12 @@ import { courseSchema } from "./course";
 import { idSchema, levelSchema, timestampSchema } from "./fields";
 import { captionFileSchema, mediaFileSchema } from "./media";
 
-export const areaSchema = z.object({ id: idSchema, name: z.string() });
+export const areaSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  icon: z.string().optional().describe("A name from Material Icons"),
+  retired: z.boolean().optional().describe("No longer offered. Whatever has it keeps it."),
+});
 export type Area = z.infer<typeof areaSchema>;
 
 /** A newer server may send a value that this app does not know. The lesson then says so, and the rest still opens. */
@@ -115,6 +120,8 @@ export const schoolEventSchema = z.object({
   startsAt: timestampSchema,
   areaIds: z.array(idSchema),
   programId: idSchema.optional(),
+  place: z.string().optional().describe("A place or a link"),
+  description: z.string().optional(),
 });
 export type SchoolEvent = z.infer<typeof schoolEventSchema>;
 

@@ -37,9 +37,14 @@ export function paragraphs(maxChars: number) {
   return tidiedText(maxChars, (text) => text.replace(/\r\n?/g, "\n"));
 }
 
-/** A required single line, such as a title or a name. Pasted line breaks and runs of spaces become one space. */
+/** One line, which may be empty. Pasted line breaks and runs of spaces become one space. */
+export function optionalLine(maxChars: number) {
+  return tidiedText(maxChars, (text) => text.replace(/\s{2,}|[^\S ]/g, " "));
+}
+
+/** A required line, such as a title or a name. */
 export function singleLine(maxChars: number) {
-  return tidiedText(maxChars, (text) => text.replace(/\s{2,}|[^\S ]/g, " ")).min(1, "This is required.");
+  return optionalLine(maxChars).min(1, "This is required.");
 }
 
 export const idSchema = z.string().regex(/^[\w-]{1,64}$/, "This is not an id.");
