@@ -1,19 +1,26 @@
 import { MB } from "@/domain/limits";
-import { NoAnswerError, patiently, type Api, type Reply } from "./connection";
+import { NoAnswerError, patiently, type Api, type CallOptions, type Reply } from "./connection";
 
 /** Stands in for the size of a file that has none stated, such as a certificate. */
 const LIKELY_BYTES = 2 * MB;
 
+export type ServerFile = {
+  path: string;
+  sizeBytes?: number;
+  /** For a file that a route other than `GET /media/{path}` makes, such as a report. */
+  open?(api: Api, options: CallOptions): Promise<Reply>;
+};
+
 /** Hands over a file of the server piece by piece. It rejects unless all of it came, so keep nothing until it resolves. */
 export async function receiveWholeFile(
   api: Api,
-  { path, sizeBytes }: { path: string; sizeBytes?: number },
+  { path, sizeBytes, open }: ServerFile,
   take: (bytes: Uint8Array) => void,
 ): Promise<void> {
   // A proxy may hold back the headers, or only the body, so it is the first bytes that are asked for twice.
   const [reply, first] = await patiently(api, sizeBytes ?? LIKELY_BYTES, async (patienceMs) => {
-    const headers = { "Accept-Encoding": "identity" };
-    const opened = await api.open("GET /media/{path}", { params: { path }, headers, patienceMs });
+    const options = { headers: { "Accept-Encoding": "identity" }, patienceMs };
+    const opened = await (open?.(api, options) ?? api.open("GET /media/{path}", { params: { path }, ...options }));
     return [opened, await firstBytes(opened)] as const;
   });
   try {

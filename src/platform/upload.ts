@@ -1,4 +1,4 @@
-import { addressOf } from "@/domain/endpoints";
+import { addressOf, type AnyRequest, type Endpoint, type ReplyOf, type RequestOf } from "@/domain/endpoints";
 import { MB } from "@/domain/limits";
 import type { ErrorReply } from "@/domain/schemas/fields";
 import type { MediaFile, UploadField } from "@/domain/schemas/media";
@@ -9,21 +9,36 @@ import type { PickedFile } from "./documentPicker";
 import { postMultipart, type MultipartReply } from "./multipart";
 
 export type Uploader = { serverUrl: string; token: string; api: Pick<Api, "call" | "probe"> };
-export type UploadOptions = {
+export type SendOptions = {
+  signal?: AbortSignal;
+  onProgress?(fraction: number): void;
+  /** Added to the wait for the reply. */
+  patienceMs?: number;
+};
+export type UploadOptions = SendOptions & {
   purpose: "lesson" | "forum";
   /** Which of a lesson's fields the file is for. */
   field?: UploadField;
-  signal?: AbortSignal;
-  onProgress?(fraction: number): void;
 };
 
 /** iOS copies the whole file before it sends a byte, and the server inspects it after the last one. */
 const QUIET_MS_PER_MB = 20;
 
+export function uploadMedia(uploader: Uploader, file: PickedFile, options: UploadOptions): Promise<MediaFile> {
+  // A phone's picker hands over a copy under a random name, so the real one travels beside it.
+  const query = { purpose: options.purpose, field: options.field, name: file.name };
+  return uploadFile(uploader, "POST /media", file, { ...options, query });
+}
+
 /** Rejects as an `Api` call does: with `NoAnswerError`, `ServerError` or `CancelledError`. */
-export async function uploadMedia(uploader: Uploader, file: PickedFile, options: UploadOptions): Promise<MediaFile> {
+export async function uploadFile<Name extends Endpoint & `POST ${string}`>(
+  uploader: Uploader,
+  endpoint: Name,
+  file: PickedFile,
+  request: RequestOf<Name> & SendOptions,
+): Promise<ReplyOf<Name>> {
   try {
-    return readMediaFile(await send(uploader, file, options));
+    return readReply(await send(uploader, addressOf(endpoint, request as AnyRequest), file, request)) as ReplyOf<Name>;
   } catch (error) {
     if (error instanceof NoAnswerError) void uploader.api.probe();
     // The client owns what a rejected token leads to, so let it hear the refusal for itself.
@@ -33,9 +48,14 @@ export async function uploadMedia(uploader: Uploader, file: PickedFile, options:
   }
 }
 
-function send({ serverUrl, token }: Uploader, file: PickedFile, options: UploadOptions): Promise<MultipartReply> {
+function send(
+  { serverUrl, token }: Uploader,
+  address: string,
+  file: PickedFile,
+  options: SendOptions,
+): Promise<MultipartReply> {
   if (options.signal?.aborted) return Promise.reject(new CancelledError());
-  const quietMs = SILENCE_MS + ((file.size ?? 0) / MB) * QUIET_MS_PER_MB;
+  const quietMs = SILENCE_MS + ((file.size ?? 0) / MB) * QUIET_MS_PER_MB + (options.patienceMs ?? 0);
   const request = new AbortController();
   let timer: ReturnType<typeof setTimeout> | undefined;
   let cancel: () => void;
@@ -54,10 +74,7 @@ function send({ serverUrl, token }: Uploader, file: PickedFile, options: UploadO
     restartTimer();
 
     postMultipart({
-      // A phone's picker hands over a copy under a random name, so the real one travels beside it.
-      url:
-        serverUrl +
-        addressOf("POST /media", { query: { purpose: options.purpose, field: options.field, name: file.name } }),
+      url: serverUrl + address,
       headers: { Authorization: `Bearer ${token}` },
       file,
       signal: request.signal,
@@ -73,15 +90,15 @@ function send({ serverUrl, token }: Uploader, file: PickedFile, options: UploadO
   });
 }
 
-function readMediaFile(reply: MultipartReply): MediaFile {
+function readReply(reply: MultipartReply): object {
   if (!reply.hasHeader(API_VERSION_HEADER))
     throw new NoAnswerError("Something other than the school's server replied.");
-  let body: MediaFile | ErrorReply;
+  let body: Partial<ErrorReply>;
   try {
-    body = JSON.parse(reply.body) as MediaFile | ErrorReply;
+    body = JSON.parse(reply.body) as Partial<ErrorReply>;
   } catch (cause) {
     throw new NoAnswerError("The reply was cut off.", { cause });
   }
-  if ("error" in body) throw new ServerError(reply.status, body.error);
+  if (body.error) throw new ServerError(reply.status, body.error);
   return body;
 }
