@@ -4,7 +4,7 @@ import type { LessonType, Question } from "@/domain/schemas/catalog";
 import type { Db, Row } from "../db/tables";
 import type { MediaKind } from "../db/tables/media";
 import { refuse } from "../http/errors";
-import { selectUploads, splitVersionPath, toUploadVersions, type UploadVersions } from "../media/versions";
+import { selectUploads, splitVersionPath, withMembers, type UploadVersions } from "../media/versions";
 
 export type LessonContent = Omit<Row<"lessonVersions">, "lessonId" | "version">;
 /** What is stored of a lesson, and the uploads that it names, by path. */
@@ -20,7 +20,7 @@ const OWN_FIELD = {
 
 const FILE_KINDS: Record<Exclude<LessonType, "quiz">, MediaKind[]> = {
   video: ["video", "audio"],
-  simulation: ["simulation"],
+  simulation: ["simulation", "course"],
   caseStudy: ["pdf", "image", "document", "audio"],
 };
 
@@ -41,7 +41,7 @@ async function readUploads(db: Db, field: string, paths: string[]): Promise<Uplo
     .where("mediaFiles.purpose", "=", "lesson")
     .execute();
   if (rows.length < new Set(paths).size) throw refuse(400, "invalid_input.notUploaded", { field });
-  return rows.map(toUploadVersions);
+  return withMembers(db, rows);
 }
 
 async function readFiles(db: Db, type: LessonType, paths: string[]): Promise<UploadVersions[]> {

@@ -21,7 +21,9 @@ async function checkPackageLimits(trx: Db, programId: string): Promise<void> {
     .innerJoin("mediaFiles", "mediaFiles.path", "lessonFiles.path")
     .leftJoin("recordings", "recordings.sha256", "mediaFiles.sha256")
     .leftJoin("mediaFiles as full", "full.path", "fullPath")
-    .select(({ fn }) => ["mediaFiles.sha256", fn.coalesce("full.sizeBytes", "mediaFiles.sizeBytes").as("sizeBytes")])
+    .leftJoin("courses", "courses.sha256", "mediaFiles.sha256")
+    .select("mediaFiles.sha256")
+    .select(({ fn }) => fn.coalesce("full.sizeBytes", "unpackedBytes", "mediaFiles.sizeBytes").as("sizeBytes"))
     .distinct()
     .where("programId", "=", programId)
     .where("inUse", "=", 1);

@@ -13,14 +13,17 @@ export const versionOf = {
     digest(title, description, outcomes, areaIds, level, hours),
   order: ({ modules }: { modules: Module[] }) => digest(modules.map(({ id, lessonOrder }) => [id, lessonOrder])),
   module: ({ title }: Module) => digest(title),
-  /** A file counts by the bytes that were uploaded, so a conversion is no edit. Only an attachment also shows its name. */
-  lesson: ({ type, title, body, quizSettings, questions, files, upload, captions }: PackagedLesson) =>
+  /** A file counts by the bytes that were uploaded, so a conversion is no edit. A course counts by its members, however it was zipped. */
+  lesson: ({ type, title, body, quizSettings, questions, files, upload, captions, course }: PackagedLesson) =>
     digest(
       title,
       body,
       quizSettings,
       questions,
-      (upload ? [upload] : files).map((file) => [file.sha256, type === "caseStudy" && file.name]),
+      (upload && !course ? [upload] : files).map((file) => [
+        file.sha256,
+        (type === "caseStudy" || !!course) && file.name,
+      ]),
       captions?.map(({ language, sha256 }) => [language, sha256]),
     ),
   assignment: ({ title, dueAt }: Assignment) => digest(title, dueAt),

@@ -1,6 +1,10 @@
 import type { StoredFile } from "../media/store";
 
-export const LIST_FILES = `select path, purpose, sha256 from "mediaFiles"`;
+/** A school that an older release wrote has no courses until a server has started on it. */
+export function listFilesQuery(hasCourses: boolean): string {
+  const members = ` union all select distinct sha256, 'lesson', sha256 from "courseMembers"`;
+  return `select path, purpose, sha256 from "mediaFiles"${hasCourses ? members : ""}`;
+}
 
 /** What backup and restore need of a school's database. SQLite and PostgreSQL each have one. */
 export type DatabaseTools = {

@@ -3,7 +3,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { promisify } from "node:util";
 import pg from "pg";
 import type { StoredFile } from "../media/store";
-import { LIST_FILES, type DatabaseTools } from "./database";
+import { listFilesQuery, type DatabaseTools } from "./database";
 
 export const DUMP_FILE = "school.pgdump";
 
@@ -49,7 +49,7 @@ export function postgresTools(url: string): DatabaseTools {
       }
       return true;
     },
-    listFiles: () => query<StoredFile>(LIST_FILES),
+    listFiles: async () => query<StoredFile>(listFilesQuery((await tables()).includes('"courseMembers"'))),
     dump,
     keepCopy: dump,
     unpack: (from, scratch) => run("pg_restore", "--no-owner", "--no-privileges", `--file=${scratch}`, from),

@@ -4,7 +4,7 @@ import { dirname } from "node:path";
 import Database from "better-sqlite3";
 import { SQLITE_FILE } from "../db/connection";
 import { flush, flushFolder, type StoredFile } from "../media/store";
-import { LIST_FILES, type DatabaseTools } from "./database";
+import { listFilesQuery, type DatabaseTools } from "./database";
 
 export function withSqlite<Result>(file: string, work: (database: Database.Database) => Result): Result {
   const database = new Database(file, { fileMustExist: true });
@@ -15,8 +15,14 @@ export function withSqlite<Result>(file: string, work: (database: Database.Datab
   }
 }
 
-export function holdsSchool(database: Database.Database): boolean {
-  return database.prepare("select 1 from sqlite_schema where name = 'facts'").get() !== undefined;
+function hasTable(database: Database.Database, name: string): boolean {
+  return database.prepare("select 1 from sqlite_schema where name = ?").get(name) !== undefined;
+}
+
+export const holdsSchool = (database: Database.Database): boolean => hasTable(database, "facts");
+
+function listFiles(database: Database.Database): StoredFile[] {
+  return database.prepare<[], StoredFile>(listFilesQuery(hasTable(database, "courseMembers"))).all();
 }
 
 function snapshot(source: string, target: string): void {
@@ -38,7 +44,7 @@ export function sqliteTools(file: string): DatabaseTools {
         return (error as NodeJS.ErrnoException).code === "SQLITE_BUSY";
       }
     },
-    listFiles: async () => withSqlite(file, (database) => database.prepare<[], StoredFile>(LIST_FILES).all()),
+    listFiles: async () => withSqlite(file, listFiles),
     dump: async (target) => snapshot(file, target),
     async keepCopy(target) {
       for (const part of ["", "-wal"].filter((each) => existsSync(file + each))) {

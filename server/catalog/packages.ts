@@ -1,9 +1,10 @@
+import { memberFinder } from "@/domain/courseMembers";
 import { filesInQuality, type Quality } from "@/domain/recordings";
 import type { Assignment, Lesson, Package, PackagedLesson, ProgramDetail } from "@/domain/schemas/catalog";
 import { prepared } from "../db/prepared";
 import type { Db, Row } from "../db/tables";
 import { found } from "../http/errors";
-import { selectUploads, toUploadVersions, type UploadVersions } from "../media/versions";
+import { selectUploads, withMembers, type UploadVersions } from "../media/versions";
 import { programColumns, toAssignment, toModule, toProgram } from "./rows";
 
 export type LessonRow = Pick<Row<"lessons">, "id" | "moduleId" | "programId" | "type"> &
@@ -26,8 +27,12 @@ function mediaOf(
   if (!main)
     return { attachmentPaths, files: (attachmentPaths ?? []).flatMap((path) => uploads.get(path)?.upload ?? []) };
 
-  const { kind, upload, full, small, failed } = main;
+  const { kind, upload, full, small, failed, unzipped } = main;
   const { blocks: _blocks, ...described } = upload;
+  if (unzipped) {
+    const firstPage = memberFinder(unzipped.files)(unzipped.course.items[0]?.href ?? "");
+    return { ...unzipped, mediaPath: firstPage?.path, upload: described };
+  }
   const listed: { language: string; path: string }[] | undefined = row.captions ? JSON.parse(row.captions) : undefined;
   return {
     // Release 0.1.0 looks for this path among the files.
@@ -85,7 +90,8 @@ function lessonReader(column: "id" | "programId"): (db: Db, id: string) => Promi
   });
   return async (db, id) => {
     const rows = await findVersions(db, { id });
-    const uploads = new Map((await findFiles(db, { id })).map((file) => [file.path, toUploadVersions(file)]));
+    const files = await withMembers(db, await findFiles(db, { id }));
+    const uploads = new Map(files.map((file) => [file.upload.path, file]));
     return rows.map((row) => toPackagedLesson(row, uploads));
   };
 }

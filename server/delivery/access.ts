@@ -1,5 +1,5 @@
 import { timingSafeEqual } from "node:crypto";
-import { join } from "node:path";
+import { basename, join } from "node:path";
 import type { MediaLink } from "@/domain/schemas/media";
 import { resumeSession } from "../accounts/sessions";
 import { findCertificateFile } from "../certificates/pdfFile";
@@ -51,18 +51,52 @@ const findAttachment = prepared((db, { path }: { path: string }) =>
     .limit(1),
 );
 
-export async function readableFile(school: School, caller: Caller, path: string): Promise<ServedFile> {
-  if (path.startsWith("certificates/")) return findCertificateFile(school, caller, path);
-  const { db } = school;
-  const { uploadPath, quality } = splitVersionPath(path);
-  const file = found((await findFile(db, { path: uploadPath, userId: caller.userId }))[0], "file");
+type UploadRow = Awaited<ReturnType<typeof findFile>>[number];
+
+async function readableUpload({ db }: School, caller: Caller, path: string): Promise<UploadRow> {
+  const file = found((await findFile(db, { path, userId: caller.userId }))[0], "file");
   const allowed =
     file.purpose === "forum" ? await mayReadAttachment(db, caller, path) : file.enrolled || caller.role === "admin";
   if (!allowed) throw forbidden();
+  return file;
+}
+
+export type ServedMember = ServedFile & { source: string; sizeBytes: number };
+
+/** Files of one course, in the order of `positions`. */
+export async function readableMembers(
+  school: School,
+  caller: Caller,
+  zipPath: string,
+  positions: number[],
+): Promise<ServedMember[]> {
+  const zip = await readableUpload(school, caller, zipPath);
+  const rows = await school.db
+    .selectFrom("courseMembers")
+    .select(["position", "name", "mime", "sizeBytes", "sha256"])
+    .where("courseSha256", "=", zip.sha256)
+    .where("position", "in", positions)
+    .execute();
+  const byPosition = new Map(rows.map((row) => [row.position, row]));
+  return positions.map((position) => {
+    const { name, mime, sizeBytes, sha256 } = found(byPosition.get(position), "file");
+    const source = join(school.mediaDir, storedName({ ...zip, sha256 }));
+    return { source, name: basename(name), mime, sizeBytes, etag: sha256, isMember: true };
+  });
+}
+
+export async function readableFile(school: School, caller: Caller, path: string): Promise<ServedFile> {
+  if (path.startsWith("certificates/")) return findCertificateFile(school, caller, path);
+  const { db } = school;
+  const { uploadPath, quality, position } = splitVersionPath(path);
+  if (position !== undefined) return found((await readableMembers(school, caller, uploadPath, [position]))[0], "file");
+  const file = await readableUpload(school, caller, uploadPath);
   // It may still say where it was taken.
   if (file.kind === "image" && !file.checked) throw refuse(503, "server_busy").retryAfter(30);
   // So may an upload that is converted. Audio that a case study attaches is handed on like any document.
-  const isWithheld = !quality && caller.role !== "admin" && (file.playsAsIs === 0 || file.fullPath !== null);
+  // A ZIP may hold files that are no part of its course.
+  const isReplaced = file.playsAsIs === 0 || file.fullPath !== null || file.kind === "course";
+  const isWithheld = !quality && caller.role !== "admin" && isReplaced;
   if (isWithheld && (await findAttachment(db, { path })).length === 0) throw notFound("file");
 
   const served = quality ? found((await findVersion(db, { path: file[`${quality}Path`] ?? "" }))[0], "file") : file;

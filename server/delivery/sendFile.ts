@@ -10,15 +10,15 @@ import { notFound, refuse } from "../http/errors";
 import type { ServedFile } from "../media/servedFile";
 import { streamFile } from "./streamFile";
 
-/** Uploaded HTML runs without an origin, so without the app's storage, and without a network. Other text is saved. */
-function contentHeaders({ name, mime }: ServedFile): Record<string, string> {
+/** Uploaded HTML runs without an origin, so without the app's storage, and without a network. Other text, and whatever else a course holds, is saved. */
+function contentHeaders({ name, mime, isMember }: ServedFile): Record<string, string> {
   const isHtml = mime === "text/html";
-  const isText = !isHtml && mime.startsWith("text/");
+  const isSaved = !isHtml && (isMember || mime.startsWith("text/"));
   return {
     "content-type": isHtml ? "text/html; charset=utf-8" : mime,
-    "content-disposition": contentDisposition(name, { type: isText ? "attachment" : "inline" }),
+    "content-disposition": contentDisposition(name, { type: isSaved ? "attachment" : "inline" }),
     ...(isHtml && { "content-security-policy": `sandbox allow-scripts; ${SIMULATION_POLICY}` }),
-    ...(isText && { "content-security-policy": "sandbox; default-src 'none'" }),
+    ...(isSaved && { "content-security-policy": "sandbox; default-src 'none'" }),
   };
 }
 

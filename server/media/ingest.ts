@@ -5,10 +5,11 @@ import { queueRecording } from "../conversion/queue";
 import type { Row } from "../db/tables";
 import type { MediaPurpose } from "../db/tables/media";
 import type { School } from "../school";
+import { storeCourse } from "./courses/rows";
 import { inspectRecording } from "./recordingUpload";
 import { receivingLimit, SIZE_LIMITS, type Destination } from "./refusals";
 import { hashBlocks, keep, storedName, withDraft, writeHashed, type Bytes, type Hashes } from "./store";
-import { inUploadWorker } from "./worker";
+import { inCourseWorker, inUploadWorker } from "./worker";
 
 export type Upload = {
   content: Bytes;
@@ -63,6 +64,7 @@ export function ingest(school: School, upload: Upload): Promise<MediaFile> {
     const wasCleaned =
       (kind === "image" && (await inUploadWorker("stripMetadata", received, cleaned, mime))) ||
       (kind === "captions" && (await inUploadWorker("cleanCaptions", received, cleaned)));
+    const course = kind === "course" && (await inCourseWorker("unpackCourse", received, mediaDir));
     const row: Row<"mediaFiles"> = {
       path: `${randomUUID()}.${ext}`,
       name: displayName(name, ext),
@@ -78,6 +80,7 @@ export function ingest(school: School, upload: Upload): Promise<MediaFile> {
     await keep(mediaDir, wasCleaned ? cleaned : received, storedName(row));
     await school.db.transaction().execute(async (trx) => {
       await trx.insertInto("mediaFiles").values(row).execute();
+      if (course) await storeCourse(trx, row.sha256, course);
       if (recording) await queueRecording(trx, { ...recording.work, sha256: row.sha256, queuedAt: row.createdAt });
     });
     return toMediaFile(row);

@@ -1,10 +1,12 @@
+import { readFileSync } from "node:fs";
 import { fileTypeFromFile } from "file-type";
 import { DEMUXERS } from "../conversion/formats";
 import type { MediaKind } from "../db/tables/media";
 import { refuse } from "../http/errors";
 import { looksLikeCaptions } from "./captions";
 import { withReader, type FileReader } from "./fileReader";
-import { SIZE_LIMITS, tooLarge, type Destination, type SizeLimit } from "./refusals";
+import { fileNeededBeside } from "./loneHtml";
+import { beginsLikeZip, SIZE_LIMITS, tooLarge, type Destination, type SizeLimit } from "./refusals";
 import { assertUtf8, isPlainText, looksLikeHtml, opening } from "./text";
 import { codecRefusal, wholeMovie } from "./video";
 
@@ -29,7 +31,7 @@ const DOCUMENTS = [
   "csv",
   "txt",
 ];
-const ARCHIVES = ["zip", "jar", "7z", "rar", "gz", "tar", "tar.gz"];
+const ARCHIVES = ["7z", "rar", "gz", "tar", "tar.gz"];
 const VIDEOS = ["mp4", "m4v", "mov", "f4v", "3gp"];
 const VIDEO_FORMAT_NAMES: Record<string, string> = { webm: "WebM", mkv: "Matroska (MKV)" };
 /** Word, Excel and PowerPoint once shared one container. The name of its main stream tells them apart. */
@@ -39,19 +41,25 @@ const OLD_OFFICE_DOCUMENTS = [
   { stream: "Workbook", ext: "xls", mime: "application/vnd.ms-excel" },
 ];
 const UNKNOWN = { ext: "", mime: "" };
+const ZIP = { ext: "zip", mime: "application/zip" };
 
 /** What a destination takes, or at least refuses with a remedy of its own. */
 const EXPECTED: Record<Destination, Family[]> = {
-  lesson: ["video", "audio", "captions", "simulation", "pdf", "image", "document", "archive"],
+  lesson: ["video", "audio", "captions", "simulation", "course", "pdf", "image", "document", "archive"],
   video: ["video", "audio"],
   captions: ["captions"],
-  simulation: ["simulation", "archive"],
-  attachment: ["pdf", "image", "document", "archive"],
+  simulation: ["simulation", "course", "archive"],
+  attachment: ["pdf", "image", "document"],
   forum: ["pdf", "image"],
 };
 
 /** The bytes decide. The name only chooses between kinds of text, and can only make a file more inert. */
 async function fileType(file: string, reader: FileReader, name: string, destination: Destination): Promise<FileType> {
+  if (beginsLikeZip(reader.bytes(0, 4))) {
+    // Office documents are ZIPs too. A course that holds a Java applet looks like one itself.
+    const type = await fileTypeFromFile(file).catch(() => undefined);
+    return !type || type.ext === "jar" ? ZIP : type;
+  }
   const calledText = /\.(csv|txt)$/i.test(name);
   if (!(calledText && destination === "attachment") && looksLikeHtml(reader)) return { ext: "html", mime: "text/html" };
   const meantAsCaptions = destination === "captions" || /\.(srt|vtt)$/i.test(name);
@@ -74,6 +82,7 @@ function familyOf({ ext, mime }: FileType): Family {
   if (mime.startsWith("image/")) return "image";
   if (ext === "vtt") return "captions";
   if (ext === "html") return "simulation";
+  if (ext === "zip") return "course";
   if (ext === "pdf") return "pdf";
   if (DOCUMENTS.includes(ext)) return "document";
   return ARCHIVES.includes(ext) ? "archive" : "unknown";
@@ -104,16 +113,15 @@ function check(reader: FileReader, { ext, mime }: FileType, destination: Destina
   // Audio that can only be attached is handed on unchanged, like any document.
   const isAttached = destination === "attachment" || (destination === "lesson" && !converts);
   const kind = family === "audio" && isAttached ? "document" : family;
+  if (destination === "attachment" && (kind === "course" || kind === "archive"))
+    throw refuse(415, "zipped_file.attachment");
   if (kind === "unknown" || !EXPECTED[destination].includes(kind)) throw refuse(415, `unsupported_file.${destination}`);
-  if (kind === "archive") {
-    const ownRemedy = destination === "simulation" || destination === "attachment";
-    throw refuse(415, ownRemedy ? `zipped_file.${destination}` : "zipped_file");
-  }
+  if (kind === "archive") throw refuse(415, "zipped_file", { format: ext.toUpperCase() });
   if (kind === "image" && !IMAGES.includes(ext))
     throw refuse(415, "unsupported_file.imageFormat", { format: ext.toUpperCase() });
   if (kind === "video" || kind === "audio") return checkRecording(reader, { ext, mime }, kind, converts);
 
-  checkSize(reader, kind === "captions" || kind === "simulation" ? kind : "attachment");
+  checkSize(reader, kind === "captions" || kind === "simulation" || kind === "course" ? kind : "attachment");
   if (kind === "simulation") assertUtf8(reader);
   if (kind === "pdf" && reader.lastIndexOf("%%EOF") < reader.lastIndexOf("endobj"))
     throw refuse(400, "damaged_file.pdf");
@@ -125,6 +133,9 @@ export function inspect(file: string, name: string, destination: Destination, co
   return withReader(file, async (reader) => {
     if (reader.size === 0) throw refuse(400, "empty_file");
     if (destination === "forum") checkSize(reader, "forum");
-    return check(reader, await fileType(file, reader, name, destination), destination, converts);
+    const found = check(reader, await fileType(file, reader, name, destination), destination, converts);
+    const needed = found.kind === "simulation" && fileNeededBeside(readFileSync(file, "utf8"));
+    if (needed) throw refuse(400, "needs_other_files", { name: needed });
+    return found;
   });
 }

@@ -1,6 +1,7 @@
 import { createHash, randomUUID } from "node:crypto";
 import { mkdir, open, readdir, rename, rm, stat } from "node:fs/promises";
 import { dirname, join } from "node:path";
+import { inLanes } from "@/domain/lanes";
 import { BLOCK_BYTES } from "@/domain/limits";
 import type { Row } from "../db/tables";
 
@@ -8,6 +9,7 @@ export type Bytes = AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
 export type Hashes = { sizeBytes: number; sha256: string; blocks: string[] };
 
 const HEAD_BYTES = 16;
+const FLUSHES_AT_ONCE = 4;
 const INCOMING_FOLDER = "incoming";
 export const ABANDONED_MS = 86_400_000;
 
@@ -69,21 +71,26 @@ export async function flushFolder(folder: string): Promise<void> {
   if (process.platform !== "win32") await flush(folder, "r");
 }
 
-/** Returns once the file would survive a power cut in its new place, so that no row ever names a missing one. */
-export async function keep(mediaDir: string, file: string, name: string): Promise<void> {
-  const target = join(mediaDir, name);
-  const folder = dirname(target);
-  await flush(file);
-  await mkdir(folder, { recursive: true });
-  await rename(file, target);
-  await Promise.all([flushFolder(folder), flushFolder(dirname(folder))]);
+/**
+ * Moves drafts, given by the name that each is to have. Returns once they would survive a power cut in their new
+ * places, so that no row ever names a missing file.
+ */
+export async function keepAll(mediaDir: string, drafts: ReadonlyMap<string, string>): Promise<void> {
+  const folders = [...new Set([...drafts.keys()].map((name) => dirname(join(mediaDir, name))))];
+  await inLanes(FLUSHES_AT_ONCE, [...drafts.values()], (file) => flush(file));
+  for (const folder of folders) await mkdir(folder, { recursive: true });
+  for (const [name, file] of drafts) await rename(file, join(mediaDir, name));
+  await inLanes(FLUSHES_AT_ONCE, [...folders, ...new Set(folders.map((folder) => dirname(folder)))], flushFolder);
 }
 
-/** Gives `work` a name for a file in the making, and removes what it does not `keep`. */
+export const keep = (mediaDir: string, file: string, name: string): Promise<void> =>
+  keepAll(mediaDir, new Map([[name, file]]));
+
+/** Gives `work` a name for a file or folder in the making, and removes what it does not `keep`. */
 export async function withDraft<Result>(mediaDir: string, work: (file: string) => Promise<Result>): Promise<Result> {
   const file = join(mediaDir, INCOMING_FOLDER, randomUUID());
   await mkdir(dirname(file), { recursive: true });
-  return work(file).finally(() => rm(file, { force: true }));
+  return work(file).finally(() => rm(file, { force: true, recursive: true }));
 }
 
 /** Removes what a killed server left. A recent file may be another instance's upload in progress. */
@@ -92,6 +99,6 @@ export async function sweepIncoming(mediaDir: string, now: number): Promise<void
   await mkdir(folder, { recursive: true });
   for (const name of await readdir(folder)) {
     const entry = await stat(join(folder, name)).catch(() => undefined);
-    if (entry && entry.mtimeMs < now - ABANDONED_MS) await rm(join(folder, name), { force: true });
+    if (entry && entry.mtimeMs < now - ABANDONED_MS) await rm(join(folder, name), { force: true, recursive: true });
   }
 }

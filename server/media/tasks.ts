@@ -3,3 +3,4 @@ export { inspect } from "./inspect";
 export { stripMetadata } from "./pictures";
 export { cleanCaptions } from "./captions";
 export { describeMovie } from "./video";
+export { unpackCourse } from "./courses/unpack";

@@ -1,8 +1,10 @@
 import { extname } from "node:path";
+import { splitMemberPath } from "@/domain/courseMembers";
 import { recordingIdOf, type Quality } from "@/domain/recordings";
 import type { MediaFile } from "@/domain/schemas/media";
 import type { Db } from "../db/tables";
 import type { MediaKind } from "../db/tables/media";
+import { readCourse, type CourseFiles } from "./courses/rows";
 import { toMediaFile } from "./ingest";
 
 /** An upload with what learners get of it as a recording. `full` is missing while no device could be given one. */
@@ -12,10 +14,14 @@ export type UploadVersions = {
   full?: MediaFile;
   small?: MediaFile;
   failed: boolean;
+  /** What a ZIP holds. */
+  unzipped?: CourseFiles;
 };
 
-/** A version's path is its upload's with an ending, so whoever may read the one may read the other. */
-export function splitVersionPath(path: string): { uploadPath: string; quality?: Quality } {
+/** The path of a version or a member is its upload's with an ending, so whoever may read the one may read the other. */
+export function splitVersionPath(path: string): { uploadPath: string; quality?: Quality; position?: number } {
+  const member = splitMemberPath(path);
+  if (member) return { uploadPath: member.zipPath, position: member.position };
   const [, uploadPath = path, quality] = /^(.+)\.(small|full)\.(?:mp4|m4a)$/.exec(path) ?? [];
   return { uploadPath, quality: quality as Quality | undefined };
 }
@@ -65,4 +71,11 @@ export function toUploadVersions(row: UploadRow): UploadVersions {
     full,
     small: row.step === "done" ? (small ?? full) : undefined,
   };
+}
+
+/** `toUploadVersions` for each row, with the members of the courses among them. */
+export async function withMembers(db: Db, rows: UploadRow[]): Promise<UploadVersions[]> {
+  const uploads = rows.map(toUploadVersions);
+  for (const one of uploads) if (one.kind === "course") one.unzipped = await readCourse(db, one.upload);
+  return uploads;
 }

@@ -1,4 +1,6 @@
 import { crc32, deflateRawSync } from "node:zlib";
+import type { LessonInput } from "@/domain/schemas/authoring";
+import type { LessonPlan } from "./programs";
 
 /** `rawName`, `flags`, `method`, `sizeBytes` and `mode` override what a well-behaved tool would write. */
 export type ZipEntry = {
@@ -84,4 +86,11 @@ export function scormManifest(version: "1.2" | "2004", items: ScormItem[] = [{ h
 /** A SCORM package. Without `items`, its one SCO is index.html. */
 export function scormZip(version: "1.2" | "2004", members: ZipMembers, items?: ScormItem[]): Buffer {
   return zipOf({ "imsmanifest.xml": scormManifest(version, items), ...members });
+}
+
+export function courseLesson(zip: Buffer, input: Partial<LessonInput> = {}): LessonPlan {
+  return async (admin) => {
+    const { path } = await admin.upload(zip, "course.zip");
+    return { type: "simulation", title: "Course lesson", mediaPath: path, ...input };
+  };
 }

@@ -45,3 +45,15 @@ export function memberFinder<Member extends { name: string }>(
     return named(path) ?? named(sent) ?? named(`${path}/index.html`) ?? named(`${path}/index.htm`);
   };
 }
+
+/** A member's media path is its ZIP's with an ending, so whoever may read the one may read the other. */
+export function memberPath(zipPath: string, position: number, name: string): string {
+  const ext = /\.([a-z0-9]{1,8})$/.exec(name.toLowerCase())?.[1];
+  // On a device ".part" marks a file that is still arriving.
+  return `${zipPath}.${position}.${ext && ext !== "part" ? ext : "bin"}`;
+}
+
+export function splitMemberPath(path: string): { zipPath: string; position: number } | undefined {
+  const [, zipPath, position] = /^(.+\.zip)\.(\d{1,6})\.[a-z0-9]+$/.exec(path) ?? [];
+  return zipPath ? { zipPath, position: Number(position) } : undefined;
+}

@@ -14,6 +14,7 @@ import * as signIn from "./0010-sign-in";
 import * as files from "./0011-files";
 import * as threads from "./0012-threads";
 import * as recordings from "./0013-recordings";
+import * as courses from "./0014-courses";
 import * as people from "./0016-people";
 import * as school from "./0017-school";
 
@@ -32,6 +33,7 @@ const migrations: Record<string, Migration> = {
   "0011-files": files,
   "0012-threads": threads,
   "0013-recordings": recordings,
+  "0014-courses": courses,
   "0016-people": people,
   "0017-school": school,
 };

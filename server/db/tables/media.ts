@@ -2,7 +2,7 @@ import type { ConversionFailure } from "@/domain/schemas/media";
 import type { Flag, Json } from "../columns";
 
 export type MediaPurpose = "lesson" | "forum";
-export type MediaKind = "video" | "audio" | "captions" | "simulation" | "pdf" | "image" | "document";
+export type MediaKind = "video" | "audio" | "captions" | "simulation" | "course" | "pdf" | "image" | "document";
 
 export type MediaTables = {
   mediaFiles: {
@@ -19,6 +19,18 @@ export type MediaTables = {
     blocks: Json;
     /** 0 for a picture or video that release 0.1.0 stored, until it has lost its metadata or been measured again. */
     checked: Flag;
+  };
+  /** What an uploaded ZIP holds. Equal uploads share a row. `description` is a `Course`. */
+  courses: { sha256: string; unpackedBytes: number; description: Json };
+  /** The files of a course, counted from 0 in the order of their names. Each is stored under its hash. */
+  courseMembers: {
+    courseSha256: string;
+    position: number;
+    name: string;
+    mime: string;
+    sizeBytes: number;
+    sha256: string;
+    blocks: Json;
   };
   /** The versions of an uploaded video or audio lecture, and the work left on them. Equal uploads share a row. */
   recordings: {

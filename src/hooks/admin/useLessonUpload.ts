@@ -7,7 +7,7 @@ export type TypeWithFiles = Exclude<LessonType, "quiz">;
 
 export const FILE_RULES = {
   video: { field: "video", maxBytes: limits.videoBytes },
-  simulation: { field: "simulation", maxBytes: limits.simulationBytes },
+  simulation: { field: "simulation", maxBytes: limits.courseZipBytes },
   caseStudy: { field: "attachment", maxBytes: limits.caseStudyAttachmentBytes },
 } as const;
 

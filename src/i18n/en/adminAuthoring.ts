@@ -108,8 +108,8 @@ export const adminAuthoring = {
     simulation: {
       label: "Simulation file",
       add: "Upload simulation",
-      hint: "One self-contained HTML file, up to {{max}}. Preview shows whether it reports completion.",
-      wrongKind: "{{name}} is not a web page. Choose one HTML file.",
+      hint: "A SCORM package or a ZIP of a folder of HTML, up to {{max}}, or one self-contained HTML file. Preview shows whether it reports completion.",
+      wrongKind: "{{name}} is not a web page or a course. Choose an HTML file or a ZIP.",
     },
     caseStudy: {
       label: "Attachments",
