@@ -24,6 +24,7 @@ import { createWriteLimit } from "./http/writeLimit";
 import { mediaRoutes } from "./media/routes";
 import { notificationRoutes } from "./notifications/routes";
 import { passkeyRoutes } from "./passkeys/routes";
+import { grantRoutes } from "./progress/grantRoutes";
 import { progressRoutes } from "./progress/routes";
 import type { School } from "./school";
 
@@ -39,6 +40,7 @@ const areas: Routes[] = [
   calendarAuthoringRoutes,
   schoolRoutes,
   progressRoutes,
+  grantRoutes,
   certificateRoutes,
   forumRoutes,
   notificationRoutes,

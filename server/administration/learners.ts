@@ -7,6 +7,7 @@ import type { Db, Row } from "../db/tables";
 import type { OutlineLesson } from "../db/tables/catalog";
 import { found } from "../http/errors";
 import { readCursor, timeAndId, toPage } from "../http/paging";
+import { withDetails } from "../progress/resultDetails";
 import { toLessonProgress, toScoredAttempt } from "../progress/rows";
 import { emailPage, type EmailSearch } from "./people";
 
@@ -99,7 +100,7 @@ export async function readLearnerRecord(db: Db, enrollmentId: string): Promise<L
   return {
     ...toLearner(enrollment),
     programTitle: enrollment.title,
-    lessons: [...results.values()],
+    lessons: await withDetails(db, enrollment, progress, [...results.values()]),
     certificate: certificate && toCertificate(certificate),
   };
 }

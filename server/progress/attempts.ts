@@ -7,10 +7,10 @@ import type { Caller } from "../http/caller";
 import type { KnownLesson } from "./heldRows";
 import { groupBy, refuseItem, type Judged } from "./items";
 import { readQuizVersions, versionTaken, type QuizVersion } from "./quizVersions";
-import { toQuizAttempt } from "./rows";
+import { extraAttemptsOf, toQuizAttempt } from "./rows";
 
 type Attempt = Row<"quizAttempts">;
-export type Offered = Judged<AttemptItem> & { lesson: KnownLesson };
+export type Offered = Judged<AttemptItem> & { lesson: KnownLesson; enrollment: Row<"enrollments"> };
 
 /** Some uploads, from the start of their transaction. */
 export type Receiving = { trx: Db; now: number; stamp: number; pause: Pause };
@@ -39,7 +39,7 @@ export async function readQuizHistory(
 }
 
 /** The higher limit of the two versions, and one more where an earlier failure would pass today. */
-function limitOf(quizzes: Quiz[], earlier: Attempt[]): number {
+export function limitOf(quizzes: Quiz[], earlier: Attempt[]): number {
   const limit = Math.max(...quizzes.map(({ quizSettings }) => quizSettings.maxAttempts));
   if (earlier.length < limit) return limit;
   const scores = earlier.map(toQuizAttempt);
@@ -70,14 +70,16 @@ export async function judgeAttempts(
   // At the limit, every earlier attempt is scored again. Hundreds of refusals must not each do that.
   const limitsFound = new Map<string, number>();
 
-  function judge({ item, lesson, verdict }: Offered, earlier: Attempt[]): Attempt | void {
+  function judge({ item, lesson, enrollment, verdict }: Offered, earlier: Attempt[]): Attempt | void {
     if (lesson.type !== "quiz") return refuseItem(verdict, "invalid");
     const known = versions.get(lesson.id) ?? [];
     const taken = versionTaken(known, item);
     if (!taken) return refuseItem(verdict, "unknown_version");
     const current = known.filter(({ version }) => version === lesson.version);
     const situation = `${lesson.id} ${taken.version} ${earlier.length}`;
-    const limit = limitsFound.get(situation) ?? limitOf([taken, ...current], earlier);
+    const limit =
+      limitsFound.get(situation) ??
+      limitOf([taken, ...current], earlier) + (extraAttemptsOf(enrollment)?.[lesson.id] ?? 0);
     limitsFound.set(situation, limit);
     if (earlier.filter(isCharged).length >= limit) return refuseItem(verdict, "quiz_locked");
 

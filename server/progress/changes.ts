@@ -2,6 +2,7 @@ import { sql } from "kysely";
 import { LRUCache } from "lru-cache";
 import { CHECKSUM_MODULUS } from "@/domain/checksum";
 import { contentIdOf } from "@/domain/contentId";
+import { scoKeysOf } from "@/domain/learning/scos";
 import { MB } from "@/domain/limits";
 import { createPause } from "@/domain/pause";
 import { outlineLessonSchema, type Changes } from "@/domain/schemas/progress";
@@ -71,7 +72,7 @@ async function readOutline(db: Db, programId: string, stamp: number): Promise<Ch
   const pause = createPause();
   const lessons = [];
   for (const lesson of contents.lessons) {
-    lessons.push(outlineLessonSchema.parse({ ...lesson, contentId: contentIdOf(lesson) }));
+    lessons.push(outlineLessonSchema.parse({ ...lesson, contentId: contentIdOf(lesson), scoKeys: scoKeysOf(lesson) }));
     await pause();
   }
   const details = { program, modules, assignments, sizeBytes, smallSizeBytes };

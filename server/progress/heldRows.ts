@@ -3,6 +3,7 @@ import type { VideoFile } from "@/domain/learning/completion";
 import { MB } from "@/domain/limits";
 import type { Db, Row } from "../db/tables";
 import { refuse } from "../http/errors";
+import { readEditions } from "./editions";
 import { lockEnrollments } from "./recompute";
 
 /** The app sends 256 kB at a time, but one row may be larger, and other clients may send 500 full reflections. */
@@ -11,6 +12,8 @@ export const UPLOAD_BYTES = 8 * MB;
 export type KnownLesson = Pick<Row<"lessons">, "id" | "programId" | "type" | "version"> & {
   /** Every video that the lesson has had. Read only where the upload has played spans. */
   videos: VideoFile[];
+  /** The SCO keys of every SCORM package that it has had. Read only where the upload has a course's state. */
+  editions: string[][];
 };
 
 /** What the server holds in the lessons of some uploads. */
@@ -27,7 +30,11 @@ export const ownKey = (userId: string, id: string): string => `${userId} ${id}`;
 async function readProgress(trx: Db, userIds: string[], lessonIds: string[]): Promise<Row<"lessonProgress">[]> {
   const rows = trx.selectFrom("lessonProgress").where("userId", "in", userIds).where("lessonId", "in", lessonIds);
   const { bytes } = await rows
-    .select(sql<number | null>`sum(octet_length(watched) + octet_length(reflections))`.as("bytes"))
+    .select(
+      sql<number | null>`sum(octet_length(watched) + octet_length(reflections) + coalesce(octet_length(scos), 0))`.as(
+        "bytes",
+      ),
+    )
     .executeTakeFirstOrThrow();
   // A small upload can name hundreds of large rows, and its reply would carry them all.
   if (bytes && bytes > UPLOAD_BYTES) throw refuse(413, "too_large.progress");
@@ -39,13 +46,16 @@ export async function lockHeldRows(
   userIds: string[],
   lessonIds: string[],
   played: string[],
+  launched: string[],
 ): Promise<HeldRows> {
   const lessonRows = await trx
     .selectFrom("lessons")
     .select(["id", "programId", "type", "version"])
     .where("id", "in", lessonIds)
     .execute();
-  const lessons = new Map(lessonRows.map((row): [string, KnownLesson] => [row.id, { ...row, videos: [] }]));
+  const lessons = new Map(
+    lessonRows.map((row): [string, KnownLesson] => [row.id, { ...row, videos: [], editions: [] }]),
+  );
   if (lessons.size === 0) return { lessons, enrollments: new Map(), progress: new Map() };
 
   const programIds = [...new Set(lessonRows.map(({ programId }) => programId))];
@@ -69,6 +79,7 @@ export async function lockHeldRows(
       if (fullSha256 && fullSec) videos?.push({ sha256: fullSha256, durationSec: fullSec });
     }
   }
+  for (const { lessonId, scoKeys } of await readEditions(trx, launched)) lessons.get(lessonId)?.editions.push(scoKeys);
 
   return {
     enrollments: new Map(enrollments.map((row) => [ownKey(row.userId, row.programId), row])),

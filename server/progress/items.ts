@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { MAX_SCOS } from "@/domain/learning/merge";
 import { limits } from "@/domain/limits";
 import type { Pause } from "@/domain/pause";
 import {
@@ -32,7 +33,7 @@ const REASONS: Record<RefusalCode, string> = {
   unknown_version: "The quiz has no such version.",
   not_enrolled: "Enroll in the lesson's program first.",
   quiz_locked: "Every attempt at this quiz has been used.",
-  too_large: "The lesson's reflections and played spans have grown too large.",
+  too_large: "The lesson's reflections, played spans or course state have grown too large.",
 };
 
 export function refuseItem(verdict: Verdict, code: RefusalCode, message = REASONS[code]): void {
@@ -85,7 +86,8 @@ export async function readItems(envelope: z.infer<typeof envelopeSchema>, pause:
 
   async function readProgress(given: unknown, verdict: Verdict): Promise<ProgressItem | void> {
     const fields = fieldsOf(given);
-    if (tooManyCounters(fields.reflections)) return refuseItem(verdict, "too_large");
+    if (tooManyCounters(fields.reflections) || Object.keys(fieldsOf(fields.scos)).length > MAX_SCOS)
+      return refuseItem(verdict, "too_large");
     const watched = fieldsOf(fields.watched);
     if (watched !== fields.watched) return read(progressItemSchema, given, verdict);
     const item = read(progressItemSchema, { ...fields, watched: await firstBrokenSpans(watched, pause) }, verdict);

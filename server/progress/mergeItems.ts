@@ -1,14 +1,13 @@
 import { applyCompletionRule } from "@/domain/learning/completion";
-import { mergeAllWork, NO_WORK, sameWork, type Work } from "@/domain/learning/merge";
+import { isTooLarge, mergeAllWork, mergeWork, NO_WORK, sameWork, type Work } from "@/domain/learning/merge";
 import { keepsMoreThan } from "@/domain/learning/reflections";
+import { finishesCourse, resultsOnly } from "@/domain/learning/scos";
 import type { Pause } from "@/domain/pause";
 import type { ProgressItem } from "@/domain/schemas/progress";
 import { toIso } from "../db/columns";
 import type { KnownLesson } from "./heldRows";
 import { refuseItem, tooManyCounters, type Judged } from "./items";
 
-/** A row must come back to every device, and Android cannot read a stored value above 2 MB. */
-const MAX_ROW_BYTES = 1_000_000;
 const MAX_REFLECTIONS = 100;
 
 export type LessonItems = { lesson: KnownLesson; held: Work | undefined; entries: Judged<ProgressItem>[] };
@@ -23,6 +22,7 @@ function workOf(item: ProgressItem, lesson: KnownLesson, now: number): Work {
     updatedAt: sentAt > now ? NO_WORK.updatedAt : toIso(sentAt),
     watched: item.watched ?? {},
     reflections: item.reflections ?? [],
+    scos: lesson.type === "simulation" ? item.scos : undefined,
   };
 }
 
@@ -34,7 +34,15 @@ async function mergeWithinLimits(works: Work[], pause: Pause): Promise<Work | un
   await pause();
   const merged = mergeAllWork(works);
   await pause();
-  return Buffer.byteLength(JSON.stringify([merged.watched, merged.reflections])) > MAX_ROW_BYTES ? undefined : merged;
+  return isTooLarge(merged) ? undefined : merged;
+}
+
+/** A course whose place does not fit is still refused, and its completion, time and scores count all the same. */
+function withCourseResults(stored: Work, refused: Work[]): Work | undefined {
+  const courses = refused.filter(({ scos }) => scos).map((work) => ({ ...work, watched: {}, reflections: [] }));
+  const { scos, ...rest } = mergeAllWork(courses);
+  const merged = scos && mergeWork(stored, { ...rest, scos: resultsOnly(stored.scos, scos) });
+  return merged && !isTooLarge(merged) ? merged : undefined;
 }
 
 /**
@@ -55,10 +63,13 @@ export async function mergeItems(
     else tooMany = count;
   }
   for (const { verdict } of entries.slice(fitting)) refuseItem(verdict, "too_large");
+  merged = withCourseResults(merged ?? held ?? NO_WORK, works.slice(fitting)) ?? merged;
   if (!merged) return undefined;
 
   // A time from the future is capped, and is no news unless the work is.
   const fromFuture = entries.slice(0, fitting).some(({ item }) => Date.parse(item.updatedAt) > now);
   if (fromFuture && !(held && sameWork(merged, held))) merged.updatedAt = toIso(now);
+  // Two devices may each have finished a part of a course.
+  if (lesson.editions.some((keys) => finishesCourse(merged.scos, keys))) return { ...merged, state: "completed" };
   return applyCompletionRule(merged, lesson.type, lesson.videos);
 }

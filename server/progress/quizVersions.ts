@@ -2,11 +2,21 @@ import { quizIdOf } from "@/domain/contentId";
 import { scoreAnswers, type Quiz } from "@/domain/learning/scoring";
 import type { Pause } from "@/domain/pause";
 import type { AttemptItem } from "@/domain/schemas/progress";
-import type { Db } from "../db/tables";
+import type { Db, Row } from "../db/tables";
 import type { KnownLesson } from "./heldRows";
 
 export type QuizVersion = Quiz & { version: number; quizId: string };
 type Taken = { item: AttemptItem; lesson: KnownLesson };
+
+/** Undefined for a lesson of another type. */
+export function toQuizVersion(
+  row: Pick<Row<"lessonVersions">, "version" | "passPercent" | "maxAttempts" | "questions">,
+): QuizVersion | undefined {
+  const { version, passPercent, maxAttempts, questions } = row;
+  if (questions === null || passPercent === null || maxAttempts === null) return undefined;
+  const quiz: Quiz = { questions: JSON.parse(questions), quizSettings: { passPercent, maxAttempts } };
+  return { ...quiz, version, quizId: quizIdOf(quiz) };
+}
 
 /** The version that an attempt was taken on. Its number is only a hint, because a restored server reuses numbers. */
 export function versionTaken(versions: QuizVersion[], item: AttemptItem): QuizVersion | undefined {
@@ -30,10 +40,9 @@ export async function readQuizVersions(trx: Db, taken: Taken[], pause: Pause): P
       .where("version", which, numbers)
       .orderBy("version", "desc")
       .execute();
-    for (const { lessonId, version, passPercent, maxAttempts, questions } of rows) {
-      if (questions === null || passPercent === null || maxAttempts === null) continue;
-      const quiz: Quiz = { questions: JSON.parse(questions), quizSettings: { passPercent, maxAttempts } };
-      byLesson.set(lessonId, [...(byLesson.get(lessonId) ?? []), { ...quiz, version, quizId: quizIdOf(quiz) }]);
+    for (const row of rows) {
+      const quiz = toQuizVersion(row);
+      if (quiz) byLesson.set(row.lessonId, [...(byLesson.get(row.lessonId) ?? []), quiz]);
       await pause();
     }
   }

@@ -20,6 +20,7 @@ export function toLessonProgress(row: Row<"lessonProgress">): LessonProgress {
     updatedAt: toIso(row.updatedAt),
     watched: JSON.parse(row.watched),
     reflections: JSON.parse(row.reflections),
+    ...(row.scos && { scos: JSON.parse(row.scos) }),
   };
 }
 
@@ -52,9 +53,13 @@ export function proofOfStart(
   return sign(school, "enrollment", start.email, start.programId, start.startedAt);
 }
 
+export function extraAttemptsOf({ extraAttempts }: Row<"enrollments">): Enrollment["extraAttempts"] {
+  return extraAttempts ? JSON.parse(extraAttempts) : undefined;
+}
+
 /** For the learner's own devices, which give it back after a restore. */
 export function toOwnEnrollment(school: School, row: Row<"enrollments">): Enrollment {
-  return { ...toEnrollment(row), startProof: proofOfStart(school, row) };
+  return { ...toEnrollment(row), startProof: proofOfStart(school, row), extraAttempts: extraAttemptsOf(row) };
 }
 
 type LearnerRows = {

@@ -21,11 +21,11 @@ function admit<Item extends { lessonId: string }>(
   { lessons, enrollments }: HeldRows,
   userId: string,
   entries: Judged<Item>[],
-): (Judged<Item> & { lesson: KnownLesson })[] {
+): (Judged<Item> & { lesson: KnownLesson; enrollment: Row<"enrollments"> })[] {
   return entries.flatMap((entry) => {
     const lesson = lessons.get(entry.item.lessonId);
-    if (lesson && enrollments.has(ownKey(userId, lesson.programId)))
-      return [{ item: entry.item, verdict: entry.verdict, lesson }];
+    const enrollment = lesson && enrollments.get(ownKey(userId, lesson.programId));
+    if (enrollment) return [{ item: entry.item, verdict: entry.verdict, lesson, enrollment }];
     refuseItem(entry.verdict, lesson ? "not_enrolled" : "unknown_lesson");
     return [];
   });
@@ -33,7 +33,7 @@ function admit<Item extends { lessonId: string }>(
 
 /** SQLite holds the thread for a whole statement. */
 const CHARS_A_STATEMENT = 1_000_000;
-const WORK_COLUMNS = ["state", "positionSec", "timeSpentSec", "updatedAt", "watched", "reflections"] as const;
+const WORK_COLUMNS = ["state", "positionSec", "timeSpentSec", "updatedAt", "watched", "reflections", "scos"] as const;
 
 export async function saveProgress(trx: Db, rows: ProgressRow[]): Promise<void> {
   if (rows.length === 0) return;
@@ -89,7 +89,7 @@ async function mergeRows(
       lesson.type === "quiz"
         ? taken.flatMap(({ passed, at }) => (passed ? [at] : []))
         : entries.flatMap(({ item }) => (item.completedAt ? [Date.parse(item.completedAt)] : []));
-    const { state, positionSec, timeSpentSec, updatedAt, watched, reflections } = work;
+    const { state, positionSec, timeSpentSec, updatedAt, watched, reflections, scos } = work;
     const row: ProgressRow = {
       userId,
       lessonId,
@@ -100,6 +100,7 @@ async function mergeRows(
       updatedAt: Date.parse(updatedAt),
       watched: JSON.stringify(watched),
       reflections: JSON.stringify(reflections),
+      scos: scos ? JSON.stringify(scos) : null,
       completedAt: finishTimeOf(before, work, finishTimes),
       stamp,
     };
@@ -116,8 +117,8 @@ async function saveRows({ trx, now, pause }: Receiving, held: HeldRows, rows: Pr
     held.progress.get(ownKey(userId, lessonId));
   const changed = rows.filter((row) => row !== before(row));
   let chars = 0;
-  const parts = groupBy(changed, ({ watched, reflections }) =>
-    String(Math.floor((chars += watched.length + reflections.length) / CHARS_A_STATEMENT)),
+  const parts = groupBy(changed, ({ watched, reflections, scos }) =>
+    String(Math.floor((chars += watched.length + reflections.length + (scos?.length ?? 0)) / CHARS_A_STATEMENT)),
   );
   for (const part of parts.values()) {
     await saveProgress(trx, part);
@@ -184,13 +185,13 @@ export function lessonIdsOf({ progress, attempts }: Items): string[] {
 export function receiveUploads(school: School, uploads: ReceivedUpload[]): Promise<Receipt[]> {
   const userIds = uploads.map(({ caller }) => caller.userId);
   const lessonIds = [...new Set(uploads.flatMap(({ items }) => lessonIdsOf(items)))];
-  const played = uploads
-    .flatMap(({ items }) => items.progress)
-    .flatMap(({ item }) => (item.watched && item.state !== "completed" ? item.lessonId : []));
+  const unfinished = uploads.flatMap(({ items }) => items.progress).filter(({ item }) => item.state !== "completed");
+  const played = unfinished.flatMap(({ item }) => (item.watched ? item.lessonId : []));
+  const launched = unfinished.flatMap(({ item }) => (item.scos ? item.lessonId : []));
 
   return school.db.transaction().execute(async (trx) => {
     const pause = createPause();
-    const held = await lockHeldRows(trx, userIds, lessonIds, played);
+    const held = await lockHeldRows(trx, userIds, lessonIds, played, launched);
     const now = school.now();
     return storeUploads(school, { trx, now, stamp: nextStamp(now), pause }, held, uploads);
   });

@@ -27,6 +27,7 @@ export type Scene = {
     | "program"
     | "module"
     | "lesson"
+    | "quiz"
     | "assignment"
     | "event"
     | "enrollment"
@@ -102,6 +103,7 @@ export async function buildScene(school: TestSchool): Promise<Scene> {
       program: program.id,
       module: modules[0]?.id ?? "",
       lesson: lessons[0]?.id ?? "",
+      quiz: lessons[1]?.id ?? "",
       assignment: (await staff.post<Identified>(`/admin/programs/${program.id}/assignments`, deadline)).id,
       event: (await staff.post<Identified>("/admin/events", seminar)).id,
       enrollment: enrollment.id,

@@ -136,6 +136,10 @@ export const accessTable: Access[] = [
 
   row("GET /progress", signedIn()),
   row("GET /progress/changes", signedIn()),
+  row("POST /admin/enrollments/:id/attempts", ADMINS, {
+    id: "enrollment",
+    body: ({ ids }) => ({ lessonId: ids.quiz }),
+  }),
   row("PUT /progress/enrollments", signedIn(), {
     body: ({ ids }) => ({ enrollments: [{ programId: ids.draft, status: "active", startedAt: NEXT_WEEK }] }),
   }),

@@ -15,6 +15,7 @@ import * as files from "./0011-files";
 import * as threads from "./0012-threads";
 import * as recordings from "./0013-recordings";
 import * as courses from "./0014-courses";
+import * as learning from "./0015-learning";
 import * as people from "./0016-people";
 import * as school from "./0017-school";
 
@@ -34,6 +35,7 @@ const migrations: Record<string, Migration> = {
   "0012-threads": threads,
   "0013-recordings": recordings,
   "0014-courses": courses,
+  "0015-learning": learning,
   "0016-people": people,
   "0017-school": school,
 };

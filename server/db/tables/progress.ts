@@ -19,6 +19,8 @@ export type ProgressTables = {
     stamp: Generated<number>;
     /** The stamp with which it last became active. */
     startStamp: Generated<number>;
+    /** What administrators have granted, by lesson id. */
+    extraAttempts: Generated<Json | null>;
   };
   outlineStamps: { programId: string; stamp: number };
   /** A program whose lessons have changed, and the last of its learners whose percent has followed. */
@@ -33,6 +35,7 @@ export type ProgressTables = {
     updatedAt: number;
     watched: Json;
     reflections: Json;
+    scos: Generated<Json | null>;
     /** Null until it is completed, and in rows that release 0.1.0 completed. */
     completedAt: Generated<number | null>;
     stamp: Generated<number>;

@@ -4,17 +4,25 @@ import { useTranslation } from "react-i18next";
 import { AlertPill, Button } from "@/components/ui";
 import type { LessonContent } from "@/data/lessonFiles";
 import { quizIdOf } from "@/domain/contentId";
+import { wasTakenOn } from "@/domain/learning/review";
 import { useCurrentQuiz } from "@/hooks/lesson/useCurrentQuiz";
 import { useLessonProgress } from "@/hooks/sync/useLessonProgress";
 import { useQuizStatus } from "@/hooks/sync/useQuizStatus";
+import { usePolling } from "@/hooks/usePolling";
+import { useSession } from "@/hooks/useSession";
 import { Completion } from "./Completion";
 import { LessonFrame } from "./LessonFrame";
 import { QuizAttempt } from "./QuizAttempt";
 import { QuizResult } from "./QuizResult";
+import { QuizReview } from "./QuizReview";
 import { RefusedAttempt } from "./RefusedAttempt";
+
+/** A learner who has asked for another attempt may be waiting on this page. */
+const GRANT_CHECK_MS = 5_000;
 
 export function QuizLesson({ lesson }: LessonContent): ReactElement {
   const { t } = useTranslation();
+  const { sync } = useSession();
   const { quiz, takeCurrent } = useCurrentQuiz(lesson);
   const status = useQuizStatus(quiz);
   const { attempts } = useLessonProgress(quiz.id);
@@ -26,6 +34,16 @@ export function QuizLesson({ lesson }: LessonContent): ReactElement {
     () => questions && quizSettings && quizIdOf({ questions, quizSettings }),
     [questions, quizSettings],
   );
+
+  // An attempt ends on the version that it began with, which may no longer be the quiz's.
+  const [lastDraft, setLastDraft] = useState(draft);
+  if (draft && draft !== lastDraft) setLastDraft(draft);
+  const last = attempts.at(-1);
+  const reviewed = useMemo(
+    () => (last && wasTakenOn(last, quiz) ? quiz : lastDraft?.attemptId === last?.id ? lastDraft : undefined),
+    [last, quiz, lastDraft],
+  );
+  usePolling(() => locked && !passed && sync.readChanges(), GRANT_CHECK_MS);
 
   // After a pass the result comes first, and "Retry" takes up an attempt that was put aside.
   if (!locked && (retry.isSuccess || attemptsUsed === 0 || (draft && !passed))) {
@@ -59,6 +77,9 @@ export function QuizLesson({ lesson }: LessonContent): ReactElement {
         justFinished={!passedBefore}
         stuck={locked}
       />
+      {last && (
+        <QuizReview questions={(reviewed ?? quiz).questions ?? []} answers={reviewed && last.answers} passed={passed} />
+      )}
     </LessonFrame>
   );
 }

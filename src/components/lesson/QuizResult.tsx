@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Card, HeroCard, ValueRow } from "@/components/ui";
+import { Card, Column, HeroCard, Icon, Row, Text, ValueRow } from "@/components/ui";
 import { resultsOf, type Score } from "@/domain/learning/scoring";
 import { formatPercent } from "@/i18n/format";
 import { announce } from "@/platform/announce";
@@ -28,13 +28,33 @@ export function QuizResult({ scores, currentMark, attemptsLeft, children }: Quiz
   const summary = t(showsBest ? "lesson.quiz.bestScore" : "lesson.quiz.yourScore", {
     score: formatPercent(scorePercent),
   });
+  const detail = locked ? t("lesson.quiz.locked") : undefined;
   const spoken = t("common.labelled", { label: verdict, value: summary });
   useEffect(() => announce(spoken), [spoken]);
 
   return (
     <>
       <View role="status" aria-live="polite">
-        <HeroCard overline={summary} title={verdict} detail={locked ? t("lesson.quiz.locked") : undefined} />
+        {passed ? (
+          <HeroCard overline={summary} title={verdict} detail={detail} />
+        ) : (
+          <Card>
+            <Column gap="xs">
+              <Text variant="label">{summary}</Text>
+              <Row>
+                <Icon name="cancel" ink="danger" />
+                <Text variant="cardTitle" ink="danger" heading={2}>
+                  {verdict}
+                </Text>
+              </Row>
+              {!!detail && (
+                <Text variant="detail" ink="secondary">
+                  {detail}
+                </Text>
+              )}
+            </Column>
+          </Card>
+        )}
       </View>
       <Card>
         {appliedMark !== undefined && (

@@ -2,10 +2,11 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Badge, Button, Card, Column, Row, Text, ValueRow } from "@/components/ui";
-import { formatDuration, formatPercent } from "@/i18n/format";
+import { formatDuration } from "@/i18n/format";
 import type { Course } from "@/offline/sync";
 import { CourseBar } from "./CourseBar";
 import { CourseNote } from "./CourseNote";
+import { ScoreRow } from "./ScoreRow";
 
 export type CourseCardProps = { course: Course };
 
@@ -28,14 +29,12 @@ export function CourseCard({ course }: CourseCardProps): ReactElement {
           bestPercent === undefined ? (
             <ValueRow key={lessonId} label={title} value={t("progress.notTaken")} />
           ) : (
-            <ValueRow key={lessonId} label={title} value={formatPercent(bestPercent)}>
-              <Badge
-                tone={passed ? "success" : "warning"}
-                label={t(passed ? "progress.passed" : "progress.notPassed")}
-              />
-            </ValueRow>
+            <ScoreRow key={lessonId} label={title} status={passed ? "passed" : "failed"} scorePercent={bestPercent} />
           ),
         )}
+        {course.courseResults.map(({ lessonId, title, ...result }) => (
+          <ScoreRow key={lessonId} label={title} {...result} />
+        ))}
       </Column>
       <CourseNote course={course} />
       <Button

@@ -49,16 +49,18 @@ export function sameWork(a: Work, b: Work): boolean {
     a.state === b.state &&
     a.positionSec === b.positionSec &&
     a.timeSpentSec === b.timeSpentSec &&
-    detailsOf(a) === detailsOf(b)
+    JSON.stringify([a.watched, a.reflections, a.scos]) === JSON.stringify([b.watched, b.reflections, b.scos])
   );
 }
 
-const detailsOf = ({ watched, reflections, scos }: Work): string => JSON.stringify([watched, reflections, scos]);
-
 /** A row must come back to every device, and Android cannot read a stored value above 2 MB. */
 const MAX_ROW_BYTES = 1_000_000;
+export const MAX_SCOS = 2_000;
 
-export function isTooLarge(work: Work): boolean {
-  const details = detailsOf(work);
-  return details.length * 3 > MAX_ROW_BYTES && new TextEncoder().encode(details).length > MAX_ROW_BYTES;
+/** Of a SCO only the CMI data is measured, so that there is always room for its status and score. */
+export function isTooLarge({ watched, reflections, scos = {} }: Work): boolean {
+  const cmi = Object.values(scos).map((state) => state.cmi);
+  const text = JSON.stringify([watched, reflections, ...cmi.filter((data) => data !== "{}")]);
+  if (cmi.length > MAX_SCOS || text.length > MAX_ROW_BYTES) return true;
+  return text.length * 3 > MAX_ROW_BYTES && new TextEncoder().encode(text).length > MAX_ROW_BYTES;
 }

@@ -1,6 +1,6 @@
 import { fingerprint } from "../contentId";
 import type { PackagedLesson } from "../schemas/catalog";
-import { scoStatusSchema, type ScoState, type ScoStatus, type Scos } from "../schemas/progress";
+import { scoStatusSchema, type CourseResult, type ScoState, type ScoStatus, type Scos } from "../schemas/progress";
 
 /** What a course has set, by the standard's dotted names: `{ "cmi.core.lesson_location": "3" }`. Either version's. */
 export type Cmi = Record<string, string>;
@@ -10,7 +10,7 @@ type OfLesson = Pick<PackagedLesson, "course">;
 /** A new edition of a course keeps its SCOs' ids, and so their state. One version of SCORM cannot load the other's. */
 export const scoKeyOf = ({ course }: OfLesson, scoId: string): string => fingerprint([course?.standard, scoId]);
 
-export const NOT_BEGUN: ScoState = { status: "incomplete", moves: 0, steps: 0, saves: 0, cmi: "{}" };
+const NOT_BEGUN: ScoState = { status: "incomplete", moves: 0, steps: 0, saves: 0, cmi: "{}" };
 
 const rankOf = (status: ScoStatus): number => scoStatusSchema.options.indexOf(status);
 export const isFinished = (status: ScoStatus | undefined): boolean => status === "completed" || status === "passed";
@@ -71,7 +71,7 @@ function reachOf({ status, scorePercent = -1, moves, steps, saves, cmi }: ScoSta
 }
 
 /** Suspend data is the course's own, so two cannot be joined: the merge is the maximum of one total order. */
-export function furtherOf(a: ScoState, b: ScoState): ScoState {
+function furtherOf(a: ScoState, b: ScoState): ScoState {
   const theirs = reachOf(b);
   const lead = reachOf(a)
     .map((mine, index) => mine - (theirs[index] ?? 0))
@@ -98,8 +98,44 @@ export function scoStateOf(scos: Scos | undefined, lesson: OfLesson, scoId: stri
   return scos?.[scoKeyOf(lesson, scoId)];
 }
 
-/** Every SCO has reported passed, or completed and not failed. Pages that are no SCO report nothing, and do not count. */
-export function finishesCourse(scos: Scos | undefined, lesson: OfLesson): boolean {
-  const needed = lesson.course?.items.filter(({ sco }) => sco) ?? [];
-  return needed.length > 0 && needed.every(({ id }) => isFinished(scoStateOf(scos, lesson, id)?.status));
+/** Pages that are no SCO report nothing, and do not count. Undefined for a lesson without any. */
+export function scoKeysOf(lesson: OfLesson): string[] | undefined {
+  const keys = lesson.course?.items.flatMap(({ id, sco }) => (sco ? scoKeyOf(lesson, id) : []));
+  return keys?.length ? keys : undefined;
+}
+
+/** Every SCO has reported passed, or completed and not failed. */
+export function finishesCourse(scos: Scos | undefined, keys: readonly string[] | undefined): boolean {
+  return !!keys && keys.every((key) => isFinished(scos?.[key]?.status));
+}
+
+/** For a row without room: the statuses and scores that `reported` would bring, beside the CMI data that is held. */
+export function resultsOnly(held: Scos | undefined, reported: Scos): Scos {
+  const results = Object.entries(reported).map(([key, state]): [string, ScoState] => {
+    const kept = held?.[key];
+    const { status, scorePercent } = furtherOf(kept ?? state, state);
+    return [key, { ...(kept ?? NOT_BEGUN), status, scorePercent }];
+  });
+  return Object.fromEntries(results);
+}
+
+/**
+ * One result for the course whose SCOs have `keys`, with the mean of the scores reported. Until she has opened any of
+ * them, it is that of the package which the lesson had before.
+ */
+export function courseResultOf(scos: Scos | undefined, keys: readonly string[] = []): CourseResult | undefined {
+  if (!scos) return undefined;
+  const current = keys.map((key) => scos[key]);
+  const states = current.some(Boolean) ? current : Object.values(scos);
+  const statuses = states.map((state) => state?.status ?? "incomplete");
+  const scores = states.flatMap((state) => state?.scorePercent ?? []);
+  return {
+    status: (["failed", "incomplete", "passed"] as const).find((status) => statuses.includes(status)) ?? "completed",
+    scorePercent: scores.length > 0 ? scores.reduce((sum, score) => sum + score) / scores.length : undefined,
+  };
+}
+
+/** Whether it says more than the lesson's state does. */
+export function isGraded({ status, scorePercent }: CourseResult): boolean {
+  return scorePercent !== undefined || status === "passed" || status === "failed";
 }

@@ -13,6 +13,7 @@ export const commonRefusals = {
   "not_found.passkey": "This passkey does not exist.",
   "not_found.post": "This post does not exist.",
   "not_found.program": "This program does not exist.",
+  "not_found.quiz": "This program has no such quiz.",
   "not_found.thread": "This thread does not exist.",
   "invalid_input.cursor": "cursor: Pass the `next` value of the page before.",
   not_built: "The web app is not built. Run `npm run build`, then start again.",

@@ -3,7 +3,13 @@ import { profileSchema } from "./accounts";
 import { lessonTypeSchema } from "./catalog";
 import { certificateSchema } from "./certificates";
 import { idSchema, timestampSchema } from "./fields";
-import { enrollmentSchema, lessonStateSchema, quizAttemptSchema } from "./progress";
+import {
+  attemptAllowanceSchema,
+  courseResultSchema,
+  enrollmentSchema,
+  lessonStateSchema,
+  quizAttemptSchema,
+} from "./progress";
 
 export const personSchema = profileSchema.pick({
   id: true,
@@ -44,6 +50,8 @@ export const lessonResultSchema = z.object({
       at: true,
     }),
   ),
+  allowance: attemptAllowanceSchema.optional().describe("For a quiz that was taken and not passed."),
+  course: courseResultSchema.optional().describe("What a SCORM course has reported."),
 });
 export type LessonResult = z.infer<typeof lessonResultSchema>;
 

@@ -39,6 +39,9 @@ export const scoStateSchema = z.object({
 });
 export type ScoState = z.infer<typeof scoStateSchema>;
 
+export const courseResultSchema = scoStateSchema.pick({ status: true, scorePercent: true });
+export type CourseResult = z.infer<typeof courseResultSchema>;
+
 /** By `scoKeyOf` each SCO that the lesson has had. */
 export const scosSchema = z.record(z.string().regex(/^[0-9a-f]{16}$/), scoStateSchema);
 export type Scos = z.infer<typeof scosSchema>;
@@ -85,8 +88,21 @@ export const enrollmentSchema = z.object({
   /** The server's signature of the start, for the learner alone. With it, a restored server believes her device. */
   startProof: idSchema.optional(),
   completedAt: timestampSchema.optional(),
+  /** Attempts granted to this learner beyond each quiz's limit, by lesson id. */
+  extraAttempts: z.record(idSchema, countSchema).optional(),
 });
 export type Enrollment = z.infer<typeof enrollmentSchema>;
+
+export const attemptAllowanceSchema = z.object({ extraAttempts: countSchema, attemptsLeft: countSchema });
+export type AttemptAllowance = z.infer<typeof attemptAllowanceSchema>;
+
+export const attemptGrantSchema = z.object({
+  lessonId: idSchema,
+  extraAttempts: countSchema
+    .optional()
+    .describe("As last read. If there are more by now, nothing is granted, which makes the call safe to repeat."),
+});
+export type AttemptGrant = z.infer<typeof attemptGrantSchema>;
 
 export const progressItemSchema = z.object({
   lessonId: idSchema,
@@ -161,10 +177,10 @@ export type Receipt = z.infer<typeof receiptSchema>;
 
 const listedLessonSchema = lessonSchema.pick({ id: true, type: true, title: true });
 
-/** `contentId` is `contentIdOf` the current version. */
+/** `contentId` is `contentIdOf` the current version, and a SCORM course's `scoKeys` are `scoKeysOf` it. */
 export const outlineLessonSchema = lessonSchema
   .omit({ programId: true, body: true, attachmentPaths: true })
-  .extend({ contentId: z.string() })
+  .extend({ contentId: z.string(), scoKeys: z.array(z.string()) })
   .partial()
   .extend(listedLessonSchema.shape);
 export type OutlineLesson = z.infer<typeof outlineLessonSchema>;

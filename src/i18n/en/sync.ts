@@ -36,6 +36,8 @@ export const sync = {
     not_enrolled: "You are not enrolled in this program. Enroll, and it is sent by itself.",
     quiz_locked: "You had already used every attempt. If the school allows more, send it again.",
     too_large: "It is too large. Discard the versions of your reflection that you no longer need.",
+    course_too_large:
+      "Your place in this course takes more than 1 MB, so it stays on this device. The school has your result.",
   },
   storage: {
     read: "Some of the progress on this device could not be read. Nothing has been removed.",

@@ -1,7 +1,8 @@
 import { percentOf } from "@/domain/learning/completion";
 import { resultsOf, type QuizResults } from "@/domain/learning/scoring";
+import { courseResultOf, isGraded } from "@/domain/learning/scos";
 import type { Program } from "@/domain/schemas/catalog";
-import type { Enrollment, LessonState, Outline, OutlineLesson } from "@/domain/schemas/progress";
+import type { CourseResult, Enrollment, LessonState, Outline, OutlineLesson } from "@/domain/schemas/progress";
 import { attemptsOf, lessonStateOf, quizStatusOf } from "./lessonViews";
 import type { Records, SavedCourse } from "./types";
 
@@ -24,6 +25,8 @@ export type Course = Pick<Outline, "programId" | "title" | "details"> & {
   timeSpentSec: number;
   /** Every quiz of the program, also those not yet taken. */
   quizzes: CourseQuiz[];
+  /** The SCORM courses that have reported a score or a verdict. */
+  courseResults: (CourseResult & { lessonId: string; title: string })[];
   /** Undefined until a lesson has been opened. */
   lastWorkedAt: string | undefined;
   /** Finished here, and the server has yet to hear of it. */
@@ -46,9 +49,10 @@ function activityOf({ progress, attempts }: Learned): Map<string, Activity> {
   return activity;
 }
 
-function withState(records: Learned, lesson: OutlineLesson): CourseLesson {
+function withState(records: Learned, programId: string, lesson: OutlineLesson): CourseLesson {
   const state = lessonStateOf(records, lesson.id);
-  const locked = state === "inProgress" && !!lesson.quizSettings && quizStatusOf(records, lesson).locked;
+  const locked =
+    state === "inProgress" && !!lesson.quizSettings && quizStatusOf(records, { ...lesson, programId }).locked;
   // A spread that comes first is slower, and Progress does this for every lesson.
   return { state, locked, ...lesson };
 }
@@ -60,7 +64,7 @@ function nextLessonOf(lessons: CourseLesson[], lastLessonId: string | undefined)
 }
 
 function viewOf(records: Learned, { enrollment, outline }: SavedCourse, activity: Activity | undefined): Course {
-  const lessons = outline.lessons.map((lesson) => withState(records, lesson));
+  const lessons = outline.lessons.map((lesson) => withState(records, outline.programId, lesson));
   const completedLessons = lessons.filter(({ state }) => state === "completed").length;
   const completed = enrollment.status === "completed";
   const percent = completed ? 100 : percentOf(completedLessons, lessons.length);
@@ -75,6 +79,10 @@ function viewOf(records: Learned, { enrollment, outline }: SavedCourse, activity
     quizzes: lessons
       .filter(({ type }) => type === "quiz")
       .map(({ id, title }) => ({ lessonId: id, title, ...resultsOf(attemptsOf(records, id)) })),
+    courseResults: lessons.flatMap(({ id, type, title, scoKeys }) => {
+      const result = type === "simulation" && courseResultOf(records.progress.get(id)?.work.scos, scoKeys);
+      return result && isGraded(result) ? { lessonId: id, title, ...result } : [];
+    }),
     lastWorkedAt: activity?.at,
     awaitingCertificate: percent === 100 && !completed,
   };

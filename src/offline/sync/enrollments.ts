@@ -2,7 +2,7 @@ import { limits } from "@/domain/limits";
 import type { Enrollment } from "@/domain/schemas/progress";
 import type { Api } from "../connection";
 import type { Change, RecordStore } from "./recordStore";
-import type { QueueFields } from "./storedSchemas";
+import { queued, type QueueFields } from "./storedSchemas";
 import type { Records, SavedCourse } from "./types";
 
 /** As far as this device knows, the server holds an enrollment that is not withdrawn. */
@@ -55,7 +55,7 @@ export async function queueNowEnrolled(records: RecordStore, held: Records): Pro
   ): [string, Change<Item>][] {
     return [...table]
       .filter(([, { refused, programId }]) => refused === "not_enrolled" && isEnrolled(held.courses.get(programId)))
-      .map(([id]) => [id, (item) => item && { ...item, pendingSync: true, refused: undefined, dismissed: undefined }]);
+      .map(([id]) => [id, (item) => item && queued(item)]);
   }
   await records.updateAll("attempts", again(held.attempts));
   await records.updateAll("progress", again(held.progress));

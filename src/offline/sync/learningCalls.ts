@@ -3,11 +3,11 @@ import { applyCompletionRule, videoOf, type VideoFile } from "@/domain/learning/
 import { isTooLarge, mergeWork, NO_WORK, sameWork, type Work } from "@/domain/learning/merge";
 import { storableText, vectorOfEdit } from "@/domain/learning/reflections";
 import { scoreAnswers } from "@/domain/learning/scoring";
-import { finishesCourse, NOT_BEGUN, scoKeyOf, scoStateOf } from "@/domain/learning/scos";
+import { finishesCourse, mergeScos, resultsOnly, scoKeyOf, scoKeysOf } from "@/domain/learning/scos";
 import { limits } from "@/domain/limits";
 import { recordingIdOf } from "@/domain/recordings";
 import type { PackagedLesson } from "@/domain/schemas/catalog";
-import type { ScoState, Span } from "@/domain/schemas/progress";
+import type { Span } from "@/domain/schemas/progress";
 import { countChars } from "@/domain/text";
 import type { Observable } from "../observable";
 import { reportAs } from "../reportError";
@@ -15,7 +15,7 @@ import { SyncError } from "./errors";
 import type { RecordStore } from "./recordStore";
 import { quizStatusOf } from "./lessonViews";
 import { damagedWorkOf } from "./queueViews";
-import type { QueueFields } from "./storedSchemas";
+import { queued, type QueueFields } from "./storedSchemas";
 import type {
   ItemRef,
   LearningCalls,
@@ -30,10 +30,6 @@ import { wallTime } from "./wallTime";
 
 function seconds(value: number): number {
   return Number.isFinite(value) ? Math.max(0, Math.round(value * 1000) / 1000) : 0;
-}
-
-function queued<Item extends QueueFields>(item: Item): Item {
-  return { ...item, pendingSync: true, refused: undefined, dismissed: undefined };
 }
 
 export function createLearningCalls(
@@ -104,18 +100,14 @@ export function createLearningCalls(
 
     completeSimulation: (lesson) => record(lesson, () => (lesson.type === "simulation" ? { state: "completed" } : {})),
 
-    async saveSco(lesson, id, reported) {
+    async saveSco(lesson, scoId, reached) {
+      const reported = { [scoKeyOf(lesson, scoId)]: reached };
       let fits = true;
       await record(lesson, (held) => {
-        const joined = (state: ScoState): Work =>
-          mergeWork(held, { ...NO_WORK, scos: { [scoKeyOf(lesson, id)]: state } });
-        const whole = joined(reported);
-        fits = !isTooLarge(whole) || sameWork(whole, held);
-        const { status, scorePercent } = reported;
-        const { scos } = fits
-          ? whole
-          : joined({ ...(scoStateOf(held.scos, lesson, id) ?? NOT_BEGUN), status, scorePercent });
-        return { scos, state: finishesCourse(scos, lesson) ? "completed" : "inProgress" };
+        const whole = mergeScos([held.scos, reported]);
+        fits = !isTooLarge({ ...held, scos: whole });
+        const scos = fits ? whole : mergeScos([held.scos, resultsOnly(held.scos, reported)]);
+        return { scos, state: finishesCourse(scos, scoKeysOf(lesson)) ? "completed" : "inProgress" };
       });
       if (!fits) throw new SyncError("course_state_too_large");
     },

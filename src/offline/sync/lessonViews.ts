@@ -4,7 +4,7 @@ import { earnsExtraAttempt, resultsOf, type QuizResults } from "@/domain/learnin
 import { startingPoint } from "@/domain/learning/watching";
 import type { PackagedLesson } from "@/domain/schemas/catalog";
 import type { LessonState } from "@/domain/schemas/progress";
-import type { LocalAttempt, LocalProgress, QuizDraft, Records } from "./types";
+import type { LocalAttempt, LocalProgress, QuizDraft, Records, SavedCourse } from "./types";
 
 type Learned = Pick<Records, "progress" | "attempts">;
 
@@ -68,6 +68,17 @@ export type QuizStatus = QuizResults & {
   draft: QuizDraft | undefined;
 };
 
+/** A quiz's limit and this learner's grants, as the server last gave them. */
+export function knownTermsOf(
+  course: SavedCourse | undefined,
+  lessonId: string,
+): { maxAttempts: number; extraAttempts: number } {
+  return {
+    maxAttempts: course?.outline.lessons.find(({ id }) => id === lessonId)?.quizSettings?.maxAttempts ?? 0,
+    extraAttempts: course?.enrollment.extraAttempts?.[lessonId] ?? 0,
+  };
+}
+
 /** `lesson` is a whole lesson or its line in an outline. The limit is the highest that this device has heard of. */
 export function quizStatusOf(
   records: Pick<Records, "attempts" | "drafts"> & Partial<Pick<Records, "courses">>,
@@ -77,12 +88,11 @@ export function quizStatusOf(
   const results = resultsOf(attempts);
   const stored = records.drafts.get(id);
   const draft = stored && !records.attempts.has(stored.attemptId) ? stored : undefined;
-  const listed = programId
-    ? records.courses?.get(programId)?.outline.lessons.find((line) => line.id === id)
-    : undefined;
-  const limits = [quizSettings, draft?.quizSettings, listed?.quizSettings].map((known) => known?.maxAttempts ?? 0);
+  const listed = knownTermsOf(programId ? records.courses?.get(programId) : undefined, id);
+  const limits = [quizSettings, draft?.quizSettings, listed].map((known) => known?.maxAttempts ?? 0);
   const wouldPassNow = !!quizSettings && earnsExtraAttempt({ questions: questions ?? [], quizSettings }, attempts);
-  const attemptsLeft = Math.max(0, Math.max(...limits) + Number(wouldPassNow) - results.attemptsUsed);
+  const limit = Math.max(...limits) + Number(wouldPassNow) + listed.extraAttempts;
+  const attemptsLeft = Math.max(0, limit - results.attemptsUsed);
   return { ...results, attemptsLeft, locked: attemptsLeft === 0, wouldPassNow, draft };
 }
 

@@ -10,7 +10,7 @@ export function countWaiting({ progress, attempts }: Pick<Records, "progress" | 
 }
 
 /** `lessonTitle` is missing when no outline has the lesson. */
-export type RefusedItem = ItemRef & { code: RefusalCode; lessonTitle: string | undefined };
+export type RefusedItem = ItemRef & { code: RefusalCode | "course_too_large"; lessonTitle: string | undefined };
 
 export function refusedItemsOf(records: Pick<Records, "progress" | "attempts" | "courses">): RefusedItem[] {
   const items: RefusedItem[] = [];
@@ -21,7 +21,8 @@ export function refusedItemsOf(records: Pick<Records, "progress" | "attempts" | 
     for (const [id, { refused, dismissed, programId, lessonId }] of table) {
       if (!refused || dismissed) continue;
       const lesson = records.courses.get(programId)?.outline.lessons.find((entry) => entry.id === lessonId);
-      items.push({ kind, id, code: refused, lessonTitle: lesson?.title });
+      const inCourse = refused === "too_large" && lesson?.type === "simulation";
+      items.push({ kind, id, code: inCourse ? "course_too_large" : refused, lessonTitle: lesson?.title });
     }
   }
   return items;

@@ -5,6 +5,7 @@ import { isEnrolled, queueNowEnrolled, returnLostEnrollments } from "./enrollmen
 import type { RecordStore } from "./recordStore";
 import { takeChanges } from "./serverRows";
 import type { Records, SyncState } from "./types";
+import { queueUnlockedPasses } from "./unlockedPasses";
 
 /** Stands for a record that should be on the server and has no stamp, so that the checksums differ until it has. */
 const UNSTAMPED = 1;
@@ -55,6 +56,7 @@ export function createReader(
     const changed = await catchUp();
     if ((changed || insist) && (await returnLostEnrollments(api, records, state.get(), signal))) await catchUp();
     await queueNowEnrolled(records, state.get());
+    await queueUnlockedPasses(records, state.get());
     return stampsOf(state.get()).reduce((latest, stamp) => Math.max(latest, stamp), 0);
   };
 }

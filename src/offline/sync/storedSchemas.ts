@@ -20,6 +20,10 @@ const queueFieldsSchema = z.object({
 });
 export type QueueFields = z.infer<typeof queueFieldsSchema>;
 
+export function queued<Item extends QueueFields>(item: Item): Item {
+  return { ...item, pendingSync: true, refused: undefined, dismissed: undefined };
+}
+
 const progressSchema = queueFieldsSchema.extend({
   lessonId: idSchema,
   programId: idSchema,

@@ -44,7 +44,7 @@ export function LearnerDetail({ enrollmentId }: LearnerDetailProps): ReactElemen
     <Section title={t("admin.enrollments.lessons")} count={lessons.length}>
       <Gradually of="rows">
         {lessons.map((result) => (
-          <LessonResultRow key={result.id} result={result} />
+          <LessonResultRow key={result.id} enrollmentId={enrollmentId} result={result} />
         ))}
       </Gradually>
     </Section>

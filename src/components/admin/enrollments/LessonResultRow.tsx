@@ -1,15 +1,17 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { lessonTypeLook } from "@/components/lesson/lessonTypeLook";
+import { ScoreRow } from "@/components/progress/ScoreRow";
 import { Badge, Card, Column, ListRow, Text, ValueRow } from "@/components/ui";
 import type { LessonResult } from "@/domain/schemas/administration";
 import { formatDateTime, formatDuration, formatPercent, joinDetails } from "@/i18n/format";
+import { AttemptGrant } from "./AttemptGrant";
 
-export type LessonResultRowProps = { result: LessonResult };
+export type LessonResultRowProps = { enrollmentId: string; result: LessonResult };
 
-export function LessonResultRow({ result }: LessonResultRowProps): ReactElement {
+export function LessonResultRow({ enrollmentId, result }: LessonResultRowProps): ReactElement {
   const { t } = useTranslation();
-  const { type, title, state, timeSpentSec, attempts, reflections } = result;
+  const { type, title, state, timeSpentSec, attempts, allowance, course, reflections } = result;
   return (
     <Column gap="xs">
       <ListRow
@@ -41,6 +43,14 @@ export function LessonResultRow({ result }: LessonResultRowProps): ReactElement 
               {t("admin.enrollments.overLimitHint")}
             </Text>
           )}
+          {allowance && (
+            <AttemptGrant enrollmentId={enrollmentId} lessonId={result.id} title={title} allowance={allowance} />
+          )}
+        </Card>
+      )}
+      {course && (
+        <Card>
+          <ScoreRow label={t("quizReview.courseResult")} {...course} />
         </Card>
       )}
       {reflections.map((text, index) => (
