@@ -3,8 +3,8 @@ import type { VideoFile } from "@/domain/learning/completion";
 import { MB } from "@/domain/limits";
 import type { Db, Row } from "../db/tables";
 import { refuse } from "../http/errors";
-import { readEditions } from "./editions";
 import { lockEnrollments } from "./recompute";
+import { readScoKeys } from "./scoKeys";
 
 /** The app sends 256 kB at a time, but one row may be larger, and other clients may send 500 full reflections. */
 export const UPLOAD_BYTES = 8 * MB;
@@ -12,8 +12,8 @@ export const UPLOAD_BYTES = 8 * MB;
 export type KnownLesson = Pick<Row<"lessons">, "id" | "programId" | "type" | "version"> & {
   /** Every video that the lesson has had. Read only where the upload has played spans. */
   videos: VideoFile[];
-  /** The SCO keys of every SCORM package that it has had. Read only where the upload has a course's state. */
-  editions: string[][];
+  /** The SCOs of its current package. Read only where the upload has a course's state. */
+  scoKeys: string[] | undefined;
 };
 
 /** What the server holds in the lessons of some uploads. */
@@ -53,8 +53,9 @@ export async function lockHeldRows(
     .select(["id", "programId", "type", "version"])
     .where("id", "in", lessonIds)
     .execute();
+  const scoKeys = await readScoKeys(trx, launched);
   const lessons = new Map(
-    lessonRows.map((row): [string, KnownLesson] => [row.id, { ...row, videos: [], editions: [] }]),
+    lessonRows.map((row): [string, KnownLesson] => [row.id, { ...row, videos: [], scoKeys: scoKeys.get(row.id) }]),
   );
   if (lessons.size === 0) return { lessons, enrollments: new Map(), progress: new Map() };
 
@@ -79,7 +80,6 @@ export async function lockHeldRows(
       if (fullSha256 && fullSec) videos?.push({ sha256: fullSha256, durationSec: fullSec });
     }
   }
-  for (const { lessonId, scoKeys } of await readEditions(trx, launched)) lessons.get(lessonId)?.editions.push(scoKeys);
 
   return {
     enrollments: new Map(enrollments.map((row) => [ownKey(row.userId, row.programId), row])),

@@ -1,8 +1,10 @@
 import fc from "fast-check";
 import { afterAll, expect, test } from "vitest";
+import { scoKeysOf } from "@/domain/learning/scos";
+import { learnerRecordSchema } from "@/domain/schemas/administration";
 import { changesSchema, receiptSchema } from "@/domain/schemas/progress";
 import { caseStudyLesson, enroll, quizLesson, startSchool, videoLesson } from "../testing";
-import { attemptAt, completion, enrolledIn, onServer, upload, verdictsOf } from "./progress.testing";
+import { attemptAt, completion, enrolledIn, onServer, scormLesson, upload, verdictsOf } from "./progress.testing";
 import { createUploadQueue } from "./uploadQueue";
 
 const school = await startSchool();
@@ -65,7 +67,12 @@ test("uploads that are stored together get only their own rows, and one that fai
 });
 
 test("any upload ends in a verdict for each item or a clear refusal, and leaves rows that every reader can read", async () => {
-  const { user, lessons, programId } = await enrolledIn(school, [videoLesson(), quizLesson(), reading]);
+  const { user, lessons, programId } = await enrolledIn(school, [
+    videoLesson(),
+    quizLesson(),
+    reading,
+    scormLesson(["a"]),
+  ]);
   const odd = fc.oneof(
     fc.jsonValue({ maxDepth: 2 }),
     fc.constantFrom(
@@ -89,7 +96,16 @@ test("any upload ends in a verdict for each item or a clear refusal, and leaves 
   const lessonId = fc.constantFrom(...lessons.map(({ id }) => id), "constructor");
   const span = fc.tuple(seconds, seconds).map((ends) => ends.sort((a, b) => a - b));
   const seen = fc.dictionary(fc.constantFrom("a", "b", "toString"), fc.nat(3));
+  const sco = record({
+    status: fc.constantFrom("incomplete", "failed", "completed", "passed"),
+    scorePercent: fc.double({ min: 0, max: 100, noNaN: true }),
+    moves: fc.nat(),
+    steps: fc.nat(),
+    saves: fc.nat(),
+    cmi: fc.oneof(fc.json(), fc.string({ unit: "binary" }), fc.constant("\0\ud800")),
+  });
   const item = record({
+    scos: fc.dictionary(fc.constantFrom(...scoKeysOf(lessons[3]), "0".repeat(16)), sco, { maxKeys: 1 }),
     lessonId,
     state: fc.constantFrom("notStarted", "inProgress", "completed"),
     positionSec: seconds,
@@ -125,5 +141,7 @@ test("any upload ends in a verdict for each item or a clear refusal, and leaves 
     changesSchema.parse(await user.get("/progress/changes"));
   });
   await fc.assert(anyUpload, { seed: 1, numRuns: 100 });
-  expect((await onServer(user)).progress).toHaveLength(3);
+  expect((await onServer(user)).progress).toHaveLength(4);
+  const { id } = (await onServer(user)).enrollments[0];
+  expect(learnerRecordSchema.parse(await school.admin.get(`/admin/enrollments/${id}`)).lessons[3].course).toBeDefined();
 });

@@ -70,6 +70,6 @@ export async function mergeItems(
   const fromFuture = entries.slice(0, fitting).some(({ item }) => Date.parse(item.updatedAt) > now);
   if (fromFuture && !(held && sameWork(merged, held))) merged.updatedAt = toIso(now);
   // Two devices may each have finished a part of a course.
-  if (lesson.editions.some((keys) => finishesCourse(merged.scos, keys))) return { ...merged, state: "completed" };
+  if (finishesCourse(merged.scos, lesson.scoKeys)) return { ...merged, state: "completed" };
   return applyCompletionRule(merged, lesson.type, lesson.videos);
 }

@@ -10,17 +10,8 @@ import {
 } from "@/offline/sync";
 import { createProgram, questions, videoBytes } from "../../server/testing";
 import { startDevice } from "./support/device";
-import { onServer, play, takeQuiz } from "./support/programs";
+import { currentVersion, onServer, play, syncInTurn, takeQuiz } from "./support/programs";
 import { learnerWithPhone, school } from "./support/sharedSchool";
-
-async function currentVersion({ id, programId }, change) {
-  await school.admin.patch(`/admin/lessons/${id}`, change);
-  return (await school.admin.get(`/programs/${programId}/package`)).lessons.find((lesson) => lesson.id === id);
-}
-
-async function syncInTurn(...devices) {
-  for (const { engine } of devices) await engine.syncNow();
-}
 
 test("Home and Progress count local work on a cold start without a connection", async () => {
   const { phone, video, quiz, simulation } = await learnerWithPhone();
@@ -85,7 +76,7 @@ describe("videos", () => {
     const { phone, video } = await learnerWithPhone();
     await play(phone.engine, video, 0, 80);
     const { path } = await school.admin.upload(videoBytes({ durationSec: 20 }), "shorter.mp4");
-    const shorter = await currentVersion(video, { mediaPath: path });
+    const shorter = await currentVersion(school, video, { mediaPath: path });
     expect(resumeOn(phone, shorter)).toBe(0);
 
     await play(phone.engine, shorter, 0, 17);
@@ -102,7 +93,7 @@ describe("quizzes", () => {
     const draft = await phone.engine.startAttempt(quiz);
     await phone.engine.saveAnswer(draft, 1, [1]);
     await phone.restart();
-    const resumed = await phone.engine.startAttempt(await currentVersion(quiz, { questions: questions(2) }));
+    const resumed = await phone.engine.startAttempt(await currentVersion(school, quiz, { questions: questions(2) }));
     expect(resumed).toEqual({ ...draft, answers: draft.answers.with(1, [1]) });
     expect(quizStatusOf(phone.state, quiz).attemptsUsed).toBe(0);
   });
@@ -124,7 +115,7 @@ describe("quizzes", () => {
     await expect(phone.engine.startAttempt(quiz)).rejects.toMatchObject({ code: "quiz_locked" });
     expect(quizStatusOf(phone.state, quiz)).toMatchObject({ locked: true, bestPercent: 60 });
 
-    await takeQuiz(phone.engine, await currentVersion(quiz, { quizSettings: { maxAttempts: 4 } }), 10);
+    await takeQuiz(phone.engine, await currentVersion(school, quiz, { quizSettings: { maxAttempts: 4 } }), 10);
     await phone.goOnline();
     expect(refusedItemsOf(phone.state)).toEqual([]);
   });
@@ -139,7 +130,7 @@ describe("quizzes", () => {
     expect(refusedItemsOf(tablet.state)).toMatchObject([{ id, code: "quiz_locked" }]);
     expect(quizStatusOf(tablet.state, quiz)).toMatchObject({ locked: true, passed: false });
 
-    await currentVersion(quiz, { quizSettings: { maxAttempts: 4 } });
+    await currentVersion(school, quiz, { quizSettings: { maxAttempts: 4 } });
     await tablet.engine.sendAgain({ kind: "attempt", id });
     await tablet.engine.syncNow();
     expect((await onServer(user)).progress).toMatchObject([{ state: "completed" }]);

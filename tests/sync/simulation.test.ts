@@ -1,7 +1,9 @@
 import { sql } from "kysely";
 import { afterAll, beforeAll, expect, test, vi } from "vitest";
+import { scormLesson } from "../../server/progress/progress.testing";
 import { questions, quizLesson, simulationLesson, startSchool, videoBytes } from "../../server/testing";
 import { seededRandom } from "../support/seededRandom";
+import { EDITIONS } from "./simulation/courses";
 import { runSeed } from "./simulation/run";
 
 const FIRST_SEED = Number(process.env.SIMULATION_FIRST_SEED ?? 1);
@@ -27,13 +29,16 @@ beforeAll(async () => {
   for (const durationSec of [6, 10]) {
     videoPaths.push((await school.admin.upload(videoBytes({ durationSec }), "lecture.mp4")).path);
   }
+  const courses = [];
+  for (const scoIds of EDITIONS) courses.push(await scormLesson(scoIds)(school.admin));
   const lessons = [
     { type: "video", title: "Video", mediaPath: videoPaths[0] },
     { type: "caseStudy", title: "Case study", body: "Reflect." },
     quizLesson({ questions: questions(2), quizSettings: { maxAttempts: 2 } }),
     await simulationLesson()(school.admin),
+    courses[0],
   ];
-  stage = { school, lessons, videoPaths };
+  stage = { school, lessons, videoPaths, coursePaths: courses.map(({ mediaPath }) => mediaPath) };
 });
 afterAll(() => stage.school.close());
 
@@ -49,6 +54,9 @@ test(
       enrollmentsReturned: 0,
       versionsLost: 0,
       mended: 0,
+      coursesApart: 0,
+      coursesCompleted: 0,
+      grantsUsed: 0,
     };
     for (let seed = FIRST_SEED; seed < FIRST_SEED + SEEDS; seed += 1) {
       ids.next = seededRandom(`server ${seed}`).uuid;

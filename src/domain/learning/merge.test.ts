@@ -8,7 +8,16 @@ const RUNS = { numRuns: 2_000 };
 const second = fc.integer({ min: 0, max: 24 }).map((quarters) => quarters / 4);
 const spans = fc.array(fc.tuple(second, second), { maxLength: 5 });
 const seen = fc.dictionary(fc.constantFrom("phone", "tablet", "constructor"), fc.nat(3), { noNullPrototype: true });
+const sco = fc.record({
+  status: fc.constantFrom("incomplete", "failed", "completed", "passed"),
+  scorePercent: fc.constantFrom(undefined, 0, 50),
+  moves: fc.nat(1),
+  steps: fc.nat(1),
+  saves: fc.nat(1),
+  cmi: fc.constantFrom("{}", '{"a":"1"}', '{"a":"2"}'),
+});
 const work = fc.record({
+  scos: fc.option(fc.dictionary(fc.constantFrom("a".repeat(16), "b".repeat(16)), sco), { nil: undefined }),
   state: fc.constantFrom("notStarted", "inProgress", "completed"),
   positionSec: fc.nat(5),
   timeSpentSec: fc.nat(5),

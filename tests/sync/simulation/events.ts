@@ -1,4 +1,5 @@
 import type { Package } from "@/domain/schemas/catalog";
+import type { AttemptAllowance, Snapshot } from "@/domain/schemas/progress";
 import { questions } from "../../../server/testing";
 import { learn } from "./learner";
 import { mishap } from "./mishaps";
@@ -20,12 +21,28 @@ async function editProgram(world: World): Promise<void> {
     });
   } else if (lesson.type === "video" && random.chance(0.6)) {
     await author("PATCH", path, { mediaPath: random.pick(world.videoPaths) });
+  } else if (lesson.course && random.chance(0.7)) {
+    await author("PATCH", path, { mediaPath: random.pick(world.coursePaths) });
   } else if (program.lessons.length > 1 && random.chance(0.6)) {
     await author("DELETE", path);
   } else {
     await author("POST", `/admin/modules/${lesson.moduleId}/lessons`, random.pick(world.lessons));
   }
   world.program = await author<Package>("GET", `/programs/${program.program.id}/package`);
+}
+
+/** Sent twice, as after a lost reply. */
+async function grantAttempt({ school, random, program, users, problems }: World): Promise<void> {
+  const { token } = users[Number(random.chance(0.25))]!;
+  const [enrollment] = (await call<Snapshot>(school, token, "GET", "/progress")).enrollments;
+  const quiz = program.lessons.find(({ type }) => type === "quiz");
+  if (!enrollment || !quiz) return;
+  const body = { lessonId: quiz.id, extraAttempts: enrollment.extraAttempts?.[quiz.id] ?? 0 };
+  const grant = () =>
+    call<AttemptAllowance>(school, school.admin.token, "POST", `/admin/enrollments/${enrollment.id}/attempts`, body);
+  const [first, second] = [await grant(), await grant()];
+  if (first.attemptsLeft === 0) problems.push("A grant left the quiz locked.");
+  if (second.extraAttempts !== first.extraAttempts) problems.push("A repeated grant counts twice.");
 }
 
 function useApp(world: World, device: SimDevice): Promise<void> | void {
@@ -56,6 +73,7 @@ const WEIGHTED: [weight: number, event: Event][] = [
   [2, (world, device) => device.tabs.length < 2 && launchTab(world, device)],
   [2, ({ random }, device) => (device.clockErrorMs = random.pick([-80, -3, 0, 3, 9_000]) * YEAR_MS)],
   [3, editProgram],
+  [1, grantAttempt],
   [3, mishap],
   [4, (_, device) => void device.tabs.at(-1)?.engine.readChanges()],
   [2, ({ program }, device) => (device.download = program)],

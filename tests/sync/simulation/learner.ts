@@ -2,9 +2,10 @@ import { videoOf } from "@/domain/learning/completion";
 import type { PackagedLesson } from "@/domain/schemas/catalog";
 import type { Span } from "@/domain/schemas/progress";
 import { createReflectionEditor, refusedItemsOf, SyncError } from "@/offline/sync";
+import { playCourse } from "./courses";
 import type { OpenTab, SimDevice, User, World } from "./world";
 
-type Scene = { world: World; user: User; tab: OpenTab; lesson: PackagedLesson };
+export type Scene = { world: World; user: User; tab: OpenTab; lesson: PackagedLesson };
 
 async function watch({ world: { random }, user, tab, lesson }: Scene): Promise<void> {
   const { saved, tried } = user.story.lesson(lesson.id);
@@ -73,7 +74,7 @@ const BY_TYPE: Record<PackagedLesson["type"], (scene: Scene) => Promise<void>> =
   video: watch,
   caseStudy: reflect,
   quiz: takeQuiz,
-  simulation: ({ tab, lesson }) => tab.engine.completeSimulation(lesson),
+  simulation: (scene) => (scene.lesson.course ? playCourse(scene) : scene.tab.engine.completeSimulation(scene.lesson)),
 };
 
 const UNKNOWN_LESSON = "never-authored";

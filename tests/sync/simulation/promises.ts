@@ -4,7 +4,7 @@ import { mergeWork, NO_WORK, sameWork } from "@/domain/learning/merge";
 import type { Certificate } from "@/domain/schemas/certificates";
 import type { Page } from "@/domain/schemas/fields";
 import type { Snapshot, Span } from "@/domain/schemas/progress";
-import { courseOf, countWaiting, lessonStateOf, type SyncState } from "@/offline/sync";
+import { courseOf, countWaiting, lessonStateOf, quizStatusOf, type SyncState } from "@/offline/sync";
 import { prefixOf } from "../support/tab";
 import { call, type User, type World } from "./world";
 
@@ -117,6 +117,22 @@ function attemptsKept(server: Snapshot, states: SyncState[], { story }: User, { 
   }
 }
 
+/** Every device offers the attempts that a grant left, and none of them still holds a pass that would now count. */
+function grantsApply(server: Snapshot, state: SyncState, { program }: World): void {
+  for (const quiz of program.lessons.filter(({ type }) => type === "quiz")) {
+    const taken = server.attempts.filter(({ lessonId }) => lessonId === quiz.id);
+    const left = quiz.quizSettings!.maxAttempts + (server.enrollments[0]?.extraAttempts?.[quiz.id] ?? 0) - taken.length;
+    ok(quizStatusOf(state, quiz).attemptsLeft >= left, "A device withholds a granted attempt.");
+    const refusedPass = [...state.attempts.values()].some(
+      ({ lessonId, passed, refused }) => lessonId === quiz.id && passed && refused === "quiz_locked",
+    );
+    ok(
+      !refusedPass || left <= 0 || taken.some(({ passed }) => passed),
+      "A pass stays refused though attempts are left.",
+    );
+  }
+}
+
 async function completionIsRight(server: Snapshot, { school, program }: World, { token }: User): Promise<void> {
   const completed = new Set(server.progress.filter(({ state }) => state === "completed").map((row) => row.lessonId));
   for (const { id, type } of program.lessons) {
@@ -168,6 +184,7 @@ export async function checkPromises(world: World, user: User, states: SyncState[
   for (const state of states) {
     devicesAgree(server, state, world);
     screensAreTrue(server, state, world);
+    grantsApply(server, state, world);
   }
   await completionIsRight(server, world, user);
   nothingOfOthers(server, world, user);

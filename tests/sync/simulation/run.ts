@@ -2,6 +2,7 @@ import { deepStrictEqual, strictEqual } from "node:assert";
 import { shownReflections } from "@/domain/learning/reflections";
 import { countWaiting, refusedItemsOf, type SyncEngine } from "@/offline/sync";
 import { flush } from "../../support/virtualClock";
+import { coursesKept } from "./courses";
 import { randomEvent } from "./events";
 import { checkOpenApps, checkPromises, checkSentIsStored } from "./promises";
 import { createWorld, drainNetwork, signIn, sweepTabs, type Stage, type World } from "./world";
@@ -10,7 +11,16 @@ const EVENTS_PER_SEED = 160;
 
 /** How often the rarer outcomes came about, to show that the faults leave room for them. */
 export type Reach = Record<
-  "completions" | "textsApart" | "overLimit" | "quizLocked" | "enrollmentsReturned" | "versionsLost" | "mended",
+  | "completions"
+  | "textsApart"
+  | "overLimit"
+  | "quizLocked"
+  | "enrollmentsReturned"
+  | "versionsLost"
+  | "mended"
+  | "coursesApart"
+  | "coursesCompleted"
+  | "grantsUsed",
   number
 >;
 
@@ -77,6 +87,16 @@ export async function runSeed(stage: Stage, seed: number, reach: Reach): Promise
     reach.quizLocked += Number(states.flatMap(refusedItemsOf).some(({ code }) => code === "quiz_locked"));
     reach.enrollmentsReturned += Number(world.restored && !world.backup?.holdsEnrollments);
     reach.versionsLost += Number(states.flatMap(refusedItemsOf).some(({ code }) => code === "unknown_version"));
+    reach.coursesApart += coursesKept(server, user, world);
+    reach.coursesCompleted += Number(server.progress.some(({ scos, state }) => scos && state === "completed"));
+    reach.grantsUsed += Number(
+      world.program.lessons.some(
+        ({ id, quizSettings }) =>
+          server.enrollments[0]?.extraAttempts?.[id] &&
+          server.attempts.filter(({ lessonId, overLimit }) => lessonId === id && !overLimit).length >
+            quizSettings!.maxAttempts,
+      ),
+    );
     reach.mended += Number(states.some(({ damaged }) => damaged.size > 0));
   }
   deepStrictEqual(world.problems, []);

@@ -1,9 +1,17 @@
 import type { Span } from "@/domain/schemas/progress";
 
+type Place = [scoId: string, suspendData: string];
+
 /** What one user did in one lesson. "Tried" includes calls that failed or were cut short by a kill. */
 export type LessonStory = {
-  saved: { positionSec: number; timeSpentSec: number; spans: [file: string, span: Span][]; texts: string[] };
-  tried: { timeSpentSec: number; spans: [file: string, span: Span][]; discards: string[] };
+  saved: {
+    positionSec: number;
+    timeSpentSec: number;
+    spans: [file: string, span: Span][];
+    texts: string[];
+    places: Place[];
+  };
+  tried: { timeSpentSec: number; spans: [file: string, span: Span][]; discards: string[]; places: Place[] };
   /** Some device showed it as completed. */
   completed: boolean;
 };
@@ -28,8 +36,8 @@ export function createStory(): Story {
     isQuiz: (id) => [...attempts.values()].some(({ lessonId }) => lessonId === id),
     lesson(id) {
       const story = lessons.get(id) ?? {
-        saved: { positionSec: 0, timeSpentSec: 0, spans: [], texts: [] },
-        tried: { timeSpentSec: 0, spans: [], discards: [] },
+        saved: { positionSec: 0, timeSpentSec: 0, spans: [], texts: [], places: [] },
+        tried: { timeSpentSec: 0, spans: [], discards: [], places: [] },
         completed: false,
       };
       lessons.set(id, story);

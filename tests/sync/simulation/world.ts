@@ -1,6 +1,6 @@
 import type { LessonInput } from "@/domain/schemas/authoring";
 import type { Package } from "@/domain/schemas/catalog";
-import { lessonStateOf, type ReflectionEditor } from "@/offline/sync";
+import { lessonStateOf, type ReflectionEditor, type ScoSession } from "@/offline/sync";
 import { ensureUser, startSession } from "../../../server/accounts/sessions";
 import type { TestSchool } from "../../../server/testing";
 import { createMemoryDisk, isWrite, type MemoryDisk, type StoreCall, type StoreFault } from "../../support/memoryStore";
@@ -13,10 +13,13 @@ import { createNetwork, type Network } from "./network";
 import { createStory, type Story } from "./story";
 
 /** What all seeds share: the server, and uploaded files to build lessons from. */
-export type Stage = { school: TestSchool; lessons: LessonInput[]; videoPaths: string[] };
+export type Stage = { school: TestSchool; lessons: LessonInput[]; videoPaths: string[]; coursePaths: string[] };
 
 export type User = { id: string; mark: string; token: string; story: Story };
-export type OpenTab = Tab & { editors: Map<string, ReflectionEditor> };
+export type OpenTab = Tab & {
+  editors: Map<string, ReflectionEditor>;
+  launches: Map<string, { session: ScoSession; text: string }>;
+};
 
 export type SimDevice = {
   id: string;
@@ -165,7 +168,7 @@ export function launchTab(world: World, device: SimDevice): void {
   });
   tab.store.fault = (storeCall) => faultOf(world, device, storeCall);
   watchCompletions(world, device, user, tab);
-  device.tabs.push(Object.assign(tab, { editors: new Map() }));
+  device.tabs.push(Object.assign(tab, { editors: new Map(), launches: new Map() }));
   void tab.engine.start();
 }
 

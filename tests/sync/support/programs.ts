@@ -33,3 +33,17 @@ export async function takeQuiz(engine: SyncEngine, lesson: PackagedLesson, right
   const answers = draft.questions.map(({ correct }, index) => (index < right ? correct : []));
   return engine.submitAttempt({ ...draft, answers });
 }
+
+/** Edits a lesson, and gives it as a new download would have it. */
+export async function currentVersion(
+  { admin }: TestSchool,
+  { id }: PackagedLesson,
+  change: object,
+): Promise<PackagedLesson> {
+  await admin.patch(`/admin/lessons/${id}`, change);
+  return admin.get(`/lessons/${id}`);
+}
+
+export async function syncInTurn(...devices: { engine: SyncEngine }[]): Promise<void> {
+  for (const { engine } of devices) await engine.syncNow();
+}
