@@ -6,7 +6,7 @@ module.exports = (appConfig) => {
   const config = withStorybook(appConfig, { configPath: __dirname, docTools: false });
   const resolve = config.resolver.resolveRequest;
   config.resolver.resolveRequest = (context, name, platform) =>
-    name === "expo-router/entry-classic"
+    name === "@/start"
       ? { type: "sourceFile", filePath: path.join(__dirname, "index.tsx") }
       : resolve(context, name, platform);
   return config;

@@ -6,13 +6,11 @@ import { RouteGuard } from "@/components/shell/RouteGuard";
 import { SessionGate } from "@/components/shell/SessionGate";
 import { launchOnce } from "@/data/launch";
 import { useMotion } from "@/hooks/layout/useMotion";
-import { watchBrowserExits } from "@/platform/browserExits";
 import { theme } from "@/theme";
 
 export { CrashScreen as ErrorBoundary } from "@/components/shell/CrashScreen";
 
 launchOnce();
-watchBrowserExits();
 
 export default function RootLayout(): ReactElement {
   const motion = useMotion();

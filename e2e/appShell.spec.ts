@@ -13,7 +13,7 @@ test("a link that cuts off the app's own files does not leave a download that ca
 }) => {
   const { learner, program } = await enrolledLearner(school);
   const proxy = await startFaultyProxy(school.url);
-  proxy.fault = ({ path }) => (path.includes("/OrderEditor-") ? { cutAt: 1_000 } : undefined);
+  proxy.fault = ({ path }) => (path.includes("/Dragging-") ? { cutAt: 1_000 } : undefined);
   const device = await newDevice({ origin: proxy.url });
   await downloadProgram(device, learner, program);
   await expect(device.page.getByText(NOT_SAVED)).toBeVisible();

@@ -41,7 +41,7 @@ export type TestSchool = {
 };
 
 /** A real, listening server with an empty school. It converts videos only with `FFMPEG: "ffmpeg"`. */
-export async function startSchool(settings: Environment = {}): Promise<TestSchool> {
+export async function startSchool(settings: Environment = {}, ports: { webDir?: string } = {}): Promise<TestSchool> {
   const folder = await mkdtemp(join(tmpdir(), "pal-school-"));
   const database = await createTestDatabase();
   const env = {
@@ -59,6 +59,7 @@ export async function startSchool(settings: Environment = {}): Promise<TestSchoo
 
   function launch(port: string | number): Promise<RunningServer> {
     return startServer(readSettings({ ...env, PORT: String(port) }), {
+      ...ports,
       now: () => Date.now() + clockOffset,
       onStatement: (sql) => recorded?.push(sql),
       print(line) {

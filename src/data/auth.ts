@@ -11,7 +11,8 @@ import { forgetOpenedFiles } from "@/platform/sharing";
 import { createApi } from "./api";
 import { connection, deviceId, wakeups, watchDevice } from "./device";
 import { blankProfile, readProfile, writeProfile } from "./profile";
-import { startSession, type Session } from "./session";
+import type { Session } from "./session";
+import { loadSignedInCode } from "./signedInCode";
 import { signInProgress } from "./signInProgress";
 import { endOnServer, queueSignOut, sendQueuedSignOuts } from "./signOuts";
 import { settleStoredAccounts } from "./storedAccounts";
@@ -72,6 +73,7 @@ async function followSecret(): Promise<void> {
   if (!stored || currentSession()) await leave();
   if (!stored) return;
 
+  const { startSession } = await loadSignedInCode();
   const storage = await openUserStorage(stored.userId);
   const profile = await readProfile(storage.store);
   // iOS keeps the token through a reinstall, which removes everything else.

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { refusals } from "@/domain/refusals";
 import { NoAnswerError, reconnections, ServerError } from "@/offline/connection";
-import { SyncError } from "@/offline/sync";
+import { SyncError } from "@/offline/sync/errors";
 import { NoViewerError } from "@/platform/sharing.types";
 import { useObservable } from "./useObservable";
 import { useReachable } from "./useReachable";

@@ -1,5 +1,5 @@
 import type { KeyValueStore } from "./ports";
-import { takeOverWork } from "./sync";
+import { takeOverWork } from "./sync/takeOverWork";
 
 /** A user's store is found by this key, so it is the last to go. */
 export const PROFILE_KEY = "profile";

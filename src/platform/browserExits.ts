@@ -1,7 +1,4 @@
 /** A phone's ways back all pass through the router, and it gives an app no say in being closed. */
-export function watchBrowserExits(): void {}
-
-/** Returns the function that lets go. */
 export function holdBrowserExits(_ask: (leave: () => void) => void): () => void {
   return () => undefined;
 }

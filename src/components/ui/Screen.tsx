@@ -5,6 +5,7 @@ import { Platform, StyleSheet, View, type ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useScreenFocus } from "@/hooks/layout/useFocus";
 import { useWide } from "@/hooks/layout/useWide";
+import { useSchoolName } from "@/hooks/useSchool";
 import { setDocumentTitle } from "@/platform/documentTitle";
 import { ModalHost } from "@/platform/modal";
 import { theme } from "@/theme";
@@ -48,7 +49,8 @@ export function Screen(props: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const inFront = useIsFocused();
   const { screenRef, headingRef } = useScreenFocus(inFront);
-  useFocusEffect(useCallback(() => setDocumentTitle(t("common.documentTitle", { title })), [t, title]));
+  const documentTitle = t("common.documentTitle", { title, school: useSchoolName() });
+  useFocusEffect(useCallback(() => setDocumentTitle(documentTitle), [documentTitle]));
 
   const width = [styles.column, { maxWidth: narrow ? theme.sizes.narrowPage : theme.sizes.widePage }];
   const edges = {

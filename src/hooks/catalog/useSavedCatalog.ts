@@ -1,12 +1,10 @@
 import { keepPreviousData, skipToken, useQuery } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
+import { openSavedCatalog, saveCatalog } from "@/data/savedCatalog";
 import type { Program } from "@/domain/schemas/catalog";
 import type { CatalogSearch } from "@/domain/search/searchCatalog";
 import { useSession } from "../useSession";
 import { useAreas } from "./useAreas";
-
-/** The search rules stay out of the first screen's bundle. */
-const loadSavedCatalog = () => import("@/data/savedCatalog");
 
 export type SavedMatches = { programs: Program[]; whole: boolean };
 
@@ -19,12 +17,12 @@ export function useSavedCatalog(search: CatalogSearch, needed: boolean): SavedMa
   const { data: areas = [] } = useAreas();
   const { dataUpdatedAt: savedAt } = useQuery({
     queryKey: ["saved catalog", "refresh"],
-    queryFn: async () => (await loadSavedCatalog()).saveCatalog(session).then(() => null),
+    queryFn: () => saveCatalog(session).then(() => null),
     subscribed: useIsFocused(),
   });
   const opened = useQuery({
     queryKey: ["saved catalog", "index", savedAt, areas],
-    queryFn: async () => (await loadSavedCatalog()).openSavedCatalog(session.savedReplies, areas),
+    queryFn: () => openSavedCatalog(session.savedReplies, areas),
     enabled: needed,
     gcTime: 0,
   });

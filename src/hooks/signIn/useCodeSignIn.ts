@@ -1,7 +1,11 @@
 import { useEffect } from "react";
 import { auth } from "@/data/auth";
+import { prefetchSignedInCode } from "@/data/signedInCode";
 import { signInProgress } from "@/data/signInProgress";
 import { useObservable } from "../useObservable";
+
+/** By then the code field has its icons and fonts, and the link is idle while she looks for the mail. */
+const READING_MAIL_MS = 1_500;
 
 export type CodeSignIn = {
   /** The address that a code has been sent to. */
@@ -13,8 +17,13 @@ export type CodeSignIn = {
 
 export function useCodeSignIn(): CodeSignIn {
   useEffect(() => signInProgress.ignoreLinks(false), []);
+  const { sentTo } = useObservable(signInProgress);
+  useEffect(() => {
+    const timer = sentTo && setTimeout(prefetchSignedInCode, READING_MAIL_MS);
+    return () => clearTimeout(timer);
+  }, [sentTo]);
   return {
-    sentTo: useObservable(signInProgress).sentTo,
+    sentTo,
     async sendCode(email) {
       await auth.api.call("POST /auth/start", { body: { email, deviceId: await auth.deviceId() } });
       signInProgress.update({ sentTo: email });

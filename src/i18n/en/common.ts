@@ -1,6 +1,6 @@
 export const common = {
   appName: "Public Administration Learning",
-  documentTitle: "{{title}} – Public Administration Learning",
+  documentTitle: "{{title}} – {{school}}",
   actions: "Actions",
   back: "Back",
   cancel: "Cancel",

@@ -1,27 +1,27 @@
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
-import type Animated from "react-native-reanimated";
-import { useAnimatedRef } from "react-native-reanimated";
-import { AlertPill, DiscardSheet, Screen, Section } from "@/components/ui";
+import { AlertPill, DiscardSheet, Screen, Section, type ScreenProps } from "@/components/ui";
 import type { AuthoredProgram } from "@/domain/schemas/authoring";
 import { useOrderEditor } from "@/hooks/admin/useOrderEditor";
 import { useLeaveGuard } from "@/hooks/forms/useLeaveGuard";
 import { Gradually } from "../shared/Gradually";
 import { SaveButton } from "../shared/SaveButton";
+import type { DrawDragList } from "./Dragging";
 import { OrderList } from "./OrderList";
 
 /** Every draggable row is measured and animated, so a very large program gets plain rows. */
 const MAX_DRAGGABLE_ROWS = 80;
 
-export type OrderEditorProps = { authored: AuthoredProgram };
+export type OrderEditorProps = {
+  authored: AuthoredProgram;
+  scrollRef: ScreenProps["scrollRef"];
+  drawList: DrawDragList;
+};
 
-/** Import this lazily: it brings the gesture and animation libraries with it. */
-export function OrderEditor({ authored }: OrderEditorProps): ReactElement {
+export function OrderEditor({ authored, scrollRef, drawList }: OrderEditorProps): ReactElement {
   const { t } = useTranslation();
   const { program, modules, lessons } = authored;
-  const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const [lastMove, setLastMove] = useState<string>();
   const guard = useLeaveGuard(lastMove !== undefined);
   const { orderOf, reorder, saving } = useOrderEditor(authored, () => {
@@ -42,7 +42,7 @@ export function OrderEditor({ authored }: OrderEditorProps): ReactElement {
     }
     return (
       <Section key={ownerId} title={heading} count={order.length}>
-        <OrderList ids={order} titleOf={titleOf} draggable={draggable} scrollRef={scrollRef} onChange={change} />
+        <OrderList ids={order} titleOf={titleOf} drawDraggable={draggable ? drawList : undefined} onChange={change} />
       </Section>
     );
   }
@@ -57,18 +57,16 @@ export function OrderEditor({ authored }: OrderEditorProps): ReactElement {
   );
 
   return (
-    <GestureHandlerRootView>
-      <Screen
-        narrow
-        title={t("admin.order.title")}
-        back={`/manage/program/${program.id}`}
-        scrollRef={scrollRef}
-        footer={footer}
-      >
-        {section(program.id, t("admin.modules.title"))}
-        <Gradually of="groups">{modules.map((module) => section(module.id, module.title))}</Gradually>
-        <DiscardSheet {...guard.question} />
-      </Screen>
-    </GestureHandlerRootView>
+    <Screen
+      narrow
+      title={t("admin.order.title")}
+      back={`/manage/program/${program.id}`}
+      scrollRef={scrollRef}
+      footer={footer}
+    >
+      {section(program.id, t("admin.modules.title"))}
+      <Gradually of="groups">{modules.map((module) => section(module.id, module.title))}</Gradually>
+      <DiscardSheet {...guard.question} />
+    </Screen>
   );
 }

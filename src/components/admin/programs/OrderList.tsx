@@ -1,35 +1,19 @@
-import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
-import type { AnimatedRef } from "react-native-reanimated";
-import type Animated from "react-native-reanimated";
-import Sortable from "react-native-sortables";
-import { Card, Column, Icon, Text } from "@/components/ui";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { Card, Column, Text } from "@/components/ui";
 import { moved } from "@/domain/authoringDrafts";
-import { useMotion } from "@/hooks/layout/useMotion";
 import { theme } from "@/theme";
 import { Gradually } from "../shared/Gradually";
 import { MoveButtons } from "../shared/MoveButtons";
+import type { DragListProps, DrawDragList } from "./Dragging";
 
-export type OrderListProps = {
-  ids: string[];
-  titleOf: (id: string) => string;
-  draggable: boolean;
-  scrollRef: AnimatedRef<Animated.ScrollView>;
-  onChange: (ids: string[], movedId: string) => void;
-};
+/** Without `drawDraggable`, the rows have only their move buttons. */
+export type OrderListProps = Omit<DragListProps, "renderRow"> & { drawDraggable?: DrawDragList };
 
-export function OrderList({ ids, titleOf, draggable, scrollRef, onChange }: OrderListProps): ReactElement {
-  const still = !useMotion() && { activeItemScale: 1, activationAnimationDuration: 0, dropAnimationDuration: 0 };
-
-  const row = (id: string, index: number): ReactElement => (
-    <Card key={id} style={[styles.row, draggable && styles.withHandle]}>
-      {draggable && (
-        <Sortable.Handle>
-          <View testID={`drag-${titleOf(id)}`} style={styles.handle}>
-            <Icon name="drag-indicator" ink="faint" />
-          </View>
-        </Sortable.Handle>
-      )}
+export function OrderList({ ids, titleOf, drawDraggable, onChange }: OrderListProps): ReactElement {
+  const renderRow = (id: string, index: number, handle?: ReactNode): ReactElement => (
+    <Card key={id} style={[styles.row, !!handle && styles.withHandle]}>
+      {handle}
       <Column grow>
         <Text variant="strong">{titleOf(id)}</Text>
       </Column>
@@ -42,25 +26,11 @@ export function OrderList({ ids, titleOf, draggable, scrollRef, onChange }: Orde
     </Card>
   );
 
-  if (!draggable)
-    return (
-      <Column gap="sm">
-        <Gradually of="rows">{ids.map(row)}</Gradually>
-      </Column>
-    );
+  if (drawDraggable) return drawDraggable({ ids, titleOf, renderRow, onChange });
   return (
-    <Sortable.Grid
-      customHandle
-      data={ids}
-      rowGap={theme.spacing.sm}
-      overDrag="vertical"
-      dragActivationDelay={0}
-      activeItemScale={1.02}
-      scrollableRef={scrollRef}
-      onDragEnd={({ data, key }) => onChange(data, key)}
-      renderItem={({ item, index }) => row(item, index)}
-      {...still}
-    />
+    <Column gap="sm">
+      <Gradually of="rows">{ids.map((id, index) => renderRow(id, index))}</Gradually>
+    </Column>
   );
 }
 
@@ -73,5 +43,4 @@ const styles = StyleSheet.create({
     borderRadius: theme.radius.control,
   },
   withHandle: { paddingLeft: theme.spacing.none },
-  handle: { width: theme.sizes.target, height: theme.sizes.target, alignItems: "center", justifyContent: "center" },
 });
