@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { DataExportRow } from "@/components/account/DataExportRow";
 import { DeleteAccount } from "@/components/account/DeleteAccount";
 import { IdentityCard } from "@/components/account/IdentityCard";
 import { PasskeySection } from "@/components/account/PasskeySection";
@@ -29,6 +30,9 @@ export default function AccountScreen(): ReactElement {
         />
         <ErrorLogRow />
         <SignOut />
+      </Section>
+      <Section title={t("account.data.section")}>
+        <DataExportRow />
       </Section>
       <Section title={t("account.deletion.section")}>
         <DeleteAccount />

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { PasskeySignInButton } from "@/components/account/PasskeySignInButton";
 import { CodeForm } from "@/components/signIn/CodeForm";
 import { EmailForm } from "@/components/signIn/EmailForm";
+import { SuspensionNotice } from "@/components/signIn/SuspensionNotice";
 import { Welcome } from "@/components/signIn/Welcome";
 import { Column, Screen } from "@/components/ui";
 import { useCodeSignIn } from "@/hooks/signIn/useCodeSignIn";
@@ -26,6 +27,7 @@ export default function SignInScreen(): ReactElement {
         />
       ) : (
         <Column>
+          <SuspensionNotice />
           <EmailForm initial={lastAddress} onSubmit={sendCode} />
           <PasskeySignInButton />
         </Column>

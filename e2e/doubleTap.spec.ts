@@ -224,7 +224,8 @@ test("a double tap counts once on everything that an administrator saves or dele
   await box(page, "Find by e-mail address").fill(learner.email);
   await twice(row(page, "Course office"));
   await twice(radio(page, /^Administrator and moderator/));
-  await confirm("Save");
+  await press("Save");
+  await expect(button(page, "Save")).toHaveCount(0);
   await device.open("/manage/areas");
   await add("Add area", "Archives", "Name");
   await device.open("/manage/events");

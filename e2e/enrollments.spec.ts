@@ -63,7 +63,9 @@ test("an administrator appoints a moderator, who gets the Admin tab and loses it
   await box(page, "Find by e-mail address").fill(user.email);
   await row(page, "Course office").click();
   await page.getByRole("radio", { name: /^Administrator and moderator/ }).click();
-  await confirm(page, "Save");
+  await button(page, "Save").click();
+  await expect(button(page, "Save")).toHaveCount(0);
+  await button(page, "Back").click();
   await expect(row(page, "Course office")).toContainText("Administrator and moderator");
 
   const theirs = await newDevice();
@@ -73,7 +75,7 @@ test("an administrator appoints a moderator, who gets the Admin tab and loses it
   await row(theirs.page, "People").click();
   await row(theirs.page, "Course office").click();
   await theirs.page.getByRole("radio", { name: /^Learner/ }).click();
-  await confirm(theirs.page, "Save");
+  await button(theirs.page, "Save").click();
   await expect(shown(theirs.page, "This part of the app is for")).toBeVisible();
   expect(await user.get("/me")).toMatchObject({ role: "learner", isModerator: false });
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { PeopleList } from "@/components/admin/school/PeopleList";
+import { PeopleList } from "@/components/admin/people/PeopleList";
 import { AdminOnly } from "@/components/admin/shared/AdminOnly";
 
 export default function PeopleScreen(): ReactElement {

@@ -58,7 +58,7 @@ tour("school", async ({ school, device, page, visit, peek }) => {
   for (const [name, opener] of [
     ["Events", button(page, "Add event")],
     ["Areas", button(page, "Add area")],
-    ["People", row(page, "Administrator")],
+    ["People", button(page, "Add person")],
   ]) {
     await visit(row(page, name), opener);
     await peek(opener);

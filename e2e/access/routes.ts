@@ -28,6 +28,7 @@ export const TOURS = {
     "manage/areas",
     "manage/people",
   ],
+  people: ["manage/person/[userId]", "manage/activity"],
 };
 
 export const ROUTES: string[] = Object.values(TOURS).flat();

@@ -15,6 +15,8 @@ export const codeLimits = {
   /** Codes that one network has had sent, to addresses that have not used one. Printing one bothers nobody. */
   unansweredMailed: { hits: 300, windowMs: 60 * MINUTE_MS },
   unansweredPrinted: { hits: 600, windowMs: 60 * MINUTE_MS },
+  /** Addresses that one network may try which the school does not let in. They draw on no other allowance. */
+  turnedAway: { hits: 300, windowMs: 60 * MINUTE_MS },
   /** Codes that one network may ask for addresses without an account, answered or not. */
   newAddresses: { hits: 5_000, windowMs: 10 * MINUTE_MS },
 };

@@ -5,6 +5,7 @@ import { refuse } from "../http/errors";
 import { spendHit, tooManyRequests } from "../http/rateLimit";
 import type { School } from "../school";
 import { sign } from "../signing";
+import { barrierFor, turnAway } from "./admission";
 import { codeDigits, codeLimits } from "./codeLimits";
 import { networkOf } from "./network";
 
@@ -80,8 +81,16 @@ async function admit(school: School, { trx, codes }: AddressState, client: CodeC
   return allowanceKey;
 }
 
+async function assertLetIn(school: School, { email, ip }: CodeClient): Promise<void> {
+  const barrier = await barrierFor(school, email);
+  if (!barrier) return;
+  await spendHit(school, sign(school, "turned away", networkOf(ip)), codeLimits.turnedAway);
+  throw await turnAway(school, 403, barrier);
+}
+
 /** Once it is on its way, a new code replaces those that the same client asked for, and nobody else's. */
 export async function sendCode(school: School, client: CodeClient): Promise<void> {
+  await assertLetIn(school, client);
   const hashes = hashesOf(school, client);
   const id = randomUUID();
   const { code, allowanceKey, replaced } = await withAddress(school, hashes.emailHash, async (state) => {
@@ -158,7 +167,15 @@ export async function redeemCode(
     await addHits(trx, emailHash, open.length);
     return { email: client.email, ip: client.ip, wrongGuesses: wrongGuesses + open.length };
   });
-  if (!failure) return;
+  // The school may have closed, or suspended her, while the code was in the mail.
+  if (!failure) return assertLetIn(school, client);
   log.warn(failure, "wrong sign-in code");
   throw refuse(400, "wrong_code");
+}
+
+/** For an address that no longer has an account: its open codes, and the count of wrong guesses at it. */
+export async function forgetAddress(school: School, trx: Db, email: string): Promise<void> {
+  const emailHash = sign(school, "email", email);
+  await trx.deleteFrom("rateLimits").where("key", "=", emailHash).execute();
+  await trx.deleteFrom("signInCodes").where("emailHash", "=", emailHash).execute();
 }

@@ -17,6 +17,24 @@ export async function markDeleted(school: School, trx: Db, user: Pick<StoredAcco
     .execute();
 }
 
+/** A device that was signed out still holds the old address, and must hear of a later deletion by it. */
+export async function markFormerAddress(
+  school: School,
+  trx: Db,
+  user: Pick<StoredAccount, "id" | "email">,
+): Promise<void> {
+  await markSuccessor(trx, hashOf(school, user), user.id);
+}
+
+/** Deleting the successor then marks the former account too. */
+async function markSuccessor(db: Db, accountHash: string, successorId: string): Promise<void> {
+  await db
+    .insertInto("formerAccounts")
+    .values({ accountHash, successorId })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
 /** Release 0.1.0 marked no deletions, so an account that is missing from before its last one counts as deleted. */
 async function predatesMarks(db: Db, { createdAt }: StoredAccount): Promise<boolean> {
   const until = db.selectFrom("facts").select("value").where("name", "=", "unmarkedDeletionsUntil");
@@ -31,13 +49,10 @@ export async function fateOf(school: School, callerId: string, account: StoredAc
   const accountHash = hashOf(school, account);
   const former = await db.selectFrom("formerAccounts").selectAll().where("accountHash", "=", accountHash).execute();
   if (former[0] ? former[0].successorId === null : await predatesMarks(db, account)) return "deleted";
+  // Her address may have been corrected since another of her devices took this account over.
+  if (former[0]?.successorId === callerId) return "yours";
   if (account.email !== (await readProfile(db, callerId)).email) return "other";
 
-  // Deleting the successor then marks this one too, for her other devices.
-  await db
-    .insertInto("formerAccounts")
-    .values({ accountHash, successorId: callerId })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  await markSuccessor(db, accountHash, callerId);
   return "yours";
 }

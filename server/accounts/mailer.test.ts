@@ -6,6 +6,8 @@ import { createClient } from "../testing";
 import { outcome } from "../testing/suite";
 import { spawnPal } from "../testing/pal";
 
+const letIn = { ADMIN_EMAILS: "learner@example.org,nobody@example.org" };
+
 async function startMailServer({ refuses = false } = {}) {
   const messages = [];
   const mail = { messages, refuses };
@@ -31,9 +33,11 @@ async function startMailServer({ refuses = false } = {}) {
 
 test("a code arrives through a real SMTP server, and neither it nor the token reaches the log", async () => {
   const mail = await startMailServer();
-  const pal = await spawnPal([], { SMTP_URL: mail.url, MAIL_FROM: "school@example.org", LOG_LEVEL: "info" });
+  const pal = await spawnPal([], { ...letIn, SMTP_URL: mail.url, MAIL_FROM: "school@example.org", LOG_LEVEL: "info" });
   const url = await pal.address();
   const email = "learner@example.org";
+  const stranger = createClient(url).request("POST", "/auth/start", { email: "stranger@example.org" });
+  expect(await outcome(stranger)).toMatch(/^403 not_admitted/);
   await createClient(url).post("/auth/start", { email });
   expect(mail.messages).toMatchObject([{ from: "school@example.org", to: [email] }]);
 
@@ -49,7 +53,7 @@ test("a code arrives through a real SMTP server, and neither it nor the token re
 
 test("a message that the mail server refuses is reported to the user, and logged without its code", async () => {
   const mail = await startMailServer({ refuses: true });
-  const pal = await spawnPal([], { SMTP_URL: mail.url });
+  const pal = await spawnPal([], { ...letIn, SMTP_URL: mail.url });
   const answer = createClient(await pal.address()).request("POST", "/auth/start", { email: "learner@example.org" });
   expect(await outcome(answer)).toMatch(/^502 mail_failed/);
   await pal.stop();
@@ -58,7 +62,7 @@ test("a message that the mail server refuses is reported to the user, and logged
 
 test("a Resend that the mail server refuses keeps the delivered code and the allowance", async () => {
   const mail = await startMailServer();
-  const pal = await spawnPal([], { SMTP_URL: mail.url, LOG_LEVEL: "warn" });
+  const pal = await spawnPal([], { ...letIn, SMTP_URL: mail.url, LOG_LEVEL: "warn" });
   const client = createClient(await pal.address());
   const email = "learner@example.org";
   const start = (address = email) => outcome(client.request("POST", "/auth/start", { email: address }));

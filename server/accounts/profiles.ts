@@ -37,8 +37,15 @@ export async function readProfile(db: Db, userId: string): Promise<Profile> {
 
 const flagIfGiven = (value: boolean | undefined): Flag | undefined => (value === undefined ? value : toFlag(value));
 
+/** Finishing Onboarding accepts a name that came from an administrator's list, which nothing has checked yet. */
+async function nameFromList(db: Db, userId: string): Promise<string | undefined> {
+  const { awaitsOnboarding, displayName } = await readProfile(db, userId);
+  return awaitsOnboarding && displayName;
+}
+
 export async function changeProfile(db: Db, userId: string, change: ProfileChange): Promise<Profile> {
-  if (change.displayName) await assertPrintableName(change.displayName);
+  const name = change.displayName ?? (change.areaIds && (await nameFromList(db, userId)));
+  if (name) await assertPrintableName(name);
   const areaIds = change.areaIds && (await knownAreaIds(db, change.areaIds));
   const prefs = change.notificationPrefs;
   return db.transaction().execute(async (trx) => {

@@ -1,3 +1,4 @@
+import { Readable } from "node:stream";
 import {
   accountFatesSchema,
   profileChangeSchema,
@@ -12,6 +13,7 @@ import { sendCached, toCachedReply } from "../http/cachedReply";
 import { noContent, type Routes } from "../http/routes";
 import { catchUpReminders } from "../notifications/announcements";
 import { redeemCode, sendCode } from "./codes";
+import { exportData } from "./exportData";
 import { fateOf } from "./formerAccounts";
 import { changeProfile, readProfile } from "./profiles";
 import { ensureUser, startSession } from "./sessions";
@@ -55,6 +57,16 @@ export const accountRoutes: Routes = (app, school) => {
     { schema: { summary: "Read one's profile", response: { 200: profileSchema } } },
     async (request, reply) =>
       sendCached(request, reply, toCachedReply(await readProfile(school.db, request.caller.userId))),
+  );
+
+  app.get(
+    "/me/export",
+    { schema: { summary: "Download all of one's data as JSON" } },
+    ({ caller }, reply) =>
+      reply
+        .type("application/json; charset=utf-8")
+        .header("content-disposition", 'attachment; filename="my-data.json"')
+        .send(Readable.from(exportData(school.db, caller.userId, school.now()))),
   );
 
   app.post(

@@ -5,6 +5,7 @@ import type { Db } from "../db/tables";
 import type { Caller } from "../http/caller";
 import { refuse, type ApiError } from "../http/errors";
 import type { School } from "../school";
+import { turnAway } from "./admission";
 import { readProfile } from "./profiles";
 
 const DAY_MS = 86_400_000;
@@ -15,7 +16,7 @@ const findSession = prepared((db, { tokenHash }: { tokenHash: string }) =>
   db
     .selectFrom("sessions")
     .leftJoin("users", "users.id", "sessions.userId")
-    .select(["userId", "deviceId", "expiresAt", "role", "isModerator"])
+    .select(["userId", "deviceId", "expiresAt", "role", "isModerator", "suspendedAt"])
     .where("tokenHash", "=", tokenHash),
 );
 
@@ -29,7 +30,7 @@ export function bearerToken(authorization: string | undefined): string | undefin
   return /^bearer +(\S+)$/i.exec(authorization ?? "")?.[1];
 }
 
-/** Asks the database every time, so that a sign-out, a deletion or a lost role holds at once on every instance. */
+/** Asks the database every time, so that a sign-out, a suspension or a lost role holds at once on every instance. */
 export async function authenticate(school: School, token: string | undefined): Promise<Caller> {
   if (!token) throw signInNeeded();
   return resumeSession(school, hash("sha256", token));
@@ -43,6 +44,8 @@ export async function resumeSession(school: School, tokenHash: string): Promise<
 
   const now = school.now();
   if (expiresAt <= now) throw signInNeeded();
+  // A 401, so that any release of the app stops sending and keeps her work.
+  if (session.suspendedAt !== null) throw await turnAway(school, 401, "account_suspended");
   if (expiresAt < now + SESSION_MS - DAY_MS) {
     // The session holds without it. On a full disk reads go on, and a later request renews it.
     await Promise.allSettled([renewSession(school.db, { tokenHash, expiresAt: now + SESSION_MS })]);
@@ -52,6 +55,12 @@ export async function resumeSession(school: School, tokenHash: string): Promise<
 
 /** For someone who has proved who they are. No `deviceId` means a new device. */
 export async function startSession(school: School, userId: string, deviceId: string = randomUUID()): Promise<SignedIn> {
+  const suspended = school.db
+    .selectFrom("users")
+    .select("id")
+    .where("id", "=", userId)
+    .where("suspendedAt", "is not", null);
+  if (await suspended.executeTakeFirst()) throw await turnAway(school, 403, "account_suspended");
   const token = randomBytes(32).toString("base64url");
   const profile = await school.db.transaction().execute(async (trx) => {
     const now = school.now();

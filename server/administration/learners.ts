@@ -1,47 +1,73 @@
-import type { EnrolledLearner, LearnerRecord, LessonResult } from "@/domain/schemas/administration";
+import type { SelectQueryBuilder } from "kysely";
+import type {
+  EnrolledLearner,
+  EnrollmentTotals,
+  LearnerFilter,
+  LearnerRecord,
+  LessonResult,
+} from "@/domain/schemas/administration";
 import type { Page } from "@/domain/schemas/fields";
+import { matchesPerson } from "../accounts/nameSearch";
+import { recordAudit } from "../audit/record";
 import { toEnrollment } from "../catalog/rows";
 import { toCertificate } from "../certificates/issue";
 import { toIso } from "../db/columns";
-import type { Db, Row } from "../db/tables";
+import type { Db, Row, Tables } from "../db/tables";
 import type { OutlineLesson } from "../db/tables/catalog";
-import { found } from "../http/errors";
+import { found, refuse } from "../http/errors";
 import { readCursor, timeAndId, toPage } from "../http/paging";
 import { withDetails } from "../progress/resultDetails";
 import { toLessonProgress, toScoredAttempt } from "../progress/rows";
-import { emailPage, type EmailSearch } from "./people";
+import { nextStamp } from "../progress/stamps";
+import type { School } from "../school";
+import { textKey, type PersonSearch } from "./people";
 
-function toLearner(row: Row<"enrollments"> & { displayName: string }): EnrolledLearner {
-  const { email, displayName, completionReceivedAt: receivedAt } = row;
+function toLearner(row: Row<"enrollments"> & Pick<Row<"users">, "displayName" | "organisation">): EnrolledLearner {
+  const { email, displayName, organisation, completionReceivedAt: receivedAt } = row;
   return {
     ...toEnrollment(row),
     email,
     displayName,
+    organisation,
     completionReceivedAt: receivedAt === null ? undefined : toIso(receivedAt),
   };
 }
 
-/** Newest first, or by e-mail address when searching. Either way one index gives the page in order. */
-export async function listLearners(db: Db, programId: string, search: EmailSearch): Promise<Page<EnrolledLearner>> {
+async function assertProgram(db: Db, programId: string): Promise<void> {
   found(await db.selectFrom("programs").select("id").where("id", "=", programId).executeTakeFirst(), "program");
+}
 
-  let learners = db
-    .selectFrom("enrollments")
-    .selectAll()
-    .select(({ selectFrom }) =>
-      selectFrom("users")
-        .select("displayName")
-        .whereRef("users.id", "=", "userId")
-        .$asScalar()
-        .$notNull()
-        .as("displayName"),
-    )
-    .where("programId", "=", programId)
-    .where("status", "<>", "withdrawn")
+function learnersOf(
+  db: Db,
+  programId: string,
+  filter: LearnerFilter,
+): SelectQueryBuilder<Tables, "enrollments", object> {
+  const { status, organisation } = filter;
+  const enrolled = db.selectFrom("enrollments").where("programId", "=", programId);
+  const learners = status ? enrolled.where("status", "=", status) : enrolled.where("status", "<>", "withdrawn");
+  if (!organisation) return learners;
+  return learners.where("userId", "in", db.selectFrom("users").select("id").where("organisation", "=", organisation));
+}
+
+/** Newest first, or by e-mail address when searching. Either way one index gives the page in order. */
+export async function listLearners(
+  db: Db,
+  programId: string,
+  search: PersonSearch & LearnerFilter,
+): Promise<Page<EnrolledLearner>> {
+  await assertProgram(db, programId);
+  let learners = learnersOf(db, programId, search)
+    .innerJoin("users", "users.id", "userId")
+    .selectAll("enrollments")
+    .select(["displayName", "organisation"])
     .limit(search.limit + 1);
 
   if (search.q) {
-    const rows = await learners.where(emailPage(search)).orderBy("email").execute();
+    const rows = await learners
+      .where(matchesPerson(search.q))
+      .where("enrollments.email", ">", readCursor(search.cursor, textKey) ?? "")
+      .orderBy("enrollments.email")
+      .execute();
     return toPage(rows, search.limit, (row) => row.email, toLearner);
   }
   const after = readCursor(search.cursor, timeAndId);
@@ -51,6 +77,37 @@ export async function listLearners(db: Db, programId: string, search: EmailSearc
   return toPage(rows, search.limit, (row) => [row.startedAt, row.id], toLearner);
 }
 
+export async function countLearners(db: Db, programId: string, filter: LearnerFilter): Promise<EnrollmentTotals> {
+  await assertProgram(db, programId);
+  const counts = await learnersOf(db, programId, filter)
+    .select(({ fn }) => ["status", fn.countAll<number>().as("count")])
+    .groupBy("status")
+    .execute();
+  return { active: 0, completed: 0, ...Object.fromEntries(counts.map(({ status, count }) => [status, count])) };
+}
+
+/** Her work stays, and counts again if she is enrolled again. Removing her twice changes nothing. */
+export function removeLearner({ db, now }: School, actorId: string, enrollmentId: string): Promise<void> {
+  return db.transaction().execute(async (trx) => {
+    const { numUpdatedRows } = await trx
+      .updateTable("enrollments")
+      .set({ status: "withdrawn", stamp: nextStamp(now()) })
+      .where("id", "=", enrollmentId)
+      .where("status", "=", "active")
+      .executeTakeFirstOrThrow();
+    const enrollment = await trx
+      .selectFrom("enrollments")
+      .innerJoin("programs", "programs.id", "programId")
+      .select(["userId", "enrollments.status", "title"])
+      .where("enrollments.id", "=", enrollmentId)
+      .executeTakeFirst();
+    const { userId, status, title } = found(enrollment, "enrollment");
+    if (status === "completed") throw refuse(409, "program_completed");
+    if (!numUpdatedRows) return;
+    await recordAudit(trx, { actorId, subjectId: userId, at: now() }, { action: "learnerRemoved", program: title });
+  });
+}
+
 export async function readLearnerRecord(db: Db, enrollmentId: string): Promise<LearnerRecord> {
   const enrollment = found(
     await db
@@ -58,7 +115,7 @@ export async function readLearnerRecord(db: Db, enrollmentId: string): Promise<L
       .innerJoin("users", "users.id", "userId")
       .innerJoin("programs", "programs.id", "programId")
       .selectAll("enrollments")
-      .select(["displayName", "title", "outline"])
+      .select(["displayName", "organisation", "title", "outline"])
       .where("enrollments.id", "=", enrollmentId)
       .executeTakeFirst(),
     "enrollment",

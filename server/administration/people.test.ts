@@ -8,23 +8,50 @@ afterEach(() => school.close());
 const setRole = (by, user, change) => by.request("PATCH", `/admin/users/${user.id}`, change);
 const emailsAt = async (path) => (await school.admin.get(path)).items.map((person) => person.email);
 
-test("a search matches the start of an address, whatever its case, spaces or punctuation", async () => {
+test("a search takes punctuation in an address as it is, whatever its case or spaces", async () => {
   const names = ["a.b", "a.bz", "a_b", "ab", "a-b", "a.b'z", "b.a"];
   for (const name of names) await school.signIn(`${name}@example.org`);
   const find = async (q) => (await emailsAt(`/admin/users?q=${encodeURIComponent(q)}`)).sort();
 
   expect(await find(" A.B")).toEqual(["a.b'z@example.org", "a.b@example.org", "a.bz@example.org"]);
   expect(await find("a_")).toEqual(["a_b@example.org"]);
-  for (const name of names) expect(await find(`${name}@example.org`)).toEqual([`${name}@example.org`]);
+  for (const name of names) expect(await find(`Name <${name}@example.org>`)).toEqual([`${name}@example.org`]);
   for (const q of ["%", "' or 1=1 --", "Ω😀"]) expect(await find(q)).toEqual([]);
   expect((await school.admin.request("GET", "/admin/users?q=%00")).status).toBe(400);
 });
 
+test("any part of a name or an address finds a person, without case or accents and in any order", async () => {
+  const user = await school.signIn("office7@treasury.example");
+  await user.patch("/me", { displayName: "Łucja Groß-Núñez" });
+  const find = (q) => emailsAt(`/admin/users?q=${encodeURIComponent(q)}`);
+  for (const q of ["LUCJA", "ucj", "gross", "N\u0055\u0301N\u0303", "nunez, łucja", "ice7@trea", "sury nez"]) {
+    expect(await find(q), q).toEqual([user.email]);
+  }
+  expect(await find("lucja other")).toEqual([]);
+  await school.admin.patch(`/admin/users/${user.id}`, { displayName: "Ἀθηνᾶ" });
+  expect([await find("lucja"), await find("ΑΘΗΝΑ")]).toEqual([[], [user.email]]);
+});
+
+test("names that an earlier release stored are found after the upgrade", async () => {
+  const users = Array.from({ length: 600 }, (_, n) => ({
+    id: `old${n}`,
+    email: `${n}@example.org`,
+    displayName: `Écolier ${n}x`,
+    createdAt: 0,
+  }));
+  await school.db.insertInto("users").values(users).execute();
+  await school.restart();
+  await expect.poll(() => emailsAt("/admin/users?q=ecolier+99x")).toHaveLength(6);
+  expect((await school.signIn("99@example.org")).profile.awaitsOnboarding).toBeUndefined();
+});
+
 test("pages of people neither skip nor repeat anyone", async () => {
-  for (const name of ["p.1", "p1", "p-2", "p3", "q"]) await school.signIn(`${name}@example.org`);
-  const first = await school.admin.get("/admin/users?q=p&limit=3");
-  const second = await school.admin.get(`/admin/users?q=p&limit=3&cursor=${first.next}`);
-  expect([...first.items, ...second.items].map((person) => person.email)).toEqual(await emailsAt("/admin/users?q=p"));
+  for (const name of ["paged.1", "paged1", "paged-2", "paged3", "q"]) await school.signIn(`${name}@example.org`);
+  const first = await school.admin.get("/admin/users?q=paged&limit=3");
+  const second = await school.admin.get(`/admin/users?q=paged&limit=3&cursor=${first.next}`);
+  expect([...first.items, ...second.items].map((person) => person.email)).toEqual(
+    await emailsAt("/admin/users?q=paged"),
+  );
   expect([second.items.length, second.next]).toEqual([1, null]);
 });
 

@@ -1,41 +1,38 @@
-import { sql, type RawBuilder } from "kysely";
 import { z } from "zod";
-import type { Person, RoleChange } from "@/domain/schemas/administration";
+import type { Organisation, Person, PersonRecord } from "@/domain/schemas/administration";
 import { paragraphs, type Page } from "@/domain/schemas/fields";
-import { toFlag } from "../db/columns";
+import { matchesPerson } from "../accounts/nameSearch";
+import { toEnrollment } from "../catalog/rows";
+import { toIso } from "../db/columns";
 import type { Db, Row } from "../db/tables";
-import { found, refuse } from "../http/errors";
-import { pageQuery, readCursor, toPage } from "../http/paging";
-import type { School } from "../school";
+import { found } from "../http/errors";
+import { pageQuery, readCursor, toPage, type PageQuery } from "../http/paging";
 
-const EMAIL_CHARS = 254;
-const emailKey = paragraphs(EMAIL_CHARS).toLowerCase();
+/** A text that a query compares, or that a cursor holds. */
+export const textKey = paragraphs(254);
 
-export const emailSearchQuery = pageQuery.extend({
-  q: emailKey.default("").describe("The start of an e-mail address"),
+export const personSearchQuery = pageQuery.extend({
+  q: textKey.default("").describe("Words, each any part of a name or an e-mail address. Case and accents are ignored."),
 });
-export type EmailSearch = z.infer<typeof emailSearchQuery>;
+export type PersonSearch = z.infer<typeof personSearchQuery>;
 
-const personColumns = ["id", "email", "displayName", "role", "isModerator"] as const;
-
-function toPerson(row: Pick<Row<"users">, (typeof personColumns)[number]>): Person {
-  return { ...row, isModerator: row.isModerator === 1 };
+export function toPerson(user: Row<"users">): Person {
+  const { id, email, displayName, organisation, role } = user;
+  return {
+    id,
+    email,
+    displayName,
+    organisation,
+    role,
+    isModerator: user.isModerator === 1,
+    suspended: user.suspendedAt !== null,
+  };
 }
 
-/**
- * The users on this page of a search ordered by e-mail address. The range is there because LIKE uses no index.
- * Addresses are lower-case ASCII, and a run of z ends the range whether or not the collation counts punctuation.
- */
-export function emailPage({ q, cursor }: EmailSearch): RawBuilder<boolean> {
-  const after = readCursor(cursor, emailKey);
-  const from = after === undefined ? sql`email >= ${q}` : sql`email > ${after}`;
-  if (q === "") return sql`${from}`;
-  const pattern = `${q.replace(/[%_!]/g, "!$&")}%`;
-  return sql`${from} and email <= ${q + "z".repeat(EMAIL_CHARS)} and email like ${pattern} escape '!'`;
-}
-
-export async function findPeople(db: Db, search: EmailSearch & { role?: Person["role"] }): Promise<Page<Person>> {
-  let people = db.selectFrom("users").select(personColumns).where(emailPage(search));
+export async function findPeople(db: Db, search: PersonSearch & { role?: Person["role"] }): Promise<Page<Person>> {
+  let people = db.selectFrom("users").selectAll();
+  people = people.where("email", ">", readCursor(search.cursor, textKey) ?? "");
+  if (search.q) people = people.where(matchesPerson(search.q));
   if (search.role) people = people.where("role", "=", search.role);
   const rows = await people
     .orderBy("email")
@@ -44,37 +41,38 @@ export async function findPeople(db: Db, search: EmailSearch & { role?: Person["
   return toPage(rows, search.limit, (row) => row.email, toPerson);
 }
 
-export function changeRole({ db, settings }: School, userId: string, change: RoleChange): Promise<Person> {
-  return db.transaction().execute(async (trx) => {
-    // One change at a time: two administrators demoting each other would each still see the other.
-    await trx
-      .insertInto("facts")
-      .values({ name: "roleLock", value: "" })
-      .onConflict((conflict) => conflict.column("name").doUpdateSet({ value: "" }))
-      .execute();
-
-    const user = trx.selectFrom("users").select(personColumns).where("id", "=", userId);
-    const before = toPerson(found(await user.executeTakeFirst(), "account"));
-    const role = change.role ?? before.role;
-    const isModerator = change.isModerator ?? (role === "admin" && before.isModerator);
-
-    if (isModerator && role !== "admin") throw refuse(400, "invalid_input.moderator");
-    if (!isModerator && settings.ADMIN_EMAILS.includes(before.email)) {
-      throw refuse(409, "listed_administrator");
-    }
-    if (before.role === "admin" && role !== "admin") await assertAnotherAdministrator(trx, userId);
-
-    await trx
-      .updateTable("users")
-      .set({ role, isModerator: toFlag(isModerator) })
-      .where("id", "=", userId)
-      .execute();
-    return { ...before, role, isModerator };
-  });
+export async function readPerson(db: Db, userId: string): Promise<PersonRecord> {
+  const user = found(await db.selectFrom("users").selectAll().where("id", "=", userId).executeTakeFirst(), "account");
+  const device = await db.selectFrom("devices").select("deviceId").where("userId", "=", userId).limit(1).execute();
+  const enrollments = await db
+    .selectFrom("enrollments")
+    .innerJoin("programs", "programs.id", "programId")
+    .selectAll("enrollments")
+    .select("title")
+    .where("userId", "=", userId)
+    .orderBy("startedAt", "desc")
+    .execute();
+  return {
+    ...toPerson(user),
+    createdAt: toIso(user.createdAt),
+    hasSignedIn: device.length > 0,
+    enrollments: enrollments.map((row) => ({ ...toEnrollment(row), programTitle: row.title })),
+  };
 }
 
-async function assertAnotherAdministrator(db: Db, userId: string): Promise<void> {
-  const others = db.selectFrom("users").select("id").where("role", "=", "admin").where("id", "<>", userId);
-  if (await others.limit(1).executeTakeFirst()) return;
-  throw refuse(409, "last_administrator");
+export async function listOrganisations(db: Db, page: PageQuery): Promise<Page<Organisation>> {
+  const rows = await db
+    .selectFrom("users")
+    .select("organisation")
+    .distinct()
+    .where("organisation", ">", readCursor(page.cursor, textKey) ?? "")
+    .orderBy("organisation")
+    .limit(page.limit + 1)
+    .execute();
+  return toPage(
+    rows,
+    page.limit,
+    (row) => row.organisation,
+    (row) => ({ name: row.organisation }),
+  );
 }

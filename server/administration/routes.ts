@@ -1,13 +1,14 @@
 import {
   enrolledLearnerSchema,
   learnerRecordSchema,
-  personSchema,
-  roleChangeSchema,
+  enrollmentTotalsSchema,
+  learnerFilterSchema,
 } from "@/domain/schemas/administration";
 import { pageOf } from "@/domain/schemas/fields";
-import { idParams, type Routes } from "../http/routes";
-import { listLearners, readLearnerRecord } from "./learners";
-import { changeRole, emailSearchQuery, findPeople } from "./people";
+import { idParams, noContent, type Routes } from "../http/routes";
+import { countLearners, listLearners, readLearnerRecord, removeLearner } from "./learners";
+import { personSearchQuery } from "./people";
+import { peopleRoutes } from "./peopleRoutes";
 
 export const administrationRoutes: Routes = (app, school) => {
   app.get(
@@ -16,11 +17,24 @@ export const administrationRoutes: Routes = (app, school) => {
       schema: {
         summary: "List a program's learners",
         params: idParams,
-        querystring: emailSearchQuery,
+        querystring: personSearchQuery.extend(learnerFilterSchema.shape),
         response: { 200: pageOf(enrolledLearnerSchema) },
       },
     },
     ({ params, query }) => listLearners(school.db, params.id, query),
+  );
+
+  app.get(
+    "/admin/programs/:id/totals",
+    {
+      schema: {
+        summary: "Count a program's learners",
+        params: idParams,
+        querystring: learnerFilterSchema.pick({ organisation: true }),
+        response: { 200: enrollmentTotalsSchema },
+      },
+    },
+    ({ params, query }) => countLearners(school.db, params.id, query),
   );
 
   app.get(
@@ -35,28 +49,14 @@ export const administrationRoutes: Routes = (app, school) => {
     ({ params }) => readLearnerRecord(school.db, params.id),
   );
 
-  app.get(
-    "/admin/users",
-    {
-      schema: {
-        summary: "Find people",
-        querystring: emailSearchQuery.extend({ role: personSchema.shape.role.optional() }),
-        response: { 200: pageOf(personSchema) },
-      },
+  app.delete(
+    "/admin/enrollments/:id",
+    { schema: { summary: "Remove a learner from a program", params: idParams, response: noContent } },
+    async ({ caller, params }, reply) => {
+      await removeLearner(school, caller.userId, params.id);
+      return reply.code(204).send();
     },
-    ({ query }) => findPeople(school.db, query),
   );
 
-  app.patch(
-    "/admin/users/:id",
-    {
-      schema: {
-        summary: "Change someone's role",
-        params: idParams,
-        body: roleChangeSchema,
-        response: { 200: personSchema },
-      },
-    },
-    ({ params, body }) => changeRole(school, params.id, body),
-  );
+  return peopleRoutes(app, school);
 };

@@ -1,12 +1,14 @@
 import type { Profile } from "@/domain/schemas/accounts";
+import { assertNotLastAdministrator, takeAccount } from "../accounts/administrators";
+import { forgetAddress } from "../accounts/codes";
 import { markDeleted } from "../accounts/formerAccounts";
 import { toProfile } from "../accounts/profiles";
+import { recordAudit } from "../audit/record";
 import { removeCertificateFiles } from "../certificates/pdfFile";
 import type { Db, Row } from "../db/tables";
-import { found } from "../http/errors";
+import { refuse } from "../http/errors";
 import { removeUnusedAttachments } from "../media/cleanup";
 import type { School } from "../school";
-import { sign } from "../signing";
 
 /**
  * An upload holds its enrollments, and a reply its thread, before either writes a row that needs the user.
@@ -32,12 +34,8 @@ async function waitForWriters(trx: Db, userId: string): Promise<void> {
 
 /** What names the user without a foreign key. */
 async function dropTraces(trx: Db, school: School, { id, email }: Row<"users">): Promise<void> {
-  const emailHash = sign(school, "email", email);
-  await trx.deleteFrom("signInCodes").where("emailHash", "=", emailHash).execute();
-  await trx
-    .deleteFrom("rateLimits")
-    .where("key", "in", [emailHash, `uploads:${id}`])
-    .execute();
+  await forgetAddress(school, trx, email);
+  await trx.deleteFrom("rateLimits").where("key", "=", `uploads:${id}`).execute();
   // A place in the order of users: the one before marks the same place.
   const userBefore = trx
     .selectFrom("users")
@@ -46,18 +44,29 @@ async function dropTraces(trx: Db, school: School, { id, email }: Row<"users">):
   await trx.updateTable("announcements").set({ lastUserId: userBefore }).where("lastUserId", "=", id).execute();
 }
 
+/** Someone in `ADMIN_EMAILS` may delete her own account, since she is an administrator again when she signs in. */
+async function takeDeletable(school: School, trx: Db, userId: string, actorId: string): Promise<Row<"users">> {
+  const user = await takeAccount(trx, userId);
+  if (!school.settings.ADMIN_EMAILS.includes(user.email)) await assertNotLastAdministrator(trx, user);
+  else if (actorId !== userId) throw refuse(409, "listed_administrator");
+  return user;
+}
+
 /**
  * The foreign keys do most of it: what belongs to the user goes, posts lose their author, and sessions keep only
  * their token's hash, by which other devices hear of the deletion.
  */
-export async function deleteAccount(school: School, userId: string): Promise<Profile> {
+export async function deleteAccount(school: School, userId: string, actorId: string): Promise<Profile> {
+  // A refusal must come before any file goes.
+  await school.db.transaction().execute((trx) => takeDeletable(school, trx, userId, actorId));
   await removeUnusedAttachments(school, userId);
   // Before the commit, so that a crash leaves no PDF without an owner, and after it for one rendered meanwhile.
   await removeCertificateFiles(school, userId);
   const profile = await school.db.transaction().execute(async (trx) => {
+    const user = await takeDeletable(school, trx, userId, actorId);
     await waitForWriters(trx, userId);
-    const deleted = await trx.deleteFrom("users").where("id", "=", userId).returningAll().executeTakeFirst();
-    const user = found(deleted, "account");
+    await trx.deleteFrom("users").where("id", "=", userId).execute();
+    if (actorId !== userId) await recordAudit(trx, { actorId, at: school.now() }, { action: "accountDeleted" });
     await dropTraces(trx, school, user);
     await markDeleted(school, trx, user);
     return toProfile(user);

@@ -9,6 +9,7 @@ import { everyRow } from "../testing/everyRow";
 import { completeLessons } from "../testing/learning";
 
 const [NAME, GOAL, PUSH_TOKEN] = ["Leaving Learner", "A private goal", "a-push-token"];
+const ORGANISATION = "A small office";
 const REFLECTION = "A private reflection that is well over fifty characters long.";
 let school, course, leaver, stayer, secondDevice, thread, certificate, uploads, traces, before;
 
@@ -49,9 +50,20 @@ beforeAll(async () => {
 
   await school.db.insertInto("skippedReminders").values({ userId: leaver.id, noticeId: "a-reminder" }).execute();
 
+  await school.admin.patch(`/admin/users/${leaver.id}`, { organisation: ORGANISATION });
+
   const emailHash = sign(school.server.school, "email", leaver.email);
   traces = [leaver.id, leaver.email, emailHash, leaver.deviceId, secondDevice.deviceId, credential.id, certificate.id];
-  traces.push(NAME, GOAL, PUSH_TOKEN, REFLECTION, uploads.unposted.path, uploads.shared.path);
+  traces.push(
+    NAME,
+    NAME.toLowerCase(),
+    ORGANISATION,
+    GOAL,
+    PUSH_TOKEN,
+    REFLECTION,
+    uploads.unposted.path,
+    uploads.shared.path,
+  );
   before = { tables: await tablesHolding(traces), progress: await stayer.get("/progress") };
   await leaver.delete("/me");
 });
@@ -59,7 +71,7 @@ afterAll(() => school.close());
 
 test("no table keeps anything of a deleted user", async () => {
   const withUserColumn = (await school.db.introspection.getTables())
-    .filter(({ columns }) => columns.some(({ name }) => /^(user|author|uploader)Id$/.test(name)))
+    .filter(({ columns }) => columns.some(({ name }) => /^(user|author|uploader|actor)Id$/.test(name)))
     .map(({ name }) => name);
   expect(before.tables, "this test must first put the user into every such table").toEqual(
     expect.arrayContaining(withUserColumn),

@@ -63,6 +63,7 @@ export function createHub({ db, now }: School, log: FastifyBaseLogger): Hub {
   async function admit(batch: Subscriber[], threadId = ""): Promise<Subscriber[]> {
     const sessions = await db
       .selectFrom("sessions")
+      .innerJoin("users", "users.id", "sessions.userId")
       .leftJoin("threads", (join) =>
         join
           .on("threads.id", "=", threadId)
@@ -70,7 +71,7 @@ export function createHub({ db, now }: School, log: FastifyBaseLogger): Hub {
       )
       .select(["tokenHash", "threads.id as readable"])
       .where("tokenHash", "in", [...new Set(batch.map(({ caller }) => caller.tokenHash))])
-      .where("userId", "is not", null)
+      .where("suspendedAt", "is", null)
       .where("expiresAt", ">", now())
       .execute();
     const readable = new Map(sessions.map((session) => [session.tokenHash, session.readable]));

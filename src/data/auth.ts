@@ -32,6 +32,7 @@ const secretSchema = z.object({ token: tokenSchema, userId: idSchema });
 const BLOCKED_STORAGE = ["SecurityError", "InvalidStateError"];
 
 const state = observable<AuthState>({ status: "starting" });
+const suspended = observable(false);
 const locks = createLocks();
 const inTurn = (change: () => Promise<void>): Promise<void> => locks("auth", change);
 /** The token for which the device's other accounts have been, or are being, looked into. */
@@ -81,6 +82,7 @@ async function followSecret(): Promise<void> {
 
   function onRejected(code: string): void {
     const wipe = code === "account_deleted";
+    if (currentSession() === session) suspended.set(code === "account_suspended");
     // A token that is refused at once was out of date before the link was opened.
     const keepLink = !wipe && !session.profile.confirmed();
     end(session, { wipe, keepLink }).catch(reportAs("ending a refused session"));
@@ -92,6 +94,7 @@ async function followSecret(): Promise<void> {
     storage,
   });
   signInProgress.update({ sentTo: undefined });
+  suspended.set(false);
   state.set({ status: "signedIn", session });
   settleLater(session);
 }
@@ -135,6 +138,8 @@ function catchUp(): void {
 
 export const auth = {
   state: state as Observable<AuthState>,
+  /** The last session ended because the school suspended its account. */
+  suspended: suspended as Observable<boolean>,
   /** For the calls that come before a session. */
   api: createApi(connection),
   deviceId,

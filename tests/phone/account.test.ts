@@ -33,6 +33,17 @@ afterAll(() => school.close());
 const filesOnPhone = () =>
   readdirSync(phone.folder, { recursive: true, withFileTypes: true }).filter((entry) => entry.isFile());
 
+test("her data goes to the share sheet as a JSON file", async () => {
+  const { learner } = await school.enrolledLearner();
+  await signIn(launchApp(), school, learner.email);
+  const app = launchApp("/account");
+  await app.press(/^Download my data/);
+  await app.eventually(() => expect(phone.shared).toHaveLength(1));
+  const [{ uri, mimeType, bytes }] = phone.shared;
+  expect([basename(fileURLToPath(uri)), mimeType]).toEqual(["My data.json", "application/json"]);
+  expect(JSON.parse(bytes)).toMatchObject({ profile: { email: learner.email }, enrollments: [{ status: "active" }] });
+});
+
 test("a certificate is opened under its title, opens in airplane mode, and goes with the account", async () => {
   const { learner, program, lessons } = await school.enrolledLearner();
   await completeLessons(createClient(school.url, learner.token), lessons);

@@ -9,6 +9,10 @@ export async function up({ schema }: AnyDb): Promise<void> {
     schema.alterTable("users").addColumn("foldedName", "text"),
     schema.createIndex("usersByOrganisation").on("users").columns(["organisation", "id"]),
     schema
+      .createIndex("enrollmentsByStatusAndStart")
+      .on("enrollments")
+      .columns(["programId", "status", "startedAt", "id"]),
+    schema
       .createTable("auditEntries")
       .addColumn("id", "text", primaryKey)
       .addColumn("place", "bigint", required)

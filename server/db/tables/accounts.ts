@@ -47,7 +47,7 @@ export type AccountTables = {
   devices: { userId: string; deviceId: string; firstSignedInAt: number };
   /** A session without a user is what remains of a deleted account. */
   sessions: { tokenHash: string; userId: string | null; deviceId: string | null; expiresAt: number };
-  /** Deleted, or lost in a restore and taken over by its owner's new account. */
+  /** An id with an address that it once had: deleted, corrected, or lost in a restore and taken over by a new account. */
   formerAccounts: { accountHash: string; successorId: string | null };
   signInCodes: {
     id: string;

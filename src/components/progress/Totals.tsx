@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { HeroCard } from "@/components/ui";
+import { HeroCard, ValueRow } from "@/components/ui";
+import { useHoursThisYear } from "@/hooks/sync/useHoursThisYear";
 import { formatDuration, joinDetails } from "@/i18n/format";
 import type { Course } from "@/offline/sync";
 
@@ -11,6 +12,7 @@ export function Totals({ courses }: TotalsProps): ReactElement {
   const sum = (field: "completedLessons" | "timeSpentSec"): number =>
     courses.reduce((total, course) => total + course[field], 0);
   const finished = courses.filter((course) => course.percent === 100).length;
+  const hours = useHoursThisYear(courses);
   return (
     <HeroCard
       overline={t("progress.soFar")}
@@ -19,6 +21,8 @@ export function Totals({ courses }: TotalsProps): ReactElement {
         t("progress.programsDone", { done: finished, count: courses.length }),
         formatDuration(sum("timeSpentSec")),
       )}
-    />
+    >
+      <ValueRow label={t("progress.hoursThisYear")} value={t("catalog.hours", { count: hours })} />
+    </HeroCard>
   );
 }

@@ -1,6 +1,13 @@
 export const accountRefusals = {
   unauthorized: "Sign in to go on.",
   account_deleted: "This account was deleted.",
+  not_admitted: "This address has no account at this school. Try your work address, or ask the school to add you.",
+  "not_admitted.contact":
+    "This address has no account at this school. Try your work address, or ask to be added: {{contact}}",
+  account_suspended: "This account is suspended. Ask the school to let you back in.",
+  "account_suspended.contact": "This account is suspended. Ask to be let back in: {{contact}}",
+  address_taken: "Another account has this address. Correct or delete that one first.",
+  program_completed: "This learner has completed the program, so the enrollment stays.",
   wrong_code: "That code is not right. Check it and try again.",
   code_expired: "This code no longer works. Ask for a new one.",
   mail_failed: "The code could not be sent. Check the address, or try again later.",

@@ -63,10 +63,12 @@ export const profileChangeSchema = z
   .partial();
 export type ProfileChange = z.infer<typeof profileChangeSchema>;
 
+export const organisationNameSchema = singleLine(limits.titleChars);
+
 export const newPersonSchema = z.object({
   email: emailSchema,
   displayName: singleLine(limits.nameChars).optional(),
-  organisation: singleLine(limits.titleChars).optional(),
+  organisation: organisationNameSchema.optional(),
 });
 export type NewPerson = z.infer<typeof newPersonSchema>;
 

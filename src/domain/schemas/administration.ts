@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { profileSchema } from "./accounts";
+import { newPersonSchema, organisationNameSchema, profileSchema } from "./accounts";
 import { lessonTypeSchema } from "./catalog";
 import { certificateSchema } from "./certificates";
 import { idSchema, timestampSchema } from "./fields";
@@ -11,22 +11,49 @@ import {
   quizAttemptSchema,
 } from "./progress";
 
-export const personSchema = profileSchema.pick({
-  id: true,
-  email: true,
-  displayName: true,
-  role: true,
-  isModerator: true,
-});
+export const personSchema = profileSchema
+  .pick({ id: true, email: true, displayName: true, role: true, isModerator: true })
+  .extend({ organisation: z.string().describe("Empty when none was given"), suspended: z.boolean() });
 export type Person = z.infer<typeof personSchema>;
 
+export const RANKS = ["learner", "admin", "moderator"] as const;
+export type Rank = (typeof RANKS)[number];
+export const rankOf = ({ role, isModerator }: Person): Rank => (isModerator ? "moderator" : role);
+
 /** A moderator is an administrator with a flag, so making someone a learner also clears it. */
-export const roleChangeSchema = profileSchema.pick({ role: true, isModerator: true }).partial();
-export type RoleChange = z.infer<typeof roleChangeSchema>;
+export const personChangeSchema = newPersonSchema
+  .extend({
+    ...personSchema.pick({ role: true, isModerator: true, suspended: true }).shape,
+    organisation: z.literal("").or(organisationNameSchema),
+  })
+  .partial();
+export type PersonChange = z.infer<typeof personChangeSchema>;
+
+/** `GET /admin/users/:id`: one person across programs, with the latest enrollment first. */
+export const personRecordSchema = personSchema.extend({
+  createdAt: timestampSchema,
+  hasSignedIn: z.boolean(),
+  enrollments: z.array(enrollmentSchema.extend({ programTitle: z.string() })),
+});
+export type PersonRecord = z.infer<typeof personRecordSchema>;
+
+export const organisationSchema = z.object({ name: z.string() });
+export type Organisation = z.infer<typeof organisationSchema>;
+
+export const learnerFilterSchema = z.object({
+  status: z.enum(["active", "completed"]).optional(),
+  organisation: organisationNameSchema.optional(),
+});
+export type LearnerFilter = z.infer<typeof learnerFilterSchema>;
+
+/** Those who have left the program are not counted. */
+export const enrollmentTotalsSchema = z.object({ active: z.int(), completed: z.int() });
+export type EnrollmentTotals = z.infer<typeof enrollmentTotalsSchema>;
 
 export const enrolledLearnerSchema = enrollmentSchema.extend({
   email: z.string(),
   displayName: z.string(),
+  organisation: z.string(),
   /** When the server heard of the completion. `completedAt` is when the learner finished, by their device. */
   completionReceivedAt: timestampSchema.optional(),
 });

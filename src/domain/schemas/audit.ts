@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { RANKS } from "./administration";
 import { idSchema, timestampSchema } from "./fields";
 
 /** A program's title as it was then. */
@@ -9,7 +10,7 @@ const program = z.string();
  * entry by their ids, which go when their accounts do.
  */
 export const auditEventSchema = z.discriminatedUnion("action", [
-  z.object({ action: z.literal("roleChanged"), role: z.enum(["learner", "admin", "moderator"]) }),
+  z.object({ action: z.literal("roleChanged"), role: z.enum(RANKS) }),
   z.object({
     action: z.enum([
       "accountAdded",

@@ -1,16 +1,14 @@
-import type { RoleChange } from "@/domain/schemas/administration";
 import type { OrderChange, Stamped } from "@/domain/schemas/authoring";
 import type { ProgramStatus } from "@/domain/schemas/catalog";
 import { ServerError } from "@/offline/connection";
 import { useAdminWrite } from "./useAdminWrite";
 
-export type RemovableKind = "modules" | "lessons" | "assignments" | "events";
+export type RemovableKind = "modules" | "lessons" | "assignments" | "events" | "enrollments" | "users";
 
 export type AdminActions = {
   setStatus(programId: string, status: ProgramStatus): Promise<unknown>;
   saveOrder(programId: string, order: Stamped<OrderChange>): Promise<unknown>;
   remove(kind: RemovableKind, id: string): Promise<unknown>;
-  changeRole(userId: string, change: RoleChange): Promise<unknown>;
   issueCertificate(enrollmentId: string): Promise<unknown>;
 };
 
@@ -27,7 +25,6 @@ export function useAdminActions(): AdminActions {
       write((api) => api.call("PATCH /admin/programs/{id}", { params: { id }, body: { status } })),
     saveOrder: (id, body) => write((api) => api.call("PUT /admin/programs/{id}/order", { params: { id }, body })),
     remove: (kind, id) => write((api) => api.call(`DELETE /admin/${kind}/{id}`, { params: { id } }).catch(unlessGone)),
-    changeRole: (id, body) => write((api) => api.call("PATCH /admin/users/{id}", { params: { id }, body })),
     issueCertificate: (id) => write((api) => api.call("POST /admin/enrollments/{id}/certificate", { params: { id } })),
   };
 }

@@ -1,6 +1,6 @@
 import { useQuery, type UseInfiniteQueryResult, type UseQueryResult } from "@tanstack/react-query";
 import { useState } from "react";
-import type { EnrolledLearner, LearnerRecord, Person } from "@/domain/schemas/administration";
+import type { EnrolledLearner, LearnerFilter, LearnerRecord } from "@/domain/schemas/administration";
 import type { AuthoredEvent, RemovalEffect } from "@/domain/schemas/authoring";
 import type { Program } from "@/domain/schemas/catalog";
 import { useApiList } from "../api/useApiList";
@@ -15,9 +15,9 @@ export type SearchedList<Item> = {
   search: { value: string; onChangeText(text: string): void };
 };
 
-const whileTyping = { keepPrevious: true };
+export const whileTyping = { keepPrevious: true };
 
-function useSearchWords(): Omit<SearchedList<never>, "query"> & { q: string | undefined } {
+export function useSearchWords(): Omit<SearchedList<never>, "query"> & { q: string | undefined } {
   const [value, onChangeText] = useState("");
   const q = useSettled(value.trim()) || undefined;
   return { q, searching: q !== undefined, search: { value, onChangeText } };
@@ -28,15 +28,9 @@ export function useProgramSearch(): SearchedList<Program> {
   return { ...field, query: useApiList("GET /admin/programs", { query: { q } }, whileTyping) };
 }
 
-/** The administrators, until something is typed. */
-export function usePeopleSearch(): SearchedList<Person> {
+export function useLearnerSearch(id: string, filter: LearnerFilter): SearchedList<EnrolledLearner> {
   const { q, ...field } = useSearchWords();
-  return { ...field, query: useApiList("GET /admin/users", { query: q ? { q } : { role: "admin" } }, whileTyping) };
-}
-
-export function useLearnerSearch(id: string): SearchedList<EnrolledLearner> {
-  const { q, ...field } = useSearchWords();
-  const request = { params: { id }, query: { q } };
+  const request = { params: { id }, query: { q, ...filter } };
   return { ...field, query: useApiList("GET /admin/programs/{id}/enrollments", request, whileTyping) };
 }
 

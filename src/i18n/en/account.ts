@@ -44,6 +44,13 @@ export const account = {
     anyway: "Sign out anyway",
     stay: "Stay signed in",
   },
+  data: {
+    section: "Your data",
+    download: "Download my data",
+    hint: "All that the school holds about you, as a JSON file",
+    preparing: "Preparing the file…",
+    fileName: "My data",
+  },
   deletion: {
     section: "Leaving the school",
     action: "Delete account",

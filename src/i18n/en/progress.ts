@@ -9,6 +9,7 @@ export const progress = {
   lessons_other: "{{done}} of {{count}} lessons",
   programsDone_one: "{{done}} of {{count}} program finished",
   programsDone_other: "{{done}} of {{count}} programs finished",
+  hoursThisYear: "Earned this year",
   programs: "Your programs",
   timeSpent: "Time spent",
   notTaken: "Not taken",

@@ -2,7 +2,7 @@ export const signIn = {
   title: "Sign in",
   promise: "Training for public service, at your desk or on the train.",
   email: "E-mail",
-  emailHint: "We send you a one-time code. New here? This creates your profile.",
+  emailHint: "We send you a one-time code. Use the address that your school knows you by.",
   sendCode: "Send code",
   sentTo: "Enter the 6 digits we sent to {{email}}, or all of a longer code. They work for 10 minutes.",
   code: "Code",
@@ -11,6 +11,7 @@ export const signIn = {
   resend: "Resend",
   resent: "A new one is on its way.",
   otherAddress: "Change address",
+  workKept: "Your downloads and unsent work stay on this device. The work is sent when you next sign in here.",
   blocked: "This window cannot keep downloads",
   blockedHint: "It is private, or the browser blocks site data. Open the school in a normal window.",
 } as const;

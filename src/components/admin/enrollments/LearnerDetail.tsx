@@ -1,12 +1,25 @@
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Card, Column, ProgressBar, QueryView, Screen, Section, Text, TwoColumns, ValueRow } from "@/components/ui";
+import {
+  Button,
+  Card,
+  Column,
+  ProgressBar,
+  QueryView,
+  Screen,
+  Section,
+  Text,
+  TwoColumns,
+  ValueRow,
+} from "@/components/ui";
 import type { LearnerRecord } from "@/domain/schemas/administration";
 import { useLearnerRecord } from "@/hooks/admin/useAdminReads";
-import { formatDateTime } from "@/i18n/format";
+import { formatDateTime, joinDetails } from "@/i18n/format";
 import { ConnectionNote } from "../shared/ConnectionNote";
 import { Gradually } from "../shared/Gradually";
 import { CertificateCard } from "./CertificateCard";
+import { LearnerRemoval } from "./LearnerRemoval";
 import { LessonResultRow } from "./LessonResultRow";
 import { enrollmentStatusText } from "./enrollmentStatusText";
 
@@ -26,7 +39,7 @@ export function LearnerDetail({ enrollmentId }: LearnerDetailProps): ReactElemen
             {record.displayName || t("admin.people.unnamed")}
           </Text>
           <Text selectable variant="detail" ink="secondary">
-            {record.email}
+            {joinDetails(record.email, record.organisation)}
           </Text>
         </Column>
         <ProgressBar percent={record.percent} label={enrollmentStatusText(t, record)} />
@@ -36,8 +49,13 @@ export function LearnerDetail({ enrollmentId }: LearnerDetailProps): ReactElemen
             <ValueRow label={t("admin.enrollments.received")} value={formatDateTime(record.completionReceivedAt)} />
           </Column>
         )}
+        <Button
+          label={t("admin.enrollments.openPerson")}
+          onPress={() => router.push(`/manage/person/${record.userId}`)}
+        />
       </Card>
       <CertificateCard record={record} />
+      <LearnerRemoval record={record} />
     </>
   );
   const results = ({ lessons }: LearnerRecord): ReactElement => (
