@@ -29,6 +29,7 @@ export const auditEventSchema = z.discriminatedUnion("action", [
       "certificateReissued",
       "certificateRevoked",
       "learnerRemoved",
+      "attemptGranted",
       "reportExported",
     ]),
     program,

@@ -133,6 +133,7 @@ export const admin = {
       learnersAdded_one: "Added {{count}} learner to “{{program}}”",
       learnersAdded_other: "Added {{count}} learners to “{{program}}”",
       learnerRemoved: "Removed {{person}} from “{{program}}”",
+      attemptGranted: "Granted {{person}} another quiz attempt in “{{program}}”",
       reportExported: "Exported the report of “{{program}}”",
       schoolReportExported: "Exported the school’s report",
     },
