@@ -6,6 +6,7 @@ import { DeleteAccount } from "@/components/account/DeleteAccount";
 import { IdentityCard } from "@/components/account/IdentityCard";
 import { PasskeySection } from "@/components/account/PasskeySection";
 import { SignOut } from "@/components/account/SignOut";
+import { LanguageRow } from "@/components/language/LanguageRow";
 import { ErrorLogRow } from "@/components/shell/ErrorLogRow";
 import { InstallHint } from "@/components/shell/InstallHint";
 import { ListRow, Screen, Section, TwoColumns } from "@/components/ui";
@@ -22,6 +23,7 @@ export default function AccountScreen(): ReactElement {
     <>
       <Section title={t("account.device")}>
         <InstallHint />
+        <LanguageRow />
         <ListRow
           icon="download-for-offline"
           title={t("account.downloads")}

@@ -21,6 +21,7 @@ import { SocketOnlyUpgrade } from "./http/upgrades";
 import { webAppRoutes } from "./http/webApp";
 import { webManifestRoutes } from "./http/webManifest";
 import { createWriteLimit } from "./http/writeLimit";
+import { languageRoutes } from "./languages/routes";
 import { mediaRoutes } from "./media/routes";
 import { notificationRoutes } from "./notifications/routes";
 import { passkeyRoutes } from "./passkeys/routes";
@@ -30,6 +31,7 @@ import type { School } from "./school";
 
 const areas: Routes[] = [
   healthRoutes,
+  languageRoutes,
   accountRoutes,
   passkeyRoutes,
   deletionRoutes,

@@ -7,12 +7,14 @@ import { environmentSchema, readSettings, SettingError } from "./settings";
 const HELP = `Public Administration Learning
 
 Usage:
-  pal                   serve the API and the web app
-  pal backup <folder>   copy the school with its media, also while it runs
-  pal restore <folder>  put a backup back; add --replace if a school is there already
-  pal openapi           print the API's OpenAPI document
-  pal --help            print this
-  pal --version         print the version
+  pal                           serve the API and the web app
+  pal backup <folder>           copy the school with its media, also while it runs
+  pal restore <folder>          put a backup back; add --replace if a school is there already
+  pal language template <code>  print a language file to translate or correct
+  pal language check            check the files in DATA_DIR/languages
+  pal openapi                   print the API's OpenAPI document
+  pal --help                    print this
+  pal --version                 print the version
 
 Settings, from the environment:
 ${Object.entries(environmentSchema.shape)
@@ -56,6 +58,7 @@ async function run(words: string[]): Promise<void> {
   if (command === "openapi" && words.length === 1) return console.log(JSON.stringify(await openApiDocument(), null, 2));
   if (command === "backup") return backUpTo(rest);
   if (command === "restore") return restoreFrom(rest);
+  if (command === "language") return (await import("./languages/command")).languageCommand(rest);
   throw new SettingError(`"${words.join(" ")}" is not a command. See pal --help.`);
 }
 

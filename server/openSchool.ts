@@ -11,6 +11,7 @@ import { isDiskFull } from "./db/failures";
 import { migrate } from "./db/migrations";
 import type { Db } from "./db/tables";
 import { BUILT_WEB_DIR } from "./http/webApp";
+import { followLanguageFolder } from "./languages/folder";
 import { MEDIA_FOLDER, type School } from "./school";
 import { SettingError, type Settings } from "./settings";
 
@@ -52,8 +53,11 @@ async function open(settings: Settings, ports: SchoolPorts): Promise<School> {
       print("The database's disk is full. People can read and download, but nothing can be saved.");
     });
     await noticeRestore(db, settings, now());
+    const ownLanguages = followLanguageFolder(settings.DATA_DIR, print);
+    await ownLanguages();
     return {
       settings,
+      ownLanguages,
       db,
       mediaDir,
       webDir: ports.webDir ?? BUILT_WEB_DIR,

@@ -2,6 +2,10 @@ import type { Db } from "./db/tables";
 import type { Settings } from "./settings";
 
 export const MEDIA_FOLDER = "media";
+export const LANGUAGES_FOLDER = "languages";
+
+/** A language that the school adds or corrects, by a file in its data folder. */
+export type OwnLanguage = { tag: string; name: string; version: string; texts: Record<string, string> };
 
 export type Mailer = { sendCode(email: string, code: string): Promise<void> };
 
@@ -16,6 +20,7 @@ export type School = {
   db: Db;
   mediaDir: string;
   webDir: string;
+  ownLanguages(): Promise<OwnLanguage[]>;
   mailer: Mailer;
   /** Without it, only what phones play as it is can be uploaded, and no small versions are made. */
   ffmpeg?: Ffmpeg;

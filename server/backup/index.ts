@@ -4,6 +4,7 @@ import { dirname, join } from "node:path";
 import { flush, flushFolder, storedName, type StoredFile } from "../media/store";
 import { MEDIA_FOLDER } from "../school";
 import { SettingError, type Settings } from "../settings";
+import { copyLanguages } from "./languages";
 import { databaseTools, failAs, type CopyReport } from "./tools";
 
 async function copyMedia(files: StoredFile[], dataDir: string, folder: string): Promise<CopyReport> {
@@ -34,6 +35,7 @@ async function copySchool(settings: Settings, folder: string): Promise<CopyRepor
   const dump = join(folder, database.fileName);
   await database.dump(`${dump}.partial`);
   const report = await copyMedia(await database.listFiles(), settings.DATA_DIR, folder);
+  await copyLanguages(settings.DATA_DIR, folder);
   await flush(`${dump}.partial`);
   await rename(`${dump}.partial`, dump);
   await flushFolder(folder);

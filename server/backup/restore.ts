@@ -6,6 +6,7 @@ import { flushFolder, keep, storedName, withDraft, writeHashed } from "../media/
 import { MEDIA_FOLDER } from "../school";
 import { SettingError, type Settings } from "../settings";
 import type { DatabaseTools } from "./database";
+import { copyLanguages } from "./languages";
 import { DUMP_FILE } from "./postgres";
 import { databaseTools, failAs, type CopyReport } from "./tools";
 
@@ -83,6 +84,7 @@ async function putBack(settings: Settings, folder: string, replace: boolean): Pr
     const unpacked = join(scratch, "database");
     await database.unpack(dump, unpacked).catch(failAs(`${dump} cannot be read, so nothing was restored`));
     const copied = await addMedia(join(folder, MEDIA_FOLDER), join(DATA_DIR, MEDIA_FOLDER));
+    await copyLanguages(folder, DATA_DIR);
     // The media may have taken long enough for a server to be started.
     await assertStopped(database);
     const replacedIn = (await database.holdsSchool()) ? await keepReplaced(database, DATA_DIR) : undefined;

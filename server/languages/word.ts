@@ -1,5 +1,5 @@
 import { localeOf } from "@/domain/languages/choice";
-import { flatten, numberIn, type Texts } from "@/domain/languages/texts";
+import { flatten, mergeTexts, numberIn, type Texts } from "@/domain/languages/texts";
 import { fillIn, type ParamsOf } from "@/domain/template";
 import { serverTexts } from "@/domain/texts";
 
@@ -17,10 +17,16 @@ export type TextKey = Entry["key"];
 
 const english = flatten(serverTexts);
 
-/** What `translated` lacks is worded in English. */
-export function wordingOf(language: string, translated: Texts = {}): Wording {
-  const texts = Object.entries(translated).filter(([key]) => key.slice(0, key.indexOf(".")) in serverTexts);
-  return { language, locale: localeOf(language), texts: Object.fromEntries(texts) };
+const SECTIONS = Object.keys(serverTexts).map((section) => `${section}.`);
+
+function forServer(texts: Texts = {}): Texts {
+  const keys = Object.keys(texts).filter((key) => SECTIONS.some((section) => key.startsWith(section)));
+  return Object.fromEntries(keys.map((key) => [key, texts[key] as string]));
+}
+
+/** What both the shipped texts and the school's lack is worded in English. */
+export function wordingOf(language: string, shipped?: Texts, own?: Texts): Wording {
+  return { language, locale: localeOf(language), texts: mergeTexts(forServer(shipped), forServer(own)) };
 }
 
 function pick(texts: Texts, locale: string, key: string, count: unknown): string | undefined {

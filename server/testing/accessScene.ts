@@ -23,6 +23,7 @@ export type Scene = {
   callers: { nobody: Client & { token?: string } } & Record<Exclude<Role, "nobody">, TestUser>;
   ids: Record<
     | "learner"
+    | "language"
     | "emptyModule"
     | "program"
     | "module"
@@ -99,6 +100,7 @@ export async function buildScene(school: TestSchool): Promise<Scene> {
     callers: { nobody: school.anonymous, learner, otherLearner, admin },
     ids: {
       learner: learner.id,
+      language: "fr",
       emptyModule: (await staff.post<Identified>(`/admin/programs/${program.id}/modules`, { title: "Empty" })).id,
       program: program.id,
       module: modules[0]?.id ?? "",

@@ -82,6 +82,8 @@ const program = { ...title, description: "", areaIds: [], level: "beginner", hou
 
 /** Every route, with the status that each of four callers gets. A new route needs a row here. */
 export const accessTable: Access[] = [
+  row("GET /languages", anyone()),
+  row("GET /languages/:id", anyone(), { id: "language" }),
   row("GET /health", anyone(204)),
   row("GET /ready", anyone(204)),
   // The web app's files. Beside them it has nothing to give.

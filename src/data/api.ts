@@ -1,5 +1,6 @@
 import { addressOf, type AnyRequest, type Endpoint } from "@/domain/endpoints";
 import type { ErrorReply } from "@/domain/schemas/fields";
+import { currentLocale } from "@/i18n";
 import { readJson, ServerError, type Api, type CallOptions, type Connection, type Reply } from "@/offline/connection";
 
 export type Credentials = { token: string; onRejected(code: string): void };
@@ -16,6 +17,7 @@ export function createApi(connection: Connection, credentials?: Credentials): Ap
       patienceMs,
       body: body === undefined ? undefined : JSON.stringify(body),
       headers: {
+        "Accept-Language": currentLocale(),
         ...(credentials && { Authorization: `Bearer ${credentials.token}` }),
         ...(body !== undefined && { "Content-Type": "application/json" }),
         ...headers,

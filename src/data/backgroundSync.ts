@@ -3,11 +3,12 @@ import { inFront } from "@/platform/background/inFront";
 import { runNowAndThen } from "@/platform/background/task";
 import { auth } from "./auth";
 import { alertToNewItems, noteInboxAtStart } from "./inboxAlerts";
+import { language } from "./language";
 import { launchOnce } from "./launch";
 
 async function syncUnseen(): Promise<void> {
   launchOnce();
-  await auth.restored();
+  await Promise.all([auth.restored(), language.start()]);
   const session = auth.currentSession();
   if (!session) return;
   await session.sync.syncNow();

@@ -1,6 +1,7 @@
 import { auth } from "./auth";
 import { startErrorLog } from "./errorLog";
 import { watchSchool } from "./school";
+import { language } from "./language";
 
 let launched = false;
 
@@ -9,6 +10,7 @@ export function launchOnce(): void {
   if (launched) return;
   launched = true;
   startErrorLog();
+  void language.start();
   auth.launch();
   watchSchool();
 }

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { countedBy } from "@/domain/languages/texts";
 import { refusals } from "@/domain/refusals";
 import { NoAnswerError, reconnections, ServerError } from "@/offline/connection";
 import { SyncError } from "@/offline/sync/errors";
@@ -20,7 +21,7 @@ export function useErrorText(): (error: unknown) => string {
     if (!(error instanceof ServerError)) return t("errors.unexpected");
     const { code, reason, params, message } = error.refusal;
     const key = reason ? `${code}.${reason}` : code;
-    if (key in refusals) return t(`refusals.${key}` as "refusals.forbidden", { replace: params });
+    if (key in refusals) return t(`refusals.${key}` as "refusals.forbidden", countedBy(params));
     return message || t("refusals.server_error");
   };
 }

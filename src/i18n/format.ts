@@ -1,8 +1,7 @@
-import { i18n } from "./index";
+import { currentLocale, i18n } from "./index";
 
 type Moment = string | number | Date;
 
-const LOCALE = "en-GB";
 const BYTE_UNITS = ["B", "kB", "MB", "GB", "TB"] as const;
 
 /** Decimal, with one fraction digit below 100: "950 B", "4.2 MB", "120 MB". */
@@ -29,8 +28,9 @@ export function formatPercent(percent: number): string {
 }
 
 function dateFormatter(options: Intl.DateTimeFormatOptions): (moment: Moment) => string {
-  let format: Intl.DateTimeFormat | undefined;
-  return (moment) => (format ??= new Intl.DateTimeFormat(LOCALE, options)).format(new Date(moment));
+  const formats: Record<string, Intl.DateTimeFormat> = {};
+  return (moment) =>
+    (formats[currentLocale()] ??= new Intl.DateTimeFormat(currentLocale(), options)).format(new Date(moment));
 }
 
 const DATE = { day: "numeric", month: "short", year: "numeric" } as const;

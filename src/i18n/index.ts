@@ -1,6 +1,8 @@
-import "intl-pluralrules";
-import { createInstance } from "i18next";
+import "./pluralRules";
+import { createInstance, type FormatterModule } from "i18next";
 import { initReactI18next } from "react-i18next";
+import { ENGLISH, localeOf } from "@/domain/languages/choice";
+import { numberIn, type Texts } from "@/domain/languages/texts";
 import { en } from "./en";
 
 declare module "i18next" {
@@ -11,10 +13,33 @@ declare module "i18next" {
 
 export const i18n = createInstance();
 
-void i18n.use(initReactI18next).init({
-  lng: "en",
-  resources: { en: { translation: en } },
-  initAsync: false,
-  // React shows text as text. Escaping here would put entities into people's names and titles.
-  interpolation: { escapeValue: false },
-});
+/** For `Intl`. */
+export const currentLocale = (): string => i18n.language;
+
+const numbers: FormatterModule = {
+  type: "formatter",
+  init() {},
+  add() {},
+  addCached() {},
+  format: (value: unknown) => (typeof value === "number" ? numberIn(currentLocale(), value) : (value as string)),
+};
+
+void i18n
+  .use(numbers)
+  .use(initReactI18next)
+  .init({
+    lng: localeOf(ENGLISH),
+    fallbackLng: ENGLISH,
+    resources: { [ENGLISH]: { translation: en } },
+    initAsync: false,
+    // React shows text as text. Escaping here would put entities into people's names and titles.
+    interpolation: { escapeValue: false, alwaysFormat: true },
+  });
+
+/** Words everything anew. What `texts` lacks stays English. */
+export async function showTexts(locale: string, texts: Texts): Promise<void> {
+  const before = currentLocale();
+  i18n.removeResourceBundle(before, "translation");
+  i18n.addResourceBundle(locale, "translation", texts);
+  await i18n.changeLanguage(locale);
+}

@@ -1,4 +1,5 @@
 import type { TFunction } from "i18next";
+import { countedBy } from "@/domain/languages/texts";
 import { isNoticeCode } from "@/domain/notices";
 import type { InboxItem } from "@/domain/schemas/notifications";
 import { formatDateTime } from "./format";
@@ -11,7 +12,7 @@ export function noticeWords(item: InboxItem, t: TFunction): NoticeWords {
   const { code, params, category, date, targetGone, unreadReplies: count = 0 } = item;
   const word = (part: "title" | "body"): string =>
     isNoticeCode(code)
-      ? t(`notifications.notices.${code}.${part}` as "notifications.title", { replace: params })
+      ? t(`notifications.notices.${code}.${part}` as "notifications.title", countedBy(params))
       : item[part];
 
   const title = word("title");

@@ -2,6 +2,7 @@ import { StatusBar } from "expo-status-bar";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useLanguages } from "@/hooks/useLanguage";
 import { useFontsReady } from "@/platform/fonts";
 import { theme } from "@/theme";
 import { Banner } from "./Banner";
@@ -10,7 +11,8 @@ export type AppFrameProps = { children: ReactNode };
 
 export function AppFrame({ children }: AppFrameProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const ready = useFontsReady();
+  const { shown } = useLanguages();
+  const ready = useFontsReady() && shown !== undefined;
   return (
     <View style={[styles.frame, { paddingTop: insets.top }]}>
       <StatusBar style="dark" />

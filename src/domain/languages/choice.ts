@@ -30,5 +30,8 @@ export function chooseLanguage(offered: readonly Language[], wanted: (string | n
   return ENGLISH;
 }
 
-/** For dates and numbers. English is written day first, as the app's own texts are British. */
-export const localeOf = (language: string): string => (language === ENGLISH ? "en-GB" : language);
+/** For dates and numbers: with the device's region if it has this language, since Mexico and Spain differ. English is British. */
+export function localeOf(language: string, onDevice: readonly string[] = []): string {
+  if (language === ENGLISH) return "en-GB";
+  return onDevice.find((tag) => /^[a-z]{2,3}-([A-Z]{2}|\d{3})$/.test(tag) && baseOf(tag) === language) ?? language;
+}

@@ -37,7 +37,7 @@ export function useDeviceReminders(): void {
     const reminders = planReminders(agenda, { deadlines, events }, Date.now()).map((reminder) => ({
       ...reminder,
       subtitle: formatDateTime(reminder.fireAt + reminder.hours * HOUR_MS),
-      body: t(`notifications.device.${reminder.category}`, { hours: reminder.hours }),
+      body: t(`notifications.device.${reminder.category}`, { count: reminder.hours }),
     }));
     pushChannel
       .schedule(reminders)

@@ -7,6 +7,7 @@ import { downloads } from "./downloads";
 import { errors } from "./errors";
 import { forums } from "./forums";
 import { home } from "./home";
+import { language } from "./language";
 import { lesson } from "./lesson";
 import { notifications } from "./notifications";
 import { onboarding } from "./onboarding";
@@ -26,6 +27,7 @@ export const en = {
   errors,
   forums,
   home,
+  language,
   lesson,
   notifications,
   onboarding,

@@ -35,7 +35,9 @@ export const notifications = {
   device: {
     channel: "Deadlines and events",
     inboxChannel: "New in your inbox",
-    deadlines: "Due in {{hours}} hours",
-    events: "Starts in {{hours}} hours",
+    deadlines_one: "Due in {{count}} hour",
+    deadlines_other: "Due in {{count}} hours",
+    events_one: "Starts in {{count}} hour",
+    events_other: "Starts in {{count}} hours",
   },
 } as const;
