@@ -1,7 +1,7 @@
 import { auth } from "./auth";
 import { startErrorLog } from "./errorLog";
-import { watchSchool } from "./school";
 import { language } from "./language";
+import { watchSchool } from "./school";
 
 let launched = false;
 
