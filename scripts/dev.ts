@@ -3,8 +3,10 @@ import { createServer, type IncomingMessage } from "node:http";
 import type { Socket } from "node:net";
 import { setTimeout as sleep } from "node:timers/promises";
 import { createProxyServer } from "httpxy";
+import { UNLOAD_HEADER } from "@/domain/coursePlayer";
 import { FORUM_SOCKET_PATH } from "@/domain/forums";
 import { openApiDocument } from "../server/openApiDocument";
+import { buildCoursePlayer } from "./lib/buildCoursePlayer";
 import { quietTools } from "./lib/run";
 
 /**
@@ -26,6 +28,7 @@ function launch(words: string[], env: Record<string, string>): ChildProcess {
   return child.on("exit", (code) => process.exit(code ?? 1));
 }
 
+await buildCoursePlayer();
 for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => process.exit());
 launch(["node_modules/tsx/dist/cli.mjs", "watch", "--clear-screen=false", "scripts/start.ts"], {
   PORT: String(port + 1),
@@ -53,6 +56,7 @@ async function whenUp(target: string): Promise<string> {
 
 const proxy = createProxyServer({});
 createServer((request, response) => {
+  response.setHeaders(new Headers(UNLOAD_HEADER));
   whenUp(targetOf(request))
     .then((target) => proxy.web(request, response, { target }))
     .catch(() => response.destroy());

@@ -12,6 +12,8 @@ import { certificateRoutes } from "./certificates/routes";
 import { deletionRoutes } from "./deletion/routes";
 import { deliveryRoutes } from "./delivery/routes";
 import { forumRoutes } from "./forums/routes";
+import { divertCourseHost } from "./http/courseOrigin";
+import { coursePlayerRoutes } from "./http/coursePlayer";
 import { forbidden, refuse, sendClientError, sendError } from "./http/errors";
 import { healthRoutes } from "./http/health";
 import { BODY_BYTES, parseJsonWithinLimits } from "./http/json";
@@ -47,6 +49,7 @@ const areas: Routes[] = [
   forumRoutes,
   notificationRoutes,
   administrationRoutes,
+  coursePlayerRoutes,
   webManifestRoutes,
   webAppRoutes,
 ];
@@ -88,6 +91,7 @@ export async function buildApp(school: School): Promise<App> {
   parseJsonWithinLimits(app);
   const limitWrites = createWriteLimit(school.now);
   app.decorateRequest("caller");
+  divertCourseHost(app, school.settings);
   app.addHook("onRequest", async (request, reply) => {
     reply.headers(headers);
     const { url, access } = request.routeOptions.config;

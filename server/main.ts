@@ -1,8 +1,10 @@
+import type { Server } from "node:http";
 import type { AddressInfo } from "node:net";
 import { setTimeout as sleep } from "node:timers/promises";
 import { buildApp } from "./app";
 import { startConversions, type Conversions } from "./jobs/conversions";
 import { startHousekeeping, type Housekeeping } from "./jobs/housekeeping";
+import { listenForCourses } from "./http/courseOrigin";
 import type { App } from "./http/routes";
 import { createScheduler, type Scheduler } from "./jobs/scheduler";
 import { openSchool, type SchoolPorts } from "./openSchool";
@@ -60,7 +62,8 @@ export async function startServer(settings: Settings, ports: SchoolPorts = {}): 
     app = await buildApp(school);
     housekeeping = startHousekeeping(school, app.log);
     await Promise.race([housekeeping.done(), sleep(FIRST_ROUND_MS, undefined, { ref: false })]);
-    return running(school, app, housekeeping, await listen(app, settings));
+    const port = await listen(app, settings);
+    return running(school, app, housekeeping, port, await listenForCourses(settings, port));
   } catch (error) {
     await Promise.all([app?.close(), housekeeping?.stop()]);
     await school.db.destroy();
@@ -68,7 +71,8 @@ export async function startServer(settings: Settings, ports: SchoolPorts = {}): 
   }
 }
 
-function running(school: School, app: App, housekeeping: Housekeeping, port: number): RunningServer {
+function running(school: School, app: App, housekeeping: Housekeeping, port: number, courses?: Server): RunningServer {
+  school.contentPort = (courses?.address() as AddressInfo | undefined)?.port;
   school.publicUrl ||= servedAddress(school.settings.HOST, port);
   const scheduler = createScheduler(school, app.log);
   scheduler.start();
@@ -76,6 +80,7 @@ function running(school: School, app: App, housekeeping: Housekeeping, port: num
   let closing: Promise<void> | undefined;
 
   async function shutDown(graceMs: number): Promise<void> {
+    courses?.close().closeAllConnections();
     await Promise.all([closeApp(app, graceMs), scheduler.stop(), conversions.stop(), housekeeping.stop()]);
     await school.db.destroy();
   }

@@ -28,6 +28,8 @@ export type School = {
   secret: string;
   /** Without `PUBLIC_URL`, this is known once the server listens. */
   publicUrl: string;
+  /** The second port, on which packaged courses play, once the server listens there. */
+  contentPort?: number;
   /** Epoch milliseconds. The server reads no other clock. */
   now(): number;
 };

@@ -27,6 +27,8 @@ export async function serve(
           : "ffmpeg with ffprobe was not found (see FFMPEG)";
       console.log(`${cause}. Videos get no small version, and only H.264 in MP4 or MOV can be uploaded.`);
     }
+    if (!settings.CONTENT_URL && !server.school.contentPort)
+      console.log("CONTENT_URL is not set, so SCORM and zipped courses open in the phone app, but not in a browser.");
     console.log(`Listening on ${settings.HOST}:${server.port}`);
     console.log(`${settings.SCHOOL_NAME} is at ${server.school.publicUrl}`);
     await signalled;

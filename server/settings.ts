@@ -8,6 +8,12 @@ export class SettingError extends Error {
 
 const commaList = z.string().transform((list) => list.split(/[\s,;]+/).filter(Boolean));
 const address = (protocol: RegExp): z.ZodURL => z.url({ protocol });
+const origin = address(/^https?$/).pipe(
+  z
+    .string()
+    .refine((url) => new URL(url).pathname === "/")
+    .transform((url) => new URL(url).origin),
+);
 
 /** Each description serves `--help` and the message for a bad value. */
 export const environmentSchema = z.object({
@@ -41,15 +47,10 @@ export const environmentSchema = z.object({
     .max(120)
     .default("Public Administration Learning")
     .describe("the school's name, of at most 120 characters"),
-  PUBLIC_URL: address(/^https?$/)
-    .pipe(
-      z
-        .string()
-        .refine((url) => new URL(url).pathname === "/")
-        .transform((url) => new URL(url).origin),
-    )
+  PUBLIC_URL: origin.optional().describe("the http:// or https:// address that people open, without a path"),
+  CONTENT_URL: origin
     .optional()
-    .describe("the http:// or https:// address that people open, without a path"),
+    .describe("an address for packaged courses, without a path: PUBLIC_URL with a subdomain or another port"),
   TRUST_PROXY: commaList
     .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])))
     .default([])
@@ -85,10 +86,20 @@ export const environmentSchema = z.object({
 export type Environment = Record<string, string | undefined>;
 export type Settings = z.output<typeof environmentSchema>;
 
+/** On the app's own origin a course could read the token, and an HTTPS page cannot frame a plain one. */
+function keepsCoursesApart({ CONTENT_URL, PUBLIC_URL, PORT }: Settings): boolean {
+  const app = new URL(PUBLIC_URL ?? `http://localhost:${PORT}`);
+  if (!CONTENT_URL) return true;
+  const content = new URL(CONTENT_URL);
+  return content.host !== app.host && (app.protocol === "http:" || content.protocol === "https:");
+}
+
 /** A bad setting is named, but its value is not repeated: it may hold a password. */
 export function readSettings(environment: Environment): Settings {
   const given = Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]);
-  const parsed = environmentSchema.safeParse(Object.fromEntries(given));
+  const parsed = environmentSchema
+    .refine(keepsCoursesApart, { path: ["CONTENT_URL"], when: ({ issues }) => issues.length === 0 })
+    .safeParse(Object.fromEntries(given));
   if (parsed.success) return { ...parsed.data, DATA_DIR: resolve(parsed.data.DATA_DIR) };
 
   const names = new Set(parsed.error.issues.map((issue) => issue.path[0] as keyof Settings));

@@ -2,6 +2,7 @@ import { existsSync } from "node:fs";
 import { fileURLToPath } from "node:url";
 import fastifyStatic from "@fastify/static";
 import type { FastifyReply } from "fastify";
+import { UNLOAD_HEADER } from "@/domain/coursePlayer";
 import { refuse } from "./errors";
 import type { Routes } from "./routes";
 
@@ -40,8 +41,8 @@ const PAGE_POLICY = [
   "form-action 'self'",
   "frame-ancestors 'self'",
 ].join("; ");
-/** An empty page. A simulation's frame would inherit a script policy from it, and the app writes in its own. */
-const SIMULATION_PAGE = "simulation.html";
+/** Empty pages around the frame of a simulation and of a packaged course. The app writes their policies in. */
+const EMPTY_PAGES = ["simulation.html", "course.html"];
 
 function sendBuilt(reply: FastifyReply, path: string): FastifyReply {
   const caching = HASHED_NAME.test(path) ? "public, max-age=31536000, immutable" : "no-cache";
@@ -49,8 +50,9 @@ function sendBuilt(reply: FastifyReply, path: string): FastifyReply {
     .headers({
       "cache-control": caching,
       vary: "accept-encoding",
-      "content-security-policy": path === SIMULATION_PAGE ? "frame-ancestors 'self'" : PAGE_POLICY,
+      "content-security-policy": EMPTY_PAGES.includes(path) ? "frame-ancestors 'self'" : PAGE_POLICY,
       "referrer-policy": "same-origin",
+      ...UNLOAD_HEADER,
     })
     .sendFile(path);
 }

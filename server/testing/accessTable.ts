@@ -90,6 +90,8 @@ export const accessTable: Access[] = [
   row("GET /*", anyone(404), { send: (_scene, caller) => caller.request("GET", "/school.sqlite") }),
   row("GET /manifest.webmanifest", anyone()),
   row("GET /school", anyone()),
+  row("GET /course-player/origin", anyone()),
+  row("GET /course-player/files", anyone()),
   row("GET /openapi.json", signedIn()),
   row("GET /.well-known/apple-app-site-association", anyone()),
   row("GET /.well-known/assetlinks.json", anyone()),

@@ -3,7 +3,9 @@ import type { PackagedLesson } from "@/domain/schemas/catalog";
 import type { MediaFile } from "@/domain/schemas/media";
 import { SILENCE_MS } from "@/offline/connection";
 import { DamagedFileError, type OpenLesson } from "@/offline/packages";
+import { receiveRange } from "@/offline/fileRange";
 import { receiveWholeFile } from "@/offline/wholeFile";
+import type { MemberSource } from "@/platform/course/types";
 import { openServerFile, openStoredFile } from "@/platform/sharing";
 import type { Handover } from "@/platform/sharing.types";
 import { streamAddress } from "@/platform/video/streamAddress";
@@ -11,7 +13,7 @@ import type { VideoAddress } from "@/platform/video/types";
 import type { Session } from "./session";
 
 /** Where a lesson's files come from. The screens do not know whether that is the device or the server. */
-export type LessonFiles = {
+export type LessonFiles = MemberSource & {
   /** For a file that does not play: rejects with the cause if it finds one, and is true if it mended the file. */
   check(file: MediaFile): Promise<boolean>;
   /** The size in which a recording is on the device. The server has both. */
@@ -49,6 +51,11 @@ export function storedFiles(stored: OpenLesson): LessonFiles {
     patienceMs: STORED_PATIENCE_MS,
     videoAddress: async (file) => ({ uri: stored.uriOf(file) }),
     readText: (file) => stored.readText(file),
+    read: stored.read,
+    async storedUri(file) {
+      await check(file);
+      return stored.uriOf(file);
+    },
     async open(file, how) {
       await check(file);
       await openStoredFile(stored.uriOf(file), file, how);
@@ -73,6 +80,7 @@ export function serverFiles(session: Session): LessonFiles {
       await receiveWholeFile(api, file, (bytes) => (text += decoder.decode(bytes, { stream: true })));
       return text;
     },
+    read: (file, range, take) => receiveRange(api, file, range, take),
     open: (file, how) => openServerFile(api, file, how),
   };
 }

@@ -10,6 +10,7 @@ import { createDeviceDownloads } from "@/platform/background/downloads";
 import { random, sha256 } from "@/platform/crypto";
 import { createApi, type Credentials } from "./api";
 import { keepAppOffline } from "./appFiles";
+import { createCoursePlayer, type CoursePlayer } from "./coursePlayer";
 import { cellular, connection, wakeups } from "./device";
 import { nextLessonsFrom } from "./nextLessons";
 import { keepProfile, type KeptProfile } from "./profile";
@@ -25,6 +26,7 @@ export type Session = UserStorage & {
   profile: KeptProfile;
   sync: SyncEngine;
   downloads: Downloads;
+  coursePlayer: CoursePlayer;
   queries: QueryClient;
   stop(): Promise<void>;
 };
@@ -38,6 +40,7 @@ export function startSession({ credentials, deviceId, profile: knownProfile, sto
   const profile = keepProfile(knownProfile, api, store);
   const queries = createQueryClient();
   const sync = createSyncEngine({ deviceId, api, store, clock, random });
+  const coursePlayer = createCoursePlayer(api, storage);
   const downloads = createDeviceDownloads({
     token: credentials.token,
     folder: storage.folder,
@@ -48,6 +51,7 @@ export function startSession({ credentials, deviceId, profile: knownProfile, sto
     clock,
     random,
     cellular,
+    keepCoursePlayer: coursePlayer.keep,
     nextLessons: nextLessonsFrom(sync.state),
     isLessonCompleted: (lessonId) => lessonStateOf(sync.state.get(), lessonId) === "completed",
   });
@@ -57,6 +61,7 @@ export function startSession({ credentials, deviceId, profile: knownProfile, sto
   const stopWaking = wakeups.subscribe(() => {
     void profile.refresh();
     void sync.syncNow();
+    coursePlayer.doubt();
     void downloads.refresh();
     void queries.invalidateQueries();
   });
@@ -78,10 +83,12 @@ export function startSession({ credentials, deviceId, profile: knownProfile, sto
     profile,
     sync,
     downloads,
+    coursePlayer,
     queries,
     async stop() {
       stopWaking();
       stopFollowing();
+      coursePlayer.doubt();
       queries.clear();
       await Promise.all([sync.stop(), downloads.stop()]);
     },

@@ -28,10 +28,19 @@ export type LessonFrameProps = {
   children: ReactNode;
 };
 
+export function SaveAlert({ failure }: { failure: SaveFailure }): ReactElement {
+  const { t } = useTranslation();
+  const errorText = useErrorText();
+  return (
+    <AlertPill tone="danger" message={errorText(failure.error)}>
+      <Button compact variant="quiet" label={t("lesson.saveAgain")} onPress={failure.saveAgain} />
+    </AlertPill>
+  );
+}
+
 /** The screen around a lesson of any type. */
 export function LessonFrame({ lesson, footer, failure, page, children }: LessonFrameProps): ReactElement {
   const { t } = useTranslation();
-  const errorText = useErrorText();
   const notice = use(LessonNoticeContext);
   const place = useLessonPlace();
   const wide = useWide();
@@ -46,11 +55,7 @@ export function LessonFrame({ lesson, footer, failure, page, children }: LessonF
     place.index !== -1 && t("lesson.place", { number: place.index + 1, total: lessons.length }),
     named && lessonTypeLook(t, named.type).label,
   );
-  const alert = failure && (
-    <AlertPill tone="danger" message={errorText(failure.error)}>
-      <Button compact variant="quiet" label={t("lesson.saveAgain")} onPress={failure.saveAgain} />
-    </AlertPill>
-  );
+  const alert = failure && <SaveAlert failure={failure} />;
 
   return (
     <Screen

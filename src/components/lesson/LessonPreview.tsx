@@ -7,6 +7,7 @@ import type { PackagedLesson } from "@/domain/schemas/catalog";
 import { usePlayhead } from "@/hooks/lesson/usePlayhead";
 import { useSession } from "@/hooks/useSession";
 import { CaseStudy } from "./CaseStudy";
+import { CoursePreview } from "./course/CoursePreview";
 import { Lecture } from "./Lecture";
 import { LessonText } from "./LessonText";
 import { NewerLesson } from "./NewerLesson";
@@ -39,6 +40,7 @@ export function LessonPreview({ lesson: given }: LessonPreviewProps): ReactEleme
       </>
     );
   }
+  if (lesson.course) return <CoursePreview lesson={lesson} files={files} />;
   if (type !== "simulation") return <CaseStudy lesson={lesson} files={files} />;
   return (
     <>

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import type { LessonContent } from "@/data/lessonFiles";
 import { useTimeSpent } from "@/hooks/lesson/useTimeSpent";
 import { CaseStudyLesson } from "./CaseStudyLesson";
+import { CourseLesson } from "./course/CourseLesson";
 import { QuizLesson } from "./QuizLesson";
 import { SimulationLesson } from "./SimulationLesson";
 import { VideoLesson } from "./VideoLesson";
@@ -11,6 +12,6 @@ const SCREENS = { video: VideoLesson, quiz: QuizLesson, simulation: SimulationLe
 /** An open lesson whose progress counts. */
 export function RecordedLesson({ lesson, files }: LessonContent): ReactElement {
   useTimeSpent(lesson);
-  const LessonScreen = SCREENS[lesson.type];
+  const LessonScreen = lesson.course ? CourseLesson : SCREENS[lesson.type];
   return <LessonScreen lesson={lesson} files={files} />;
 }

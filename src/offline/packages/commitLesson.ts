@@ -8,6 +8,7 @@ export async function commitLesson(engine: Engine, asked: PackageRequest, entry:
   const { storage, files, hash, clock, activity } = engine;
   const { lesson, contentId } = entry;
   const json = await toJsonFile(lesson, hash);
+  if (lesson.course) await engine.keepCoursePlayer();
 
   await storage.withRequest(asked.programId, async (request, writer) => {
     if (request?.id !== asked.id || request.manifest !== asked.manifest) return;

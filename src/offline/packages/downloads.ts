@@ -33,7 +33,7 @@ const NOTHING_KNOWN: NextLessons = { of: () => undefined, subscribe: () => () =>
 
 export function createDownloads(options: DownloadsOptions): Downloads {
   const { api, store, files, clock, cellular, fetchFile = createRangeFetcher(api, clock) } = options;
-  const { nextLessons = NOTHING_KNOWN } = options;
+  const { nextLessons = NOTHING_KNOWN, keepCoursePlayer = async () => undefined } = options;
   const { handedOver = observable(false) } = options;
   const life = new AbortController();
   const lifetime = life.signal;
@@ -46,6 +46,7 @@ export function createDownloads(options: DownloadsOptions): Downloads {
     fetchFile,
     handedOver,
     nextLessons,
+    keepCoursePlayer,
     storage,
     activity,
     progressed: view.progressed,
@@ -76,6 +77,8 @@ export function createDownloads(options: DownloadsOptions): Downloads {
   /** Sets going what no command starts: asking for videos that are being converted, and moving the next lessons on. */
   function followUp(): void {
     if (api.reachable.get() && converting().length > 0) pollConversions();
+    const wanted = requestsInOrder(contents).flatMap((request) => wantedLessons(contents, request));
+    if (api.reachable.get() && wanted.some(({ lesson }) => lesson.course)) void keepCoursePlayer();
     if (requestsInOrder(contents).some(({ keepNext }) => keepNext)) advanceSoon();
   }
 

@@ -9,6 +9,7 @@ import type { Engine } from "./engine";
 import { pathOf, readJsonFile } from "./folder";
 import { filesOfLesson, qualityOf, storedName } from "./manifest";
 import { manifestKey } from "./plan";
+import { readRange } from "./readRange";
 import { DAMAGE, downloadRecordSchema, LESSONS, REQUESTS, type DownloadRecord } from "./records";
 import type { OpenLesson } from "./types";
 
@@ -80,6 +81,10 @@ async function hold(
     async readText(file) {
       if ((await opened.repair(file)) === "damaged") throw new DamagedFileError("A file of this lesson is damaged.");
       return (await files.readText(pathOf(storedName(file)))) ?? missing(file);
+    },
+    async read(file, range, take) {
+      const sound = await readRange(engine, file, { range, take, repair: () => opened.repair(file) });
+      if (!sound) throw new DamagedFileError("A file of this lesson is damaged.");
     },
     repair: (file) =>
       repair(file).catch((error: unknown) => {

@@ -61,6 +61,8 @@ export type DownloadsOptions = {
   isLessonCompleted(lessonId: string): boolean;
   /** What "Keep my next lessons" follows. By default nothing is known, and it holds what it has. */
   nextLessons?: NextLessons;
+  /** Makes sure that the player of packaged courses is on the device. Cheap to repeat, and never rejects. */
+  keepCoursePlayer?(): Promise<void>;
   /** By default, ranges through `api`. */
   fetchFile?: FileFetcher;
   /** True while the system fetches in the app's place. The engine then fetches no file itself. */
@@ -145,6 +147,8 @@ export type OpenLesson = {
    * that they cannot be fetched now, and will be later. Never rejects.
    */
   repair(file: MediaFile): Promise<"intact" | "mended" | "damaged">;
+  /** Checks and mends the blocks that it reads. Rejects with `DamagedFileError` if that cannot be done now. */
+  read(file: MediaFile, range: ByteRange, take: (bytes: Uint8Array) => void): Promise<void>;
   release(): Promise<void>;
 };
 
