@@ -7,6 +7,7 @@ import { IdentityCard } from "@/components/account/IdentityCard";
 import { PasskeySection } from "@/components/account/PasskeySection";
 import { SignOut } from "@/components/account/SignOut";
 import { LanguageRow } from "@/components/language/LanguageRow";
+import { SchoolSection } from "@/components/school/SchoolSection";
 import { ErrorLogRow } from "@/components/shell/ErrorLogRow";
 import { InstallHint } from "@/components/shell/InstallHint";
 import { ListRow, Screen, Section, TwoColumns } from "@/components/ui";
@@ -17,6 +18,7 @@ export default function AccountScreen(): ReactElement {
     <>
       <IdentityCard />
       <PasskeySection />
+      <SchoolSection />
     </>
   );
   const device = (

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { PasskeySignInButton } from "@/components/account/PasskeySignInButton";
+import { SchoolLinks } from "@/components/school/SchoolLinks";
 import { CodeForm } from "@/components/signIn/CodeForm";
 import { EmailForm } from "@/components/signIn/EmailForm";
 import { SuspensionNotice } from "@/components/signIn/SuspensionNotice";
@@ -32,6 +33,7 @@ export default function SignInScreen(): ReactElement {
           <PasskeySignInButton />
         </Column>
       )}
+      <SchoolLinks />
     </Screen>
   );
 }

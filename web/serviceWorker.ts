@@ -11,7 +11,15 @@ declare const self: {
   clients: { claim(): Promise<void> };
 };
 
-const SERVER_PAGES = [/^\/media/, /^\/health/, /^\/ready/, /^\/manifest\./, /^\/openapi/, /^\/\.well-known\//];
+const SERVER_PAGES = [
+  /^\/media/,
+  /^\/health/,
+  /^\/ready/,
+  /^\/manifest\./,
+  /^\/openapi/,
+  /^\/verify\//,
+  /^\/\.well-known\//,
+];
 
 // Only the app itself is kept here. Learning materials and progress belong to the offline engine.
 precacheAndRoute(APP_FILES);

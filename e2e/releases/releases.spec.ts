@@ -4,6 +4,7 @@ import { cp, readFile } from "node:fs/promises";
 import { startServer } from "../../server/main";
 import { readSettings } from "../../server/settings";
 import { createClient } from "../../server/testing";
+import { pdfOf, textOf } from "../../server/testing/pdfs";
 import { expectOnServer } from "../steps/enrolled";
 import { openedFile } from "../steps/journey";
 import { lessonPath, REFLECTION, reflectionBox, simulationFrame, videoPosition } from "../steps/lessons";
@@ -27,6 +28,11 @@ for (const version of readdirSync("e2e/releases").filter((name) => /^\d/.test(na
 
   test(`a school written by release ${version} loses nothing in this one`, async () => {
     const { server, learner, replies, files } = await openKept(folder);
+    // A PDF that is drawn otherwise gets a new path, and the old one goes on answering.
+    for (const certificate of replies["/certificates"].items) {
+      expect(await textOf(await pdfOf(learner, certificate))).toContain(certificate.serial);
+      certificate.pdfPath = expect.stringContaining(certificate.id);
+    }
     for (const [path, reply] of Object.entries(replies)) expect(await learner.get(path), path).toMatchObject(reply);
     for (const file of files)
       expect(sha256((await learner.request("GET", `/media/${file.path}`)).bytes)).toBe(file.sha256);

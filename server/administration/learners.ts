@@ -10,7 +10,7 @@ import type { Page } from "@/domain/schemas/fields";
 import { matchesPerson } from "../accounts/nameSearch";
 import { recordAudit } from "../audit/record";
 import { toEnrollment } from "../catalog/rows";
-import { toCertificate } from "../certificates/issue";
+import { findCertificates } from "../certificates/reading";
 import { toIso } from "../db/columns";
 import type { Db, Row, Tables } from "../db/tables";
 import type { OutlineLesson } from "../db/tables/catalog";
@@ -108,7 +108,8 @@ export function removeLearner({ db, now }: School, actorId: string, enrollmentId
   });
 }
 
-export async function readLearnerRecord(db: Db, enrollmentId: string): Promise<LearnerRecord> {
+export async function readLearnerRecord(school: School, enrollmentId: string): Promise<LearnerRecord> {
+  const { db } = school;
   const enrollment = found(
     await db
       .selectFrom("enrollments")
@@ -121,7 +122,7 @@ export async function readLearnerRecord(db: Db, enrollmentId: string): Promise<L
     "enrollment",
   );
   const theirs = { userId: enrollment.userId, programId: enrollment.programId };
-  const [progress, attempts, certificate] = await Promise.all([
+  const [progress, attempts, [certificate]] = await Promise.all([
     db
       .selectFrom("lessonProgress")
       .selectAll()
@@ -134,11 +135,7 @@ export async function readLearnerRecord(db: Db, enrollmentId: string): Promise<L
       .orderBy("at")
       .orderBy("id")
       .execute(),
-    db
-      .selectFrom("certificates")
-      .selectAll()
-      .where((row) => row.and(theirs))
-      .executeTakeFirst(),
+    findCertificates(school, theirs),
   ]);
 
   const results = new Map<string, LessonResult>();
@@ -158,6 +155,6 @@ export async function readLearnerRecord(db: Db, enrollmentId: string): Promise<L
     ...toLearner(enrollment),
     programTitle: enrollment.title,
     lessons: await withDetails(db, enrollment, progress, [...results.values()]),
-    certificate: certificate && toCertificate(certificate),
+    certificate,
   };
 }

@@ -46,7 +46,7 @@ export const administrationRoutes: Routes = (app, school) => {
         response: { 200: learnerRecordSchema },
       },
     },
-    ({ params }) => readLearnerRecord(school.db, params.id),
+    ({ params }) => readLearnerRecord(school, params.id),
   );
 
   app.delete(

@@ -1,5 +1,6 @@
 import { createHash } from "node:crypto";
 import type { Area, Assignment, Module, PackagedLesson, Program, SchoolEvent } from "@/domain/schemas/catalog";
+import { schoolSettingsSchema, type SchoolSettings } from "@/domain/schemas/school";
 
 /** Made from the content, because a restored server would give a counted version out twice. */
 function digest(...fields: unknown[]): string {
@@ -8,6 +9,7 @@ function digest(...fields: unknown[]): string {
 
 /** Each version covers what one form edits, so that publishing or reordering is no conflict for someone renaming. */
 export const versionOf = {
+  school: (settings: SchoolSettings) => digest(schoolSettingsSchema.parse(settings)),
   area: ({ name, icon }: Area) => digest(name, icon),
   program: ({ title, description, outcomes, areaIds, level, hours }: Program) =>
     digest(title, description, outcomes, areaIds, level, hours),

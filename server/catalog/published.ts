@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { createPause } from "@/domain/pause";
+import type { Area } from "@/domain/schemas/catalog";
 import { indexCatalog, toCatalogEntry, type CatalogEntry, type CatalogIndex } from "@/domain/search/catalogIndex";
 import { prepared } from "../db/prepared";
 import type { Db } from "../db/tables";
@@ -26,9 +27,8 @@ export async function markCatalogChanged(trx: Db): Promise<void> {
     .execute();
 }
 
-async function readEntries(db: Db, ids: string[]): Promise<KnownEntry[]> {
+async function readEntries(db: Db, ids: string[], areas: Area[]): Promise<KnownEntry[]> {
   const pause = createPause();
-  const areas = await listAreas(db);
   const entries: KnownEntry[] = [];
   for (let start = 0; start < ids.length; start += BATCH) {
     const rows = await db
@@ -50,6 +50,7 @@ async function readEntries(db: Db, ids: string[]): Promise<KnownEntry[]> {
 /** Keeps the catalog in memory. A request costs one look at the edition, and an edit rereads only what it changed. */
 export function watchCatalog(db: Db): () => Promise<Catalog> {
   let known = new Map<string, KnownEntry>();
+  let knownAreas: Area[] = [];
   let current: { edition: string; catalog: Promise<Catalog> } | undefined;
 
   async function load(edition: string): Promise<Catalog> {
@@ -58,14 +59,18 @@ export function watchCatalog(db: Db): () => Promise<Catalog> {
       .select(["id", "revision"])
       .where("status", "=", "published")
       .execute();
+    const areas = await listAreas(db);
+    const renamed = knownAreas.filter((old) => areas.find(({ id }) => id === old.id)?.name !== old.name);
     const unchanged: KnownEntry[] = [];
     const changed: string[] = [];
     for (const { id, revision } of published) {
       const entry = known.get(id);
-      if (entry?.revision === revision) unchanged.push(entry);
+      if (entry?.revision === revision && !renamed.some((area) => entry.program.areaIds.includes(area.id)))
+        unchanged.push(entry);
       else changed.push(id);
     }
-    const entries = unchanged.concat(await readEntries(db, changed));
+    const entries = unchanged.concat(await readEntries(db, changed, areas));
+    knownAreas = areas;
     known = new Map(entries.map((entry) => [entry.program.id, entry]));
     return { ...(await indexCatalog(entries)), edition };
   }

@@ -1,19 +1,17 @@
 import { readdir, rm, truncate } from "node:fs/promises";
-import { join } from "node:path";
-import { extractText } from "unpdf";
+import { basename, join } from "node:path";
 import { expect, test } from "vitest";
 import { addLesson, caseStudyLesson, createClient, createProgram, enroll } from "../testing";
 import { completeLessons } from "../testing/learning";
+import { pdfOf, textOf } from "../testing/pdfs";
 import { withSchool } from "../testing/suite";
 import { issueCertificates } from "./issue";
 
 let school;
-withSchool("all", (started) => (school = started));
+withSchool("all", (started) => (school = started), { PUBLIC_URL: "https://school.example" });
 
 const YEAR = () => new Date(school.server.school.now()).getUTCFullYear();
 const certificatesOf = async (user) => (await user.get("/certificates")).items;
-const pdfOf = (client, { pdfPath }, headers) => client.request("GET", `/media/${pdfPath}`, undefined, headers);
-const textOf = async ({ bytes }) => (await extractText(new Uint8Array(bytes), { mergePages: true })).text;
 const issueByHand = (enrollment) => school.admin.post(`/admin/enrollments/${enrollment.id}/certificate`);
 
 async function graduate(course, learner) {
@@ -101,11 +99,12 @@ test("a transaction that fails takes its certificate and its serial with it", as
   expect((await issueByHand(enrollment)).serial).toMatch(/-1$/);
 });
 
-test("the sequence starts again with the server's UTC year", async () => {
+test("the sequence starts again with the year in the school's time zone", async () => {
+  await school.admin.patch("/admin/school", { timeZone: "Asia/Tokyo" });
   const { program } = await createProgram(school.admin);
   const year = new Date().getUTCFullYear() + 1;
   const serials = [];
-  for (const moment of [Date.UTC(year, 0, 1) - 1, Date.UTC(year, 0, 1)]) {
+  for (const moment of [Date.UTC(year, 0, 1, -9) - 1, Date.UTC(year, 0, 1, -9)]) {
     const learner = await school.learner();
     await issueCertificates(school.db, [await enroll(learner, program.id)], moment);
     serials.push((await certificatesOf(learner))[0].serial);
@@ -149,8 +148,8 @@ test("the PDF is never missing: not on two instances at once, nor after its file
   expect(await textOf(first)).toContain(certificate.serial);
 
   const folder = join(school.server.school.mediaDir, "certificates", learner.id);
-  expect(await readdir(folder)).toEqual([`${certificate.id}.pdf`]);
-  await truncate(join(folder, `${certificate.id}.pdf`), 4096);
+  expect(await readdir(folder)).toEqual([basename(certificate.pdfPath)]);
+  await truncate(join(folder, basename(certificate.pdfPath)), 4096);
   others.push(await pdfOf(learner, certificate));
   await rm(folder, { recursive: true });
   others.push(await pdfOf(school.admin, certificate));

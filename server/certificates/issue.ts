@@ -1,7 +1,5 @@
 import { randomUUID } from "node:crypto";
-import type { Certificate } from "@/domain/schemas/certificates";
-import { toIso } from "../db/columns";
-import type { Db, Row } from "../db/tables";
+import type { Db } from "../db/tables";
 import { dayIn } from "../identity/days";
 import { readChosenSettings, timeZoneOf } from "../identity/settings";
 import { newVerifyCode } from "./spokenIds";
@@ -10,12 +8,6 @@ export type Recipient = { userId: string; programId: string };
 
 /** Keeps a statement below either database's limit on parameters. */
 const BATCH = 2_000;
-
-export function toCertificate(row: Row<"certificates">): Certificate {
-  const { id, userId, programId, serial, learnerName, programTitle, issuedAt } = row;
-  const pdfPath = `certificates/${id}.pdf`;
-  return { id, userId, programId, serial, learnerName, programTitle, issuedAt: toIso(issuedAt), pdfPath };
-}
 
 /** Adds to each program's counter. That locks it until the commit, in one order for everyone. */
 async function count(trx: Db, year: number, added: Map<string, number>): Promise<Map<string, number>> {

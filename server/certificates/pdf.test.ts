@@ -1,20 +1,15 @@
 import { getDocumentProxy } from "unpdf";
 import { expect, test } from "vitest";
+import { wordingOf } from "../languages/word";
+import { CERTIFICATE_TEXT as FACTS } from "../testing/pdfs";
 import { renderCertificate } from "./pdf";
 import { chooseTypeface, loadTypefaces } from "./typefaces";
 
-const FACTS = {
-  schoolName: "National School",
-  serial: "2027-3f2b8c1e-9d4a-4b7e-8c21-0a1b2c3d4e5f-12",
-  learnerName: "A Learner",
-  programTitle: "Public procurement",
-  hours: 1.5,
-  issuedAt: Date.parse("2027-12-31T23:30:00Z"),
-};
+const render = (change) => renderCertificate({ ...FACTS, ...change }, wordingOf("en"));
 const unspaced = (text) => text.replace(/\s/g, "");
 
 async function read(change) {
-  const bytes = await renderCertificate({ ...FACTS, ...change });
+  const bytes = await render(change);
   const document = await getDocumentProxy(new Uint8Array(bytes));
   const items = (await (await document.getPage(1)).getTextContent()).items.filter((item) => item.str.trim());
   const text = items.map((item) => item.str).join(" ");
@@ -30,6 +25,8 @@ test("the page states who, what, when and the serial, in embedded Inter", async 
     "31 December 2027",
     "1.5 hours",
     FACTS.serial,
+    FACTS.signatory,
+    FACTS.verifyUrl,
   ]) {
     expect(text).toContain(part);
   }
@@ -70,14 +67,14 @@ test.each([
 ])(
   "the longest name and title of %s stay whole, on one page, clear of each other",
   async (_, learnerName, programTitle) => {
-    const { text, items, document } = await read({ learnerName, programTitle });
+    const { text, items, document } = await read({ learnerName, programTitle, revoked: true });
     expect(document.numPages).toBe(1);
     expect(unspaced(text)).toContain(unspaced(learnerName));
     expect(unspaced(text)).toContain(unspaced(programTitle));
 
     const statement = items.slice(
-      items.findIndex((item) => item.str.startsWith("This certifies")),
-      items.findIndex((item) => item.str === "Issued") + 1,
+      items.findIndex((item) => item.str.startsWith("The school has revoked")),
+      items.findIndex((item) => item.str === "Completed") + 1,
     );
     let ceiling = 595 - 24;
     for (const { transform, width, height } of statement) {
@@ -101,7 +98,7 @@ test("a letter that an earlier page used only as part of another is still copied
 });
 
 test("rendering again gives the same bytes, so ranges from two instances fit together", async () => {
-  const first = await renderCertificate(FACTS);
-  await renderCertificate({ ...FACTS, learnerName: "Ҟәыҷ ½ 1⁄2" });
-  expect((await renderCertificate(FACTS)).equals(first)).toBe(true);
+  const first = await render();
+  await render({ learnerName: "Ҟәыҷ ½ 1⁄2" });
+  expect((await render()).equals(first)).toBe(true);
 });

@@ -8,9 +8,11 @@ import { prepared } from "../db/prepared";
 import type { Row } from "../db/tables";
 import type { Caller } from "../http/caller";
 import { forbidden, found, notFound } from "../http/errors";
+import { readLogo } from "../identity/settings";
 import type { ServedFile } from "../media/servedFile";
 import type { School } from "../school";
 import { createPool } from "../workers/pool";
+import { editionOf, readLetterhead, type Letterhead } from "./edition";
 import type * as pdf from "./pdf";
 
 type Pdf = Pick<ServedFile, "source"> & { bytes: Buffer };
@@ -46,29 +48,45 @@ async function cache(file: string, bytes: Buffer): Promise<void> {
   }
 }
 
-async function render(school: School, certificate: Row<"certificates">, file: string): Promise<Pdf> {
-  const text = { ...certificate, schoolName: school.settings.SCHOOL_NAME };
-  const bytes = Buffer.from(await inWorker("renderCertificate", text));
+async function render(school: School, row: Row<"certificates">, letterhead: Letterhead, file: string): Promise<Pdf> {
+  const { logoId } = letterhead.settings;
+  const logo = logoId && (await readLogo(school.db));
+  if (logoId !== (logo && hash("sha256", logo))) throw notFound("edition");
+  const { text } = editionOf(row, letterhead);
+  const bytes = Buffer.from(await inWorker("renderCertificate", text, letterhead.wording, logo));
   const source = await cache(file, bytes).then(
     () => file,
     (error: unknown) => (isDiskFull(error) ? bytes : Promise.reject(error)),
   );
-  if (await findRow(school, certificate.id)) return { bytes, source };
+  if (await findRow(school, row.id)) return { bytes, source };
   // The account was deleted meanwhile.
-  await removeCertificateFiles(school, certificate.userId);
+  await removeCertificateFiles(school, row.userId);
   throw notFound("file");
 }
 
-/** Answers `GET /media/certificates/...`. `path` starts with "certificates/". */
-export async function findCertificateFile(school: School, caller: Caller, path: string): Promise<ServedFile> {
-  const id = found(/^certificates\/([\w-]+)\.pdf$/.exec(path)?.[1], "file");
-  const certificate = found(await findRow(school, id), "file");
-  if (certificate.userId !== caller.userId && caller.role !== "admin") throw forbidden();
-
-  const file = join(folderOf(school, certificate.userId), `${id}.pdf`);
-  const kept = await readFile(file).catch(() => undefined);
+async function readKept(file: string): Promise<Pdf | undefined> {
+  const bytes = await readFile(file).catch(() => undefined);
   // A power cut can leave a renamed file short.
-  const { bytes, source } =
-    kept && isWholePdf(kept) ? { bytes: kept, source: file } : await render(school, certificate, file);
-  return { source, name: `${certificate.serial}.pdf`, mime: "application/pdf", etag: hash("sha256", bytes) };
+  return bytes && isWholePdf(bytes) ? { bytes, source: file } : undefined;
+}
+
+/**
+ * Answers `GET /media/certificates/...`. Only today's edition is ever drawn. An earlier one is given for as long as its
+ * file is kept, unless the certificate is revoked. A name without an edition is one that release 0.1.0 gave out.
+ */
+export async function findCertificateFile(school: School, caller: Caller, path: string): Promise<ServedFile> {
+  const [, name = "", id = "", language] = /^certificates\/(([\w-]+)(?:\.([\w-]+)\.\w+)?\.pdf)$/.exec(path) ?? [];
+  const row = found(await findRow(school, id), "file");
+  if (row.userId !== caller.userId && caller.role !== "admin") throw forbidden();
+
+  const file = join(folderOf(school, row.userId), name);
+  const kept = await readKept(file);
+  const isValid = row.revokedAt === null;
+  async function current(): Promise<Pdf> {
+    const letterhead = await readLetterhead(school, { chosen: language });
+    if (language ? name !== editionOf(row, letterhead).name : !isValid) throw notFound("edition");
+    return kept ?? render(school, row, letterhead, file);
+  }
+  const { bytes, source } = kept && isValid ? kept : await current();
+  return { source, name: `${row.serial}.pdf`, mime: "application/pdf", etag: hash("sha256", bytes) };
 }

@@ -1,31 +1,11 @@
-import { certificateSchema, type Certificate } from "@/domain/schemas/certificates";
+import { z } from "zod";
+import { certificateSchema } from "@/domain/schemas/certificates";
 import { pageOf } from "@/domain/schemas/fields";
-import { found, refuse } from "../http/errors";
-import { pageQuery, readCursor, timeAndId, toPage } from "../http/paging";
+import { pageQuery } from "../http/paging";
 import { idParams, type Routes } from "../http/routes";
-import type { School } from "../school";
-import { issueCertificates, toCertificate } from "./issue";
-
-function issueManually(school: School, enrollmentId: string): Promise<Certificate> {
-  return school.db.transaction().execute(async (trx) => {
-    // Locked as by an upload, so that the account is not deleted halfway through.
-    const enrollment = await trx
-      .updateTable("enrollments")
-      .set(({ ref }) => ({ percent: ref("percent") }))
-      .where("id", "=", enrollmentId)
-      .returning(["userId", "programId", "status"])
-      .executeTakeFirst();
-    const { status, ...recipient } = found(enrollment, "enrollment");
-    if (status === "withdrawn") throw refuse(409, "not_enrolled.left");
-
-    await issueCertificates(trx, [recipient], school.now());
-    const issued = trx
-      .selectFrom("certificates")
-      .selectAll()
-      .where((row) => row.and(recipient));
-    return toCertificate(await issued.executeTakeFirstOrThrow());
-  });
-}
+import { issueByHand, reissue, revoke, type Deed } from "./administer";
+import { describeCertificate, listCertificates } from "./reading";
+import { PAGE_HEADERS, verificationPage } from "./verificationPage";
 
 export const certificateRoutes: Routes = (app, school) => {
   app.get(
@@ -37,28 +17,34 @@ export const certificateRoutes: Routes = (app, school) => {
         response: { 200: pageOf(certificateSchema) },
       },
     },
-    async ({ caller, query }) => {
-      const after = readCursor(query.cursor, timeAndId);
-      let own = school.db.selectFrom("certificates").selectAll().where("userId", "=", caller.userId);
-      if (after) own = own.where((row) => row(row.refTuple("issuedAt", "id"), "<", row.tuple(...after)));
-      const rows = await own
-        .orderBy("issuedAt", "desc")
-        .orderBy("id", "desc")
-        .limit(query.limit + 1)
-        .execute();
-      return toPage(rows, query.limit, (row) => [row.issuedAt, row.id], toCertificate);
-    },
+    ({ caller, headers, query }) => listCertificates(school, { userId: caller.userId, headers }, query),
   );
 
-  app.post(
+  function offer(path: string, summary: string, deed: Deed): void {
+    app.post(
+      path,
+      { schema: { summary, params: idParams, response: { 200: certificateSchema } } },
+      async ({ caller, params, headers }) =>
+        describeCertificate(school, await deed(school, caller.userId, params.id), headers),
+    );
+  }
+  offer(
     "/admin/enrollments/:id/certificate",
+    "Issue a certificate by hand, or get the one already issued",
+    issueByHand,
+  );
+  offer("/admin/certificates/:id/reissue", "Give a certificate today's name, title and signatory", reissue);
+  offer("/admin/certificates/:id/revoke", "Revoke a certificate, until it is reissued", revoke);
+
+  app.get(
+    "/verify/:id",
     {
-      schema: {
-        summary: "Issue a certificate by hand, or get the one already issued",
-        params: idParams,
-        response: { 200: certificateSchema },
-      },
+      config: { access: "public" },
+      schema: { summary: "Read the page that confirms a certificate", params: z.object({ id: z.string() }) },
     },
-    ({ params }) => issueManually(school, params.id),
+    async ({ params, headers }, reply) => {
+      const { status, html } = await verificationPage(school, params.id, headers);
+      return reply.code(status).headers(PAGE_HEADERS).send(html);
+    },
   );
 };

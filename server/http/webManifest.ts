@@ -1,14 +1,15 @@
+import { readSchoolSettings } from "../identity/settings";
 import type { Routes } from "./routes";
 
 /** What a browser needs to install the web app under the school's name. */
-export const webManifestRoutes: Routes = (app, { settings }) => {
+export const webManifestRoutes: Routes = (app, school) => {
   app.get(
     "/manifest.webmanifest",
     { config: { access: "public" }, schema: { summary: "Read the web app's manifest" } },
-    (_request, reply) =>
+    async (_request, reply) =>
       reply.type("application/manifest+json").send({
         id: "/",
-        name: settings.SCHOOL_NAME,
+        name: (await readSchoolSettings(school)).name,
         start_url: "/",
         display: "standalone",
         background_color: "#FFFFFF",

@@ -4,3 +4,4 @@ export { stripMetadata } from "./pictures";
 export { cleanCaptions } from "./captions";
 export { describeMovie } from "./video";
 export { unpackCourse } from "./courses/unpack";
+export { drawLogo } from "./logo";

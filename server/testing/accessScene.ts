@@ -39,7 +39,10 @@ export type Scene = {
     | "thread"
     | "post"
     | "notification"
-    | "passkey",
+    | "passkey"
+    | "area"
+    | "certificate"
+    | "verifyCode",
     string
   >;
   files: Record<"lesson" | "draft" | "attachment" | "hiddenAttachment" | "certificate", string>;
@@ -95,6 +98,10 @@ export async function buildScene(school: TestSchool): Promise<Scene> {
     credential: softwareKey().create({ ...SITE, challenge }),
   });
 
+  // Its holder has given its address away, so its serial is no secret.
+  const holder = await enroll(await school.learner(), (await createProgram(staff)).program.id);
+  const shown = await staff.post<Certificate>(`/admin/enrollments/${holder.id}/certificate`);
+
   return {
     school,
     callers: { nobody: school.anonymous, learner, otherLearner, admin },
@@ -117,6 +124,9 @@ export async function buildScene(school: TestSchool): Promise<Scene> {
       post: (await firstOf<Post>(learner, posts)).id,
       notification: (await firstOf<Identified>(learner, "/notifications")).id,
       passkey: passkey.id,
+      area: "leadership",
+      certificate: certificate.id,
+      verifyCode: shown.verifyUrl.split("/").at(-1) ?? "",
     },
     files: {
       lesson: fileOf(lessons),

@@ -191,6 +191,12 @@ export const accessTable: Access[] = [
   row("POST /notifications/read", signedIn(204)),
 
   row("POST /admin/areas", ADMINS, { body: () => ({ name: randomUUID() }) }),
+  row("PATCH /admin/areas/:id", ADMINS, { id: "area", body: { icon: "gavel" } }),
+  row("GET /admin/school", ADMINS),
+  row("PATCH /admin/school", ADMINS, { body: { contact: "The office" } }),
+  row("POST /admin/certificates/:id/reissue", ADMINS, { id: "certificate" }),
+  row("POST /admin/certificates/:id/revoke", ADMINS, { id: "certificate", spendsScene: true }),
+  row("GET /verify/:id", anyone(), { id: "verifyCode" }),
   row("GET /admin/programs", ADMINS),
   row("POST /admin/programs", ADMINS, { body: program }),
   row("GET /admin/programs/:id", ADMINS, { id: "program" }),

@@ -1,11 +1,12 @@
 import { expect, test } from "vitest";
+import { wordingOf } from "../languages/word";
+import { CERTIFICATE_TEXT } from "../testing/pdfs";
 import { createPool } from "./pool";
-
-const CERTIFICATE = { schoolName: "S", serial: "1", learnerName: "L", programTitle: "P", hours: 1, issuedAt: 0 };
 
 test("a full pool answers 503 at once, finishes what it took, and takes work again, also after a failure", async () => {
   const run = createPool("certificates", 1, 2);
-  const render = async () => Buffer.from(await run("renderCertificate", CERTIFICATE)).toString("latin1", 0, 5);
+  const render = async () =>
+    Buffer.from(await run("renderCertificate", CERTIFICATE_TEXT, wordingOf("en"))).toString("latin1", 0, 5);
   const taken = [render(), render()];
   await expect(Promise.race([...taken, render()])).rejects.toMatchObject({
     status: 503,

@@ -201,7 +201,7 @@ export const eventDraftSchema = eventInputSchema.refine(({ areaIds, programId })
 
 export function draftOfEvent(event?: SchoolEvent): EventInput {
   const { title = "", startsAt = noonInAWeek(), areaIds = [], programId = null } = event ?? {};
-  return { title, startsAt, areaIds, programId };
+  return { title, startsAt, areaIds, programId, place: event?.place ?? "", description: event?.description ?? "" };
 }
 
 export function moved<Item>(items: Item[], from: number, to: number): Item[] {

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { isWholePdf } from "@/domain/pdf";
-import { certificateSchema, type Certificate } from "@/domain/schemas/certificates";
+import { keptCertificateSchema, type Certificate } from "@/domain/schemas/certificates";
 import { NoAnswerError, type Api } from "./connection";
 import type { FileStore } from "./fileStore";
 import type { Hasher, KeyValueStore } from "./ports";
@@ -13,7 +13,11 @@ const PREFIX = "certificates/";
 export type CertificateStorage = { store: KeyValueStore; files: FileStore; hash: Hasher };
 
 /** It holds the whole certificate, so that a copy stays listed without the saved list. Release 0.1.0 kept no hash. */
-const recordSchema = z.object({ certificate: certificateSchema, sizeBytes: z.number(), sha256: z.string().optional() });
+const recordSchema = z.object({
+  certificate: keptCertificateSchema,
+  sizeBytes: z.number(),
+  sha256: z.string().optional(),
+});
 type CopyRecord = z.infer<typeof recordSchema>;
 
 /** `whole` is false where the PDF has been lost, cut or altered since it was stored. */
@@ -75,12 +79,13 @@ function currentOf({ certificate }: Copy, issued: Certificate[]): Certificate | 
   return issued.find(({ programId }) => programId === certificate.programId);
 }
 
-/** Fetches again each stored certificate that is damaged or was issued anew. Resolves to whether there was any. */
+/** Fetches again each stored certificate that is damaged or has changed. Resolves to whether there was any. */
 export async function mendCopies(storage: CertificateStorage, api: Api, issued: Certificate[]): Promise<boolean> {
   let mended = false;
   for (const copy of await readCopies(storage)) {
     const current = currentOf(copy, issued);
-    if (!current || (copy.whole && current.id === copy.certificate.id)) continue;
+    // A path's bytes never change, so a certificate that was reissued, revoked or drawn anew has another.
+    if (!current || (copy.whole && current.pdfPath === copy.certificate.pdfPath)) continue;
     await storeCertificate(storage, current, await fetchCertificate(api, current));
     if (current.id !== copy.certificate.id) {
       await storage.files.remove(storedPathOf(copy.certificate));

@@ -1,11 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ShareButton } from "@/components/files/ShareButton";
+import { OutsideLink } from "@/components/school/OutsideLink";
 import { AlertPill, Badge, Button, Card, Column, Row, Text, Thumbnail } from "@/components/ui";
 import { useOpenCertificate } from "@/hooks/certificates/useCertificates";
 import { useErrorText } from "@/hooks/useErrorText";
-import { formatDate } from "@/i18n/format";
 import type { ListedCertificate } from "@/offline/storedCertificates";
+import { completionDate, RevokedNote } from "./CertificateStanding";
 
 export type CertificateCardProps = ListedCertificate;
 
@@ -18,19 +19,21 @@ export function CertificateCard({ certificate, copy, unknownToSchool }: Certific
   return (
     <Card testID="certificate">
       <Row gap="md" top>
-        <Thumbnail icon="workspace-premium" tone="accent" />
+        <Thumbnail icon="workspace-premium" tone={certificate.revokedAt ? undefined : "accent"} />
         <Column gap="xxs" grow>
           <Text variant="strong" heading={3}>
             {certificate.programTitle}
           </Text>
           <Text variant="detail" ink="secondary">
-            {t("account.certificates.issued", { date: formatDate(certificate.issuedAt) })}
+            {t("school.certificate.completed", { date: completionDate(certificate) })}
           </Text>
           <Text variant="caption" ink="secondary" selectable>
             {t("account.certificates.serial", { serial: certificate.serial })}
           </Text>
+          <OutsideLink href={certificate.verifyUrl} label={t("school.certificate.verify")} />
         </Column>
       </Row>
+      <RevokedNote certificate={certificate} />
       <Row spread wrap>
         <Button
           compact

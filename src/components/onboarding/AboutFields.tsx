@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { ChoiceGroup, Column, FormTextField, QueryView, Skeleton } from "@/components/ui";
-import { useAreas } from "@/hooks/catalog/useAreas";
+import { useAreaOptions, useAreas } from "@/hooks/catalog/useAreas";
 import type { InterestsForm } from "@/hooks/onboarding/useInterestsForm";
 
 export type AboutFieldsProps = { form: InterestsForm };
@@ -11,6 +11,7 @@ export function AboutFields({ form }: AboutFieldsProps): ReactElement {
   const { t } = useTranslation();
   const areas = useAreas();
   const { field } = useController({ control: form.control, name: "areaIds" });
+  const optionsOf = useAreaOptions(field.value);
   return (
     <Column gap="xl">
       <FormTextField
@@ -28,7 +29,7 @@ export function AboutFields({ form }: AboutFieldsProps): ReactElement {
           <ChoiceGroup
             multiple
             label={t("onboarding.areas")}
-            options={all.map(({ id, name }) => ({ value: id, label: name }))}
+            options={optionsOf(all)}
             value={field.value}
             onChange={(ids) => {
               form.clearErrors("areaIds");

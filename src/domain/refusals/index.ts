@@ -5,6 +5,7 @@ import { catalogRefusals } from "./catalog";
 import { commonRefusals } from "./common";
 import { forumRefusals } from "./forums";
 import { mediaRefusals } from "./media";
+import { schoolRefusals } from "./school";
 
 /**
  * The English for every refusal, which names the cause and the remedy. The server sends it as `message`, and the app
@@ -17,6 +18,7 @@ export const refusals = {
   ...commonRefusals,
   ...forumRefusals,
   ...mediaRefusals,
+  ...schoolRefusals,
 } as const;
 
 export type RefusalKey = keyof typeof refusals;

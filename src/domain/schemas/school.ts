@@ -21,3 +21,11 @@ export const schoolSettingsSchema = schoolIdentitySchema.omit({ logo: true }).ex
     .describe("Whose addresses may open an account. Domains are in lower case and ASCII, as in an account's address."),
 });
 export type SchoolSettings = z.infer<typeof schoolSettingsSchema>;
+
+export const authoredSchoolSchema = schoolSettingsSchema.extend({
+  logo: schoolIdentitySchema.shape.logo,
+  sendsMail: z.boolean().describe("Without mail, codes reach only the operator, and `allowedDomains` is not applied."),
+  timeZones: z.array(z.string()).describe("To choose from. A phone cannot list them itself."),
+  editVersion: z.string(),
+});
+export type AuthoredSchool = z.infer<typeof authoredSchoolSchema>;

@@ -1,3 +1,26 @@
+/** The PDF, and under `page` the public page that confirms it. */
 export const certificate = {
   heading: "Certificate of attendance",
+  documentTitle: "Certificate of attendance: {{program}}",
+  aboveName: "This certifies that",
+  aboveProgram: "attended the training program",
+  completed: "Completed",
+  duration: "Duration",
+  hours_one: "{{count}} hour",
+  hours_other: "{{count}} hours",
+  serial: "Serial",
+  verifyAt: "Verify at {{address}}",
+  revoked: "The school has revoked this certificate. It is no longer valid.",
+  omission: "[…] stands for characters that this page cannot print. The document's properties hold the full text.",
+  page: {
+    valid: "This certificate is valid",
+    validHint: "Check that these details match the document that you were shown.",
+    revoked: "This certificate has been revoked",
+    revokedHint: "The school has withdrawn it, and it is no longer valid.",
+    unknown: "No certificate has this address",
+    unknownHint: "Check the address for typing mistakes. A certificate also goes when its holder's account is deleted.",
+    name: "Name",
+    program: "Program",
+    contact: "Contact",
+  },
 } as const;

@@ -15,10 +15,8 @@ import {
 } from "@/domain/authoringDrafts";
 import { refusalOf } from "@/domain/refusals";
 import {
-  areaInputSchema,
   assignmentInputSchema,
   moduleInputSchema,
-  type AreaInput,
   type AssignmentInput,
   type AuthoredEvent,
   type AuthoredProgram,
@@ -145,16 +143,6 @@ export function useEventEditor(event: AuthoredEvent | undefined, onSaved: () => 
         ? api.call("PATCH /admin/events/{id}", { params: { id: event.id }, body: { ...values, ...stamp } })
         : api.call("POST /admin/events", { body: { ...values, ...stamp } }),
     readCurrent: (api, id) => api.call("GET /admin/events/{id}", { params: { id } }).then(versionedEvent),
-    onSaved,
-  });
-}
-
-export function useAreaEditor(onSaved: () => void): Editor<AreaInput> {
-  return useEditor({
-    draftKey: "area/new",
-    schema: areaInputSchema,
-    opened: { values: { name: "" }, version: undefined },
-    send: (api, values, stamp) => api.call("POST /admin/areas", { body: { ...values, ...stamp } }),
     onSaved,
   });
 }

@@ -3,7 +3,7 @@ import { useIsFocused } from "expo-router";
 import { useEffect } from "react";
 import { certificateStorage, openCertificate } from "@/data/certificates";
 import { addressOf } from "@/domain/endpoints";
-import { certificateSchema, type Certificate } from "@/domain/schemas/certificates";
+import { keptCertificateSchema, type Certificate } from "@/domain/schemas/certificates";
 import { reportAs } from "@/offline/reportError";
 import { listCertificates, mendCopies, readCopies, type ListedCertificate } from "@/offline/storedCertificates";
 import type { SyncState } from "@/offline/sync";
@@ -11,6 +11,7 @@ import type { Handover } from "@/platform/sharing.types";
 import { useApiList } from "../api/useApiList";
 import { useSession } from "../useSession";
 
+const LIST = { queryKey: [addressOf("GET /certificates")] };
 const COPIES = { queryKey: ["stored certificates"] };
 
 function countCompleted({ courses }: SyncState): number {
@@ -27,8 +28,7 @@ function useRefetchOnCompletion(): void {
       known = countCompleted(sync.state.get());
       if (known === before) return;
       // A read already on its way may have left before the certificate existed.
-      const list = { queryKey: [addressOf("GET /certificates")] };
-      void queries.cancelQueries(list).then(() => queries.invalidateQueries(list));
+      void queries.cancelQueries(LIST).then(() => queries.invalidateQueries(LIST));
     });
   }, [sync, queries]);
 }
@@ -46,7 +46,7 @@ function useMending({ data: issued, isSuccess, isFetching }: UseInfiniteQueryRes
 
 export function useCertificates(): { listed: ListedCertificate[]; query: UseInfiniteQueryResult<Certificate[]> } {
   const session = useSession();
-  const query = useApiList("GET /certificates", {}, { saved: certificateSchema });
+  const query = useApiList("GET /certificates", {}, { saved: keptCertificateSchema });
   const { data: copies = [] } = useQuery({
     ...COPIES,
     queryFn: () => readCopies(certificateStorage(session)),
@@ -61,6 +61,8 @@ export function useOpenCertificate(certificate: Certificate): UseMutationResult<
   const session = useSession();
   return useMutation({
     mutationFn: (how) => openCertificate(session, certificate, how),
+    // The list may name a PDF that has since been replaced.
+    onError: () => void session.queries.invalidateQueries(LIST),
     // Also after a failure: the copy may have turned out to be damaged.
     onSettled: () => session.queries.invalidateQueries(COPIES),
   });

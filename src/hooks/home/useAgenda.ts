@@ -8,6 +8,8 @@ export type AgendaEntry = {
   at: string;
   programId?: string;
   programTitle?: string;
+  place?: string;
+  description?: string;
 };
 
 /** Deadlines and events in one list, soonest first. */

@@ -65,7 +65,6 @@ export const account = {
     title: "Certificates",
     none: "No certificates yet",
     noneHint: "Complete a program to earn one.",
-    issued: "Issued {{date}}",
     serial: "Serial {{serial}}",
     download: "Download PDF",
     open: "Open PDF",

@@ -52,7 +52,6 @@ export const admin = {
     add: "Add area",
     empty: "No areas yet",
     name: "Name",
-    nameHint: "Check the spelling: an area cannot be renamed or removed.",
   },
   people: {
     title: "People",
@@ -192,8 +191,7 @@ export const admin = {
     none: "Issued automatically when the program is completed.",
     issue: "Issue certificate",
     question: "Issue the certificate now?",
-    effect:
-      "{{name}} has completed {{percent}} of the program. Their progress stays as it is, and a certificate cannot be taken back.",
+    effect: "{{name}} has completed {{percent}} of the program. Their progress stays as it is.",
     issued: "Issued",
     serial: "Serial {{serial}}",
     open: "Open PDF",

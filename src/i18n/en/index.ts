@@ -14,6 +14,7 @@ import { onboarding } from "./onboarding";
 import { program } from "./program";
 import { progress } from "./progress";
 import { quizReview } from "./quizReview";
+import { school } from "./school";
 import { shell } from "./shell";
 import { signIn } from "./signIn";
 import { sync } from "./sync";
@@ -35,6 +36,7 @@ export const en = {
   progress,
   quizReview,
   refusals,
+  school,
   shell,
   signIn,
   sync,

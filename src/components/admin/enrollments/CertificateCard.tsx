@@ -1,11 +1,14 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { completionDate, RevokedNote } from "@/components/certificates/CertificateStanding";
 import { ShareButton } from "@/components/files/ShareButton";
-import { AlertPill, Button, Card, Text, ValueRow } from "@/components/ui";
+import { OutsideLink } from "@/components/school/OutsideLink";
+import { AlertPill, Button, Card, Row, Text, ValueRow } from "@/components/ui";
 import { certificateFile } from "@/data/certificates";
 import type { LearnerRecord } from "@/domain/schemas/administration";
 import type { Certificate } from "@/domain/schemas/certificates";
 import { useAdminActions } from "@/hooks/admin/useAdminActions";
+import { useSchoolActions } from "@/hooks/admin/useSchoolActions";
 import { useErrorText } from "@/hooks/useErrorText";
 import { useOpenServerFile } from "@/hooks/useOpenServerFile";
 import { formatDate, formatPercent } from "@/i18n/format";
@@ -32,6 +35,35 @@ function PdfActions({ certificate }: { certificate: Certificate }): ReactElement
   );
 }
 
+function Amendments({ certificate, name }: { certificate: Certificate; name: string }): ReactElement {
+  const { t } = useTranslation();
+  const { amendCertificate } = useSchoolActions();
+  const [step, setStep] = useState<"reissue" | "revoke">();
+  return (
+    <Row wrap>
+      <Button compact variant="quiet" label={t("school.certificate.reissue")} onPress={() => setStep("reissue")} />
+      {!certificate.revokedAt && (
+        <Button
+          compact
+          variant="quietDanger"
+          label={t("school.certificate.revoke")}
+          onPress={() => setStep("revoke")}
+        />
+      )}
+      {step && (
+        <ActionSheet
+          destructive={step === "revoke"}
+          title={t(`school.certificate.${step}Question`)}
+          message={t(`school.certificate.${step}Effect`, { name })}
+          confirmLabel={t(`school.certificate.${step}`)}
+          run={() => amendCertificate(certificate.id, step)}
+          onClose={() => setStep(undefined)}
+        />
+      )}
+    </Row>
+  );
+}
+
 export function CertificateCard({ record }: CertificateCardProps): ReactElement {
   const { t } = useTranslation();
   const { issueCertificate } = useAdminActions();
@@ -45,11 +77,16 @@ export function CertificateCard({ record }: CertificateCardProps): ReactElement 
       </Text>
       {certificate ? (
         <>
+          <RevokedNote certificate={certificate} />
+          <ValueRow label={t("school.certificate.name")} value={certificate.learnerName} />
+          <ValueRow label={t("school.certificate.completedLabel")} value={completionDate(certificate)} />
           <ValueRow label={t("admin.certificate.issued")} value={formatDate(certificate.issuedAt)} />
           <Text selectable variant="detail" ink="secondary">
             {t("admin.certificate.serial", { serial: certificate.serial })}
           </Text>
+          <OutsideLink href={certificate.verifyUrl} label={t("school.certificate.verify")} />
           <PdfActions certificate={certificate} />
+          <Amendments certificate={certificate} name={displayName || email} />
         </>
       ) : (
         <>

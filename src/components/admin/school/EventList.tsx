@@ -1,11 +1,12 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, EmptyState, PagedList, Screen } from "@/components/ui";
+import { Button, EmptyState, PagedTable, Screen } from "@/components/ui";
 import type { AuthoredEvent } from "@/domain/schemas/authoring";
 import { useAdminActions } from "@/hooks/admin/useAdminActions";
 import { useEvents } from "@/hooks/admin/useAdminReads";
+import { formatDateTime } from "@/i18n/format";
 import { ConnectionNote } from "../shared/ConnectionNote";
-import { DatedRow } from "../shared/DatedRow";
+import { DeleteDate } from "../shared/DatedRow";
 import { EventSheet } from "./EventSheet";
 
 export function EventList(): ReactElement {
@@ -15,26 +16,24 @@ export function EventList(): ReactElement {
   const [editing, setEditing] = useState<{ event?: AuthoredEvent }>();
   return (
     <Screen
-      narrow
       body="list"
       title={t("admin.events.title")}
       back="/manage"
       footer={<Button label={t("admin.events.add")} onPress={() => setEditing({})} />}
     >
-      <PagedList
-        shape="row"
+      <PagedTable
+        label={t("admin.events.title")}
         query={query}
+        columns={[
+          { title: t("admin.fields.title"), share: 2, cell: ({ title }) => title },
+          { title: t("admin.events.starts"), cell: ({ startsAt }) => formatDateTime(startsAt) },
+          { title: t("school.events.place"), share: 2, cell: ({ place = "" }) => place, inRow: () => null },
+        ]}
         header={query.data && <ConnectionNote />}
         empty={<EmptyState icon="event" title={t("admin.events.empty")} message={t("admin.events.emptyHint")} />}
-        renderItem={(event) => (
-          <DatedRow
-            icon="event"
-            title={event.title}
-            at={event.startsAt}
-            onDelete={() => remove("events", event.id)}
-            onEdit={() => setEditing({ event })}
-          />
-        )}
+        icon={() => "event"}
+        onOpen={(event) => setEditing({ event })}
+        actions={({ id, title }) => <DeleteDate title={title} onDelete={() => remove("events", id)} />}
       />
       {editing && <EventSheet {...editing} onClose={() => setEditing(undefined)} />}
     </Screen>

@@ -25,6 +25,13 @@ export function EventSheet({ event, onClose }: EventSheetProps): ReactElement {
           <DateTimeField label={t("admin.events.starts")} value={value} onChange={onChange} error={error?.message} />
         )}
       />
+      <FormTextField
+        control={control}
+        name="place"
+        label={t("school.events.place")}
+        hint={t("school.events.placeHint")}
+      />
+      <FormTextField multiline control={control} name="description" label={t("school.events.description")} />
       <Controller
         control={control}
         name="areaIds"

@@ -4,21 +4,22 @@ import { useTranslation } from "react-i18next";
 import { Column, ListRow } from "@/components/ui";
 
 const PAGES = [
-  { name: "events", icon: "event" },
-  { name: "areas", icon: "category" },
-  { name: "people", icon: "group" },
+  { name: "settings", words: "school.settings", icon: "settings" },
+  { name: "events", words: "admin.events", icon: "event" },
+  { name: "areas", words: "admin.areas", icon: "category" },
+  { name: "people", words: "admin.people", icon: "group" },
 ] as const;
 
 export function SchoolMenu(): ReactElement {
   const { t } = useTranslation();
   return (
     <Column gap="none">
-      {PAGES.map(({ name, icon }) => (
+      {PAGES.map(({ name, words, icon }) => (
         <ListRow
           key={name}
           icon={icon}
-          title={t(`admin.${name}.title`)}
-          detail={t(`admin.${name}.summary`)}
+          title={t(`${words}.title`)}
+          detail={t(`${words}.summary`)}
           onPress={() => router.push(`/manage/${name}`)}
         />
       ))}

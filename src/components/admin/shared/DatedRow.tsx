@@ -5,27 +5,15 @@ import { formatDateTime } from "@/i18n/format";
 import { ActionSheet } from "./ActionSheet";
 import { DeleteButton } from "./DeleteButton";
 
-export type DatedRowProps = {
-  title: string;
-  at: string;
-  icon: IconName;
-  onEdit: () => void;
-  onDelete: () => Promise<unknown>;
-};
+export type DeleteDateProps = { title: string; onDelete: () => Promise<unknown> };
 
-/** An assignment or an event. */
-export function DatedRow({ title, at, icon, onEdit, onDelete }: DatedRowProps): ReactElement {
+/** Deletes an assignment or an event, after asking. */
+export function DeleteDate({ title, onDelete }: DeleteDateProps): ReactElement {
   const { t } = useTranslation();
   const [deleting, setDeleting] = useState(false);
   return (
     <>
-      <ListRow
-        icon={icon}
-        title={title}
-        detail={formatDateTime(at)}
-        onPress={onEdit}
-        trailing={<DeleteButton title={title} onPress={() => setDeleting(true)} />}
-      />
+      <DeleteButton title={title} onPress={() => setDeleting(true)} />
       {deleting && (
         <ActionSheet
           destructive
@@ -38,4 +26,11 @@ export function DatedRow({ title, at, icon, onEdit, onDelete }: DatedRowProps): 
       )}
     </>
   );
+}
+
+export type DatedRowProps = DeleteDateProps & { at: string; icon: IconName; onEdit: () => void };
+
+export function DatedRow({ title, at, icon, onEdit, onDelete }: DatedRowProps): ReactElement {
+  const trailing = <DeleteDate title={title} onDelete={onDelete} />;
+  return <ListRow icon={icon} title={title} detail={formatDateTime(at)} onPress={onEdit} trailing={trailing} />;
 }

@@ -21,6 +21,16 @@ const LABELS = {
   dueAt: "admin.assignments.due",
   startsAt: "admin.events.starts",
   programId: "admin.program.title",
+  place: "school.events.place",
+  name: "school.settings.name",
+  language: "school.settings.language",
+  timeZone: "school.settings.timeZone",
+  contact: "school.settings.contact",
+  privacyUrl: "school.privacy",
+  accessibilityUrl: "school.accessibility",
+  signatory: "school.settings.signatory",
+  signatoryTitle: "school.settings.signatoryTitle",
+  domains: "school.settings.domains",
 } as const;
 
 function wordsFor(t: TFunction, { field, theirs }: Clash): string {
