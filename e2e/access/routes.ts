@@ -29,6 +29,7 @@ export const TOURS = {
     "manage/people",
   ],
   people: ["manage/person/[userId]", "manage/activity"],
+  identity: ["manage/settings"],
 };
 
 export const ROUTES: string[] = Object.values(TOURS).flat();

@@ -8,6 +8,7 @@ const PAGES = [
   { name: "events", words: "admin.events", icon: "event" },
   { name: "areas", words: "admin.areas", icon: "category" },
   { name: "people", words: "admin.people", icon: "group" },
+  { name: "activity", words: "admin.audit", icon: "history" },
 ] as const;
 
 export function SchoolMenu(): ReactElement {
