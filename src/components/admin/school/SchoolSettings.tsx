@@ -6,7 +6,7 @@ import { ChoiceGroup, DiscardSheet, FormTextField, QueryView, Screen, Section, T
 import type { AuthoredSchool } from "@/domain/schemas/school";
 import { useAuthoredSchool, useSchoolEditor } from "@/hooks/admin/useSchoolEditors";
 import { useLeaveGuard } from "@/hooks/forms/useLeaveGuard";
-import { SHIPPED_LANGUAGES as offered } from "@/domain/languages/choice";
+import { useLanguages } from "@/hooks/useLanguage";
 import { EditorNotices } from "../shared/EditorNotices";
 import { SaveButton } from "../shared/SaveButton";
 import { JoiningFields } from "./JoiningFields";
@@ -17,6 +17,7 @@ const LINK = { inputMode: "url", autoCapitalize: "none", autoCorrect: false } as
 
 function SchoolForm({ school }: { school: AuthoredSchool }): ReactElement {
   const { t } = useTranslation();
+  const { offered } = useLanguages();
   const editor = useSchoolEditor(school, leave);
   const guard = useLeaveGuard(editor.unsaved, editor.draft.forget);
   const { control } = editor.form;
