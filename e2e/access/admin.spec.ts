@@ -1,3 +1,6 @@
+import { attemptAt, upload } from "../../server/progress/progress.testing";
+import { quizLesson } from "../../server/testing";
+import { enrolledLearner } from "../../tests/support/enrolledLearner";
 import { openAsAdmin } from "../steps/admin";
 import { button, checkbox, radio, row, sheet, shown } from "../steps/controls";
 import { halfwayLearner } from "../steps/halfwayLearner";
@@ -52,6 +55,11 @@ tour("school", async ({ school, device, page, visit, peek }) => {
   await visit(row(page, program.title), row(page, "Registry clerk"));
   await visit(row(page, "Registry clerk"), button(page, "Issue certificate"));
   await peek(button(page, "Issue certificate"));
+
+  const { learner, lessons } = await enrolledLearner(school, [quizLesson()]);
+  const { enrollments } = await upload(learner, [], [attemptAt(lessons[0], 0)]);
+  await device.open(`/manage/enrollment/${enrollments[0].id}`);
+  await peek(button(page, /^Grant another attempt/));
 
   await device.open("/manage");
   await visit(radio(page, "School"), row(page, "Events"));

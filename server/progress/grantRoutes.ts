@@ -13,6 +13,6 @@ export const grantRoutes: Routes = (app, school) => {
         response: { 200: attemptAllowanceSchema },
       },
     },
-    ({ params, body }) => grantAttempt(school, params.id, body),
+    ({ caller, params, body }) => grantAttempt(school, caller.userId, params.id, body),
   );
 };

@@ -1,5 +1,6 @@
 import { createPause } from "@/domain/pause";
 import type { AttemptAllowance, AttemptGrant } from "@/domain/schemas/progress";
+import { recordAudit } from "../audit/record";
 import type { Db, Row } from "../db/tables";
 import { found, refuse } from "../http/errors";
 import type { School } from "../school";
@@ -68,6 +69,7 @@ export async function readAllowances(
 /** Grants ride on the enrollment, whose new stamp brings them to the learner's devices. */
 export function grantAttempt(
   school: School,
+  actorId: string,
   enrollmentId: string,
   { lessonId, extraAttempts: seen }: AttemptGrant,
 ): Promise<AttemptAllowance> {
@@ -87,6 +89,16 @@ export function grantAttempt(
     const extraAttempts = before.extraAttempts + added;
     const granted = { ...extraAttemptsOf(enrollment), [lessonId]: extraAttempts };
     await own.set({ extraAttempts: JSON.stringify(granted) }).execute();
+    const { title } = await trx
+      .selectFrom("programs")
+      .select("title")
+      .where("id", "=", enrollment.programId)
+      .executeTakeFirstOrThrow();
+    await recordAudit(
+      trx,
+      { actorId, subjectId: enrollment.userId, at: school.now() },
+      { action: "attemptGranted", program: title },
+    );
     return { extraAttempts, attemptsLeft: before.attemptsLeft + added };
   });
 }

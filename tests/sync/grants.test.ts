@@ -61,9 +61,11 @@ test("a grant is for one learner and one quiz, and outlasts enrolling again", as
 });
 
 test("repeats and two administrators at once grant one attempt between them", async () => {
-  const { grant } = await learnerOfQuiz();
+  const { user, grant } = await learnerOfQuiz();
   const replies = await Promise.all([1, 2, 3].map(() => grant({ extraAttempts: 0 })));
   expect(replies).toEqual(Array(3).fill({ extraAttempts: 1, attemptsLeft: 2 }));
+  const logged = school.db.selectFrom("auditEntries").select("action").where("subjectId", "=", user.id);
+  expect(await logged.execute()).toEqual([{ action: "attemptGranted" }]);
   expect(await grant({ extraAttempts: 1 })).toMatchObject({ extraAttempts: 2 });
 });
 

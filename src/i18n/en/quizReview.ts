@@ -4,7 +4,7 @@ export const quizReview = {
   wrong_one: "{{count}} question of {{total}} was wrong.",
   wrong_other: "{{count}} questions of {{total}} were wrong.",
   allRight: "Every answer was right.",
-  afterPass: "You see the right answers once you have passed.",
+  afterPass: "The right answers are shown when you pass.",
   changed: "Your last attempt was at another version of this quiz, so its answers cannot be shown.",
   number: "Question {{number}}",
   isRight: "Right",
