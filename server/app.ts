@@ -24,11 +24,13 @@ import { webAppRoutes } from "./http/webApp";
 import { webManifestRoutes } from "./http/webManifest";
 import { createWriteLimit } from "./http/writeLimit";
 import { languageRoutes } from "./languages/routes";
+import { importRoutes } from "./imports/routes";
 import { mediaRoutes } from "./media/routes";
 import { notificationRoutes } from "./notifications/routes";
 import { passkeyRoutes } from "./passkeys/routes";
 import { grantRoutes } from "./progress/grantRoutes";
 import { progressRoutes } from "./progress/routes";
+import { reportRoutes } from "./reports/routes";
 import type { School } from "./school";
 
 const areas: Routes[] = [
@@ -50,6 +52,8 @@ const areas: Routes[] = [
   notificationRoutes,
   administrationRoutes,
   coursePlayerRoutes,
+  importRoutes,
+  reportRoutes,
   webManifestRoutes,
   webAppRoutes,
 ];

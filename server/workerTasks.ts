@@ -7,6 +7,7 @@ type Group = Record<string, (...values: unknown[]) => unknown>;
 /** A thread loads only its own group. */
 const GROUPS: Record<string, () => Promise<unknown>> = {
   certificates: () => import("./certificates/pdf"),
+  imports: () => import("./imports/tasks"),
   uploads: () => import("./media/tasks"),
 };
 

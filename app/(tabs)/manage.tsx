@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { ReportButton } from "@/components/admin/imports/ReportButton";
 import { ProgramList } from "@/components/admin/programs/ProgramList";
 import { SchoolMenu } from "@/components/admin/school/SchoolMenu";
 import { AdminOnly } from "@/components/admin/shared/AdminOnly";
@@ -19,6 +20,7 @@ export default function AdminScreen(): ReactElement {
       <Screen body="list" title={t("admin.title")} actions={add}>
         <SegmentedControl label={t("admin.views")} options={views} value={view} onChange={setView} />
         {view === "programs" && <ProgramList onOpen={(id) => router.push(`/manage/program/${id}`)} />}
+        {view === "enrollments" && <ReportButton />}
         {view === "enrollments" && (
           <ProgramList hint={t("admin.enrollments.choose")} onOpen={(id) => router.push(`/manage/learners/${id}`)} />
         )}

@@ -21,6 +21,7 @@ export const TOURS = {
     "manage/order/[programId]",
   ],
   editor: ["manage/lesson/[programId]/[lessonId]"],
+  imports: [],
   school: [
     "manage/learners/[programId]",
     "manage/enrollment/[enrollmentId]",

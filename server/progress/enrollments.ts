@@ -18,6 +18,32 @@ function newEnrollment(trx: Db, userId: string, start: Start, stamp: number): In
   return { id: randomUUID(), userId, email, percent: 0, stamp, startStamp: stamp, ...start };
 }
 
+/** Resolves to those who were not enrolled before. */
+export async function enrollUsers(trx: Db, programId: string, userIds: string[], now: number): Promise<string[]> {
+  const start = { programId, status: "active", startedAt: now } as const;
+  const stamp = nextStamp(now);
+  // This locks the enrollments, also where it changes nothing.
+  const started = await trx
+    .insertInto("enrollments")
+    .values([...userIds].sort().map((userId) => newEnrollment(trx, userId, start, stamp)))
+    .onConflict((conflict) =>
+      conflict
+        .columns(["userId", "programId"])
+        .doUpdateSet(({ ref }) => ({
+          status: "active",
+          // Devices tell one enrollment from the next by its start, so it rises whatever the clock does.
+          startedAt: sql<number>`case when enrollments."startedAt" < ${now} then ${now} else enrollments."startedAt" + 1 end`,
+          stamp: ref("excluded.stamp"),
+          startStamp: ref("excluded.stamp"),
+        }))
+        .where("enrollments.status", "=", "withdrawn"),
+    )
+    .returning("userId")
+    .execute();
+  await settleEnrollments(trx, { programIds: [programId], userIds }, now);
+  return started.map(({ userId }) => userId);
+}
+
 /** Enrolling twice changes nothing, and enrolling again finds earlier work as it was left. */
 export async function enroll(school: School, caller: Caller, programId: string): Promise<Enrollment> {
   const { userId } = caller;
@@ -26,25 +52,7 @@ export async function enroll(school: School, caller: Caller, programId: string):
     throw refuse(409, "not_published");
   }
   const row = await school.db.transaction().execute(async (trx) => {
-    const now = school.now();
-    // This locks the enrollment, also where it changes nothing.
-    await trx
-      .insertInto("enrollments")
-      .values(newEnrollment(trx, userId, { programId, status: "active", startedAt: now }, nextStamp(now)))
-      .onConflict((conflict) =>
-        conflict
-          .columns(["userId", "programId"])
-          .doUpdateSet(({ ref }) => ({
-            status: "active",
-            // Devices tell one enrollment from the next by its start, so it rises whatever the clock does.
-            startedAt: sql<number>`case when enrollments."startedAt" < ${now} then ${now} else enrollments."startedAt" + 1 end`,
-            stamp: ref("excluded.stamp"),
-            startStamp: ref("excluded.stamp"),
-          }))
-          .where("enrollments.status", "=", "withdrawn"),
-      )
-      .execute();
-    await settleEnrollments(trx, { programIds: [programId], userIds: [userId] }, now);
+    await enrollUsers(trx, programId, [userId], school.now());
     return trx
       .selectFrom("enrollments")
       .selectAll()

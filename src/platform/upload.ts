@@ -35,7 +35,7 @@ export async function uploadFile<Name extends Endpoint & `POST ${string}`>(
   uploader: Uploader,
   endpoint: Name,
   file: PickedFile,
-  request: RequestOf<Name> & SendOptions,
+  request: Omit<RequestOf<Name>, "body"> & SendOptions,
 ): Promise<ReplyOf<Name>> {
   try {
     return readReply(await send(uploader, addressOf(endpoint, request as AnyRequest), file, request)) as ReplyOf<Name>;
@@ -90,7 +90,7 @@ function send(
   });
 }
 
-function readReply(reply: MultipartReply): object {
+function readReply(reply: MultipartReply): unknown {
   if (!reply.hasHeader(API_VERSION_HEADER))
     throw new NoAnswerError("Something other than the school's server replied.");
   let body: Partial<ErrorReply>;

@@ -4,6 +4,7 @@ import { authoringRefusals } from "./authoring";
 import { catalogRefusals } from "./catalog";
 import { commonRefusals } from "./common";
 import { forumRefusals } from "./forums";
+import { importRefusals } from "./imports";
 import { mediaRefusals } from "./media";
 import { schoolRefusals } from "./school";
 
@@ -17,6 +18,7 @@ export const refusals = {
   ...catalogRefusals,
   ...commonRefusals,
   ...forumRefusals,
+  ...importRefusals,
   ...mediaRefusals,
   ...schoolRefusals,
 } as const;

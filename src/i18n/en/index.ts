@@ -8,6 +8,7 @@ import { errors } from "./errors";
 import { forums } from "./forums";
 import { home } from "./home";
 import { language } from "./language";
+import { imports } from "./imports";
 import { lesson } from "./lesson";
 import { notifications } from "./notifications";
 import { onboarding } from "./onboarding";
@@ -29,6 +30,7 @@ export const en = {
   forums,
   home,
   language,
+  imports,
   lesson,
   notifications,
   onboarding,

@@ -5,6 +5,7 @@ import { Badge, EmptyState, PagedTable, Screen, Text } from "@/components/ui";
 import type { LearnerFilter } from "@/domain/schemas/administration";
 import { useLearnerSearch, useProgramWithId } from "@/hooks/admin/useAdminReads";
 import { formatPercent } from "@/i18n/format";
+import { LearnerTools } from "../imports/LearnerTools";
 import { PersonSearch } from "../people/PersonSearch";
 import { ConnectionNote } from "../shared/ConnectionNote";
 import { enrollmentStatusText } from "./enrollmentStatusText";
@@ -26,6 +27,7 @@ export function LearnerList({ programId }: LearnerListProps): ReactElement {
           {program.title}
         </Text>
       )}
+      {program && <LearnerTools program={program} />}
       <PersonSearch {...search} />
       <LearnerFilters programId={programId} filter={filter} onChange={setFilter} />
     </>

@@ -7,6 +7,7 @@ import { limits } from "@/domain/limits";
 import type { QuestionInput } from "@/domain/schemas/authoring";
 import { useDraftLeftUnder } from "@/hooks/forms/useKeptDraft";
 import { joinDetails } from "@/i18n/format";
+import { QuestionImportSheet } from "../imports/QuestionImportSheet";
 import { DeleteButton } from "../shared/DeleteButton";
 import { MoveButtons } from "../shared/MoveButtons";
 import { QuestionSheet } from "./QuestionSheet";
@@ -19,7 +20,7 @@ export function QuestionsField({ control, draftKey }: QuestionsFieldProps): Reac
     field: { value: questions, onChange },
     fieldState: { error },
   } = useController({ control, name: "questions" });
-  const [open, setOpen] = useState<{ sheet: "edit" | "delete"; index: number }>();
+  const [open, setOpen] = useState<{ sheet: "edit" | "delete" | "import"; index: number }>();
   useDraftLeftUnder(`${draftKey}/`, (index) => setOpen((now) => now ?? { sheet: "edit", index: Number(index) }));
   const nameOf = (index: number): string => t("admin.quiz.numbered", { number: index + 1 });
   const close = (): void => setOpen(undefined);
@@ -73,6 +74,13 @@ export function QuestionsField({ control, draftKey }: QuestionsFieldProps): Reac
           onPress={() => setOpen({ sheet: "edit", index: questions.length })}
         />
       </Field>
+      <Button
+        variant="quiet"
+        icon="upload-file"
+        label={t("imports.questions.open")}
+        disabled={questions.length >= limits.quizQuestions}
+        onPress={() => setOpen({ sheet: "import", index: questions.length })}
+      />
 
       {open?.sheet === "edit" && (
         <QuestionSheet
@@ -80,6 +88,13 @@ export function QuestionsField({ control, draftKey }: QuestionsFieldProps): Reac
           draftKey={`${draftKey}/${open.index}`}
           question={questions[open.index]}
           onDone={(question) => replace(open.index, question)}
+          onClose={close}
+        />
+      )}
+      {open?.sheet === "import" && (
+        <QuestionImportSheet
+          existing={questions}
+          onAdd={(added) => replace(questions.length, ...added)}
           onClose={close}
         />
       )}

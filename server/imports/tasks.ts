@@ -1,0 +1,3 @@
+// What the imports' worker thread does.
+export { readLearnerList } from "./learners/list";
+export { readBankAsJson } from "./questions/bank";
