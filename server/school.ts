@@ -7,7 +7,9 @@ export const LANGUAGES_FOLDER = "languages";
 /** A language that the school adds or corrects, by a file in its data folder. */
 export type OwnLanguage = { tag: string; name: string; version: string; texts: Record<string, string> };
 
-export type Mailer = { sendCode(email: string, code: string): Promise<void> };
+/** `from` is the sender's name. */
+export type Letter = { from: string; language: string; subject: string; text: string };
+export type Mailer = { sendCode(email: string, code: string, letter: Letter): Promise<void> };
 
 /** A program with the words that come before its arguments. */
 export type Command = [string, ...string[]];

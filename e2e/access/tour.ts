@@ -5,6 +5,7 @@ import { sheet } from "../steps/controls";
 import { onLocalhost } from "../steps/passkeys";
 import { PHONE, TABLET, test, type Device } from "../support";
 import { faultsAtDoubleSize, violations } from "./checks";
+import { inLongestLanguage } from "./language";
 import { routeOf, TOURS } from "./routes";
 
 export const ESSENTIALS = "Public Procurement Essentials";
@@ -26,8 +27,12 @@ class Tour {
     await expect(page.getByRole("progressbar", { name: "Loading" })).toHaveCount(0);
     await page.evaluate(() => document.fonts.ready);
     const step = String(this.audited.push(routeOf(page.url()))).padStart(2, "0");
-    if (process.env.PICTURES) await page.screenshot({ path: `${process.env.PICTURES}/${this.label}-${step}.png` });
-    const faults = [...(await violations(page)), ...(await faultsAtDoubleSize(page))];
+    const look = async (suffix = "") => {
+      const path = `${process.env.PICTURES}/${this.label}-${step}${suffix}.png`;
+      if (process.env.PICTURES) await page.screenshot({ path });
+      return faultsAtDoubleSize(page);
+    };
+    const faults = [...(await violations(page)), ...(await look()), ...(await inLongestLanguage(page, look))];
     expect.soft(faults, `${this.label}-${step}, at ${arrived}`).toEqual([]);
   };
 

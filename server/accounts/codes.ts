@@ -3,9 +3,11 @@ import type { FastifyBaseLogger } from "fastify";
 import type { Db, Row } from "../db/tables";
 import { refuse } from "../http/errors";
 import { spendHit, tooManyRequests } from "../http/rateLimit";
+import type { Reader } from "../languages";
 import type { School } from "../school";
 import { sign } from "../signing";
 import { barrierFor, turnAway } from "./admission";
+import { codeLetter } from "./codeLetter";
 import { codeDigits, codeLimits } from "./codeLimits";
 import { networkOf } from "./network";
 
@@ -89,7 +91,7 @@ async function assertLetIn(school: School, { email, ip }: CodeClient): Promise<v
 }
 
 /** Once it is on its way, a new code replaces those that the same client asked for, and nobody else's. */
-export async function sendCode(school: School, client: CodeClient): Promise<void> {
+export async function sendCode(school: School, client: CodeClient, headers?: Reader["headers"]): Promise<void> {
   await assertLetIn(school, client);
   const hashes = hashesOf(school, client);
   const id = randomUUID();
@@ -107,7 +109,7 @@ export async function sendCode(school: School, client: CodeClient): Promise<void
   });
 
   try {
-    await school.mailer.sendCode(client.email, code);
+    await school.mailer.sendCode(client.email, code, await codeLetter(school, client.email, code, headers));
   } catch (error) {
     await school.db.deleteFrom("signInCodes").where("id", "=", id).execute();
     if (allowanceKey) await addHits(school.db, allowanceKey, -1);

@@ -1,7 +1,6 @@
 import { refuse } from "../http/errors";
 import type { Mailer } from "../school";
 import type { Settings } from "../settings";
-import { CODE_MINUTES } from "./codeLimits";
 
 export async function createMailer(settings: Settings, print: (line: string) => void): Promise<Mailer> {
   if (!settings.SMTP_URL) return { sendCode: async (email, code) => print(`Sign-in code for ${email}: ${code}`) };
@@ -12,17 +11,14 @@ export async function createMailer(settings: Settings, print: (line: string) => 
   const transport = createTransport({ url: settings.SMTP_URL, ...timeouts });
   const sender = settings.MAIL_FROM ?? `no-reply@${new URL(settings.PUBLIC_URL ?? settings.SMTP_URL).hostname}`;
   return {
-    async sendCode(email, code) {
+    async sendCode(email, code, { from, language, subject, text }) {
       try {
         await transport.sendMail({
-          from: { name: settings.SCHOOL_NAME, address: sender },
+          from: { name: from, address: sender },
           to: { name: "", address: email },
-          subject: "Your sign-in code",
-          text: [
-            `Your sign-in code for ${settings.SCHOOL_NAME} is:`,
-            code,
-            `It works once, within ${CODE_MINUTES} minutes. If you did not ask for it, ignore this message.`,
-          ].join("\n\n"),
+          headers: { "Content-Language": language },
+          subject,
+          text,
         });
       } catch (error) {
         // A mail server may quote the message in its refusal.

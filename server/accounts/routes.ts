@@ -26,7 +26,7 @@ export const accountRoutes: Routes = (app, school) => {
       schema: { summary: "Send a sign-in code", body: signInStartSchema, response: noContent },
     },
     async (request, reply) => {
-      await sendCode(school, { ...request.body, ip: request.ip });
+      await sendCode(school, { ...request.body, ip: request.ip }, request.headers);
       return reply.code(204).send();
     },
   );
@@ -59,14 +59,11 @@ export const accountRoutes: Routes = (app, school) => {
       sendCached(request, reply, toCachedReply(await readProfile(school.db, request.caller.userId))),
   );
 
-  app.get(
-    "/me/export",
-    { schema: { summary: "Download all of one's data as JSON" } },
-    ({ caller }, reply) =>
-      reply
-        .type("application/json; charset=utf-8")
-        .header("content-disposition", 'attachment; filename="my-data.json"')
-        .send(Readable.from(exportData(school.db, caller.userId, school.now()))),
+  app.get("/me/export", { schema: { summary: "Download all of one's data as JSON" } }, ({ caller }, reply) =>
+    reply
+      .type("application/json; charset=utf-8")
+      .header("content-disposition", 'attachment; filename="my-data.json"')
+      .send(Readable.from(exportData(school.db, caller.userId, school.now()))),
   );
 
   app.post(

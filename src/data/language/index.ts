@@ -5,7 +5,7 @@ import { showTexts } from "@/i18n";
 import { loadTranslation } from "@/i18n/translations";
 import { observable, type Observable } from "@/offline/observable";
 import { reportAs } from "@/offline/reportError";
-import { deviceLanguages, setPageLanguage } from "@/platform/language";
+import { deviceLanguages, setPageLanguage, watchDeviceLanguages } from "@/platform/language";
 import { createApi } from "../api";
 import { connection, wakeups } from "../device";
 import { SHIPPED_LIST, storedChoice, storedList, storedTexts } from "./stored";
@@ -81,9 +81,9 @@ async function start(): Promise<void> {
   const mustAsk = !list && !SHIPPED_LANGUAGES.some(({ tag }) => tag === firstWish);
   if (mustAsk) await askSchool();
   await show();
-  const refresh = (): void => void askSchool().then(show);
-  wakeups.subscribe(refresh);
-  if (!mustAsk) refresh();
+  watchDeviceLanguages(() => void show());
+  wakeups.subscribe(() => void show().then(askSchool).then(show));
+  if (!mustAsk) void askSchool().then(show);
 }
 
 export const language = {
