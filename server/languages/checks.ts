@@ -5,7 +5,10 @@ const FORMS = ["zero", "one", "two", "few", "many", "other"] as const;
 /** These forms may spell their number out: "One lesson". */
 const SPELT_OUT = /_(zero|one|two)$/;
 
-const placeholdersIn = (text = ""): string[] => text.match(/\{\{[^{}]*\}\}/g) ?? [];
+/** "{{ total }}" and "{{total, number}}" are "{{total}}". */
+export const withPlainPlaceholders = (text: string): string => text.replace(/\{\{\s*(\w+)\s*(,[^{}]*)?\}\}/g, "{{$1}}");
+
+const placeholdersIn = (text: string): string[] => withPlainPlaceholders(text).match(/\{\{[^{}]*\}\}/g) ?? [];
 const isPlural = (stem: string): boolean => Object.hasOwn(english, `${stem}_other`);
 
 /** The plural forms that whole numbers below 1,000 and fractions take in a language. */

@@ -1,6 +1,6 @@
 import { flatten, type Texts } from "@/domain/languages/texts";
 import { encodingOf } from "../media/text";
-import { faultIn } from "./checks";
+import { faultIn, withPlainPlaceholders } from "./checks";
 
 /** The whole file cannot be used. The message says why, for the operator. */
 export class LanguageFileError extends Error {
@@ -33,8 +33,8 @@ function parse(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch (error) {
-    const [, cause = String(error), position] =
-      /^(.*?)(?: in JSON)? at position (\d+)/.exec((error as Error).message) ?? [];
+    const { message } = error as SyntaxError;
+    const [, cause = message, position] = /^(.*?)(?: in JSON)? at position (\d+)/.exec(message) ?? [];
     const line = position && ` on line ${text.slice(0, Number(position)).split(/\r\n?|\n/).length}`;
     throw new LanguageFileError(`It is not valid JSON${line ?? ""}: ${cause.replace(/\s+/g, " ")}`);
   }
@@ -49,7 +49,7 @@ export function readTexts(bytes: Buffer): { texts: Texts; faults: string[] } {
   const texts: Texts = {};
   const faults: string[] = [];
   for (const [key, value] of Object.entries(flatten<unknown>(content))) {
-    const text = typeof value === "string" ? value.normalize().replace(/\{\{\s*(\w+)\s*\}\}/g, "{{$1}}") : value;
+    const text = typeof value === "string" ? withPlainPlaceholders(value.normalize()) : value;
     if (typeof text === "string" && text.trim() === "") continue;
     const fault = faultIn(key, text);
     if (fault) faults.push(`${JSON.stringify(key)} ${fault}`);
