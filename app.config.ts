@@ -39,6 +39,7 @@ const config: ExpoConfig = {
   plugins: [
     "./plugins/withoutRemotePush.ts",
     "./plugins/withAndroidSettings.ts",
+    "./plugins/withLoopbackCleartext.ts",
     "./plugins/withServerOnlyDependencies.ts",
     ["expo-splash-screen", { image: "./assets/emblem.png", imageWidth: 200, backgroundColor: DARK_GREEN }],
     "expo-background-task",

@@ -1,5 +1,5 @@
 // ES-module packages that the phone bundle holds, beyond those that jest-expo already transforms.
-const ALSO_TRANSFORMED = "@noble|marked|@simplewebauthn|d3-|internmap";
+const ALSO_TRANSFORMED = "@dr.pogodin|@noble|marked|@simplewebauthn|d3-|internmap";
 
 function project(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);

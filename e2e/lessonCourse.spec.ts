@@ -96,7 +96,7 @@ test("a course that reports only on unload completes, whether it is closed, left
   await device.open(`/program/${program.id}`);
   await page.getByRole("button", { name: /^Left/ }).click();
   await seeInCourse(page, "Page 1, ab-initio, 0 kept");
-  await page.goBack();
+  await page.evaluate(() => history.back());
   await expectOnServer(learner, lessons[1], { state: "completed" });
 
   await device.open(lessonPath(lessons[2]));

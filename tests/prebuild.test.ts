@@ -67,6 +67,17 @@ test("Android's store can outgrow 6 MB, and no backup gives two devices one id",
   expect(manifest.application[0].$["android:allowBackup"]).toBe("false");
 });
 
+test("a release may use plain HTTP on loopback, where courses are served, and nowhere else", () => {
+  const { $ } = manifest.application[0];
+  expect($["android:networkSecurityConfig"]).toBe("@xml/network_security_config");
+  const rules = (build) => read(`android/app/src/${build}/res/xml/network_security_config.xml`);
+  expect(rules("main").match(/(?<=>)[^<\s]+/g)).toEqual(["127.0.0.1"]);
+  expect(rules("main")).not.toContain("base-config");
+  expect(rules("debug")).toContain('<base-config cleartextTrafficPermitted="true"');
+  expect(read(`${IOS}/Info.plist`)).toMatch(/NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
+  expect(read(`${IOS}/Info.plist`)).toMatch(/NSAllowsLocalNetworking<\/key>\s*<true\/>/);
+});
+
 test("a release is not signed with the debug key", () => {
   const gradle = read("android/app/build.gradle");
   expect(gradle.slice(gradle.indexOf("release {"))).not.toContain("signingConfigs.debug");

@@ -46,7 +46,7 @@ export type CourseLaunch = HostListener & {
   dismissLink(): void;
 };
 
-export type LaunchPlan = Pick<Launch, "title" | "language"> & {
+export type LaunchPlan = Pick<Launch, "title" | "language" | "resumeKey"> & {
   standard: CourseStandard;
   item: CourseItem;
   learner: Learner;
@@ -56,7 +56,7 @@ export type LaunchPlan = Pick<Launch, "title" | "language"> & {
 
 /** The app's side of one launch. Whatever the host says, it can write only this item's own state. */
 export function createCourseLaunch(plan: LaunchPlan): CourseLaunch {
-  const { item, learner, record, clock, title, language } = plan;
+  const { item, learner, record, clock, title, language, resumeKey } = plan;
   const standard = item.sco ? plan.standard : "html";
   const state = observable<LaunchState>({ phase: "running" });
   const change = (part: Partial<LaunchState>): void => state.set({ ...state.get(), ...part });
@@ -122,8 +122,8 @@ export function createCourseLaunch(plan: LaunchPlan): CourseLaunch {
     onConnected(toHost) {
       if (send) return;
       send = toHost;
-      const { href } = item;
-      send({ type: "launch", href, title, language, standard, cmi: launchCmi(standard, item, learner, record.cmi) });
+      const given = launchCmi(standard, item, learner, record.cmi);
+      send({ type: "launch", href: item.href, title, language, standard, resumeKey, cmi: given });
     },
   };
 }

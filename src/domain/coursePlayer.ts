@@ -43,6 +43,8 @@ export type Launch = {
   title: string;
   language: string;
   standard: CourseStandard;
+  /** The same at each launch of this item by this learner, and unknown to other lessons. */
+  resumeKey: string;
   /** SCORM's elements by their dotted names. */
   cmi: Record<string, string>;
 };

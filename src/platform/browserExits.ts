@@ -1,4 +1,4 @@
 /** A phone's ways back all pass through the router, and it gives an app no say in being closed. */
-export function holdBrowserExits(_ask: (leave: () => void) => void): () => void {
+export function holdBrowserExits(_ask: (leave: () => void) => void, _quietly = false): () => void {
   return () => undefined;
 }

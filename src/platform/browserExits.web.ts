@@ -6,8 +6,8 @@ export function watchBrowserExits(): void {
   window.addEventListener("popstate", (event) => holders.at(-1)?.(event));
 }
 
-/** Reloading or closing gets the browser's own question, and Back or Forward gets `ask`. */
-export function holdBrowserExits(ask: (leave: () => void) => void): () => void {
+/** Reloading or closing gets the browser's own question, unless `quietly`, and Back or Forward gets `ask`. */
+export function holdBrowserExits(ask: (leave: () => void) => void, quietly = false): () => void {
   const entry = { state: history.state as unknown, address: location.href };
   const warn = (event: BeforeUnloadEvent): void => event.preventDefault();
 
@@ -26,7 +26,7 @@ export function holdBrowserExits(ask: (leave: () => void) => void): () => void {
     if (holders.includes(undoTravel)) holders.splice(holders.indexOf(undoTravel), 1);
   }
 
-  window.addEventListener("beforeunload", warn);
+  if (!quietly) window.addEventListener("beforeunload", warn);
   holders.push(undoTravel);
   return letGo;
 }

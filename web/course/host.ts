@@ -7,11 +7,12 @@ import {
   type Launch,
   type ToHost,
 } from "@/domain/coursePlayer";
+import { isKept } from "@/domain/learning/scoRuntime";
+import { noteLastWords, readLastWords } from "./lastWords";
 import { watchPages } from "./pages";
 import type { StartApi } from "./scormApi";
 import { clearStorage } from "./storage";
 
-// A port, because it still delivers what a course reports while its frame is being removed.
 const { port1: app, port2 } = new MessageChannel();
 const tell = (message: FromHost): void => app.postMessage(message);
 parent.postMessage("hello", "*", [port2]);
@@ -42,8 +43,16 @@ const ready = startWorker();
 const frame = document.createElement("iframe");
 
 async function launch(order: Launch): Promise<void> {
+  const lastWords = readLastWords(order);
+  for (const [name, value] of Object.entries(lastWords)) tell({ type: "set", name, value });
   const [startApi] = await Promise.all([order.standard !== "html" && loadApi(order), clearStorage(), ready]);
-  if (startApi) startApi(order.cmi, tell);
+  const cmi = { ...order.cmi, ...lastWords };
+  const note = noteLastWords({ ...order, cmi });
+  if (startApi)
+    startApi(cmi, (message) => {
+      tell(message);
+      if (message.type === "set" && isKept(order.standard, message.name)) note(message.name, message.value);
+    });
   document.documentElement.lang = order.language;
   document.title = frame.title = order.title;
   for (const [name, value] of Object.entries(FRAME_ATTRIBUTES)) frame.setAttribute(name, value);

@@ -28,7 +28,17 @@ export function useCourseLaunch(order: LaunchOrder): Loaded<Launched> & { percen
       ]);
       const learner = { id: userId, name: profile.get().displayName };
       const standard = lesson.course?.standard ?? "html";
-      const launch = createCourseLaunch({ standard, item, title, language: i18n.language, learner, record, clock });
+      const resumeKey = `${userId} ${lesson.id} ${item.id}`;
+      const launch = createCourseLaunch({
+        standard,
+        item,
+        title,
+        language: i18n.language,
+        resumeKey,
+        learner,
+        record,
+        clock,
+      });
       signal.addEventListener("abort", () => {
         // A course can remove the player from a browser.
         coursePlayer.doubt();

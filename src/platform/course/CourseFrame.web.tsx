@@ -5,9 +5,6 @@ import { answerRequest } from "./answerRequest";
 import { createHostFrame } from "./hostFrame.web";
 import { CourseError, type CourseFrameProps } from "./types";
 
-/** A course that is removed without being closed, as by the browser's Back button, reports as it goes. */
-const LAST_WORDS_MS = 2_000;
-
 const fileRequestSchema = z.object({ type: z.literal("file"), address: z.string(), range: z.string().nullable() });
 
 export function CourseFrame({ hostUrl, title, members, listener }: CourseFrameProps): ReactElement {
@@ -37,7 +34,7 @@ export function CourseFrame({ hostUrl, title, members, listener }: CourseFramePr
     });
     return () => {
       frame.remove();
-      setTimeout(() => void connected.then((port) => port?.close()), LAST_WORDS_MS);
+      void connected.then((port) => port?.close());
     };
   }, [hostUrl, title, members, listener]);
 

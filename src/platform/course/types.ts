@@ -45,7 +45,7 @@ export type OpenSite = (ports: PlayerPorts, kept: string, request: SiteRequest) 
 
 export type HostListener = {
   onConnected(send: (message: ToHost) => void): void;
-  /** Anything at all, since the course can script its host. It may come for a moment after the frame is gone. */
+  /** Anything at all, since the course can script its host. */
   onMessage(message: unknown): void;
   onProblem(error: unknown): void;
 };

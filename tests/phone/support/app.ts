@@ -40,6 +40,8 @@ export function killApp() {
   phone.player = undefined;
   phone.launch += 1;
   phone.endProcess();
+  phone.courseServer?.then((server) => server.stop(), String);
+  phone.courseServer = undefined;
   for (const [name, timer] of timers) globalThis[name.replace("set", "clear")](timer);
   timers.clear();
   for (const call of phone.calls) call.destroy();

@@ -1,16 +1,21 @@
 import { caseStudyLesson, pdfBytes, startSchool, videoLesson } from "../../../server/testing";
+import { courseLesson } from "../../../server/testing/courses";
 import { enrolledLearner } from "../../support/enrolledLearner";
 import { markSoundOnly } from "../../support/soundOnly";
+import { createBrowserView } from "./browserView";
 
 const school = await startSchool();
+const view = createBrowserView((result) => void process.send({ id: "view", result }));
 let learner;
 
 const answers = {
-  /** In a program of all four types, or of one case study or one lecture. */
-  async enrolledLearner({ pdfNames, lecture, soundOnly } = {}) {
+  ...view,
+  /** In a program of all four types, or of one case study or one lecture, or of `courses`: ZIPs in base64. */
+  async enrolledLearner({ pdfNames, lecture, soundOnly, courses } = {}) {
     const attachments = pdfNames && Object.fromEntries(pdfNames.map((name) => [name, pdfBytes(name)]));
     const only = (attachments && caseStudyLesson({ attachments })) ?? (lecture && videoLesson(lecture));
-    const enrolled = await enrolledLearner(school, only && [only]);
+    const plans = only ? [only] : courses?.map((zip) => courseLesson(Buffer.from(zip, "base64")));
+    const enrolled = await enrolledLearner(school, plans);
     if (soundOnly) await markSoundOnly(school, enrolled.lessons[0]);
     learner = enrolled.learner;
     return enrolled;
@@ -25,6 +30,12 @@ const answers = {
   get: (path) => learner.get(path),
 };
 
-process.on("message", async ({ name, argument }) => process.send({ result: await answers[name](argument) }));
-process.on("disconnect", () => school.close());
-process.send({ result: school.url });
+process.on("message", async ({ id, name, argument }) => {
+  try {
+    process.send({ id, result: await answers[name](argument) });
+  } catch (error) {
+    process.send({ id, error: String(error) });
+  }
+});
+process.on("disconnect", () => Promise.all([school.close(), view.close()]));
+process.send({ id: "start", result: school.url });

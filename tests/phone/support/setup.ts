@@ -5,6 +5,7 @@ import { fileSystemModule } from "../standIns/fileSystem";
 import { notificationModules } from "../standIns/notifications";
 import { otherAppModules, resetOtherApps } from "../standIns/otherApps";
 import { createPhone } from "../standIns/phone";
+import { serverFilesModule, staticServerModule } from "../standIns/staticServer";
 import { asyncStorageModule, secureStoreModule } from "../standIns/storage";
 import { videoModule } from "../standIns/video";
 
@@ -47,6 +48,8 @@ const nativeModules = jest.requireMock("react-native/Libraries/BatchedBridge/Nat
 Object.defineProperties(nativeModules, {
   RNCAsyncStorage: { get: () => asyncStorageModule(phone) },
   RNBackgroundActions: { get: () => downloadServiceModule(phone) },
+  ReactNativeStaticServer: { get: () => (phone.ownBuild ? staticServerModule(phone) : undefined) },
+  ReactNativeFs: { get: () => serverFilesModule(phone) },
   HeadlessJsTaskSupport: { value: { notifyTaskFinished: () => void (phone.headlessTasks -= 1) } },
   RNCNetInfo: {
     value: { getCurrentState: async () => phone.netInfo(), configure() {}, addListener() {}, removeListeners() {} },

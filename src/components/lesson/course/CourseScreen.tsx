@@ -11,6 +11,7 @@ import { useObservable } from "@/hooks/useObservable";
 import { useSession } from "@/hooks/useSession";
 import { formatBytes } from "@/i18n/format";
 import { observable } from "@/offline/observable";
+import { holdBrowserExits } from "@/platform/browserExits";
 import { CourseFrame } from "@/platform/course/CourseFrame";
 import { CourseError } from "@/platform/course/types";
 import { ModalLayer } from "@/platform/modal";
@@ -39,6 +40,8 @@ export function CourseScreen({ order, result, notice, onClosed }: CourseScreenPr
   const { phase, link, problem = error } = useObservable(launched?.launch.state ?? NOT_LAUNCHED);
   const close = launched?.launch.close ?? onClosed;
   useReturnFocus();
+  // Back closes the course first, as on Android. A frame that is just removed cannot report.
+  useEffect(() => holdBrowserExits(close, true), [close]);
   useEffect(() => {
     if (phase === "closed") onClosed();
   }, [phase, onClosed]);
