@@ -25,8 +25,8 @@ const timeZoneSchema = singleLine(64)
 
 /** The address, if all of `text` is one that a browser opens. */
 function webAddressIn(text: string): string | undefined {
-  const address = text.replace(/^www\./i, "https://$&");
-  return /^https?:\/\/[^\s/\\?#@]+([/?#]\S*)?$/i.test(address) ? address : undefined;
+  const address = text.replace(/^www\./i, "https://$&").replace(/^https?:/i, (scheme) => scheme.toLowerCase());
+  return /^https?:\/\/[^\s/\\?#@]+([/?#]\S*)?$/.test(address) ? address : undefined;
 }
 
 const linkSchema = optionalLine(limits.addressChars)
@@ -80,12 +80,14 @@ export type SchoolChange = z.infer<typeof schoolChangeSchema>;
 /** The form, in which the domains are one text. */
 export const schoolDraftSchema = schoolFieldsSchema
   .extend({ joining: z.enum(["listed", "anyone"]), domains: z.string() })
-  .transform(({ joining, domains, ...fields }, context): SchoolSettings => {
-    if (joining === "anyone") return { ...fields, allowedDomains: joining };
-    const { data: allowedDomains = [], error } = domainsSchema.safeParse(splitDomains(domains));
-    for (const found of error?.issues ?? []) context.addIssue({ ...found, path: ["domains"] });
-    return { ...fields, allowedDomains };
-  });
+  .superRefine(({ joining, domains }, context) => {
+    const issues = joining === "listed" ? domainsSchema.safeParse(splitDomains(domains)).error?.issues : [];
+    for (const found of issues ?? []) context.addIssue({ ...found, path: ["domains"] });
+  })
+  .transform(({ joining, domains, ...fields }): SchoolSettings => ({
+    ...fields,
+    allowedDomains: joining === "anyone" ? joining : splitDomains(domains),
+  }));
 export type SchoolDraft = z.input<typeof schoolDraftSchema>;
 
 export function draftOfSchool(school: SchoolSettings): SchoolDraft {

@@ -35,7 +35,7 @@ export function LearnerDetail({ enrollmentId }: LearnerDetailProps): ReactElemen
       <Card hero>
         <Column gap="xs">
           <Text variant="label">{record.programTitle}</Text>
-          <Text variant="cardTitle" ink="brand" heading={2}>
+          <Text variant="section" ink="brand" heading={2}>
             {record.displayName || t("admin.people.unnamed")}
           </Text>
           <Text selectable variant="detail" ink="secondary">

@@ -44,7 +44,7 @@ export function AreaList(): ReactElement {
         actions={(area) => (
           <Button
             iconOnly
-            icon={area.retired ? "unarchive" : "archive"}
+            icon={area.retired ? "restore" : "archive"}
             label={t(`school.areas.${stepOf(area)}Named`, { name: area.name })}
             onPress={() => setAsked(area)}
           />
