@@ -1,6 +1,7 @@
 import "@/i18n";
 import { Stack } from "expo-router";
 import type { ReactElement } from "react";
+import { RoutePlace } from "@/components/navigation/RoutePlace";
 import { AppFrame } from "@/components/shell/AppFrame";
 import { RouteGuard } from "@/components/shell/RouteGuard";
 import { SessionGate } from "@/components/shell/SessionGate";
@@ -23,7 +24,11 @@ export default function RootLayout(): ReactElement {
             animation: motion ? "default" : "none",
             contentStyle: { backgroundColor: theme.colors.page },
           }}
-          screenLayout={({ route, children }) => <RouteGuard name={route.name}>{children}</RouteGuard>}
+          screenLayout={({ route, children }) => (
+            <RoutePlace>
+              <RouteGuard name={route.name}>{children}</RouteGuard>
+            </RoutePlace>
+          )}
         />
       </SessionGate>
     </AppFrame>

@@ -4,8 +4,7 @@ import { reportAs, reportError } from "@/offline/reportError";
 import { systemClock } from "@/offline/systemClock";
 import { random } from "@/platform/crypto";
 
-// eslint-disable-next-line import/no-restricted-paths -- The session and the screens must arrive as one file.
-const fetchCode = () => import("@/signedIn.web");
+const fetchCode = () => import("../../web/signedIn");
 type SignedInCode = Awaited<ReturnType<typeof fetchCode>>;
 
 export const signedInCode = observable<SignedInCode | undefined>(undefined);

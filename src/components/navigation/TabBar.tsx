@@ -1,15 +1,16 @@
 import type { BottomTabBarProps } from "expo-router/js-tabs";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { Icon, Tappable, Text } from "@/components/ui";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Text } from "@/components/ui";
+import { useDesk } from "@/hooks/layout/useWide";
 import { useUnreadCount } from "@/hooks/notifications/useInbox";
-import { arrowKeys, tabStop } from "@/platform/arrowKeys";
+import { useSchoolName } from "@/hooks/useSchool";
+import { arrowKeys } from "@/platform/arrowKeys";
 import { theme } from "@/theme";
+import { Tab } from "./Tab";
 
-const PILL = { width: theme.sizes.target, height: 28 };
-const UNREAD_ID = "unread-count";
-const MOST_SHOWN = 99;
+const SIDE_WIDTH = 232;
 
 const TABS = [
   { route: "index", label: "home", icon: "home" },
@@ -22,86 +23,83 @@ const TABS = [
 
 export type TabBarProps = Pick<BottomTabBarProps, "state" | "navigation" | "insets"> & { admin: boolean };
 
-/** Each tab is as wide as its label needs, and with very large text the bar wraps, so no label is ever clipped. */
+/**
+ * At the side from 1,024 wide, and at the foot below that. Where the labels do not fit in one line, only the current
+ * tab shows its own. Someone who has enlarged the text keeps them all, in two lines.
+ */
 export function TabBar({ state, navigation, insets, admin }: TabBarProps): ReactElement {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const side = useDesk();
+  const schoolName = useSchoolName();
   const current = state.routes[state.index]?.name;
   const unread = useUnreadCount(current);
-  const unreadText = t("notifications.unreadCount", { count: unread });
-  // A description, so that the tab keeps its name.
-  const described = { accessibilityHint: unreadText, "aria-describedby": UNREAD_ID };
   const tabs = TABS.filter(({ route }) => admin || route !== "manage");
   const stop = tabs.find(({ route }) => route === current) ?? TABS[0];
-  const edges = { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right };
+
+  const room = [width, i18n.language, tabs.length].join();
+  const [tooSmall, setTooSmall] = useState<string>();
+  const crowded = !side && tooSmall === room && fontScale <= 1;
+
+  const list = (
+    <View
+      key={room}
+      role="tablist"
+      onLayout={({ nativeEvent: { layout } }) => !side && layout.height > 2 * theme.sizes.target && setTooSmall(room)}
+      {...(side && { "aria-orientation": "vertical" })}
+      {...arrowKeys({ choose: false })}
+      style={side ? styles.column : [styles.line, crowded && styles.close]}
+    >
+      {tabs.map(({ route, label, icon }) => (
+        <Tab
+          key={route}
+          label={t(`common.tabs.${label}`)}
+          icon={icon}
+          shape={side ? "row" : crowded && route !== current ? "icon" : "stack"}
+          selected={route === current}
+          isTabStop={route === stop.route}
+          unread={route === "inbox" ? unread : 0}
+          onPress={() => navigation.navigate(route)}
+        />
+      ))}
+    </View>
+  );
+  const edges = { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: side ? 0 : insets.right };
   return (
-    <View role="navigation" aria-label={t("common.tabs.label")} style={[styles.bar, edges]}>
-      <View role="tablist" {...arrowKeys({ choose: false })} style={styles.tabs}>
-        {tabs.map(({ route, label, icon }) => {
-          const selected = route === current;
-          const ink = selected ? "brand" : "faint";
-          const counted = route === "inbox" && unread > 0;
-          return (
-            <Tappable
-              key={route}
-              role="tab"
-              aria-label={t(`common.tabs.${label}`)}
-              {...(counted && described)}
-              aria-selected={selected}
-              {...tabStop(route === stop.route)}
-              style={styles.tab}
-              onPress={() => navigation.navigate(route)}
-            >
-              <View style={[styles.pill, selected && styles.selected]}>
-                <Icon name={icon} ink={ink} />
-                {counted && (
-                  <View aria-hidden id={UNREAD_ID} aria-label={unreadText} style={styles.count}>
-                    <Text variant="tag" style={styles.digits}>
-                      {unread > MOST_SHOWN ? `${MOST_SHOWN}+` : unread}
-                    </Text>
-                  </View>
-                )}
-              </View>
-              <Text variant="tag" ink={ink}>
-                {t(`common.tabs.${label}`)}
-              </Text>
-            </Tappable>
-          );
-        })}
-      </View>
+    <View role="navigation" aria-label={t("common.tabs.label")} style={[side ? styles.side : styles.foot, edges]}>
+      {side ? (
+        <ScrollView contentContainerStyle={styles.sideContent}>
+          <Text variant="strong" ink="brand" style={styles.school}>
+            {schoolName}
+          </Text>
+          {list}
+        </ScrollView>
+      ) : (
+        list
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { borderTopWidth: theme.sizes.line, borderTopColor: theme.colors.card, backgroundColor: theme.colors.page },
-  tabs: {
+  foot: { borderTopWidth: theme.sizes.line, borderTopColor: theme.colors.card, backgroundColor: theme.colors.page },
+  line: {
     flexDirection: "row",
     flexWrap: "wrap",
     alignSelf: "center",
     width: "100%",
     maxWidth: theme.sizes.narrowPage,
-    columnGap: theme.spacing.xxs,
-    paddingVertical: theme.spacing.xs,
-    paddingHorizontal: theme.spacing.xxs,
+    columnGap: theme.spacing.sm,
+    padding: theme.spacing.xs,
   },
-  tab: {
-    flexGrow: 1,
-    alignItems: "center",
-    gap: theme.spacing.xxs,
-    paddingVertical: theme.spacing.xs,
-    borderRadius: theme.radius.field,
+  close: { columnGap: theme.spacing.none },
+  side: {
+    minWidth: SIDE_WIDTH,
+    borderRightWidth: theme.sizes.line,
+    borderRightColor: theme.colors.card,
+    backgroundColor: theme.colors.page,
   },
-  pill: { ...PILL, alignItems: "center", justifyContent: "center", borderRadius: theme.radius.control },
-  count: {
-    position: "absolute",
-    top: -theme.spacing.xs,
-    left: "55%",
-    minWidth: theme.typography.tag.lineHeight,
-    alignItems: "center",
-    paddingHorizontal: theme.spacing.xs,
-    borderRadius: theme.radius.round,
-    backgroundColor: theme.tones.danger.fill,
-  },
-  digits: { flexShrink: 0, color: theme.tones.danger.ink },
-  selected: { backgroundColor: theme.colors.accent },
+  sideContent: { padding: theme.spacing.md, gap: theme.spacing.md },
+  school: { width: SIDE_WIDTH - 2 * theme.spacing.md, padding: theme.spacing.md },
+  column: { gap: theme.spacing.xs },
 });

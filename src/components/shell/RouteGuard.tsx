@@ -1,10 +1,9 @@
-import { Redirect } from "expo-router";
+import { Redirect, useUnstableGlobalHref, type Href } from "expo-router";
 import { use, useEffect, type ReactElement, type ReactNode } from "react";
 import { needsOnboarding } from "@/data/profile";
 import { signInProgress } from "@/data/signInProgress";
 import { useFreshProfile } from "@/hooks/useProfile";
 import { SessionContext } from "@/hooks/useSession";
-import { Detour } from "./Detour";
 
 export type RouteGuardProps = { name: string; children: ReactNode };
 
@@ -23,4 +22,11 @@ function SignedInGuard({ name, children }: RouteGuardProps): ReactElement {
 
   if (!onboarded && name !== "onboarding") return <Detour to="/onboarding" />;
   return name === "sign-in" ? <Redirect href={signInProgress.destination()} /> : <>{children}</>;
+}
+
+/** Leads to a step that must come first, and remembers where she was going. */
+function Detour({ to }: { to: Href }): ReactElement {
+  const wanted = useUnstableGlobalHref();
+  useEffect(() => signInProgress.rememberLink(wanted), [wanted]);
+  return <Redirect href={to} />;
 }

@@ -21,7 +21,7 @@ export function PageTitle({ title, overline, modest, actions, headingRef }: Page
           {title}
         </Text>
       </Column>
-      {actions}
+      {!!actions && <Row wrap>{actions}</Row>}
     </Row>
   );
 }

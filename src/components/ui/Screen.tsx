@@ -1,5 +1,5 @@
-import { router, useFocusEffect, useIsFocused, type Href } from "expo-router";
-import { useCallback, type ReactElement, type ReactNode, type Ref } from "react";
+import type { Href } from "expo-router";
+import { use, useEffect, type ReactElement, type ReactNode, type Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet, View, type ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -13,6 +13,7 @@ import { BackBar } from "./BackBar";
 import { FormScrollView } from "./FormScrollView";
 import { KeyboardFrame } from "./KeyboardFrame";
 import { PageTitle } from "./PageTitle";
+import { PlaceContext } from "./place";
 
 export type ScreenProps = {
   title: string;
@@ -35,22 +36,18 @@ export type ScreenProps = {
   children: ReactNode;
 };
 
-function goBack(back: NonNullable<ScreenProps["back"]>): void {
-  if (typeof back === "function") back();
-  else if (router.canGoBack()) router.back();
-  else router.replace(back);
-}
-
 /** The frame of every screen. The root layout keeps clear of the status bar, and the tab bar of the home bar. */
 export function Screen(props: ScreenProps): ReactElement {
   const { title, overline, back, titleBelow, actions, footer, body = "scroll", narrow, scrollRef, children } = props;
   const { t } = useTranslation();
   const wide = useWide();
   const insets = useSafeAreaInsets();
-  const inFront = useIsFocused();
+  const { inFront, goBack } = use(PlaceContext);
   const { screenRef, headingRef } = useScreenFocus(inFront);
   const documentTitle = t("common.documentTitle", { title, school: useSchoolName() });
-  useFocusEffect(useCallback(() => setDocumentTitle(documentTitle), [documentTitle]));
+  useEffect(() => {
+    if (inFront) setDocumentTitle(documentTitle);
+  }, [inFront, documentTitle]);
 
   const width = [styles.column, { maxWidth: narrow ? theme.sizes.narrowPage : theme.sizes.widePage }];
   const edges = {
@@ -77,7 +74,7 @@ export function Screen(props: ScreenProps): ReactElement {
                 headingRef={headingRef}
                 title={titleBelow ? undefined : title}
                 actions={actions}
-                onBack={() => goBack(back)}
+                onBack={() => (typeof back === "function" ? back() : goBack(back))}
               />
             </View>
           )}

@@ -1,7 +1,7 @@
-import { Link, type ExternalPathString } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, Text as NativeText } from "react-native";
 import { isSafeLink } from "@/domain/links";
+import { outsideLink } from "@/platform/outsideLink";
 import { usePalette } from "./surface";
 
 export type TextLinkProps = { href: string; children: ReactNode };
@@ -10,12 +10,10 @@ export type TextLinkProps = { href: string; children: ReactNode };
 export function TextLink({ href, children }: TextLinkProps): ReactElement {
   const color = usePalette().inks.success;
   if (!isSafeLink(href)) return <>{children}</>;
-  // The router knows only lower-case schemes.
-  const address = href.replace(/^\w+/, (scheme) => scheme.toLowerCase()) as ExternalPathString;
   return (
-    <Link href={address} target="_blank" rel="noopener noreferrer" style={[styles.link, { color }]}>
+    <NativeText {...outsideLink(href)} style={[styles.link, { color }]}>
       {children}
-    </Link>
+    </NativeText>
   );
 }
 

@@ -1,4 +1,4 @@
-// Import this lazily: it brings the gesture and animation libraries with it. It imports only them and the kit, because
+// Import this lazily: it brings the gesture and animation libraries with it. It imports only them and what Sign-in has, because
 // whatever else it shared with the other screens would be moved into the first screen's download.
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
