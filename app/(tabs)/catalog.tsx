@@ -7,12 +7,14 @@ import { AlertPill, EmptyState, PagedList, Screen, SlabGap } from "@/components/
 import { useAreas } from "@/hooks/catalog/useAreas";
 import { useCatalog } from "@/hooks/catalog/useCatalog";
 import { useCatalogFilters } from "@/hooks/catalog/useCatalogFilters";
+import { useCourses } from "@/hooks/sync/useCourses";
 
 export default function CatalogScreen(): ReactElement {
   const { t } = useTranslation();
   const { filters, change, reset } = useCatalogFilters();
   const { programs, narrowed, partial } = useCatalog(filters);
   const { data: areas } = useAreas();
+  const statuses = new Map(useCourses().data?.map(({ programId, enrollment }) => [programId, enrollment.status]));
 
   const header = (
     <>
@@ -35,7 +37,7 @@ export default function CatalogScreen(): ReactElement {
         query={programs}
         header={header}
         empty={empty}
-        renderItem={(program) => <ProgramCard program={program} areas={areas} />}
+        renderItem={(program) => <ProgramCard program={program} areas={areas} status={statuses.get(program.id)} />}
       />
     </Screen>
   );

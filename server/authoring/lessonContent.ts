@@ -6,7 +6,7 @@ import type { MediaKind } from "../db/tables/media";
 import { refuse } from "../http/errors";
 import { selectUploads, splitVersionPath, withMembers, type UploadVersions } from "../media/versions";
 
-export type LessonContent = Omit<Row<"lessonVersions">, "lessonId" | "version">;
+export type LessonContent = Omit<Row<"lessonVersions">, "lessonId" | "version" | "markdown">;
 /** What is stored of a lesson, and the uploads that it names, by path. */
 export type CheckedLesson = { content: LessonContent; uploads: Map<string, UploadVersions> };
 

@@ -65,7 +65,7 @@ async function storeVersion(
   await pause();
   await trx
     .insertInto("lessonVersions")
-    .values({ lessonId, version, ...content })
+    .values({ lessonId, version, ...content, markdown: lesson.markdown ? 1 : 0 })
     .execute();
   await trx.updateTable("lessonFiles").set({ inUse: 0 }).where("lessonId", "=", lessonId).execute();
   if (uploads.size > 0) {
@@ -90,7 +90,7 @@ async function insertLesson(trx: Db, module: Row<"modules">, input: LessonInput)
     .set({ lessonOrder: appended(lessonOrder, id) })
     .where("id", "=", moduleId)
     .execute();
-  const row = { id, moduleId, programId, type: input.type, version: 1, ...checked.content };
+  const row = { id, moduleId, programId, type: input.type, version: 1, ...checked.content, markdown: 1 as const };
   return storeVersion(trx, toPackagedLesson(row, checked.uploads), checked);
 }
 
@@ -99,7 +99,12 @@ async function updateLesson(trx: Db, before: PackagedLesson, input: LessonInput)
   if (input.type !== before.type) throw refuse(400, "invalid_input.lessonType");
   await pause();
   const checked = await toLessonContent(trx, before.id, input);
-  const after = toPackagedLesson({ ...before, ...checked.content, version: before.version + 1 }, checked.uploads);
+  // A text from before Markdown stays plain until it is itself edited.
+  const markdown = before.markdown || checked.content.body !== before.body ? 1 : 0;
+  const after = toPackagedLesson(
+    { ...before, ...checked.content, markdown, version: before.version + 1 },
+    checked.uploads,
+  );
   await pause();
   const wanted = versionOf.lesson(after);
   await pause();

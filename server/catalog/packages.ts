@@ -64,6 +64,7 @@ export function toPackagedLesson(row: LessonRow, uploads: Map<string, UploadVers
     sizeBytes: bytesOf([media], "full"),
     smallSizeBytes: media.smallFile && bytesOf([media], "small"),
     body: row.body ?? undefined,
+    markdown: (!!row.body && !!row.markdown) || undefined,
     quizSettings: passPercent === null || maxAttempts === null ? undefined : { passPercent, maxAttempts },
     questions: row.questions ? JSON.parse(row.questions) : undefined,
     ...media,

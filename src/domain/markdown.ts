@@ -106,12 +106,3 @@ export function readMarkdown(text: string): Block[] {
 export function wordsOf(spans: Span[]): string {
   return spans.map((span) => (typeof span === "string" ? span : wordsOf(span.spans))).join("");
 }
-
-/** The words of the first paragraph, or else of the first list item or heading, on one line. */
-export function openingOf(blocks: Block[]): string {
-  const block =
-    blocks.find(({ kind }) => kind === "paragraph") ?? blocks.find(({ kind }) => kind === "list") ?? blocks[0];
-  if (block?.kind === "list") return openingOf(block.items[0]?.blocks ?? []);
-  if (block?.kind === "quote") return openingOf(block.blocks);
-  return block && "spans" in block ? wordsOf(block.spans).replace(/\s+/g, " ").trim() : "";
-}

@@ -22,6 +22,8 @@ export type CatalogTables = {
     moduleOrder: Json;
     outcomes: Json;
     description: string;
+    /** Unset while the description is the plain text that it was before Markdown. */
+    markdown: Generated<Flag>;
     /** `OutlineLesson[]`: the current lessons, in the order in which they are taken. */
     outline: Json;
   };
@@ -49,6 +51,8 @@ export type CatalogTables = {
     attachmentPaths: Json | null;
     questions: Json | null;
     body: string | null;
+    /** Unset while the body is the plain text that it was before Markdown. */
+    markdown: Generated<Flag>;
   };
   /** The files of every version. `inUse` marks those of a lesson's current version. */
   lessonFiles: { lessonId: string; path: string; programId: string; inUse: Flag };

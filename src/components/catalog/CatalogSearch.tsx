@@ -15,7 +15,9 @@ export type CatalogSearchProps = {
 export function CatalogSearch({ filters, areas = [], onChange }: CatalogSearchProps): ReactElement {
   const { t } = useTranslation();
   const options = {
-    area: areas.map(({ id, name }) => ({ value: id, label: name })),
+    area: areas
+      .filter(({ id, retired }) => !retired || id === filters.area)
+      .map(({ id, name }) => ({ value: id, label: name })),
     level: levelSchema.options.map((value) => ({ value, label: t(`common.levels.${value}`) })),
     format: lessonTypeSchema.options.map((value) => ({ value, label: t(`common.lessonTypes.${value}`) })),
   };

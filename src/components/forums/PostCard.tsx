@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Card, Column, Icon, Row, Text } from "@/components/ui";
+import { LinkedText } from "@/components/ui/LinkedText";
 import type { ThreadLog } from "@/data/forums/threadLog";
 import type { Post } from "@/domain/schemas/forums";
 import { useForumWords } from "@/hooks/forums/useForumWords";
@@ -31,7 +32,7 @@ export const PostCard = memo(function PostCard({ post, log }: PostCardProps): Re
           <Text ink="faint">{t("forums.post.removed")}</Text>
         </Row>
       ) : (
-        <Text selectable>{post.body}</Text>
+        <LinkedText selectable text={post.body} />
       )}
       {attachment && attachmentPath && <AttachmentLink file={{ ...attachment, path: attachmentPath }} />}
       {lessonId && lesson && <LessonLink lessonId={lessonId} {...lesson} />}

@@ -10,7 +10,7 @@ export function CaseStudy({ lesson, files }: LessonContent): ReactElement {
   const { t } = useTranslation();
   return (
     <>
-      <LessonText text={lesson.body} />
+      <LessonText lesson={lesson} />
       {lesson.files.length > 0 && (
         <Section title={t("lesson.caseStudy.attachments")} count={lesson.files.length}>
           <Column gap="none">

@@ -35,7 +35,7 @@ export function LessonPreview({ lesson: given }: LessonPreviewProps): ReactEleme
   if (type === "quiz" && questions && quizSettings) {
     return (
       <>
-        <LessonText text={lesson.body} />
+        <LessonText lesson={lesson} />
         <QuizPreview key={run} quiz={{ questions, quizSettings }} onRestart={() => setRun(run + 1)} />
       </>
     );

@@ -1,18 +1,9 @@
 import type { ReactElement } from "react";
-import { Column, Text } from "@/components/ui";
+import { Markdown } from "@/components/ui/Markdown";
+import type { Lesson } from "@/domain/schemas/catalog";
 
-export type LessonTextProps = { text: string | undefined };
+export type LessonTextProps = { lesson: Pick<Lesson, "body" | "markdown"> };
 
-/** One element for each paragraph, so that a screen reader can step through a long text. */
-export function LessonText({ text }: LessonTextProps): ReactElement | null {
-  if (!text) return null;
-  return (
-    <Column>
-      {text.split(/\n\s*\n/).map((paragraph, index) => (
-        <Text key={index} selectable>
-          {paragraph}
-        </Text>
-      ))}
-    </Column>
-  );
+export function LessonText({ lesson }: LessonTextProps): ReactElement {
+  return <Markdown text={lesson.body} plain={!lesson.markdown} />;
 }

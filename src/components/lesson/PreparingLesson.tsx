@@ -19,7 +19,7 @@ export function PreparingLesson({ lesson, onReady }: PreparingLessonProps): Reac
         title={t(`lesson.problem.${state}.title`)}
         message={t(`lesson.problem.${state}.text`)}
       />
-      <LessonText text={lesson.body} />
+      <LessonText lesson={lesson} />
     </>
   );
 }

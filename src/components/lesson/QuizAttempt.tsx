@@ -31,7 +31,7 @@ export function QuizAttempt({ lesson, status, onClose }: QuizAttemptProps): Reac
   return (
     <LessonFrame lesson={lesson} page={steps.page} failure={failure} footer={buttons}>
       {steps.page === 0 && <RefusedAttempt lessonId={lesson.id} />}
-      {steps.page === 0 && <LessonText text={lesson.body} />}
+      {steps.page === 0 && <LessonText lesson={lesson} />}
       <QuizQuestion steps={steps} />
       <Text variant="detail" ink="faint">
         {terms}

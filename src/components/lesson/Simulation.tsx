@@ -34,7 +34,7 @@ export function Simulation({ lesson, files, onComplete }: SimulationProps): Reac
   if (html.value === undefined) return <Skeleton count={2} />;
   return (
     <>
-      <LessonText text={lesson.body} />
+      <LessonText lesson={lesson} />
       {left ? (
         <AlertPill tone="warning" message={t("lesson.simulation.left")} />
       ) : (

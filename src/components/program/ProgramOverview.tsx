@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Column, Icon, Row, Section, Text } from "@/components/ui";
+import { Markdown } from "@/components/ui/Markdown";
 import type { Program } from "@/domain/schemas/catalog";
 
 export type ProgramOverviewProps = { program: Program };
@@ -9,7 +10,7 @@ export function ProgramOverview({ program }: ProgramOverviewProps): ReactElement
   const { t } = useTranslation();
   return (
     <Column gap="lg">
-      {!!program.description && <Text ink="secondary">{program.description}</Text>}
+      <Markdown text={program.description} plain={!program.markdown} ink="secondary" />
       {program.outcomes.length > 0 && (
         <Section title={t("program.outcomes")}>
           <Column gap="sm" role="list">

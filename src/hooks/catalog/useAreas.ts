@@ -1,5 +1,6 @@
 import type { UseInfiniteQueryResult } from "@tanstack/react-query";
 import { useState } from "react";
+import { iconOfArea, type AreaIcon } from "@/domain/areaIcons";
 import { areaSchema, type Area } from "@/domain/schemas/catalog";
 import { useApiList } from "../api/useApiList";
 
@@ -19,4 +20,9 @@ export function useAreaOptions(chosen: string[]): (areas: Area[]) => { value: st
     areas
       .filter(({ id, retired }) => !retired || held.includes(id) || chosen.includes(id))
       .map(({ id, name }) => ({ value: id, label: name }));
+}
+
+/** The icon of the area that `nameAreas` names first. */
+export function iconOfAreas(areas: Area[] | undefined, ids: string[]): AreaIcon {
+  return iconOfArea(areas?.find(({ id }) => ids.includes(id)));
 }

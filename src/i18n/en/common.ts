@@ -6,6 +6,7 @@ export const common = {
   cancel: "Cancel",
   clearSearch: "Clear search",
   close: "Close",
+  columns: { details: "Details", status: "Status" },
   delete: "Delete",
   done: "Done",
   edit: "Edit",

@@ -50,7 +50,7 @@ export function LessonForm({ authored, ...subject }: LessonFormProps): ReactElem
           control={control}
           name="body"
           label={t(`admin.lesson.body.${type}`)}
-          hint={t(`admin.lesson.bodyHint.${type}`)}
+          hint={[t(`admin.lesson.bodyHint.${type}`), t("common.markdownHint")].join("\n")}
         />
       )}
       {type === "quiz" && (

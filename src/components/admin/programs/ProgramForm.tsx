@@ -30,7 +30,13 @@ export function ProgramForm({ authored }: ProgramFormProps): ReactElement {
   const words = (
     <>
       <FormTextField control={control} name="title" label={t("admin.fields.title")} />
-      <FormTextField multiline control={control} name="description" label={t("admin.program.description")} />
+      <FormTextField
+        multiline
+        control={control}
+        name="description"
+        label={t("admin.program.description")}
+        hint={t("common.markdownHint")}
+      />
       <FormTextField
         multiline
         control={control}

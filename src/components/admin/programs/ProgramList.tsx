@@ -1,7 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Card, Column, EmptyState, PagedList, Row, SearchField, Text } from "@/components/ui";
+import { EmptyState, PagedTable, SearchField, Text } from "@/components/ui";
 import { useProgramSearch } from "@/hooks/admin/useAdminReads";
+import { iconOfAreas, nameAreas, useAreas } from "@/hooks/catalog/useAreas";
+import { joinDetails } from "@/i18n/format";
 import { ConnectionNote } from "../shared/ConnectionNote";
 import { programSummaryLine } from "./programSummaryLine";
 import { StatusBadge } from "./StatusBadge";
@@ -11,6 +13,7 @@ export type ProgramListProps = { hint?: string; onOpen: (programId: string) => v
 export function ProgramList({ hint, onOpen }: ProgramListProps): ReactElement {
   const { t } = useTranslation();
   const { query, search, searching } = useProgramSearch();
+  const { data: areas } = useAreas();
 
   const header = (
     <>
@@ -26,24 +29,24 @@ export function ProgramList({ hint, onOpen }: ProgramListProps): ReactElement {
   );
 
   return (
-    <PagedList
-      grid
+    <PagedTable
+      label={t("admin.programs.title")}
       query={query}
       header={header}
       empty={empty}
-      renderItem={(program) => (
-        <Card onPress={() => onOpen(program.id)} style={{ flexGrow: 1 }}>
-          <Column gap="sm">
-            <Text variant="section">{program.title}</Text>
-            <Row spread wrap>
-              <Text variant="detail" ink="secondary">
-                {programSummaryLine(t, program)}
-              </Text>
-              <StatusBadge status={program.status} />
-            </Row>
-          </Column>
-        </Card>
-      )}
+      icon={({ areaIds }) => iconOfAreas(areas, areaIds)}
+      onOpen={({ id }) => onOpen(id)}
+      columns={[
+        { title: t("admin.program.title"), share: 3, cell: ({ title }) => title },
+        {
+          title: t("catalog.filters.area"),
+          share: 2,
+          cell: ({ areaIds }) => joinDetails(...nameAreas(areas, areaIds)),
+          inRow: () => null,
+        },
+        { title: t("common.columns.details"), share: 2, cell: (program) => programSummaryLine(t, program) },
+        { title: t("common.columns.status"), cell: ({ status }) => <StatusBadge status={status} /> },
+      ]}
     />
   );
 }

@@ -52,7 +52,7 @@ export function PackagedCourse(props: PackagedCourseProps): ReactElement {
 
   return (
     <>
-      <LessonText text={lesson.body} />
+      <LessonText lesson={lesson} />
       {only ? (
         <>
           {stateOf(only) && <AlertPill icon="flag" message={describe(t, stateOf(only))} />}

@@ -92,7 +92,7 @@ export function LecturePlayer(props: LecturePlayerProps): ReactElement {
       {captions.cues && <Transcript cues={captions.cues} language={captions.language} playhead={playhead} />}
       {!!lesson.body && (
         <Section title={t(captioned ? "lesson.transcript.notes" : "lesson.transcript.title")}>
-          <LessonText text={lesson.body} />
+          <LessonText lesson={lesson} />
         </Section>
       )}
     </>
