@@ -1,5 +1,5 @@
 import { releasedWeb } from "../../scripts/lib/releasedWeb";
-import { createProgram, enroll, startSchool } from "../../server/testing";
+import { caseStudyLesson, createProgram, enroll, quizLesson, startSchool, videoLesson } from "../../server/testing";
 import { expectOnServer } from "../steps/enrolled";
 import { downloadProgram } from "../steps/journey";
 import { lessonPath, markComplete, takeQuiz, writeReflection } from "../steps/lessons";
@@ -12,10 +12,12 @@ test("a web app of release 0.1.0 that is still cached downloads, learns offline 
   // The first run builds that release.
   test.setTimeout(600_000);
   const school = await startSchool({}, { webDir: await releasedWeb() });
-  const { program, lessons } = await createProgram(school.admin);
+  const { program, lessons } = await createProgram(school.admin, {
+    lessons: [quizLesson(), caseStudyLesson(), videoLesson()],
+  });
   const learner = await school.learner();
   await enroll(learner, program.id);
-  const [quiz, study] = ["quiz", "caseStudy"].map((type) => lessons.find((lesson) => lesson.type === type));
+  const [quiz, study] = lessons;
 
   const device = new Device(context, page, school, school.url);
   await downloadProgram(device, learner, program);
