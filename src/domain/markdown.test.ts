@@ -72,6 +72,10 @@ test.each([
   }
 });
 
+test("a pasted file's front matter is not taken for a heading", () => {
+  expect(readMarkdown("---\ntitle: Basics\n---\n# Basics").map(({ kind }) => kind)).toEqual(["code", "heading"]);
+});
+
 test("a picture becomes a link to itself", () => {
   expect(readMarkdown("![A chart](https://example.org/a.png)")[0].spans).toEqual([
     { href: "https://example.org/a.png", spans: ["A chart"] },

@@ -16,6 +16,8 @@ export type Block =
 
 /** Deeper lists and quotes would leave a phone no width, so they stay as typed. */
 const DEEPEST = 6;
+/** A file from a site generator begins with its settings, which would otherwise be read as a heading. */
+const FRONT_MATTER = /^---\n(\w+:[^]{0,2000}?)\n---(\n|$)/;
 const MARKS = { strong: "bold", em: "italic", del: "struck" } as const;
 
 /** Marks that people type without meaning Markdown: 2*3*4, and "~5 to ~10". */
@@ -94,8 +96,10 @@ export function readPlainText(text: string): Block[] {
 
 /** GitHub's Markdown, where a line break is kept and HTML is text. */
 export function readMarkdown(text: string): Block[] {
+  const [head = "", settings] = FRONT_MATTER.exec(text) ?? [];
   try {
-    return blocksOf(new Lexer({ gfm: true, breaks: true }).lex(text), 0, []);
+    const blocks = blocksOf(new Lexer({ gfm: true, breaks: true }).lex(text.slice(head.length)), 0, []);
+    return settings ? [{ kind: "code", text: settings }, ...blocks] : blocks;
   } catch (error) {
     // Thousands of nested marks overflow the stack.
     if (error instanceof RangeError) return readPlainText(text);

@@ -17,5 +17,5 @@ export function summaryOf(text: string, markdown = false): string {
   const start = letters.slice(0, MOST_CHARS).join("");
   if (letters.length <= MOST_CHARS) return start;
   // A full stop near the start is more likely an abbreviation's.
-  return /^.{40,}[.!?](?= )/.exec(start)?.[0] ?? `${start.replace(/[,;:]? \S*$/, "")}…`;
+  return /^.{20,}[.!?](?= )/.exec(start)?.[0] ?? `${start.replace(/[,;:]? \S*$/, "")}…`;
 }

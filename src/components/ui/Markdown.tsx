@@ -12,8 +12,8 @@ import { TextLink } from "./TextLink";
 const HEADINGS = ["section", "strong", "label"] as const;
 const HEADING_LEVELS = [2, 3, 4] as const;
 const QUOTE_BAR = 4;
-/** A table's column is as wide as its longest cell asks, within these, and the table scrolls sideways beyond the page. */
-const COLUMN = { least: 72, most: 160, perLetter: 9 };
+/** A column is as wide as its longest word, and shares out the rest by its longest cell. Beyond the page, the table scrolls. */
+const COLUMN = { letterWidth: 9, leastLetters: 4, mostLetters: 40 };
 
 export type MarkdownProps = {
   text: string | undefined;
@@ -37,15 +37,21 @@ function drawSpans(spans: Span[]): ReactNode[] {
   });
 }
 
+function lettersFor(texts: string[]): number {
+  return Math.min(
+    COLUMN.mostLetters,
+    texts.reduce((most, { length }) => Math.max(most, length), COLUMN.leastLetters),
+  );
+}
+
 function TextTable({ align, titles, rows }: TableBlock): ReactElement {
   const { t } = useTranslation();
   const { inset, track } = usePalette();
   const lines = [titles, ...rows];
   const widths = titles.map((_, column) => {
-    const letters = lines.reduce((most, cells) => Math.max(most, wordsOf(cells[column] ?? []).length), 0);
-    const wanted = letters * COLUMN.perLetter + 2 * theme.spacing.md;
-    const least = Math.min(COLUMN.most, Math.max(COLUMN.least, wanted));
-    return { width: least, flexGrow: Math.min(wanted, 3 * COLUMN.most) };
+    const texts = lines.map((cells) => wordsOf(cells[column] ?? []));
+    const longestWord = lettersFor(texts.flatMap((text) => text.split(/\s/)));
+    return { width: longestWord * COLUMN.letterWidth + 2 * theme.spacing.sm, flexGrow: lettersFor(texts) };
   });
   return (
     <ScrollView horizontal tabIndex={0} style={styles.scroller} contentContainerStyle={styles.grow}>
@@ -161,5 +167,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: "row" },
   titles: { borderRadius: theme.radius.mark },
   ruled: { borderBottomWidth: theme.sizes.line },
-  cell: { paddingHorizontal: theme.spacing.md, paddingVertical: theme.spacing.sm },
+  cell: { padding: theme.spacing.sm },
 });

@@ -86,7 +86,7 @@ function Stacked<Item>({
       trailing={actions?.(item)}
     >
       {elements.length > 0 && (
-        <Row wrap gap="xs">
+        <Row wrap gap="xs" style={styles.elements}>
           {elements.map((element, index) => (
             <Fragment key={index}>{element}</Fragment>
           ))}
@@ -174,6 +174,7 @@ const styles = StyleSheet.create({
     borderBottomColor: theme.colors.card,
   },
   hovered: { borderRadius: theme.radius.field, backgroundColor: theme.colors.card },
+  elements: { paddingVertical: theme.spacing.xxs },
   name: { justifyContent: "center", borderRadius: theme.radius.mark },
   actions: { width: ACTIONS_WIDTH },
 });
