@@ -1,7 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { sql } from "kysely";
 import type { NewPerson } from "@/domain/schemas/accounts";
-import { foldText } from "@/domain/search/words";
 import type { Db } from "../db/tables";
 
 export const PEOPLE_AT_ONCE = 250;
@@ -19,7 +18,7 @@ export async function addPeople(trx: Db, people: NewPerson[], now: number): Prom
       id: randomUUID() as string,
       email,
       displayName,
-      foldedName: foldText(displayName),
+      namedAt: now,
       organisation,
       awaitsOnboarding: 1 as const,
       createdAt: now,
@@ -34,7 +33,7 @@ export async function addPeople(trx: Db, people: NewPerson[], now: number): Prom
     .onConflict((conflict) =>
       conflict.column("email").doUpdateSet({
         displayName: unlessNamed("displayName"),
-        foldedName: unlessNamed("foldedName"),
+        namedAt: unlessNamed("namedAt"),
         awaitsOnboarding: unlessNamed("awaitsOnboarding"),
         organisation: sql`coalesce(nullif(excluded.organisation, ''), users.organisation)`,
       }),

@@ -29,7 +29,7 @@ export const exportedParts: Record<string, Part> = {
     table: "users",
     owner: "id",
     key: "id",
-    without: ["foldedName"],
+    without: ["namedAt"],
     json: ["areaIds", "goals", "pushTokens"],
   },
   devices: { table: "devices", owner: "userId", key: "deviceId" },

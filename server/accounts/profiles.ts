@@ -1,10 +1,10 @@
 import type { Profile, ProfileChange } from "@/domain/schemas/accounts";
-import { foldText } from "@/domain/search/words";
 import { knownAreaIds } from "../catalog/areas";
 import { assertPrintableName } from "../certificates/nameCheck";
 import { toFlag, toIso, type Flag } from "../db/columns";
 import type { Db, Row } from "../db/tables";
 import { found } from "../http/errors";
+import type { School } from "../school";
 
 export function toProfile(user: Row<"users">): Profile {
   return {
@@ -43,7 +43,7 @@ async function nameFromList(db: Db, userId: string): Promise<string | undefined>
   return awaitsOnboarding && displayName;
 }
 
-export async function changeProfile(db: Db, userId: string, change: ProfileChange): Promise<Profile> {
+export async function changeProfile({ db, now }: School, userId: string, change: ProfileChange): Promise<Profile> {
   const name = change.displayName ?? (change.areaIds && (await nameFromList(db, userId)));
   if (name) await assertPrintableName(name);
   const areaIds = change.areaIds && (await knownAreaIds(db, change.areaIds));
@@ -55,7 +55,7 @@ export async function changeProfile(db: Db, userId: string, change: ProfileChang
         // Always set, so that an empty change is still a valid statement.
         level: change.level ?? row.ref("level"),
         displayName: change.displayName,
-        foldedName: change.displayName && foldText(change.displayName),
+        namedAt: change.displayName ? now() : undefined,
         awaitsOnboarding: change.displayName || areaIds ? 0 : undefined,
         language: change.language,
         areaIds: JSON.stringify(areaIds),

@@ -86,7 +86,7 @@ export const accountRoutes: Routes = (app, school) => {
     "/me",
     { schema: { summary: "Change one's profile", body: profileChangeSchema, response: { 200: profileSchema } } },
     async ({ caller, body }) => {
-      const profile = await changeProfile(school.db, caller.userId, body);
+      const profile = await changeProfile(school, caller.userId, body);
       if (body.areaIds) await catchUpReminders(school.db, caller.userId, school.now());
       return profile;
     },

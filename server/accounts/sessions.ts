@@ -85,7 +85,7 @@ export async function ensureUser(school: School, email: string): Promise<string>
   const account = { email, ...(school.settings.ADMIN_EMAILS.includes(email) && LISTED_ADMIN) };
   const { id } = await school.db
     .insertInto("users")
-    .values({ id: randomUUID(), createdAt: school.now(), ...account })
+    .values({ id: randomUUID(), createdAt: school.now(), namedAt: school.now(), ...account })
     .onConflict((conflict) => conflict.column("email").doUpdateSet(account))
     .returning("id")
     .executeTakeFirstOrThrow();

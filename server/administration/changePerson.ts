@@ -1,7 +1,6 @@
 import type { NewPerson } from "@/domain/schemas/accounts";
 import { rankOf, type Person, type PersonChange } from "@/domain/schemas/administration";
 import type { AuditEvent } from "@/domain/schemas/audit";
-import { foldText } from "@/domain/search/words";
 import { addPeople } from "../accounts/addPeople";
 import { assertNotLastAdministrator, takeAccount } from "../accounts/administrators";
 import { forgetAddress } from "../accounts/codes";
@@ -78,7 +77,7 @@ export async function changePerson(
         isModerator: toFlag(isModerator),
         email: change.email,
         displayName: change.displayName,
-        foldedName: change.displayName && foldText(change.displayName),
+        namedAt: at,
         // Without it, a name given to someone who had none would let her skip Onboarding.
         awaitsOnboarding: user.displayName === "" ? 1 : undefined,
         organisation: change.organisation,

@@ -7,7 +7,6 @@ import type {
   LessonResult,
 } from "@/domain/schemas/administration";
 import type { Page } from "@/domain/schemas/fields";
-import { matchesPerson } from "../accounts/nameSearch";
 import { recordAudit } from "../audit/record";
 import { toEnrollment } from "../catalog/rows";
 import { findCertificates } from "../certificates/reading";
@@ -20,7 +19,7 @@ import { withDetails } from "../progress/resultDetails";
 import { toLessonProgress, toScoredAttempt } from "../progress/rows";
 import { nextStamp } from "../progress/stamps";
 import type { School } from "../school";
-import { textKey, type PersonSearch } from "./people";
+import type { PersonSearch, SearchPeople } from "./peopleSearch";
 
 function toLearner(row: Row<"enrollments"> & Pick<Row<"users">, "displayName" | "organisation">): EnrolledLearner {
   const { email, displayName, organisation, completionReceivedAt: receivedAt } = row;
@@ -49,9 +48,10 @@ function learnersOf(
   return learners.where("userId", "in", db.selectFrom("users").select("id").where("organisation", "=", organisation));
 }
 
-/** Newest first, or by e-mail address when searching. Either way one index gives the page in order. */
+/** Newest first, or by e-mail address when searching. */
 export async function listLearners(
   db: Db,
+  searchPeople: SearchPeople,
   programId: string,
   search: PersonSearch & LearnerFilter,
 ): Promise<Page<EnrolledLearner>> {
@@ -59,21 +59,19 @@ export async function listLearners(
   let learners = learnersOf(db, programId, search)
     .innerJoin("users", "users.id", "userId")
     .selectAll("enrollments")
-    .select(["displayName", "organisation"])
-    .limit(search.limit + 1);
-
+    .select(["displayName", "organisation"]);
   if (search.q) {
-    const rows = await learners
-      .where(matchesPerson(search.q))
-      .where("enrollments.email", ">", readCursor(search.cursor, textKey) ?? "")
-      .orderBy("enrollments.email")
-      .execute();
-    return toPage(rows, search.limit, (row) => row.email, toLearner);
+    const { items, next } = await searchPeople(learners, search);
+    return { items: items.map(toLearner), next };
   }
   const after = readCursor(search.cursor, timeAndId);
   if (after)
     learners = learners.where((row) => row(row.refTuple("startedAt", "enrollments.id"), "<", row.tuple(...after)));
-  const rows = await learners.orderBy("startedAt", "desc").orderBy("enrollments.id", "desc").execute();
+  const rows = await learners
+    .orderBy("startedAt", "desc")
+    .orderBy("enrollments.id", "desc")
+    .limit(search.limit + 1)
+    .execute();
   return toPage(rows, search.limit, (row) => [row.startedAt, row.id], toLearner);
 }
 

@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, expect, test } from "vitest";
-import { startSchool } from "../testing";
+import { createClient, startSchool } from "../testing";
 
 let school;
 beforeEach(async () => void (school = await startSchool()));
@@ -41,9 +41,39 @@ test("names that an earlier release stored are found after the upgrade", async (
   }));
   await school.db.insertInto("users").values(users).execute();
   await school.restart();
-  await expect.poll(() => emailsAt("/admin/users?q=ecolier+99x")).toHaveLength(6);
+  expect(await emailsAt("/admin/users?q=ecolier+99x")).toHaveLength(6);
   expect((await school.signIn("99@example.org")).profile.awaitsOnboarding).toBeUndefined();
 });
+
+test("a search follows what another instance has added, renamed and deleted", async () => {
+  const elsewhere = createClient(await school.addInstance(), school.admin.token);
+  const find = (q) => emailsAt(`/admin/users?q=${q}`);
+  expect(await find("first")).toEqual([]);
+  const { id } = await elsewhere.post("/admin/users", { email: "a@example.org", displayName: "First" });
+  school.advance(10 * 60_000);
+  expect(await find("first")).toEqual(["a@example.org"]);
+  await elsewhere.patch(`/admin/users/${id}`, { email: "z@example.org", displayName: "Second" });
+  expect([await find("first"), await find("second")]).toEqual([[], ["z@example.org"]]);
+  await elsewhere.delete(`/admin/users/${id}`);
+  expect(await find("second")).toEqual([]);
+});
+
+test.each([30, 2_100])(
+  "a search that most people match finds just the %i of them who are administrators",
+  async (admins) => {
+    const emails = Array.from({ length: 3_000 }, (_, n) => `crowd${String(n).padStart(4, "0")}@example.org`);
+    const users = emails.map((email, n) => ({
+      id: `u${n}`,
+      email,
+      role: n < emails.length - admins ? "learner" : "admin",
+      createdAt: 0,
+    }));
+    await school.db.insertInto("users").values(users).execute();
+    const first = await school.admin.get("/admin/users?q=crowd&role=admin&limit=20");
+    const second = await emailsAt(`/admin/users?q=crowd&role=admin&limit=20&cursor=${first.next}`);
+    expect([...first.items.map(({ email }) => email), ...second]).toEqual(emails.slice(-admins).slice(0, 40));
+  },
+);
 
 test("pages of people neither skip nor repeat anyone", async () => {
   for (const name of ["paged.1", "paged1", "paged-2", "paged3", "q"]) await school.signIn(`${name}@example.org`);

@@ -1,20 +1,12 @@
-import { z } from "zod";
+import { sql } from "kysely";
 import type { Organisation, Person, PersonRecord } from "@/domain/schemas/administration";
-import { paragraphs, type Page } from "@/domain/schemas/fields";
-import { matchesPerson } from "../accounts/nameSearch";
+import type { Page } from "@/domain/schemas/fields";
 import { toEnrollment } from "../catalog/rows";
 import { toIso } from "../db/columns";
 import type { Db, Row } from "../db/tables";
 import { found } from "../http/errors";
-import { pageQuery, readCursor, toPage, type PageQuery } from "../http/paging";
-
-/** A text that a query compares, or that a cursor holds. */
-export const textKey = paragraphs(254);
-
-export const personSearchQuery = pageQuery.extend({
-  q: textKey.default("").describe("Words, each any part of a name or an e-mail address. Case and accents are ignored."),
-});
-export type PersonSearch = z.infer<typeof personSearchQuery>;
+import { readCursor, toPage, type PageQuery } from "../http/paging";
+import { textKey, type PersonSearch, type SearchPeople } from "./peopleSearch";
 
 export function toPerson(user: Row<"users">): Person {
   const { id, email, displayName, organisation, role } = user;
@@ -29,12 +21,19 @@ export function toPerson(user: Row<"users">): Person {
   };
 }
 
-export async function findPeople(db: Db, search: PersonSearch & { role?: Person["role"] }): Promise<Page<Person>> {
+export async function findPeople(
+  db: Db,
+  searchPeople: SearchPeople,
+  search: PersonSearch & { role?: Person["role"] },
+): Promise<Page<Person>> {
   let people = db.selectFrom("users").selectAll();
-  people = people.where("email", ">", readCursor(search.cursor, textKey) ?? "");
-  if (search.q) people = people.where(matchesPerson(search.q));
   if (search.role) people = people.where("role", "=", search.role);
+  if (search.q) {
+    const { items, next } = await searchPeople(people.select("id as userId"), search);
+    return { items: items.map(toPerson), next };
+  }
   const rows = await people
+    .where("email", ">", readCursor(search.cursor, textKey) ?? "")
     .orderBy("email")
     .limit(search.limit + 1)
     .execute();
@@ -60,19 +59,19 @@ export async function readPerson(db: Db, userId: string): Promise<PersonRecord> 
   };
 }
 
+/** It steps from one name to the next in the index, where `distinct` would read every person. */
 export async function listOrganisations(db: Db, page: PageQuery): Promise<Page<Organisation>> {
-  const rows = await db
-    .selectFrom("users")
-    .select("organisation")
-    .distinct()
-    .where("organisation", ">", readCursor(page.cursor, textKey) ?? "")
-    .orderBy("organisation")
-    .limit(page.limit + 1)
-    .execute();
+  const { rows } = await sql<Organisation>`
+    with recursive names (name) as (
+      select min(organisation) from users where organisation > ${readCursor(page.cursor, textKey) ?? ""}
+      union all
+      select (select min(organisation) from users where organisation > name) from names where name is not null
+    )
+    select name from names where name is not null limit ${page.limit + 1}`.execute(db);
   return toPage(
     rows,
     page.limit,
-    (row) => row.organisation,
-    (row) => ({ name: row.organisation }),
+    (row) => row.name,
+    (row) => row,
   );
 }

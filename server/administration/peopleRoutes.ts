@@ -8,12 +8,14 @@ import {
 import { auditEntrySchema } from "@/domain/schemas/audit";
 import { pageOf } from "@/domain/schemas/fields";
 import { pageQuery } from "../http/paging";
-import { idParams, type Routes } from "../http/routes";
+import { idParams, type App } from "../http/routes";
+import type { School } from "../school";
 import { listAudit } from "./auditList";
 import { addPerson, changePerson } from "./changePerson";
-import { findPeople, listOrganisations, personSearchQuery, readPerson } from "./people";
+import { findPeople, listOrganisations, readPerson } from "./people";
+import { personSearchQuery, type SearchPeople } from "./peopleSearch";
 
-export const peopleRoutes: Routes = (app, school) => {
+export function peopleRoutes(app: App, school: School, searchPeople: SearchPeople): void {
   app.get(
     "/admin/users",
     {
@@ -23,7 +25,7 @@ export const peopleRoutes: Routes = (app, school) => {
         response: { 200: pageOf(personSchema) },
       },
     },
-    ({ query }) => findPeople(school.db, query),
+    ({ query }) => findPeople(school.db, searchPeople, query),
   );
 
   app.post(
@@ -80,4 +82,4 @@ export const peopleRoutes: Routes = (app, school) => {
     },
     ({ query }) => listAudit(school.db, query),
   );
-};
+}

@@ -7,10 +7,12 @@ import {
 import { pageOf } from "@/domain/schemas/fields";
 import { idParams, noContent, type Routes } from "../http/routes";
 import { countLearners, listLearners, readLearnerRecord, removeLearner } from "./learners";
-import { personSearchQuery } from "./people";
 import { peopleRoutes } from "./peopleRoutes";
+import { createPeopleSearch, personSearchQuery } from "./peopleSearch";
 
 export const administrationRoutes: Routes = (app, school) => {
+  const searchPeople = createPeopleSearch(school);
+
   app.get(
     "/admin/programs/:id/enrollments",
     {
@@ -21,7 +23,7 @@ export const administrationRoutes: Routes = (app, school) => {
         response: { 200: pageOf(enrolledLearnerSchema) },
       },
     },
-    ({ params, query }) => listLearners(school.db, params.id, query),
+    ({ params, query }) => listLearners(school.db, searchPeople, params.id, query),
   );
 
   app.get(
@@ -58,5 +60,5 @@ export const administrationRoutes: Routes = (app, school) => {
     },
   );
 
-  return peopleRoutes(app, school);
+  peopleRoutes(app, school, searchPeople);
 };

@@ -1,5 +1,4 @@
 import type { FastifyBaseLogger } from "fastify";
-import { foldOldNames } from "../accounts/nameSearch";
 import { removeUnusedAttachments } from "../media/cleanup";
 import { sweepIncoming } from "../media/store";
 import type { School } from "../school";
@@ -32,7 +31,6 @@ export function startHousekeeping(school: School, log: FastifyBaseLogger): House
   const failed = (err: unknown): void => log.error({ err }, "housekeeping failed");
   async function run(): Promise<void> {
     await tidyUp(school).catch(failed);
-    await foldOldNames(school.db).catch(failed);
     await checkOldFiles(school, log, stopping.signal).catch(failed);
   }
   let round = run();

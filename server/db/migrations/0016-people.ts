@@ -6,7 +6,8 @@ export async function up({ schema }: AnyDb): Promise<void> {
     schema.alterTable("users").addColumn("language", "text"),
     schema.alterTable("users").addColumn("suspendedAt", "bigint"),
     schema.alterTable("users").addColumn("awaitsOnboarding", "integer", defaultsTo(0)),
-    schema.alterTable("users").addColumn("foldedName", "text"),
+    schema.alterTable("users").addColumn("namedAt", "bigint", defaultsTo(0)),
+    schema.createIndex("usersByNaming").on("users").columns(["namedAt", "id"]),
     schema.createIndex("usersByOrganisation").on("users").columns(["organisation", "id"]),
     schema
       .createIndex("enrollmentsByStatusAndStart")

@@ -29,8 +29,8 @@ export type AccountTables = {
     suspendedAt: Generated<number | null>;
     /** Added by an administrator, and not yet through Onboarding, though it may have a name. */
     awaitsOnboarding: Generated<Flag>;
-    /** `displayName` as a search compares it. Null until it has been worked out for an account from an earlier release. */
-    foldedName: Generated<string | null>;
+    /** When the name or the address was last written, which tells each instance's search what to read again. */
+    namedAt: Generated<number>;
   };
   /** `place` orders entries whatever the clock does. `params` is the rest of an `AuditEvent`. */
   auditEntries: {
