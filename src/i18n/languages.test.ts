@@ -40,12 +40,12 @@ test("dates, numbers and sizes follow the language, and a million is not left in
   expect(formatDate("2027-01-06T12:00Z")).toBe("6 sty 2027");
   await speak("fr");
   expect(formatDate("2027-01-06T12:00Z")).toBe("6 janv. 2027");
-  expect(formatBytes(4_240_000)).toBe("4,2 Mo");
-  expect(wordRefusal(refusalOf("file_too_large.forum", { size: "10 MB" }))).toContain("10 Mo");
+  expect(formatBytes(4_240_000)).toBe("4,2\u00a0Mo");
+  expect(wordRefusal(refusalOf("file_too_large.forum", { size: "10 MB" }))).toContain("10\u00a0Mo");
   expect(i18n.t("catalog.count", { count: 1_000_000 })).toMatch(/^1\s000\s000 formations$/);
   expect(i18n.t("downloads.hints", { returnObjects: true }).failed).toContain("déjà reçu");
   await speak("es", {}, ["es-MX"]);
-  expect(formatBytes(4_240_000)).toBe("4.2 MB");
+  expect(formatBytes(4_240_000)).toBe("4.2\u00a0MB");
 });
 
 test("a school's texts outrank the shipped ones, and what it leaves out falls back", async () => {

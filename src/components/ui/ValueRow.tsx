@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import { Row } from "./Row";
 import { Text } from "./Text";
 
@@ -10,10 +11,12 @@ export function ValueRow({ label, value, children }: ValueRowProps): ReactElemen
       <Text variant="detail" ink="secondary">
         {label}
       </Text>
-      <Row>
+      <Row wrap style={styles.values}>
         {value !== undefined && <Text variant="label">{value}</Text>}
         {children}
       </Row>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ values: { flexShrink: 1 } });
