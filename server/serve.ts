@@ -1,3 +1,4 @@
+import { readSchoolSettings } from "./identity/settings";
 import { startServer, type RunningServer } from "./main";
 import { readSettings, SettingError, type Environment } from "./settings";
 
@@ -30,7 +31,7 @@ export async function serve(
     if (!settings.CONTENT_URL && !server.school.contentPort)
       console.log("CONTENT_URL is not set, so SCORM and zipped courses open in the phone app, but not in a browser.");
     console.log(`Listening on ${settings.HOST}:${server.port}`);
-    console.log(`${settings.SCHOOL_NAME} is at ${server.school.publicUrl}`);
+    console.log(`${(await readSchoolSettings(server.school)).name} is at ${server.school.publicUrl}`);
     await signalled;
   } finally {
     await server.close(SHUTDOWN_GRACE_MS);

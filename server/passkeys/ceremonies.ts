@@ -4,6 +4,7 @@ import { readProfile } from "../accounts/profiles";
 import { toIso } from "../db/columns";
 import type { Row } from "../db/tables";
 import { refuse, type ApiError } from "../http/errors";
+import { readSchoolSettings } from "../identity/settings";
 import type { School } from "../school";
 import { CHALLENGE_MS, createChallenge, spendChallenge } from "./challenges";
 import { relyingParty } from "./relyingParty";
@@ -49,7 +50,7 @@ function expectations(
 }
 
 export async function beginRegistration(school: School, userId: string, from: string): Promise<CreationOptions> {
-  const rp = { id: relyingParty(school).id, name: school.settings.SCHOOL_NAME };
+  const rp = { id: relyingParty(school).id, name: (await readSchoolSettings(school)).name };
   const held = await passkeysWithRoom(school, userId);
   const { email, displayName } = await readProfile(school.db, userId);
   return {
