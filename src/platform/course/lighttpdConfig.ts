@@ -11,9 +11,12 @@ export type SiteLayout = {
 };
 
 /** lighttpd refuses some requests before it reads this configuration's headers, and shows these pages instead. */
-export const ERROR_STATUSES = [400, 403, 404, 405, 411, 413, 414, 416, 417, 431, 500, 501, 503, 505];
-export const errorFileName = (status: number | string): string => `error-${status}.html`;
-export const ERROR_PAGE = `<!doctype html><meta http-equiv="Content-Security-Policy" content="default-src 'none'">`;
+const ERROR_STATUSES = [400, 403, 404, 405, 411, 413, 414, 416, 417, 431, 500, 501, 503, 505];
+const ERROR_PREFIX = "error-";
+export const ERROR_PAGES = ERROR_STATUSES.map((status): [string, string] => [
+  `${ERROR_PREFIX}${status}.html`,
+  `<!doctype html><meta http-equiv="Content-Security-Policy" content="default-src 'none'">`,
+]);
 
 const quoted = (text: string): string => `"${text.replaceAll('"', '\\"')}"`;
 const list = (pairs: string[][]): string => `(\n${pairs.map((pair) => pair.map(quoted).join(" => ")).join(",\n")}\n)`;
@@ -53,16 +56,15 @@ export function lighttpdConfig({ launch, members, playerFolder }: SiteLayout): s
     }),
     ["^", "/player/nothing"],
   ];
-  // lighttpd does not start if a pattern comes twice.
-  const firstTargets = new Map<string, string[]>();
-  for (const pair of rules) if (!firstTargets.has(pair[0] ?? "")) firstTargets.set(pair[0] ?? "", pair);
+  // lighttpd does not start if two patterns differ only in case, so each gets its number as a comment.
+  const numbered = rules.map(([pattern, target = ""], index) => [`${pattern}(?#${index})`, target]);
 
   return [
     'server.modules += ("mod_rewrite", "mod_setenv", "mod_alias")',
-    `server.errorfile-prefix = ${quoted(`${playerFolder}/${errorFileName("").replace(".html", "")}`)}`,
+    `server.errorfile-prefix = ${quoted(`${playerFolder}/${ERROR_PREFIX}`)}`,
     `alias.url = ${list([["/player/", `${playerFolder}/`]])}`,
     `setenv.add-response-header = ${list(Object.entries(COURSE_HEADERS))}`,
-    `url.rewrite-once = ${list([...firstTargets.values()])}`,
+    `url.rewrite-once = ${list(numbered)}`,
     ...types.map(
       (type, index) =>
         `$HTTP["querystring"] == "${index}" { setenv.set-response-header = ${list([["content-type", type]])} }`,

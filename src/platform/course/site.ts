@@ -6,7 +6,7 @@ import { CancelledError } from "@/offline/connection";
 import { partialName, storedName, sumBytes } from "@/offline/packages/manifest";
 import { reportAs } from "@/offline/reportError";
 import { random } from "../crypto";
-import { ERROR_PAGE, ERROR_STATUSES, errorFileName, lighttpdConfig } from "./lighttpdConfig";
+import { ERROR_PAGES, lighttpdConfig } from "./lighttpdConfig";
 import { CourseError, type OpenSite, type SiteRequest, type StorePlayer } from "./types";
 
 const PLAYER_FOLDER = "course-player";
@@ -24,8 +24,7 @@ function needServer(): void {
 export const storePlayer: StorePlayer = async ({ api, files }, kept) => {
   needServer();
   const changed = await api.callIfChanged("GET /course-player/files", kept);
-  const errorPages = ERROR_STATUSES.map((status) => [errorFileName(status), ERROR_PAGE] as const);
-  for (const [name, text] of changed ? [...Object.entries(changed.body), ...errorPages] : []) {
+  for (const [name, text] of changed ? [...Object.entries(changed.body), ...ERROR_PAGES] : []) {
     if (/^[\w-]+\.\w+$/.test(name)) await files.write(`${PLAYER_FOLDER}/${name}`, new TextEncoder().encode(text));
   }
   return (changed ? changed.etag : kept) ?? "";
