@@ -11,6 +11,9 @@ const EXCERPT_CHARS = 100;
 const LINE_BREAK = /\r{0,2}\n|[\r\v\f\u0085\u2028\u2029]/g;
 /** Soft hyphens, zero-width spaces, the marks of files that were joined, and the end mark of old Windows programs. */
 const INVISIBLE = /[\u00ad\u200b\u2060\ufeff\x1a]/g;
+const CONTROL = /[^\P{Control}\t\n]/gu;
+/** Stands for a character that was lost. Whatever holds one is skipped. */
+export const GARBLED = "\ufffd";
 /** The signatures of other formats are few enough letters for a list to begin with them by chance. */
 const DOCUMENT = /^(%PDF-|\{\\rtf|PK\x03\x04|\xd0\xcf\x11\xe0|\x89PNG|\xff\xd8\xff)/;
 
@@ -40,9 +43,10 @@ export function textOf(bytes: Buffer, subject: Subject): string {
     .replace(INVISIBLE, "")
     .replace(LINE_BREAK, "\n")
     .replace(/\p{Zs}/gu, " ");
-  if (text.includes("\0")) throw refuse(415, `not_utf8.${subject}`);
+  // UTF-16 without its mark.
+  if (text.slice(0, 4).includes("\0")) throw refuse(415, `not_utf8.${subject}`);
   if (text.trim() === "") throw refuse(400, "empty_file.import");
-  return text;
+  return text.replace(CONTROL, GARBLED);
 }
 
 /** Enough of a text to find it by. */

@@ -1,6 +1,6 @@
 import { createPause } from "@/domain/pause";
 import type { LearnerImport } from "@/domain/schemas/imports";
-import { addPeople, PEOPLE_AT_ONCE } from "../../accounts/addPeople";
+import { addPeople } from "../../accounts/addPeople";
 import { recordAudit } from "../../audit/record";
 import type { Db } from "../../db/tables";
 import type { Caller } from "../../http/caller";
@@ -14,6 +14,8 @@ import { skipLine, type LearnerList, type ListedPerson } from "./listed";
 
 type Program = { id: string; title: string };
 
+/** SQLite holds the thread while it stores a batch. */
+const BATCH = 100;
 const FIRST_PEOPLE = 3;
 
 export async function openProgram(db: Db, id: string): Promise<Program> {
@@ -85,9 +87,9 @@ export async function addLearners(
   const pause = createPause();
   let [added, already] = [0, 0];
   try {
-    for (let start = 0; start < people.length; start += PEOPLE_AT_ONCE) {
+    for (let start = 0; start < people.length; start += BATCH) {
       await pause();
-      const batch = people.slice(start, start + PEOPLE_AT_ONCE);
+      const batch = people.slice(start, start + BATCH);
       const { suspended, enrolled } = await readStanding(school.db, program.id, batch);
       for (const { line, email } of batch)
         if (suspended.has(email)) skipped.push(skipLine(line, email, "skipped_line.suspended"));

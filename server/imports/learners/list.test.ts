@@ -111,6 +111,10 @@ test("a mistyped address is never read as someone else's", async () => {
   expect((await read(text)).people).toMatchObject([{ email: "b@example.org", displayName: "B" }]);
 });
 
+test("a line of millions of quotation marks is skipped", async () => {
+  expect(await skippedIn(`a@example.org ${'"'.repeat(9_000_000)}`)).toEqual(["1 badAddress"]);
+});
+
 test("a workbook's rows keep Excel's numbers, and a second list in it is named", async () => {
   const sheets = { New: [["Email"], [], ["wrong"], ["a@example.org"]], Left: [["b@example.org"]] };
   expect(await skippedIn(workbookOf(sheets))).toEqual(["1 otherSheet", "3 badAddress"]);

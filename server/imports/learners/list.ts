@@ -3,7 +3,7 @@ import type { Refusal, RefusalKey } from "@/domain/refusals";
 import { newPersonSchema } from "@/domain/schemas/accounts";
 import type { SkippedLine } from "@/domain/schemas/imports";
 import { refuse } from "../../http/errors";
-import { documentFormat, excerpt, textOf, wrongFormat } from "../text";
+import { documentFormat, excerpt, GARBLED, textOf, wrongFormat } from "../text";
 import { skipLine, type LearnerList, type ListedPerson } from "./listed";
 import { nameBeside, readLooseList, rowOfLine } from "./looseList";
 import {
@@ -78,11 +78,11 @@ function checked({ mentions, unreadColumns }: Mentions): LearnerList {
       organisation: organisation || undefined,
     });
     const wrong = error?.issues[0]?.path[0];
-    if (wrong === "displayName" || given?.includes("\ufffd"))
+    if (wrong === "displayName" || given?.includes(GARBLED))
       return skip("skipped_line.name", { max: limits.nameChars });
-    if (wrong === "organisation" || organisation?.includes("\ufffd"))
+    if (wrong === "organisation" || organisation?.includes(GARBLED))
       return skip("skipped_line.organisation", { max: limits.titleChars });
-    if (!data) return skip("skipped_line.badAddress");
+    if (!data || email.includes(GARBLED)) return skip("skipped_line.badAddress");
     const earlier = people.get(data.email);
     return earlier ? skip("skipped_line.repeated", { line: earlier.line }) : people.set(data.email, { ...data, line });
   }

@@ -13,7 +13,13 @@ const unquote = (text: string): string =>
     .replaceAll('""', '"');
 
 function splitOutsideQuotes(text: string, separators: string): string[] {
-  const pieces = text.match(new RegExp(`(?:"[^"]*"|[^"${separators}]+|")+`, "g")) ?? [];
+  const pieces: string[] = [];
+  let start = 0;
+  for (const { 0: found, index } of text.matchAll(new RegExp(`"[^"]*"|[${separators}]|$`, "g"))) {
+    if (found.startsWith('"')) continue;
+    pieces.push(text.slice(start, index));
+    start = index + 1;
+  }
   return pieces.map((piece) => piece.trim()).filter(Boolean);
 }
 

@@ -1,6 +1,7 @@
 import { limits } from "@/domain/limits";
 import { refusalOf, type Refusal, type RefusalKey } from "@/domain/refusals";
 import { questionInputSchema, type QuestionInput } from "@/domain/schemas/authoring";
+import { GARBLED } from "../text";
 
 /** `weight` is the percentage of the mark that the option earns. */
 export type Choice = { text: string; weight: number; feedback?: string };
@@ -71,7 +72,7 @@ export function toQuestion(draft: Draft): QuestionInput {
     throw new Skip("optionCount", { max: limits.questionOptions });
   const options = choices.map((choice) => choice.text);
   if ([text, ...options].some((part) => part.trim() === "")) throw new Skip("noText");
-  if ([text, ...options].some((part) => part.includes("\ufffd"))) throw new Skip("garbled");
+  if ([text, ...options].some((part) => part.includes(GARBLED))) throw new Skip("garbled");
   const correct = choices.flatMap(({ weight }, index) =>
     (kind === "multi" ? weight > 0 : weight === FULL_MARK) ? index : [],
   );

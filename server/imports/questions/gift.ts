@@ -1,4 +1,5 @@
 import { limits } from "@/domain/limits";
+import { GARBLED } from "../text";
 import { FULL_MARK, readWeight, Skip, trueOrFalse, type Choice, type Draft, type Entry } from "./draft";
 import { readRichText, wholeText, type RichText } from "./richText";
 
@@ -17,7 +18,7 @@ const BLANK = "_____";
 
 const hideEscapes = (text: string): string =>
   text
-    .replace(STAND_INS, "\ufffd")
+    .replace(STAND_INS, GARBLED)
     .replace(/\\([\\:#={}~n])/g, (_, sign: string) => String.fromCharCode(FIRST_STAND_IN + ESCAPABLE.indexOf(sign)));
 
 const showEscapes = (text: string): string =>
@@ -123,8 +124,7 @@ function readQuestion(question: string, title: string): Draft {
   const answers = readAnswers(body, format);
 
   const wordsFollow = /[\p{L}\d]/u.test(richText(after, format).text);
-  const stemIsWhole = answers.kind === "trueFalse" || /[?.]$/.test(before.trim());
-  const hasGap = wordsFollow || (after !== "" && !stemIsWhole);
+  const hasGap = answers.kind !== "trueFalse" && (wordsFollow || (after !== "" && !/[?.]$/.test(before.trim())));
   const text = wholeText(richText(hasGap ? before + BLANK + after : before + after.replace(/^\s*\.$/, ""), format));
   return { ...answers, text: text || title, feedback: richText(general.join(" "), format).text };
 }
