@@ -37,7 +37,7 @@ test("a stranger is told whom to ask, and once added meets Onboarding with her n
   await expect(hers.page).toHaveURL(/onboarding/);
   await expect(hers.page.getByRole("textbox").first()).toHaveValue("Régistry clerk");
   await checkbox(hers.page, "Integrity").click();
-  await button(hers.page, "Next").click();
+  await button(hers.page, "Continue").click();
   await button(hers.page, "Save").click();
   await expect(hers.page).not.toHaveURL(/onboarding/);
 
