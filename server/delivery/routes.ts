@@ -1,9 +1,13 @@
 import { z } from "zod";
+import { limits } from "@/domain/limits";
 import { mediaLinkSchema, mediaPathSchema } from "@/domain/schemas/media";
 import { authenticate, bearerToken } from "../accounts/sessions";
 import type { Routes } from "../http/routes";
-import { callerOfLink, createMediaLink, readableFile } from "./access";
+import { callerOfLink, createMediaLink, readableFile, readableMembers } from "./access";
 import { sendFile } from "./sendFile";
+import { sendMembers } from "./sendMembers";
+
+const POSITIONS = new RegExp(`^\\d{1,6}(,\\d{1,6}){0,${limits.bundleFiles - 1}}$`);
 
 /** Hands out the files of lessons, forums and certificates, to those who may read them. */
 export const deliveryRoutes: Routes = (app, school) => {
@@ -25,6 +29,23 @@ export const deliveryRoutes: Routes = (app, school) => {
         ? callerOfLink(school, path, query.link)
         : authenticate(school, bearerToken(headers.authorization)));
       return sendFile(request, reply, await readableFile(school, caller, path));
+    },
+  );
+
+  app.get(
+    "/course-files/:path",
+    {
+      schema: {
+        summary: "Read several files of a course end to end, in the order asked for",
+        params: z.object({ path: mediaPathSchema.describe("The path of the course's ZIP.") }),
+        querystring: z.object({
+          members: z.string().regex(POSITIONS).describe("Their places in the lesson's `files`, such as 0,1,5."),
+        }),
+      },
+    },
+    async (request, reply) => {
+      const positions = request.query.members.split(",").map(Number);
+      return sendMembers(request, reply, await readableMembers(school, request.caller, request.params.path, positions));
     },
   );
 

@@ -1,7 +1,7 @@
 import { createHash, randomUUID } from "node:crypto";
 import { mkdir, open, readdir, rename, rm, stat } from "node:fs/promises";
 import { dirname, join } from "node:path";
-import { inLanes } from "@/domain/lanes";
+import { mapAtOnce } from "@/domain/atOnce";
 import { BLOCK_BYTES } from "@/domain/limits";
 import type { Row } from "../db/tables";
 
@@ -77,10 +77,10 @@ export async function flushFolder(folder: string): Promise<void> {
  */
 export async function keepAll(mediaDir: string, drafts: ReadonlyMap<string, string>): Promise<void> {
   const folders = [...new Set([...drafts.keys()].map((name) => dirname(join(mediaDir, name))))];
-  await inLanes(FLUSHES_AT_ONCE, [...drafts.values()], (file) => flush(file));
+  await mapAtOnce(FLUSHES_AT_ONCE, [...drafts.values()], (file) => flush(file));
   for (const folder of folders) await mkdir(folder, { recursive: true });
   for (const [name, file] of drafts) await rename(file, join(mediaDir, name));
-  await inLanes(FLUSHES_AT_ONCE, [...folders, ...new Set(folders.map((folder) => dirname(folder)))], flushFolder);
+  await mapAtOnce(FLUSHES_AT_ONCE, [...folders, ...new Set(folders.map((folder) => dirname(folder)))], flushFolder);
 }
 
 export const keep = (mediaDir: string, file: string, name: string): Promise<void> =>

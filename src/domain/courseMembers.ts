@@ -48,12 +48,17 @@ export function memberFinder<Member extends { name: string }>(
 
 /** A member's media path is its ZIP's with an ending, so whoever may read the one may read the other. */
 export function memberPath(zipPath: string, position: number, name: string): string {
-  const ext = /\.([a-z0-9]{1,8})$/.exec(name.toLowerCase())?.[1];
-  // On a device ".part" marks a file that is still arriving.
-  return `${zipPath}.${position}.${ext && ext !== "part" ? ext : "bin"}`;
+  const ext = /\.([a-z0-9]{1,8})$/.exec(name.toLowerCase())?.[1] ?? "bin";
+  // A device keeps these two endings for its own files: its manifests, and what is still arriving.
+  return `${zipPath}.${position}.${ext.replace(/^json$/, "jsn").replace(/^part$/, "bin")}`;
 }
 
 export function splitMemberPath(path: string): { zipPath: string; position: number } | undefined {
   const [, zipPath, position] = /^(.+\.zip)\.(\d{1,6})\.[a-z0-9]+$/.exec(path) ?? [];
   return zipPath ? { zipPath, position: Number(position) } : undefined;
+}
+
+/** Pictures, sound, video and most fonts are compressed already. */
+export function isCompressible(mime: string): boolean {
+  return !/^(image\/(png|jpeg|gif|webp|avif)|audio\/|video\/|font\/woff|application\/(pdf|zip|gzip|mp4))/.test(mime);
 }

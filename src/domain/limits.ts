@@ -47,6 +47,8 @@ export const limits = {
   courseFiles: 10_000,
   coursePathChars: 400,
   courseManifestBytes: 5 * MB,
+  bundleFiles: 200,
+  bundleBytes: 10 * MB,
   courseItems: 200,
   courseItemIdChars: 100,
   caseStudyAttachmentBytes: 100 * MB,

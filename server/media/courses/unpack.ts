@@ -2,7 +2,7 @@ import { mkdir } from "node:fs/promises";
 import { join } from "node:path";
 import { mime } from "@fastify/send";
 import type { Course } from "@/domain/schemas/course";
-import { inLanes } from "@/domain/lanes";
+import { mapAtOnce } from "@/domain/atOnce";
 import { keepAll, storedName, withDraft, writeHashed, type Hashes } from "../store";
 import { withZipMembers } from "./entries";
 import { findCourse } from "./layout";
@@ -19,7 +19,7 @@ export function unpackCourse(file: string, mediaDir: string): Promise<UnpackedCo
     return withDraft(mediaDir, async (folder) => {
       await mkdir(folder);
       const drafts = new Map<string, string>();
-      const unpacked = await inLanes(LANES, members, async ({ name, read }, index) => {
+      const unpacked = await mapAtOnce(LANES, members, async ({ name, read }, index) => {
         const draft = join(folder, String(index));
         const hashes = await writeHashed(draft, read());
         drafts.set(storedName({ ...hashes, path: name, purpose: "lesson" }), draft);

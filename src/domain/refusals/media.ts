@@ -1,5 +1,6 @@
 export const mediaRefusals = {
   "invalid_input.upload": "The upload did not arrive whole. Send one file in the multipart field `file`.",
+  "invalid_input.bundle": "One request can ask for at most {{megabytes}} MB of a course's files.",
   empty_file: "The file is empty. Save or export it again, then upload it.",
   "damaged_file.video":
     "The video is incomplete or damaged: it may have been cut off while it was copied. Export it again, then upload it.",

@@ -1,5 +1,6 @@
+import { mapAtOnce } from "@/domain/atOnce";
 import type { Engine } from "./engine";
-import { pathOf, toJsonFile } from "./folder";
+import { CALLS_AT_ONCE, pathOf, toJsonFile } from "./folder";
 import { sumBytes, type ManifestLesson } from "./manifest";
 import type { DownloadRecord, PackageRequest } from "./records";
 
@@ -13,8 +14,9 @@ export async function commitLesson(engine: Engine, asked: PackageRequest, entry:
   await storage.withRequest(asked.programId, async (request, writer) => {
     if (request?.id !== asked.id || request.manifest !== asked.manifest) return;
     const sizes = { [json.name]: json.bytes.length };
-    for (const [name, file] of entry.files) {
-      if ((await files.size(pathOf(name))) !== file.sizeBytes) {
+    const found = await mapAtOnce(CALLS_AT_ONCE, [...entry.files.keys()], (name) => files.size(pathOf(name)));
+    for (const [index, [name, file]] of [...entry.files].entries()) {
+      if (found[index] !== file.sizeBytes) {
         storage.noteSize(name, null);
         if (activity.noteVanished(name)) throw new Error("A file of the lesson does not stay on the device.");
         // The lesson is still pending, so the next run fetches the file again.

@@ -7,7 +7,7 @@ import { reportError } from "../reportError";
 import { createActivity } from "./activity";
 import { createIdleCheck } from "./checkFiles";
 import { createCommands } from "./commands";
-import { lacksFiles, requestsInOrder, wantedLessons } from "./contents";
+import { isHeld, lacksFiles, requestsInOrder, wantedLessons } from "./contents";
 import { createDownloader } from "./downloader";
 import type { Engine } from "./engine";
 import { fetchManifest, MANIFEST_BYTES } from "./fetchManifest";
@@ -27,6 +27,8 @@ import { createView } from "./view";
 const START_DELAY_MS = 1_000;
 const OTHER_TAB_DELAY_MS = 250;
 const ADVANCE_DELAY_MS = 500;
+/** Planning looks at every file, so it must not follow each of a course's thousands. */
+const REPLAN_DELAY_MS = 500;
 const CONVERSION_POLL_MS = 10_000;
 
 const NOTHING_KNOWN: NextLessons = { of: () => undefined, subscribe: () => () => undefined };
@@ -62,6 +64,7 @@ export function createDownloads(options: DownloadsOptions): Downloads {
   const advanceSoon = throttled(clock, lifetime, ADVANCE_DELAY_MS, () => {
     advanceAll().catch((error: unknown) => lifetime.aborted || reportError(error, "moving on to the next lessons"));
   });
+  const replanSoon = throttled(clock, lifetime, REPLAN_DELAY_MS, replan);
   const pollConversions = throttled(clock, lifetime, CONVERSION_POLL_MS, () => {
     void Promise.all(converting().map(checkForUpdate)).then(followUp);
   });
@@ -201,7 +204,7 @@ export function createDownloads(options: DownloadsOptions): Downloads {
     closed: followUp,
     awaitsCommit,
     recommit: (lessonId) => workWhile(() => awaitsCommit(lessonId)),
-    mend: (name) => workWhile(() => isPlanned((job) => job.files.has(name) && contents.damage.has(name))),
+    mend: (name, file) => workWhile(() => isPlanned((job) => job.files.has(name) && !isHeld(contents, name, file))),
   };
 
   return {
@@ -254,7 +257,7 @@ export function createDownloads(options: DownloadsOptions): Downloads {
     async takeIn({ name, file }, source) {
       await downloader.windDown();
       await takeIn(engine, [name, file], source, lifetime);
-      replan();
+      replanSoon();
     },
 
     outlineOf(programId) {

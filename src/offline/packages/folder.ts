@@ -5,6 +5,9 @@ import type { Hasher } from "../ports";
 /** The only folder of the file store that downloads write to or sweep. */
 export const FOLDER = "packages";
 
+/** For work on many files. A browser answers each call late, and a phone that is given all at once freezes. */
+export const CALLS_AT_ONCE = 16;
+
 export function pathOf(name: string): string {
   return `${FOLDER}/${name}`;
 }

@@ -3,6 +3,7 @@ import { CancelledError, NoAnswerError } from "../connection";
 import { observable } from "../observable";
 import { reportError } from "../reportError";
 import { gapsOf } from "./blocks";
+import { fitsBundle } from "./bundles";
 import { heldBytes, isHeld, requestsInOrder } from "./contents";
 import type { Engine } from "./engine";
 import { receiveFile } from "./incomingFile";
@@ -25,7 +26,7 @@ export function missingFiles(engine: Engine): MissingFile[] {
       const bad = contents.damage.get(name)?.badBlocks;
       const length = bad ? file.sizeBytes : heldBytes(contents, name, file);
       const gaps = engine.activity.gaps.get(name) ?? gapsOf(file, bad ?? [], length);
-      missing.set(name, { name, file, gaps, stopped, mobileData });
+      missing.set(name, { name, file, gaps, stopped, mobileData, fitsBundle: fitsBundle(contents, [name, file]) });
     }
   }
   return [...missing.values()];

@@ -1,3 +1,4 @@
+import { BLOCK_BYTES } from "@/domain/limits";
 import { packagedLessonSchema, type PackagedLesson } from "@/domain/schemas/catalog";
 import type { MediaFile } from "@/domain/schemas/media";
 import { CancelledError } from "../connection";
@@ -5,13 +6,17 @@ import type { FileAddress } from "../fileStore";
 import { reportError } from "../reportError";
 import { decodeOrReport } from "../storedValue";
 import { checkFile } from "./checkFiles";
+import { isHeld } from "./contents";
 import type { Engine } from "./engine";
 import { pathOf, readJsonFile } from "./folder";
-import { filesOfLesson, qualityOf, storedName } from "./manifest";
+import { filesOfLesson, qualityOf, storedName, type NamedFiles } from "./manifest";
 import { manifestKey } from "./plan";
 import { readRange } from "./readRange";
 import { DAMAGE, downloadRecordSchema, LESSONS, REQUESTS, type DownloadRecord } from "./records";
 import type { OpenLesson } from "./types";
+
+/** Hashing a larger file would keep a page waiting. The weekly check covers those. */
+const CHECKED_ON_USE_BYTES = 8 * BLOCK_BYTES;
 
 /** A stored file has bad blocks that cannot be fetched now. */
 export class DamagedFileError extends Error {
@@ -28,14 +33,21 @@ export type Upkeep = {
   /** Resolves when the lesson is committed again, if that needs no link. */
   recommit(lessonId: string): Promise<void>;
   /** Resolves when the file is mended, or cannot be now. */
-  mend(name: string): Promise<void>;
+  mend(name: string, file: MediaFile): Promise<void>;
 };
 
+/** A course may have thousands of files, so all but its first page wait until they are asked for. */
+function openedAtOnce(lesson: PackagedLesson, record: DownloadRecord): NamedFiles {
+  const files = lesson.course ? lesson.files.filter(({ path }) => path === lesson.mediaPath) : lesson.files;
+  return filesOfLesson({ ...lesson, files }, qualityOf(lesson, record));
+}
+
 async function readWhole(engine: Engine, record: DownloadRecord): Promise<PackagedLesson | null> {
-  for (const [name, size] of Object.entries(record.files)) {
-    if ((await engine.files.size(pathOf(name))) !== size) return null;
+  const lesson = await readJsonFile(engine, record.localUri, packagedLessonSchema);
+  for (const [name, file] of lesson ? openedAtOnce(lesson, record) : []) {
+    if ((await engine.files.size(pathOf(name))) !== file.sizeBytes) return null;
   }
-  return readJsonFile(engine, record.localUri, packagedLessonSchema);
+  return lesson;
 }
 
 async function hold(
@@ -48,12 +60,15 @@ async function hold(
   const quality = qualityOf(lesson, record);
   const held = filesOfLesson(lesson, quality);
   const names = [...held.keys()];
-  const damage = await store.getMany(names.map((name) => DAMAGE + name));
+  const first = openedAtOnce(lesson, record);
+  const damage = await store.getMany([...first.keys()].map((name) => DAMAGE + name));
   const addresses = new Map<string, FileAddress>();
-  for (const [name, file] of held) addresses.set(name, await files.address(pathOf(name), file.mime));
+  for (const [name, file] of first) addresses.set(name, await files.address(pathOf(name), file.mime));
+  // Holding its JSON tells the sweeps of other tabs to spare a course.
+  if (lesson.course) addresses.set(record.localUri, await files.address(record.localUri, "application/json"));
   const unpin = storage.pin(lesson.id, names);
   /** In a browser, the address of a file ends when the file is written to. */
-  const stale = new Set(names.filter((_, index) => damage[index]));
+  const stale = new Set([...first.keys()].filter((_, index) => damage[index]));
   let released = false;
 
   async function repair(file: MediaFile): ReturnType<OpenLesson["repair"]> {
@@ -61,16 +76,27 @@ async function hold(
     if (!(await checkFile(engine, name, file, () => released))) {
       stale.add(name);
       activity.forgetProblems(manifestKey(record.programId), "failed");
-      await upkeep.mend(name);
-      if (storage.contents.damage.has(name)) return "damaged";
+      await upkeep.mend(name, file);
+      if (!isHeld(storage.contents, name, file)) return "damaged";
     }
     if (!stale.has(name)) return "intact";
+    await renewAddress(name, file);
+    return "mended";
+  }
+
+  async function renewAddress(name: string, file: MediaFile): Promise<void> {
     const fresh = await files.address(pathOf(name), file.mime);
     const unused = released ? fresh : addresses.get(name);
     if (!released) addresses.set(name, fresh);
     stale.delete(name);
     await unused?.release();
-    return "mended";
+  }
+
+  const checks = new Map<string, Promise<void>>();
+  async function checkOnce(name: string, file: MediaFile): Promise<void> {
+    if (file.sizeBytes <= CHECKED_ON_USE_BYTES && (await opened.repair(file)) === "damaged")
+      throw new DamagedFileError("A file of this lesson is damaged.");
+    if (!addresses.has(name)) await renewAddress(name, file);
   }
 
   const opened: OpenLesson = {
@@ -78,6 +104,16 @@ async function hold(
     quality,
     files: [...held.values()],
     uriOf: (file) => addresses.get(storedName(file))?.uri ?? missing(file),
+    async addressOf(file) {
+      const name = storedName(file);
+      const check = checks.get(name) ?? checkOnce(name, file);
+      checks.set(name, check);
+      await check.catch((error: unknown) => {
+        checks.delete(name);
+        throw error;
+      });
+      return opened.uriOf(file);
+    },
     async readText(file) {
       if ((await opened.repair(file)) === "damaged") throw new DamagedFileError("A file of this lesson is damaged.");
       return (await files.readText(pathOf(storedName(file)))) ?? missing(file);

@@ -1,9 +1,11 @@
+import { mapAtOnce } from "@/domain/atOnce";
+import { packagedLessonSchema } from "@/domain/schemas/catalog";
 import { CancelledError } from "../connection";
 import { reportAs } from "../reportError";
 import { encodeStored } from "../storedValue";
 import { namesOf, type Contents } from "./contents";
-import { pathOf, type JsonFile } from "./folder";
-import { partialName, type Manifest } from "./manifest";
+import { CALLS_AT_ONCE, pathOf, readJsonFile, type JsonFile } from "./folder";
+import { filesOfLesson, partialName, type Manifest } from "./manifest";
 import { emptyReading, readDevice, type DevicePorts } from "./readDevice";
 import { DAMAGE, KEYS, LESSONS, QUALITY, RECORDS_LOCK, REQUESTS, WIFI_ONLY, writeRecord } from "./records";
 import type { Damage, DownloadRecord, PackageRequest } from "./records";
@@ -44,6 +46,8 @@ export type DownloadStorage = {
   /** Reads the device again, puts its records right, and removes the files that nothing refers to. */
   reconcile(): Promise<void>;
 };
+
+const isJson = (name: string): boolean => name.endsWith(".json");
 
 export function createStorage(ports: DevicePorts, lifetime: AbortSignal): DownloadStorage {
   const { store, files } = ports;
@@ -127,9 +131,24 @@ export function createStorage(ports: DevicePorts, lifetime: AbortSignal): Downlo
       if (value) await put(key, value).catch(reportAs("mending a download record"));
     const requested = [...state.requests.values()].flatMap((request) => [...namesOf(state, request)]);
     const named = new Set([...requested, ...[...pins].flatMap(({ names }) => names)]);
-    const strays = [...state.sizes.keys()].filter((name) => !named.has(name));
-    // A file that another tab still uses stays until the next sweep.
-    await Promise.allSettled(strays.map((name) => files.remove(pathOf(name)).then(() => state.sizes.delete(name))));
+    const strays = (): string[] => [...state.sizes.keys()].filter((name) => !named.has(name));
+    await removeStrays(strays().filter(isJson));
+    // A tab with a course open holds only its JSON, which then stands for all its files.
+    for (const name of strays().filter(isJson)) {
+      const lesson = await readJsonFile(ports, pathOf(name), packagedLessonSchema);
+      if (lesson?.course) filesOfLesson(lesson, "full").forEach((_, member) => named.add(member));
+    }
+    await removeStrays(strays().filter((name) => !isJson(name)));
+  }
+
+  /** A file that another tab still uses stays until the next sweep. */
+  async function removeStrays(names: string[]): Promise<void> {
+    await mapAtOnce(CALLS_AT_ONCE, names, (name) =>
+      files.remove(pathOf(name)).then(
+        () => state.sizes.delete(name),
+        () => false,
+      ),
+    );
   }
 
   const withRequest: DownloadStorage["withRequest"] = (programId, work) =>

@@ -42,6 +42,8 @@ export type MissingFile = {
   name: string;
   file: MediaFile;
   gaps: readonly ByteRange[];
+  /** It can come in one request with other files of its course. */
+  fitsBundle: boolean;
   /** It waits for more than a link: it is paused, has failed, or has no room. */
   stopped: boolean;
   mobileData: boolean;
@@ -138,8 +140,10 @@ export type OpenLesson = {
   quality: Quality;
   /** What is on the device, captions included. */
   files: MediaFile[];
-  /** For one of `files`: a `file:` address on a phone, a `blob:` address in a browser. */
+  /** For one of `files`: a `file:` address on a phone, a `blob:` address in a browser. Of a course, only for the file at `mediaPath`. */
   uriOf(file: MediaFile): string;
+  /** Like `uriOf`, for any file of a course. It checks and mends a small one first, and may reject as `readText` does. */
+  addressOf(file: MediaFile): Promise<string>;
   /** Checks and mends the file first. Rejects with `DamagedFileError` if that cannot be done now. */
   readText(file: MediaFile): Promise<string>;
   /**

@@ -1,5 +1,5 @@
 /** Maps the items, so many at a time. After a failure it starts no more, and rejects once those begun have ended. */
-export async function inLanes<Item, Result>(
+export async function mapAtOnce<Item, Result>(
   lanes: number,
   items: readonly Item[],
   work: (item: Item, index: number) => Promise<Result>,
@@ -13,7 +13,7 @@ export async function inLanes<Item, Result>(
       results[index] = await work(item, index);
     }
   }
-  await Promise.all(Array.from({ length: lanes }, () => lane().catch((error: unknown) => failures.push(error))));
+  await Promise.all(Array.from({ length: Math.min(lanes, items.length) }, () => lane().catch((error: unknown) => failures.push(error))));
   if (failures.length > 0) throw failures[0];
   return results;
 }
