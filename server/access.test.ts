@@ -32,7 +32,7 @@ async function call({ route, id, file, query, body, send }, scene, role, verb) {
   const caller = scene.callers[role];
   if (send) return send(scene, caller);
   const [method, pattern] = route.split(" ");
-  const path = pattern.startsWith("/media/") ? `/media/${scene.files[file]}` : pattern.replace(":id", scene.ids[id]);
+  const path = file ? pattern.replace(/\*|:path/, scene.files[file]) : pattern.replace(":id", scene.ids[id]);
   const payload = typeof body === "function" ? await body(scene, caller) : body;
   return caller.request(verb ?? method, query ? `${path}?${query}` : path, payload);
 }

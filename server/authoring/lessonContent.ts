@@ -80,14 +80,17 @@ async function readCaptions(db: Db, input: LessonInput): Promise<{ stored: strin
   return { stored: captions.length > 0 ? JSON.stringify(captions) : null, files };
 }
 
+export function questionIdsOf(lessonId: string, index: number): Pick<Question, "id" | "lessonId"> {
+  return { id: `${lessonId}-${index + 1}`, lessonId };
+}
+
 function toQuestion(
   lessonId: string,
   { kind, text, options, correct, points, explanation }: QuestionInput,
   index: number,
 ): Question {
   return {
-    id: `${lessonId}-${index + 1}`,
-    lessonId,
+    ...questionIdsOf(lessonId, index),
     kind,
     text,
     options,

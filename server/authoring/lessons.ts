@@ -80,16 +80,31 @@ async function storeVersion(
   return lesson;
 }
 
+async function setLessonOrder(trx: Db, moduleId: string, lessonOrder: string): Promise<void> {
+  await trx.updateTable("modules").set({ lessonOrder }).where("id", "=", moduleId).execute();
+}
+
+async function leaveModule(trx: Db, { id, moduleId }: PackagedLesson): Promise<void> {
+  await setLessonOrder(trx, moduleId, without((await readPart(trx, "modules", moduleId)).lessonOrder, id));
+}
+
+/** Its id and its version stay, and so do everyone's progress and downloads. */
+async function moveLesson(trx: Db, lesson: PackagedLesson, moduleId = lesson.moduleId): Promise<PackagedLesson> {
+  if (moduleId === lesson.moduleId) return lesson;
+  const { programId, lessonOrder } = await readPart(trx, "modules", moduleId);
+  if (programId !== lesson.programId) throw refuse(400, "invalid_input.otherProgram");
+  await leaveModule(trx, lesson);
+  await setLessonOrder(trx, moduleId, appended(lessonOrder, lesson.id));
+  await trx.updateTable("lessons").set({ moduleId }).where("id", "=", lesson.id).execute();
+  return { ...lesson, moduleId };
+}
+
 async function insertLesson(trx: Db, module: Row<"modules">, input: LessonInput): Promise<PackagedLesson> {
   const { id: moduleId, programId, lessonOrder } = module;
   const id = randomUUID();
   await pause();
   const checked = await toLessonContent(trx, id, input);
-  await trx
-    .updateTable("modules")
-    .set({ lessonOrder: appended(lessonOrder, id) })
-    .where("id", "=", moduleId)
-    .execute();
+  await setLessonOrder(trx, moduleId, appended(lessonOrder, id));
   const row = { id, moduleId, programId, type: input.type, version: 1, ...checked.content, markdown: 1 as const };
   return storeVersion(trx, toPackagedLesson(row, checked.uploads), checked);
 }
@@ -133,8 +148,8 @@ export function changeLesson(school: School, id: string, change: Stamped<LessonC
   return editPart(school, "lessons", id, async (trx) =>
     saveChange(trx, change, found(await findLesson(trx, id), "lesson"), {
       versionOf: versionOf.lesson,
-      change: (before) =>
-        updateLesson(trx, before, {
+      change: async (before) =>
+        updateLesson(trx, await moveLesson(trx, before, change.moduleId), {
           ...before,
           ...change,
           quizSettings: { ...before.quizSettings, ...change.quizSettings },
@@ -159,14 +174,9 @@ export async function retireLessons(trx: Db, ids: string[], now: number): Promis
 }
 
 export function deleteLesson(school: School, id: string): Promise<PackagedLesson> {
-  return editPart(school, "lessons", id, async (trx, { moduleId }) => {
+  return editPart(school, "lessons", id, async (trx) => {
     const lesson = found(await findLesson(trx, id), "lesson");
-    const { lessonOrder } = await readPart(trx, "modules", moduleId);
-    await trx
-      .updateTable("modules")
-      .set({ lessonOrder: without(lessonOrder, id) })
-      .where("id", "=", moduleId)
-      .execute();
+    await leaveModule(trx, lesson);
     await retireLessons(trx, [id], school.now());
     return lesson;
   });

@@ -8,6 +8,7 @@ import {
   moduleInputSchema,
   orderChangeSchema,
   programChangeSchema,
+  programCopySchema,
   programInputSchema,
   removalEffectSchema,
   saveStampSchema,
@@ -21,6 +22,7 @@ import { countCompletedByRemoval } from "../progress/recounts";
 import { addArea } from "./areas";
 import { readAuthoredProgram } from "./authoredProgram";
 import { listConversions, retryConversion } from "./conversions";
+import { copyProgram } from "./copyProgram";
 import { readPart } from "./editing";
 import { lessonBodyOptions } from "./lessonBodies";
 import { addLesson, changeLesson, deleteLesson } from "./lessons";
@@ -90,6 +92,19 @@ export const programAuthoringRoutes: Routes = (app, school) => {
       },
     },
     ({ params, body }) => changeProgram(school, params.id, body),
+  );
+
+  app.post(
+    "/admin/programs/:id/copy",
+    {
+      schema: {
+        summary: "Duplicate a program as a draft",
+        params: idParams,
+        body: programCopySchema.extend(saveStampSchema.pick({ editId: true }).shape).nullish(),
+        response: { 200: programSchema },
+      },
+    },
+    ({ params, body }) => copyProgram(school, params.id, body ?? {}),
   );
 
   app.put(
@@ -174,7 +189,7 @@ export const programAuthoringRoutes: Routes = (app, school) => {
     {
       ...lessonBodyOptions,
       schema: {
-        summary: "Edit a lesson",
+        summary: "Edit a lesson, or move it to another module",
         params: idParams,
         body: lessonChangeSchema.extend(saveStampSchema.shape),
         response: { 200: packagedLessonSchema },

@@ -6,6 +6,7 @@ import { backUp } from ".";
 import { startServer } from "../main";
 import { readSettings } from "../settings";
 import { caseStudyLesson, createClient, createProgram, enroll, simulationLesson, videoLesson } from "../testing";
+import { courseLesson, zipOf } from "../testing/courses";
 import { scratchFolder, spawnPal } from "../testing/pal";
 import { withSchool } from "../testing/suite";
 
@@ -13,7 +14,8 @@ let school;
 withSchool("each", (started) => (school = started), { DATABASE_URL: undefined });
 
 test("a backup taken while the school is being written to restores, and a learner downloads a program from it", async () => {
-  const lessons = [videoLesson({ sizeBytes: 2_500_000 }), simulationLesson(), caseStudyLesson()];
+  const course = courseLesson(zipOf({ "index.html": "<p>Hello", "empty.js": "" }));
+  const lessons = [videoLesson({ sizeBytes: 2_500_000 }), simulationLesson(), caseStudyLesson(), course];
   const saved = await createProgram(school.admin, { lessons });
   const learner = await school.learner();
   const enrollment = await enroll(learner, saved.program.id);

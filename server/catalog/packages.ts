@@ -1,4 +1,3 @@
-import { memberFinder } from "@/domain/courseMembers";
 import { filesInQuality, type Quality } from "@/domain/recordings";
 import type { Assignment, Lesson, Package, PackagedLesson, ProgramDetail } from "@/domain/schemas/catalog";
 import { prepared } from "../db/prepared";
@@ -29,10 +28,7 @@ function mediaOf(
 
   const { kind, upload, full, small, failed, unzipped } = main;
   const { blocks: _blocks, ...described } = upload;
-  if (unzipped) {
-    const firstPage = memberFinder(unzipped.files)(unzipped.course.items[0]?.href ?? "");
-    return { ...unzipped, mediaPath: firstPage?.path, upload: described };
-  }
+  if (unzipped) return { ...unzipped, upload: described };
   const listed: { language: string; path: string }[] | undefined = row.captions ? JSON.parse(row.captions) : undefined;
   return {
     // Release 0.1.0 looks for this path among the files.

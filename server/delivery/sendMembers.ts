@@ -26,8 +26,7 @@ async function* contentOf(members: ServedMember[]): AsyncGenerator<Buffer> {
 /** Sends the files end to end, with nothing between them: the manifest has their sizes and their hashes. */
 export function sendMembers(request: FastifyRequest, reply: FastifyReply, members: ServedMember[]): FastifyReply {
   const sizeBytes = sizeOf(members);
-  if (sizeBytes > limits.bundleBytes)
-    throw refuse(400, "invalid_input.bundle", { megabytes: limits.bundleBytes / MB });
+  if (sizeBytes > limits.bundleBytes) throw refuse(400, "invalid_input.bundle", { megabytes: limits.bundleBytes / MB });
   const isWorthIt = sizeOf(members.filter(({ mime }) => isCompressible(mime))) > sizeBytes / 20;
   const content = Readable.from(contentOf(members), { objectMode: false });
   reply.type("application/octet-stream").header("cache-control", "private, no-store, no-transform");

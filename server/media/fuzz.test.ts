@@ -53,5 +53,5 @@ test("every upload ends in a result or a clear refusal", async () => {
     }
   });
   await fc.assert(property, { seed: 2027, numRuns: Number(process.env.FUZZ_RUNS ?? 1_000) });
-  expect([...seen].sort()).toEqual(["document", "image", "pdf", "simulation", "video"]);
+  expect([...seen].sort()).toEqual(["course", "document", "image", "pdf", "simulation", "video"]);
 });

@@ -1,10 +1,12 @@
 import multipart, { type MultipartFile } from "@fastify/multipart";
 import type { FastifyRequest } from "fastify";
 import { z } from "zod";
-import { mediaFileSchema, uploadFieldSchema } from "@/domain/schemas/media";
+import { unzippedSchema } from "@/domain/schemas/course";
+import { mediaFileSchema, mediaPathSchema, uploadFieldSchema } from "@/domain/schemas/media";
 import { forbidden, refuse } from "../http/errors";
 import { spendHit } from "../http/rateLimit";
 import type { Routes } from "../http/routes";
+import { readUploadedCourse } from "./courses/rows";
 import { destinationOf, ingest } from "./ingest";
 import { receivingLimit, SIZE_LIMITS, tooLarge } from "./refusals";
 
@@ -63,5 +65,17 @@ export const mediaRoutes: Routes = async (app, school) => {
         raw.unpipe().resume();
       }
     },
+  );
+
+  app.get(
+    "/admin/courses/:path",
+    {
+      schema: {
+        summary: "Read what an uploaded ZIP holds",
+        params: z.object({ path: mediaPathSchema }),
+        response: { 200: unzippedSchema },
+      },
+    },
+    ({ params }) => readUploadedCourse(school.db, params.path),
   );
 };

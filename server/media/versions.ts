@@ -1,10 +1,11 @@
 import { extname } from "node:path";
 import { splitMemberPath } from "@/domain/courseMembers";
 import { recordingIdOf, type Quality } from "@/domain/recordings";
+import type { Unzipped } from "@/domain/schemas/course";
 import type { MediaFile } from "@/domain/schemas/media";
 import type { Db } from "../db/tables";
 import type { MediaKind } from "../db/tables/media";
-import { readCourse, type CourseFiles } from "./courses/rows";
+import { readCourse } from "./courses/rows";
 import { toMediaFile } from "./ingest";
 
 /** An upload with what learners get of it as a recording. `full` is missing while no device could be given one. */
@@ -15,7 +16,7 @@ export type UploadVersions = {
   small?: MediaFile;
   failed: boolean;
   /** What a ZIP holds. */
-  unzipped?: CourseFiles;
+  unzipped?: Unzipped;
 };
 
 /** The path of a version or a member is its upload's with an ending, so whoever may read the one may read the other. */

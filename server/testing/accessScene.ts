@@ -6,6 +6,7 @@ import type { Post } from "@/domain/schemas/forums";
 import type { Passkey } from "@/domain/schemas/passkeys";
 import { SITE, softwareKey } from "../passkeys/softwareKey.testing";
 import type { Client } from "./client";
+import { courseLesson, zipOf } from "./courses";
 import { pdfBytes } from "./files";
 import { completeLessons } from "./learning";
 import { caseStudyLesson, createProgram, enroll, questions, quizLesson } from "./programs";
@@ -45,7 +46,7 @@ export type Scene = {
     | "verifyCode",
     string
   >;
-  files: Record<"lesson" | "draft" | "attachment" | "hiddenAttachment" | "certificate", string>;
+  files: Record<"lesson" | "course" | "draft" | "attachment" | "hiddenAttachment" | "certificate", string>;
   /** Texts that a reply may hold only for the roles named. */
   secrets: Record<string, Secret>;
 };
@@ -72,6 +73,7 @@ export async function buildScene(school: TestSchool): Promise<Scene> {
     status: "draft",
     lessons: [caseStudyLesson({ title: draftText })],
   });
+  const course = await createProgram(staff, { lessons: [courseLesson(zipOf({ "index.html": "<p>A course" }))] });
   const deadline = { title: "Deadline", dueAt: NEXT_WEEK };
   const seminar = { title: "Seminar", startsAt: NEXT_WEEK, areaIds: ["procurement"] };
   await staff.post(`/admin/programs/${draft.program.id}/assignments`, { ...deadline, title: draftText });
@@ -116,7 +118,7 @@ export async function buildScene(school: TestSchool): Promise<Scene> {
       assignment: (await staff.post<Identified>(`/admin/programs/${program.id}/assignments`, deadline)).id,
       event: (await staff.post<Identified>("/admin/events", seminar)).id,
       enrollment: enrollment.id,
-      unstartedEnrollment: (await enroll(learner, (await createProgram(staff)).program.id)).id,
+      unstartedEnrollment: (await enroll(learner, course.program.id)).id,
       draft: draft.program.id,
       draftThread: draftThread.id,
       draftPost: (await firstOf<Post>(staff, `/threads/${draftThread.id}/posts`)).id,
@@ -130,6 +132,7 @@ export async function buildScene(school: TestSchool): Promise<Scene> {
     },
     files: {
       lesson: fileOf(lessons),
+      course: course.lessons[0]?.upload?.path ?? "",
       draft: fileOf(draft.lessons),
       attachment,
       hiddenAttachment,

@@ -13,7 +13,9 @@ export async function mapAtOnce<Item, Result>(
       results[index] = await work(item, index);
     }
   }
-  await Promise.all(Array.from({ length: Math.min(lanes, items.length) }, () => lane().catch((error: unknown) => failures.push(error))));
+  await Promise.all(
+    Array.from({ length: Math.min(lanes, items.length) }, () => lane().catch((error: unknown) => failures.push(error))),
+  );
   if (failures.length > 0) throw failures[0];
   return results;
 }

@@ -1,10 +1,13 @@
 import { randomUUID } from "node:crypto";
 import { readFile } from "node:fs/promises";
+import { join } from "node:path";
 import { createApi } from "@/data/api";
 import type { PackagedLesson } from "@/domain/schemas/catalog";
 import { createConnection, SILENCE_MS } from "@/offline/connection";
 import { observable } from "@/offline/observable";
 import { createDownloads, type DownloadStatus, type FileFetcher, type Quality } from "@/offline/packages";
+import { pathOf } from "@/offline/packages/folder";
+import { storedName } from "@/offline/packages/manifest";
 import type { Clock } from "@/offline/ports";
 import { systemClock } from "@/offline/systemClock";
 import type { MemoryDisk } from "../support/memoryStore";
@@ -152,8 +155,9 @@ export function launchApp(options: AppOptions) {
     async read(lessonId: string): Promise<PackagedLesson | null> {
       const open = await downloads.openLesson(lessonId);
       for (const file of open?.files ?? []) {
-        if (sha256(await readFile(new URL(open!.uriOf(file)))) !== file.sha256)
-          throw new Error(`${file.name} is broken.`);
+        // Past the check and the mending that a course's files get on their first use.
+        const place = open!.lesson.course ? join(options.folder, pathOf(storedName(file))) : new URL(open!.uriOf(file));
+        if (sha256(await readFile(place)) !== file.sha256) throw new Error(`${file.name} is broken.`);
       }
       await open?.release();
       return open?.lesson ?? null;

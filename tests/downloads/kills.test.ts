@@ -2,9 +2,10 @@ import { cp } from "node:fs/promises";
 import { describe, expect, it } from "vitest";
 import type { PackagedLesson } from "@/domain/schemas/catalog";
 import { addLesson, quizLesson, videoLesson } from "../../server/testing";
+import { courseLesson, zipOf } from "../../server/testing/courses";
 import { isWrite } from "../support/memoryStore";
 import type { App, AppOptions } from "./app";
-import { captionText, video } from "./programs";
+import { captionText, replaceCourse, video } from "./programs";
 import { eventually, MiB, setUpWorld } from "./world";
 
 const world = setUpWorld();
@@ -111,6 +112,30 @@ describe.each<Moment>(["killBefore", "killMidway", "killAfter"])("%s each write 
     for (const lesson of changed.lessons) allowed.set(lesson.id, [null, lesson]);
     const act = (app: App) => app.downloads.remove(changed.id);
     expect(await killAtEveryWrite(moment, { act, allowed, endsWith: [kept.id] })).toBeGreaterThan(10);
+  });
+
+  it("of a course's download, update and delete leaves it wholly old, wholly new or absent", async () => {
+    const members = { "index.html": "<h1>Welcome</h1>", "a.js": "let a = 1;", "b.json": "[1]", "empty.css": "" };
+    const { id, program, lessons } = await world.program(courseLesson(zipOf(members)));
+    const old = lessons[0]!;
+    const allowing = (...versions: (PackagedLesson | null)[]) => new Map([[old.id, versions]]);
+
+    const download = (app: App) => app.downloads.download(program).then(() => app.reaches(id, "done"));
+    const story = { act: download, allowed: allowing(null, old), endsWith: [id] };
+    expect(await killAtEveryWrite(moment, story)).toBeGreaterThan(14);
+
+    await replaceCourse(world.school, old.id, { ...members, "a.js": "let a = 2;", "c.css": "p {}" });
+    const current = (await world.manifest(id)).lessons[0]!;
+    async function update(app: App) {
+      await app.downloads.refresh();
+      await app.downloads.update(id);
+      await app.reaches(id, "done");
+    }
+    const updating = { act: update, allowed: allowing(old, current), endsWith: [id] };
+    expect(await killAtEveryWrite(moment, updating)).toBeGreaterThan(12);
+
+    const removing = { act: (app: App) => app.downloads.remove(id), allowed: allowing(null, current), endsWith: [] };
+    expect(await killAtEveryWrite(moment, removing)).toBeGreaterThan(7);
   });
 
   it("of a change of quality leaves each lesson playing wholly in one size", async () => {

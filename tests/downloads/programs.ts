@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import type { Package } from "@/domain/schemas/catalog";
 import { createProgram, enroll, giveSmallVersion, videoBytes, videoLesson } from "../../server/testing";
 import type { LessonPlan, ProgramPlan, TestSchool, TestUser } from "../../server/testing";
+import { zipOf, type ZipMembers } from "../../server/testing/courses";
 
 /** Each call stands for a file of its own. Use one plan twice to share that file. */
 export const video = (sizeBytes: number, title = "Lecture"): LessonPlan => videoLesson({ sizeBytes, title });
@@ -26,5 +27,10 @@ export const captionText = (words: string): string => `WEBVTT\n\n00:00.000 --> 0
 
 export async function replaceVideo({ admin }: TestSchool, lessonId: string, sizeBytes: number): Promise<void> {
   const { path } = await admin.upload(videoBytes({ sizeBytes, seed: randomUUID() }), "replacement.mp4");
+  await admin.patch(`/admin/lessons/${lessonId}`, { mediaPath: path });
+}
+
+export async function replaceCourse({ admin }: TestSchool, lessonId: string, members: ZipMembers): Promise<void> {
+  const { path } = await admin.upload(zipOf(members), "replacement.zip");
   await admin.patch(`/admin/lessons/${lessonId}`, { mediaPath: path });
 }

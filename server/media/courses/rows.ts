@@ -1,13 +1,11 @@
-import { memberPath } from "@/domain/courseMembers";
+import { memberFinder, memberPath } from "@/domain/courseMembers";
 import { createPause } from "@/domain/pause";
-import type { Course } from "@/domain/schemas/course";
+import type { Course, Unzipped } from "@/domain/schemas/course";
 import type { MediaFile } from "@/domain/schemas/media";
 import { prepared } from "../../db/prepared";
 import type { Db } from "../../db/tables";
 import { found } from "../../http/errors";
 import type { UnpackedCourse } from "./unpack";
-
-export type CourseFiles = { course: Course; files: MediaFile[] };
 
 /** Few enough for one statement to leave the thread free. */
 const ROWS_AT_ONCE = 1_000;
@@ -48,7 +46,7 @@ const findMembers = prepared((db, { sha256, from, to }: { sha256: string; from: 
     .orderBy("position"),
 );
 
-export async function readCourse(db: Db, { path, sha256 }: Pick<MediaFile, "path" | "sha256">): Promise<CourseFiles> {
+export async function readCourse(db: Db, { path, sha256 }: Pick<MediaFile, "path" | "sha256">): Promise<Unzipped> {
   const { description } = found((await findDescription(db, { sha256 }))[0], "file");
   const files: MediaFile[] = [];
   const pause = createPause();
@@ -57,5 +55,11 @@ export async function readCourse(db: Db, { path, sha256 }: Pick<MediaFile, "path
       files.push({ path: memberPath(path, position, member.name), ...member, blocks: JSON.parse(blocks) });
     await pause();
   }
-  return { course: JSON.parse(description), files };
+  const course: Course = JSON.parse(description);
+  return { course, files, mediaPath: memberFinder(files)(course.items[0]?.href ?? "")?.path };
+}
+
+export async function readUploadedCourse(db: Db, path: string): Promise<Unzipped> {
+  const zip = await db.selectFrom("mediaFiles").select(["path", "sha256"]).where("path", "=", path).executeTakeFirst();
+  return readCourse(db, found(zip, "file"));
 }

@@ -7,6 +7,7 @@ export const authoringRefusals = {
   "invalid_input.captionTwice": "captions: There are two files in the language {{language}}. Keep one of them.",
   "invalid_input.eventAudience": "areaIds: Choose an area or a program, or nobody will see the event.",
   "invalid_input.eventProgram": "programId: There is no such program.",
+  "invalid_input.otherProgram": "A lesson can move only to another module of its own program.",
   "invalid_input.lessonType": "type: A lesson keeps its type. Add a new lesson and delete this one.",
   "invalid_input.notUploaded": "{{field}}: No file was uploaded for a lesson under this path. Upload it first.",
   "invalid_input.videoMissing": "mediaPath: A video lesson needs an MP4 or MOV video.",

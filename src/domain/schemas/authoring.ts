@@ -47,6 +47,10 @@ export const programInputSchema = z.object({
 });
 export type ProgramInput = z.infer<typeof programInputSchema>;
 
+/** Without a title, the copy has the original's. */
+export const programCopySchema = z.object({ title: titleSchema.optional() });
+export type ProgramCopy = z.infer<typeof programCopySchema>;
+
 const moduleOrderSchema = z.array(idSchema).max(limits.programModules);
 const lessonOrderSchema = z.array(idSchema).max(limits.packageLessons);
 
@@ -115,7 +119,9 @@ export const lessonInputSchema = z.object({
 export type LessonInput = z.infer<typeof lessonInputSchema>;
 
 /** `type` may be repeated but not changed: progress made on one type means nothing for another. */
-export const lessonChangeSchema = lessonInputSchema.partial();
+export const lessonChangeSchema = lessonInputSchema
+  .extend({ moduleId: idSchema.describe("Moves the lesson to the end of another module of its program.") })
+  .partial();
 export type LessonChange = z.infer<typeof lessonChangeSchema>;
 
 export const assignmentInputSchema = z.object({ title: titleSchema, dueAt: timestampSchema });

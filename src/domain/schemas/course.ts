@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { mediaFileSchema } from "./media";
 
 export const courseStandardSchema = z.enum(["html", "scorm12", "scorm2004"]);
 export type CourseStandard = z.infer<typeof courseStandardSchema>;
@@ -25,3 +26,11 @@ export const courseSchema = z.object({
   items: z.array(courseItemSchema).describe("At least one, in the course's own order."),
 });
 export type Course = z.infer<typeof courseSchema>;
+
+/** The fields that a ZIP gives a lesson. `mediaPath` is the file of its first page. */
+export const unzippedSchema = z.object({
+  course: courseSchema,
+  files: z.array(mediaFileSchema),
+  mediaPath: z.string().optional(),
+});
+export type Unzipped = z.infer<typeof unzippedSchema>;

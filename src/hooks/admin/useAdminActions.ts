@@ -1,5 +1,5 @@
-import type { OrderChange, Stamped } from "@/domain/schemas/authoring";
-import type { ProgramStatus } from "@/domain/schemas/catalog";
+import type { OrderChange, ProgramCopy, Stamped } from "@/domain/schemas/authoring";
+import type { Program, ProgramStatus } from "@/domain/schemas/catalog";
 import { ServerError } from "@/offline/connection";
 import { useAdminWrite } from "./useAdminWrite";
 
@@ -8,6 +8,8 @@ export type RemovableKind = "modules" | "lessons" | "assignments" | "events" | "
 export type AdminActions = {
   setStatus(programId: string, status: ProgramStatus): Promise<unknown>;
   saveOrder(programId: string, order: Stamped<OrderChange>): Promise<unknown>;
+  copyProgram(programId: string, copy: Stamped<ProgramCopy>): Promise<Program>;
+  moveLesson(lessonId: string, moduleId: string): Promise<unknown>;
   remove(kind: RemovableKind, id: string): Promise<unknown>;
   issueCertificate(enrollmentId: string): Promise<unknown>;
 };
@@ -24,6 +26,9 @@ export function useAdminActions(): AdminActions {
     setStatus: (id, status) =>
       write((api) => api.call("PATCH /admin/programs/{id}", { params: { id }, body: { status } })),
     saveOrder: (id, body) => write((api) => api.call("PUT /admin/programs/{id}/order", { params: { id }, body })),
+    copyProgram: (id, body) => write((api) => api.call("POST /admin/programs/{id}/copy", { params: { id }, body })),
+    moveLesson: (id, moduleId) =>
+      write((api) => api.call("PATCH /admin/lessons/{id}", { params: { id }, body: { moduleId } })),
     remove: (kind, id) => write((api) => api.call(`DELETE /admin/${kind}/{id}`, { params: { id } }).catch(unlessGone)),
     issueCertificate: (id) => write((api) => api.call("POST /admin/enrollments/{id}/certificate", { params: { id } })),
   };

@@ -1,6 +1,9 @@
+import type { UseQueryResult } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { limits } from "@/domain/limits";
 import type { LessonType } from "@/domain/schemas/catalog";
+import type { Unzipped } from "@/domain/schemas/course";
+import { useApiQuery } from "../api/useApiQuery";
 import { useUpload, type Upload } from "../uploads/useUpload";
 
 export type TypeWithFiles = Exclude<LessonType, "quiz">;
@@ -26,4 +29,8 @@ export function useLessonUpload(type: LessonType): Upload {
     refused: (name, { code, reason }) =>
       code === "unsupported_file" && reason === rules.field ? t(`admin.files.${kind}.wrongKind`, { name }) : undefined,
   });
+}
+
+export function useUploadedCourse(path: string): UseQueryResult<Unzipped> {
+  return useApiQuery("GET /admin/courses/{path}", { params: { path } });
 }

@@ -61,6 +61,18 @@ export const adminAuthoring = {
     down: "Move {{title}} down",
     moved: "{{title}} is now {{place}} of {{of}}.",
   },
+  move: {
+    named: "Move {{title}} to another module",
+    effect: "It becomes the last lesson of the module that you choose. Learners keep their progress and downloads.",
+  },
+  copy: {
+    action: "Duplicate",
+    question: "Duplicate this program?",
+    effect:
+      "You get a draft with the same details, modules and lessons. Learners, deadlines and the forum stay with this program.",
+    confirm: "Create draft",
+    title: "{{title}} (copy)",
+  },
   removal: {
     lessons: "It leaves the program for every learner. This cannot be undone.",
     modules: "The module and all its lessons leave the program for every learner. This cannot be undone.",

@@ -1,19 +1,16 @@
 import { limits } from "@/domain/limits";
-import type { MediaFile } from "@/domain/schemas/media";
 import type { Api } from "../connection";
 import { observable, type Observable } from "../observable";
-import { createDownloads, type ByteRange, type Downloads, type DownloadsOptions, type FileFetcher } from "../packages";
+import { createDownloads, type Downloads, type DownloadsOptions, type FileFetcher } from "../packages";
 import { createRangeFetcher } from "../packages/rangeFetcher";
 import { sleep } from "../packages/timing";
 import { reportAs, reportError } from "../reportError";
-import { createParts, partPath, partRanges } from "./parts";
+import { createParts } from "./parts";
+import { bytesOf, transfersFor, type Transfer } from "./transfers";
 
 /** The system hands over finished files a moment after the app wakes, and a cancel could overtake them. */
 const DELIVERY_MS = 1_000;
 const MOST_TRANSFERS = 500;
-
-/** `path` is where in the user's files the part goes. */
-export type Transfer = { file: MediaFile; range: ByteRange; path: string; mobileData: boolean };
 
 export type SystemTransfers = {
   inFront: Observable<boolean>;
@@ -48,20 +45,17 @@ export function createHandedOverDownloads(options: DownloadsOptions, system: Sys
   const isReady = (): boolean => downloads.state.get().phase === "ready";
 
   function remaining(roomBytes: number): Transfer[] {
-    const all = downloads
-      .missingFiles()
-      .filter(({ stopped }) => !stopped)
-      .flatMap(({ file, gaps, mobileData }) =>
-        partRanges(gaps).map((range) => ({ file, range, mobileData, path: partPath(file, range.start) })),
-      );
-    return all.slice(0, MOST_TRANSFERS).filter(({ range }) => (roomBytes -= range.end - range.start) >= 0);
+    const all = transfersFor(downloads.missingFiles().filter(({ stopped }) => !stopped));
+    return all.slice(0, MOST_TRANSFERS).filter((transfer) => (roomBytes -= bytesOf(transfer)) >= 0);
   }
 
   async function handOver(): Promise<void> {
     const transfers = rangesWork ? remaining((await files.freeBytes()) - limits.freeSpaceMarginBytes) : [];
-    if (transfers.every(({ file }) => given?.has(file.sha256))) return;
-    given = new Set(transfers.map(({ file }) => file.sha256));
+    const hashes = transfers.flatMap((transfer) => transfer.files.map(({ sha256 }) => sha256));
+    if (hashes.every((hash) => given?.has(hash))) return;
+    given = new Set(hashes);
     handedOver.set(true);
+    for (const transfer of transfers) if (!transfer.range) await parts.expectBundle(transfer.path, transfer.files);
     await system.replaceAll(transfers);
   }
 

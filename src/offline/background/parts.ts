@@ -1,23 +1,31 @@
+import { z } from "zod";
 import { BLOCK_BYTES } from "@/domain/limits";
 import type { MediaFile } from "@/domain/schemas/media";
 import { CancelledError } from "../connection";
-import type { FileStore } from "../fileStore";
+import type { FileEntry, FileStore } from "../fileStore";
 import type { ByteRange, FileFetcher, IncomingFile } from "../packages";
 import { pathOf } from "../packages/folder";
 import { BadBlockError } from "../packages/incomingFile";
 import { reportAs } from "../reportError";
+import { decodeOrReport, encodeStored } from "../storedValue";
 
 export const PARTS_FOLDER = pathOf("parts");
 
 /** A part that is unfinished at the learner's return is lost, so none is long. */
 const PART_BYTES = 8 * BLOCK_BYTES;
 
-/** Unchecked bytes of a file, which the system has fetched. Those from `usableFrom` on have yet to be tried. */
-type Part = ByteRange & { path: string; sha256: string; usableFrom: number };
+/** Unchecked bytes of a file, which the system has fetched. Those from `usableFrom` on have yet to be tried. In a bundle, `skip` bytes of other files come first. */
+type Part = ByteRange & { path: string; sha256: string; usableFrom: number; skip: number };
+
+const [BUNDLE, LIST] = [".bundle", ".list"];
+/** The hash and the size of each file in a bundle, in order. A later launch may have another manifest. */
+const listSchema = z.array(z.tuple([z.string(), z.number()]));
+const listPath = (path: string): string => path.replace(BUNDLE, LIST);
 
 const blockStart = (offset: number): number => offset - (offset % BLOCK_BYTES);
 
 export const partPath = (file: MediaFile, start: number): string => `${PARTS_FOLDER}/${file.sha256}.${start}`;
+export const bundlePath = (id: string): string => `${PARTS_FOLDER}/${id}${BUNDLE}`;
 
 /** Cut at fixed offsets, so that a later launch names the same parts. */
 export function partRanges(gaps: readonly ByteRange[]): ByteRange[] {
@@ -32,6 +40,8 @@ export function partRanges(gaps: readonly ByteRange[]): ByteRange[] {
 }
 
 export type Parts = {
+  /** Notes what a bundle will hold, before the system is asked for it. */
+  expectBundle(path: string, members: MediaFile[]): Promise<void>;
   /** Looks for what the system has delivered. */
   read(): Promise<void>;
   /** Of one file, or of any. */
@@ -45,17 +55,39 @@ export type Parts = {
 };
 
 export function createParts(files: FileStore): Parts {
-  let parts: Part[] = [];
-  const of = ({ sha256 }: MediaFile): Part[] => parts.filter((part) => part.sha256 === sha256);
+  const byHash = new Map<string, Set<Part>>();
+  const byPath = new Map<string, Set<Part>>();
+  const of = ({ sha256 }: MediaFile): Part[] => [...(byHash.get(sha256) ?? [])];
+
+  async function removeFile(path: string): Promise<void> {
+    byPath.delete(path);
+    for (const one of new Set([path, listPath(path)])) await files.remove(one).catch(reportAs("removing a part"));
+  }
 
   async function remove(part: Part): Promise<void> {
-    parts = parts.filter((other) => other !== part);
-    await files.remove(part.path).catch(reportAs("removing a part"));
+    byHash.get(part.sha256)?.delete(part);
+    const sharing = byPath.get(part.path);
+    if (sharing?.delete(part) && sharing.size === 0) await removeFile(part.path);
+  }
+
+  async function partsIn({ name, sizeBytes }: FileEntry): Promise<Part[]> {
+    const path = `${PARTS_FOLDER}/${name}`;
+    if (!name.endsWith(BUNDLE)) {
+      const [sha256 = "", offset] = name.split(".");
+      const start = Number(offset);
+      return [{ path, sha256, start, usableFrom: start, end: start + sizeBytes, skip: 0 }];
+    }
+    const text = await files.readText(listPath(path));
+    const members = text === null ? [] : (decodeOrReport(text, listSchema, "reading a bundle's list") ?? []);
+    let next = 0;
+    return members.map(([sha256, end]) => ({ path, sha256, start: 0, usableFrom: 0, end, skip: (next += end) - end }));
   }
 
   async function pourBlock(incoming: IncomingFile, part: Part, offset: number): Promise<void> {
     const end = Math.min(part.end, blockStart(offset) + BLOCK_BYTES);
-    const bytes = await files.readBytes(part.path, offset - part.start, end - offset).catch(reportAs("reading a part"));
+    const bytes = await files
+      .readBytes(part.path, part.skip + offset - part.start, end - offset)
+      .catch(reportAs("reading a part"));
     if (!bytes?.length) return remove(part);
     // A bad block is a gap again, and the network's to fill.
     await incoming.accept(offset, bytes).catch((error: unknown) => {
@@ -76,14 +108,25 @@ export function createParts(files: FileStore): Parts {
   };
 
   return {
-    async read() {
-      parts = (await files.list(PARTS_FOLDER)).map(({ name, sizeBytes }) => {
-        const [sha256 = "", offset] = name.split(".");
-        const start = Number(offset);
-        return { path: `${PARTS_FOLDER}/${name}`, sha256, start, usableFrom: start, end: start + sizeBytes };
-      });
+    expectBundle(path, members) {
+      const list = encodeStored(members.map(({ sha256, sizeBytes }) => [sha256, sizeBytes]));
+      return files.write(listPath(path), new TextEncoder().encode(list));
     },
-    has: (file) => (file ? of(file) : parts).length > 0,
+    async read() {
+      const entries = await files.list(PARTS_FOLDER);
+      byHash.clear();
+      byPath.clear();
+      for (const entry of entries.filter(({ name }) => !name.endsWith(LIST))) {
+        for (const part of await partsIn(entry)) {
+          byHash.set(part.sha256, (byHash.get(part.sha256) ?? new Set<Part>()).add(part));
+          byPath.set(part.path, (byPath.get(part.path) ?? new Set<Part>()).add(part));
+        }
+      }
+      // A list whose bundle never came, or a bundle without its list.
+      const paths = entries.map(({ name }) => `${PARTS_FOLDER}/${name.replace(LIST, BUNDLE)}`);
+      for (const path of paths) if (!byPath.has(path)) await removeFile(path);
+    },
+    has: (file) => (file ? of(file).length : byPath.size) > 0,
     pour,
     before: (fetchFile) => async (incoming, attempt) => {
       for (;;) {
@@ -101,7 +144,7 @@ export function createParts(files: FileStore): Parts {
       const gapsOf = new Map(missing.map(({ file, gaps }) => [file.sha256, gaps]));
       const isNeeded = ({ sha256, usableFrom, end }: Part): boolean | undefined =>
         gapsOf.get(sha256)?.some((gap) => gap.start < end && usableFrom < gap.end);
-      await Promise.all(parts.filter((part) => !isNeeded(part)).map(remove));
+      for (const part of [...byPath.values()].flatMap((parts) => [...parts])) if (!isNeeded(part)) await remove(part);
     },
   };
 }

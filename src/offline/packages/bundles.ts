@@ -27,7 +27,12 @@ export function inBundles(files: NamedFile[]): Bundle[] {
   let open: { zipPath?: string; sizeBytes: number; files: Bundle } | undefined;
   for (const [name, file] of files) {
     const zipPath = splitMemberPath(file.path)?.zipPath;
-    if (!open || open.zipPath !== zipPath || open.sizeBytes >= USUAL_BYTES || open.files.length === limits.bundleFiles) {
+    if (
+      !open ||
+      open.zipPath !== zipPath ||
+      open.sizeBytes >= USUAL_BYTES ||
+      open.files.length === limits.bundleFiles
+    ) {
       open = { zipPath, sizeBytes: 0, files: [] };
       bundles.push(open.files);
     }

@@ -1,6 +1,5 @@
 import { requireOptionalNativeModule } from "expo";
 import { Directory, Paths } from "expo-file-system";
-import { addressOf } from "@/domain/endpoints";
 import type { SystemTransfers } from "@/offline/background/handedOverDownloads";
 import { PARTS_FOLDER } from "@/offline/background/parts";
 import { serverUrl } from "../http";
@@ -24,11 +23,11 @@ export function iosTransfers({ token, folder }: TransferOwner): SystemTransfers 
         new Directory(Paths.document, folder, PARTS_FOLDER).create({ intermediates: true, idempotent: true });
       }
       await native.replaceAll(
-        transfers.map(({ file, range, path, mobileData }) => ({
-          url: serverUrl + addressOf("GET /media/{path}", { params: { path: file.path } }),
+        transfers.map(({ address, range, path, mobileData }) => ({
+          url: serverUrl + address,
           headers: {
             Authorization: `Bearer ${token}`,
-            Range: `bytes=${range.start}-${range.end - 1}`,
+            ...(range && { Range: `bytes=${range.start}-${range.end - 1}` }),
             "Accept-Encoding": "identity",
           },
           path: `${folder}/${path}`,

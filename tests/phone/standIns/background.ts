@@ -33,7 +33,7 @@ export function resetBackground(phone) {
         const reply = await new Promise((resolve) => get(url, { headers, agent: false }, resolve));
         const bytes = Buffer.concat(await reply.toArray());
         phone.transfers.delete(path);
-        if (reply.statusCode === 206) phone.undelivered.set(path, bytes);
+        if (reply.statusCode === (headers.Range ? 206 : 200)) phone.undelivered.set(path, bytes);
       }
     },
     /** Finished files reach the app only once it runs, and not at once. */

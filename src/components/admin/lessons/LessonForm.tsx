@@ -1,7 +1,6 @@
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { LessonPreview } from "@/components/lesson/LessonPreview";
 import { Button, DiscardSheet, FormTextField, Screen, Sheet, TwoColumns } from "@/components/ui";
 import { toPreview } from "@/domain/authoringDrafts";
 import type { AuthoredProgram } from "@/domain/schemas/authoring";
@@ -14,6 +13,7 @@ import { EditorNotices } from "../shared/EditorNotices";
 import { SaveButton } from "../shared/SaveButton";
 import { CaptionsField } from "./CaptionsField";
 import { ConversionNotice } from "./ConversionStatus";
+import { DraftPreview } from "./DraftPreview";
 import { FilesField } from "./FilesField";
 import { QuestionsField } from "./QuestionsField";
 
@@ -84,7 +84,7 @@ export function LessonForm({ authored, ...subject }: LessonFormProps): ReactElem
       <EditorNotices editor={editor} />
       <TwoColumns first={words} second={content} />
       <Sheet visible={preview !== undefined} title={t("admin.lesson.preview")} onClose={() => setPreview(undefined)}>
-        {preview && <LessonPreview lesson={preview} />}
+        {preview && <DraftPreview lesson={preview} />}
       </Sheet>
       <DiscardSheet {...guard.question} />
     </Screen>

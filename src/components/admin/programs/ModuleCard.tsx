@@ -11,6 +11,7 @@ import { ConversionStatus } from "../lessons/ConversionStatus";
 import { DeleteButton } from "../shared/DeleteButton";
 import { Gradually } from "../shared/Gradually";
 import { ModuleSheet } from "./ModuleSheet";
+import { MoveLessonSheet } from "./MoveLessonSheet";
 import { RemovalSheet, type RemovalSheetProps } from "./RemovalSheet";
 
 export type ModuleCardProps = {
@@ -24,6 +25,7 @@ export function ModuleCard({ authored, module, lessons, conversions }: ModuleCar
   const { t } = useTranslation();
   const [sheet, setSheet] = useState<"rename" | "type">();
   const [removing, setRemoving] = useState<Omit<RemovalSheetProps, "onClose">>();
+  const [moving, setMoving] = useState<PackagedLesson>();
   const { id, programId, title } = module;
   const close = (): void => setSheet(undefined);
 
@@ -72,10 +74,20 @@ export function ModuleCard({ authored, module, lessons, conversions }: ModuleCar
                 )}
                 onPress={() => router.push(`/manage/lesson/${programId}/${lesson.id}`)}
                 trailing={
-                  <DeleteButton
-                    title={lesson.title}
-                    onPress={() => setRemoving({ kind: "lessons", id: lesson.id, title: lesson.title })}
-                  />
+                  <Row gap="none">
+                    {authored.modules.length > 1 && (
+                      <Button
+                        iconOnly
+                        icon="low-priority"
+                        label={t("admin.move.named", { title: lesson.title })}
+                        onPress={() => setMoving(lesson)}
+                      />
+                    )}
+                    <DeleteButton
+                      title={lesson.title}
+                      onPress={() => setRemoving({ kind: "lessons", id: lesson.id, title: lesson.title })}
+                    />
+                  </Row>
                 }
               >
                 {statusOf(lesson)}
@@ -106,6 +118,7 @@ export function ModuleCard({ authored, module, lessons, conversions }: ModuleCar
         </Column>
       </Sheet>
       {sheet === "rename" && <ModuleSheet authored={authored} module={module} onClose={close} />}
+      {moving && <MoveLessonSheet lesson={moving} modules={authored.modules} onClose={() => setMoving(undefined)} />}
       {removing && <RemovalSheet {...removing} onClose={() => setRemoving(undefined)} />}
     </Card>
   );

@@ -5,6 +5,7 @@ import { Button, Card, Column, Field, Row, SegmentedControl, Text } from "@/comp
 import { programStatusSchema, type Program, type ProgramStatus } from "@/domain/schemas/catalog";
 import { useAdminActions } from "@/hooks/admin/useAdminActions";
 import { ActionSheet } from "../shared/ActionSheet";
+import { CopyProgramButton } from "./CopyProgramButton";
 import { programSummaryLine } from "./programSummaryLine";
 
 export type ProgramSummaryProps = { program: Program };
@@ -34,6 +35,7 @@ export function ProgramSummary({ program }: ProgramSummaryProps): ReactElement {
             label={t("admin.enrollments.title")}
             onPress={() => router.push(`/manage/learners/${id}`)}
           />
+          <CopyProgramButton program={program} />
         </Row>
       </Card>
       <Field label={t("admin.status.label")} hint={t(`admin.status.${status}.meaning`)}>
