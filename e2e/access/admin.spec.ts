@@ -18,6 +18,8 @@ tour("builder", async ({ school, device, page, audit, visit, peek }) => {
   await peek(button(page, "Add module"));
   await peek(button(page, "Add lesson to In practice"));
   await peek(button(page, "Delete Run a tender"), button(page, "Delete"));
+  await peek(button(page, "Move Run a tender to another module"));
+  await peek(button(page, "Duplicate"));
   await peek(button(page, "Add assignment"));
   await peek(button(page, "Delete Hand in your case study"));
   await visit(button(page, "Edit details"), checkbox(page, "Integrity"));

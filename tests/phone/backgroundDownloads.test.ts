@@ -115,6 +115,34 @@ if (process.env.EXPO_OS === "android") {
     await until(() => expect(parts()).toEqual([]));
   });
 
+  test("a course of more files than iOS is given transfers arrives in bundles, and only a damaged file comes again", async () => {
+    const pages = Array.from({ length: 700 }, (_, n) => [`${1000 + n}.txt`, `Page ${1000 + n}`]);
+    const { learner, program, lessons } = await school.learnerWithCourse({
+      "index.html": "Hello",
+      ...Object.fromEntries(pages),
+    });
+    const app = launchApp();
+    await signIn(app, school, learner.email);
+    await app.see(program.title);
+    proxy.fault = ({ path }) => (path.startsWith("/course-files/") ? { stallAt: 0 } : undefined);
+    app.router.push(`/program/${program.id}`);
+    await app.press(/^Download for offline/);
+    await until(() => expect(phone.requests.some(({ url }) => url.includes("/course-files/"))).toBe(true));
+    await app.leave();
+    await until(() => expect(phone.transfers.size).toBe(4));
+    proxy.fault = () => undefined;
+    killApp();
+    await phone.runTransfers();
+    [...phone.undelivered.values()][1]["Page 1200".length] ^= 1;
+    phone.requests = [];
+
+    await launchApp(`/program/${program.id}`).see("Available offline");
+    const fetched = phone.requests.map(({ url }) => url).filter((url) => /\/(media|course-files)\//.test(url));
+    expect(fetched).toEqual([`${proxy.url}/media/${lessons[0].files[201].path}`]);
+    expect(stored(/\.txt$/)).toHaveLength(700);
+    await until(() => expect(parts()).toEqual([]));
+  });
+
   test("what finished after iOS terminated the app opens in airplane mode", async () => {
     const { app, program, isVerified } = await midDownload();
     await app.leave();
