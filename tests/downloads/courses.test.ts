@@ -1,4 +1,4 @@
-import { readFile, rm } from "node:fs/promises";
+import { rm } from "node:fs/promises";
 import { join } from "node:path";
 import { describe, expect, it } from "vitest";
 import { limits, MB } from "@/domain/limits";
@@ -18,6 +18,12 @@ const pictures = (count, bytesEach) =>
 const site = (members) => ({ "index.html": "<h1>Welcome</h1>", ...members });
 const courseOf = (members) => world.program(courseLesson(zipOf(site(members))));
 const fileNamed = (lesson, wanted) => lesson.files.find(({ name }) => name === wanted);
+
+async function bytesOf(open, file) {
+  const pieces = [];
+  await open.read(file, { start: 0, end: file.sizeBytes }, (bytes) => pieces.push(bytes));
+  return Buffer.concat(pieces);
+}
 
 async function expectDownloaded({ id, program }) {
   await world.expectExactly(await world.appWith(program), id);
@@ -45,8 +51,7 @@ it("updates by the changed member alone, and frees the old one only when the les
   await app.downloads.update(id);
   await app.reaches(id, "done");
   expect(world.sentFor(BUNDLES) + world.sentFor("/media/")).toBe(9_000);
-  const oldMap = await open.addressOf(fileNamed(lessons[0], "map.png"));
-  expect(await readFile(new URL(oldMap))).toEqual(noise(7_000, "old"));
+  expect(await bytesOf(open, fileNamed(lessons[0], "map.png"))).toEqual(noise(7_000, "old"));
   await open.release();
   await world.expectExactly(app, id);
 
@@ -141,11 +146,11 @@ it.each([
   await harm(world.pathOf(storedName(picture)));
 
   world.proxy.down = true;
-  await expect(open.addressOf(picture)).rejects.toThrow(DamagedFileError);
+  await expect(bytesOf(open, picture)).rejects.toThrow(DamagedFileError);
   world.proxy.calls.length = 0;
   world.proxy.down = false;
   await app.reaches(id, "done");
-  expect(await readFile(new URL(await open.addressOf(picture)))).toEqual(noise(5_000, 3));
+  expect(await bytesOf(open, picture)).toEqual(noise(5_000, 3));
   expect(world.sentFor(BUNDLES) + world.sentFor("/media/")).toBe(5_000);
 });
 

@@ -1,4 +1,3 @@
-import { BLOCK_BYTES } from "@/domain/limits";
 import { packagedLessonSchema, type PackagedLesson } from "@/domain/schemas/catalog";
 import type { MediaFile } from "@/domain/schemas/media";
 import { CancelledError } from "../connection";
@@ -14,9 +13,6 @@ import { manifestKey } from "./plan";
 import { readRange } from "./readRange";
 import { DAMAGE, downloadRecordSchema, LESSONS, REQUESTS, type DownloadRecord } from "./records";
 import type { OpenLesson } from "./types";
-
-/** Hashing a larger file would keep a page waiting. The weekly check covers those. */
-const CHECKED_ON_USE_BYTES = 8 * BLOCK_BYTES;
 
 /** A stored file has bad blocks that cannot be fetched now. */
 export class DamagedFileError extends Error {
@@ -80,23 +76,12 @@ async function hold(
       if (!isHeld(storage.contents, name, file)) return "damaged";
     }
     if (!stale.has(name)) return "intact";
-    await renewAddress(name, file);
-    return "mended";
-  }
-
-  async function renewAddress(name: string, file: MediaFile): Promise<void> {
     const fresh = await files.address(pathOf(name), file.mime);
     const unused = released ? fresh : addresses.get(name);
     if (!released) addresses.set(name, fresh);
     stale.delete(name);
     await unused?.release();
-  }
-
-  const checks = new Map<string, Promise<void>>();
-  async function checkOnce(name: string, file: MediaFile): Promise<void> {
-    if (file.sizeBytes <= CHECKED_ON_USE_BYTES && (await opened.repair(file)) === "damaged")
-      throw new DamagedFileError("A file of this lesson is damaged.");
-    if (!addresses.has(name)) await renewAddress(name, file);
+    return "mended";
   }
 
   const opened: OpenLesson = {
@@ -104,16 +89,6 @@ async function hold(
     quality,
     files: [...held.values()],
     uriOf: (file) => addresses.get(storedName(file))?.uri ?? missing(file),
-    async addressOf(file) {
-      const name = storedName(file);
-      const check = checks.get(name) ?? checkOnce(name, file);
-      checks.set(name, check);
-      await check.catch((error: unknown) => {
-        checks.delete(name);
-        throw error;
-      });
-      return opened.uriOf(file);
-    },
     async readText(file) {
       if ((await opened.repair(file)) === "damaged") throw new DamagedFileError("A file of this lesson is damaged.");
       return (await files.readText(pathOf(storedName(file)))) ?? missing(file);

@@ -142,8 +142,6 @@ export type OpenLesson = {
   files: MediaFile[];
   /** For one of `files`: a `file:` address on a phone, a `blob:` address in a browser. Of a course, only for the file at `mediaPath`. */
   uriOf(file: MediaFile): string;
-  /** Like `uriOf`, for any file of a course. It checks and mends a small one first, and may reject as `readText` does. */
-  addressOf(file: MediaFile): Promise<string>;
   /** Checks and mends the file first. Rejects with `DamagedFileError` if that cannot be done now. */
   readText(file: MediaFile): Promise<string>;
   /**
