@@ -1,9 +1,11 @@
 import { mapAtOnce } from "@/domain/atOnce";
-import { BLOCK_BYTES } from "@/domain/limits";
+import { BLOCK_BYTES, limits } from "@/domain/limits";
 import { ForeignReplyError, NoAnswerError, type Reply } from "../connection";
-import { fitsBundle, placesIn, requestFor, type Bundle } from "./bundles";
+import { fitsBundle, placesIn, requestFor, type Bundle, type NamedFile } from "./bundles";
 import type { Engine } from "./engine";
-import { BadBlockError, receiveFile } from "./incomingFile";
+import { pathOf } from "./folder";
+import { BadBlockError, receiveFile, RESERVED_BYTES } from "./incomingFile";
+import { isLarge } from "./manifest";
 import { verdictOn } from "./retries";
 import type { FileFetcher } from "./types";
 
@@ -39,8 +41,22 @@ function readAhead(reply: Reply, sizeBytes: number): Body {
   };
 }
 
+/**
+ * A file of one block is checked in memory and takes one write, where a partial file takes many calls. A kill may cut
+ * that write short, and the file then goes on like any other that is too short. Resolves with whether it matched.
+ */
+async function storeWhole(engine: Engine, [name, file]: NamedFile, bytes: Uint8Array<ArrayBuffer>): Promise<boolean> {
+  if ((await engine.hash(bytes)) !== file.blocks[0]) return false;
+  await engine.files.write(pathOf(name), bytes);
+  engine.storage.noteSize(name, bytes.length);
+  engine.progressed();
+  return true;
+}
+
 async function readBundle(engine: Engine, bundle: Bundle, signal: AbortSignal): Promise<void> {
   const places = placesIn(bundle);
+  // Near a full disk each file asks for its room.
+  const hasRoom = (await engine.files.freeBytes()) > RESERVED_BYTES + 2 * limits.bundleBytes;
   const reply = await engine.api.open("GET /course-files/{path}", { ...requestFor(bundle), signal });
   try {
     if (reply.status !== 200) throw new ForeignReplyError("The reply is not the files that were asked for.");
@@ -54,6 +70,8 @@ async function readBundle(engine: Engine, bundle: Bundle, signal: AbortSignal): 
         }
       };
       if (signal.aborted || (await body.upTo(start + 1)) <= start) return;
+      const isHere = hasRoom && !isLarge(named[1]) && (await body.upTo(end)) >= end;
+      if (isHere && (await storeWhole(engine, named, body.bytes.slice(start, end)))) return;
       await receiveFile({ ...engine, fetchFile }, named, { signal, isLast: false }, () => undefined).catch(
         (error: unknown) => {
           // One file that is cut short or wrong must not cost those after it.

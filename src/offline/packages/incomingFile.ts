@@ -9,7 +9,7 @@ import { partialName } from "./manifest";
 import type { Attempt, ByteRange, IncomingFile } from "./types";
 
 /** Downloads stop short of a full disk, so that progress can still be saved. */
-const RESERVED_BYTES = 4 * MB;
+export const RESERVED_BYTES = 4 * MB;
 
 export class BadBlockError extends Error {
   override name = "BadBlockError";

@@ -22,7 +22,19 @@ export async function placeOf(path: string, create = false): Promise<Place> {
   return { directory: await directoryAt(path.slice(0, cut), create), name: path.slice(cut) };
 }
 
+/** Each step of a path is a call to the browser's own process, so a folder is looked up once. */
+const known = new Map<string, FileSystemDirectoryHandle>();
+
 export async function handleAt(path: string, create = false): Promise<FileSystemFileHandle> {
-  const { directory, name } = await placeOf(path, create);
+  const cut = path.lastIndexOf("/") + 1;
+  const [folder, name] = [path.slice(0, cut), path.slice(cut)];
+  // The folder may have been removed since.
+  const found = await known
+    .get(folder)
+    ?.getFileHandle(name, { create })
+    .catch(() => undefined);
+  if (found) return found;
+  const directory = await directoryAt(folder, create);
+  known.set(folder, directory);
   return directory.getFileHandle(name, { create });
 }
