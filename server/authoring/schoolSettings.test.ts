@@ -1,5 +1,6 @@
 import sharp from "sharp";
 import { expect, test } from "vitest";
+import { translations } from "../languages/shipped";
 import { createClient, createProgram, pdfBytes } from "../testing";
 import { photoBytes } from "../testing/photos";
 import { outcome, withSchool } from "../testing/suite";
@@ -66,7 +67,7 @@ test("a bad setting is named, and nothing of its request is stored", async () =>
 
 test("a repeated save is recorded once, with only what changed, and a stale form overwrites nothing", async () => {
   const { editVersion: baseVersion, name } = await admin.get("/admin/school");
-  for (const _ of [1, 2]) await set({ name, contact: "Office", editId: "first", baseVersion });
+  for (let tries = 0; tries < 2; tries += 1) await set({ name, contact: "Office", editId: "first", baseVersion });
   expect(await tryTo({ contact: "", editId: "second", baseVersion })).toMatch(/^409 edit_conflict/);
   const entries = await school.db.selectFrom("auditEntries").selectAll().execute();
   expect(entries.map(({ params }) => JSON.parse(params))).toEqual([{ fields: ["contact"] }]);
@@ -105,6 +106,23 @@ test("search finds a program by its area's new name and no longer by the old, on
   expect(await change("budgeting", { name: "éthics" })).toMatch(/^409 area_exists/);
   expect(await change("budgeting", { icon: "no-such-icon" })).toMatch(/^400/);
   expect(await change("none", { name: "Other" })).toMatch(/^404/);
+});
+
+test("the starting areas follow the school's language, except one that it has renamed or whose name is taken", async () => {
+  const spanish = (id) => translations.es[`areas.${id}`];
+  await createProgram(admin, { areaIds: ["leadership"] });
+  await admin.patch("/admin/areas/integrity", { name: "Ethics" });
+  await admin.post("/admin/areas", { name: spanish("budgeting") });
+  const english = await areaNames();
+
+  await set({ language: "es" });
+  expect((await areaNames()).filter((name) => english.includes(name)).sort()).toEqual(
+    ["Budgeting", "Ethics", spanish("budgeting")].sort(),
+  );
+  expect(await found(spanish("leadership"))).toBe(1);
+  await set({ language: "pl" });
+  await set({ language: "en" });
+  expect(await areaNames()).toEqual(english);
 });
 
 test("a retired area stays with the programs and people that have it, and they can still be saved", async () => {

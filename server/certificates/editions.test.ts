@@ -124,7 +124,7 @@ test("a revoked certificate says so everywhere, has no clean PDF left, and stays
 
 test("issuing by hand twice is recorded once", async () => {
   const { id } = await enroll(learner, (await createProgram(admin)).program.id);
-  for (const _ of [1, 2]) await admin.post(`/admin/enrollments/${id}/certificate`);
+  for (let tries = 0; tries < 2; tries += 1) await admin.post(`/admin/enrollments/${id}/certificate`);
   expect(await audit()).toEqual([["certificateIssued", admin.id, learner.id]]);
 });
 

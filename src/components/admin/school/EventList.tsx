@@ -6,7 +6,8 @@ import { useAdminActions } from "@/hooks/admin/useAdminActions";
 import { useEvents } from "@/hooks/admin/useAdminReads";
 import { formatDateTime } from "@/i18n/format";
 import { ConnectionNote } from "../shared/ConnectionNote";
-import { DeleteDate } from "../shared/DatedRow";
+import { DeleteDateSheet } from "../shared/DatedRow";
+import { DeleteButton } from "../shared/DeleteButton";
 import { EventSheet } from "./EventSheet";
 
 export function EventList(): ReactElement {
@@ -14,6 +15,7 @@ export function EventList(): ReactElement {
   const query = useEvents();
   const { remove } = useAdminActions();
   const [editing, setEditing] = useState<{ event?: AuthoredEvent }>();
+  const [deleting, setDeleting] = useState<AuthoredEvent>();
   return (
     <Screen
       body="list"
@@ -33,9 +35,16 @@ export function EventList(): ReactElement {
         empty={<EmptyState icon="event" title={t("admin.events.empty")} message={t("admin.events.emptyHint")} />}
         icon={() => "event"}
         onOpen={(event) => setEditing({ event })}
-        actions={({ id, title }) => <DeleteDate title={title} onDelete={() => remove("events", id)} />}
+        actions={(event) => <DeleteButton title={event.title} onPress={() => setDeleting(event)} />}
       />
       {editing && <EventSheet {...editing} onClose={() => setEditing(undefined)} />}
+      {deleting && (
+        <DeleteDateSheet
+          title={deleting.title}
+          onDelete={() => remove("events", deleting.id)}
+          onClose={() => setDeleting(undefined)}
+        />
+      )}
     </Screen>
   );
 }

@@ -5,32 +5,37 @@ import { formatDateTime } from "@/i18n/format";
 import { ActionSheet } from "./ActionSheet";
 import { DeleteButton } from "./DeleteButton";
 
-export type DeleteDateProps = { title: string; onDelete: () => Promise<unknown> };
+type Deletable = { title: string; onDelete: () => Promise<unknown> };
 
-/** Deletes an assignment or an event, after asking. */
-export function DeleteDate({ title, onDelete }: DeleteDateProps): ReactElement {
+/** Asks before an assignment or an event is deleted. */
+export function DeleteDateSheet({ title, onDelete, onClose }: Deletable & { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const [deleting, setDeleting] = useState(false);
   return (
-    <>
-      <DeleteButton title={title} onPress={() => setDeleting(true)} />
-      {deleting && (
-        <ActionSheet
-          destructive
-          title={t("admin.deleteTitle", { title })}
-          message={t("admin.dates.deleteMessage")}
-          confirmLabel={t("common.delete")}
-          run={onDelete}
-          onClose={() => setDeleting(false)}
-        />
-      )}
-    </>
+    <ActionSheet
+      destructive
+      title={t("admin.deleteTitle", { title })}
+      message={t("admin.dates.deleteMessage")}
+      confirmLabel={t("common.delete")}
+      run={onDelete}
+      onClose={onClose}
+    />
   );
 }
 
-export type DatedRowProps = DeleteDateProps & { at: string; icon: IconName; onEdit: () => void };
+export type DatedRowProps = Deletable & { at: string; icon: IconName; onEdit: () => void };
 
 export function DatedRow({ title, at, icon, onEdit, onDelete }: DatedRowProps): ReactElement {
-  const trailing = <DeleteDate title={title} onDelete={onDelete} />;
-  return <ListRow icon={icon} title={title} detail={formatDateTime(at)} onPress={onEdit} trailing={trailing} />;
+  const [deleting, setDeleting] = useState(false);
+  return (
+    <>
+      <ListRow
+        icon={icon}
+        title={title}
+        detail={formatDateTime(at)}
+        onPress={onEdit}
+        trailing={<DeleteButton title={title} onPress={() => setDeleting(true)} />}
+      />
+      {deleting && <DeleteDateSheet title={title} onDelete={onDelete} onClose={() => setDeleting(false)} />}
+    </>
+  );
 }
