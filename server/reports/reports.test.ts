@@ -1,7 +1,7 @@
 import { parse } from "csv-parse/sync";
 import { expect, test } from "vitest";
-import { NOT_BEGUN, scoKeysOf } from "@/domain/learning/scos";
-import { attemptAt, completion, upload } from "../progress/progress.testing";
+import { afterReport, scoKeysOf } from "@/domain/learning/scos";
+import { attemptAt, completion, upload, verdictsOf } from "../progress/progress.testing";
 import { createProgram, enroll, questions, quizLesson } from "../testing";
 import { courseLesson, scormZip } from "../testing/courses";
 import { completeLessons } from "../testing/learning";
@@ -37,8 +37,13 @@ test("a row has the best scores, and the day of completion in the school's time 
     await school.signIn("b@example.org"),
     await school.signIn("d@example.org"),
   ];
-  const scos = { [scoKeysOf(course)[0]]: { ...NOT_BEGUN, status: "passed", scorePercent: 85.5 } };
-  await upload(done, [completion(course, { scos })]);
+  const scos = {
+    [scoKeysOf(course)[0]]: afterReport(undefined, {
+      "cmi.core.lesson_status": "passed",
+      "cmi.core.score.raw": "85.5",
+    }),
+  };
+  expect(verdictsOf(await upload(done, [completion(course, { scos })]))).toEqual(["stored"]);
   await completeLessons(done, [quiz]);
   await upload(trying, [], [attemptAt(quiz, 2), attemptAt(quiz, 0)]);
   await left.delete(`/enrollments/${(await enroll(left, program.id)).id}`);
