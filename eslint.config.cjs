@@ -19,9 +19,9 @@ const LAYERS = {
 
 /** The parts of server/, lowest first. Each may import those before it. */
 const SERVER_ORDER =
-  `settings.ts db school.ts signing.ts identity audit http conversion workers visibility media notifications certificates catalog
-  accounts progress administration authoring imports reports backup deletion forums passkeys delivery jobs workerTasks.ts app.ts
-  openSchool.ts main.ts openApiDocument.ts serve.ts cli.ts`
+  `settings.ts db school.ts signing.ts identity audit http conversion workers visibility media languages
+  notifications certificates catalog accounts progress administration authoring imports reports backup deletion forums
+  passkeys delivery jobs workerTasks.ts app.ts openSchool.ts main.ts openApiDocument.ts serve.ts cli.ts`
     .split(/\s+/)
     .map((part) => `server/${part}`);
 
