@@ -44,6 +44,14 @@ test("a body of countless small values is refused before it is parsed, and comma
   expect(status).toBe(400);
 });
 
+test("an upload with countless different keys is refused before it is parsed, and one that repeats a few is not", async () => {
+  const learner = await school.learner();
+  const send = (name) =>
+    learner.request("PUT", "/progress", { more: Array.from({ length: 30_000 }, (_, index) => ({ [name(index)]: 0 })) });
+  expect((await send((index) => `k${index}`)).body.error).toMatchObject({ code: "too_large", reason: "keys" });
+  expect((await send((index) => `k${index % 100}`)).status).toBe(200);
+});
+
 test("a body beyond its route's size is refused with that size", async () => {
   const [status, { message }] = await post(await school.learner(), "/enrollments", JSON.stringify("x".repeat(300_000)));
   expect([status, message]).toEqual([413, "This request is too large. It can be at most 256 kB."]);

@@ -19,6 +19,7 @@ export const commonRefusals = {
   not_built: "The web app is not built. Run `npm run build`, then start again.",
   too_many_requests: "Too many requests. Try again in {{minutes}} min.",
   "too_large.bytes": "This request is too large. It can be at most {{kilobytes}} kB.",
+  "too_large.keys": "This request is too large. It can hold at most {{max}} different keys.",
   "too_large.values": "This request is too large. It can hold at most {{max}} keys and values.",
   not_ready: "The server's database does not answer.",
   server_busy: "The server is busy. Try again in a moment.",
