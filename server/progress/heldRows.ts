@@ -25,10 +25,15 @@ export type HeldRows = {
   progress: Map<string, Row<"lessonProgress">>;
 };
 
+/** The lessons that each learner's upload names, by user id. */
+type NamedLessons = Map<string, string[]>;
+
 export const ownKey = (userId: string, id: string): string => `${userId} ${id}`;
 
-async function readProgress(trx: Db, userIds: string[], lessonIds: string[]): Promise<Row<"lessonProgress">[]> {
-  const rows = trx.selectFrom("lessonProgress").where("userId", "in", userIds).where("lessonId", "in", lessonIds);
+async function readProgress(trx: Db, named: NamedLessons): Promise<Row<"lessonProgress">[]> {
+  const rows = trx
+    .selectFrom("lessonProgress")
+    .where(({ eb, or }) => or([...named].map(([userId, ids]) => eb("userId", "=", userId).and("lessonId", "in", ids))));
   const { bytes } = await rows
     .select(
       sql<number | null>`sum(octet_length(watched) + octet_length(reflections) + coalesce(octet_length(scos), 0))`.as(
@@ -43,11 +48,11 @@ async function readProgress(trx: Db, userIds: string[], lessonIds: string[]): Pr
 
 export async function lockHeldRows(
   trx: Db,
-  userIds: string[],
-  lessonIds: string[],
+  named: NamedLessons,
   played: string[],
   launched: string[],
 ): Promise<HeldRows> {
+  const [userIds, lessonIds] = [[...named.keys()], [...new Set([...named.values()].flat())]];
   const lessonRows = await trx
     .selectFrom("lessons")
     .select(["id", "programId", "type", "version"])
@@ -55,7 +60,10 @@ export async function lockHeldRows(
     .execute();
   const scoKeys = await readScoKeys(trx, launched);
   const lessons = new Map(
-    lessonRows.map((row): [string, KnownLesson] => [row.id, { ...row, videos: [], scoKeys: scoKeys.get(row.id) }]),
+    lessonRows.map(({ id, programId, type, version }): [string, KnownLesson] => [
+      id,
+      { id, programId, type, version, videos: [], scoKeys: scoKeys.get(id) },
+    ]),
   );
   if (lessons.size === 0) return { lessons, enrollments: new Map(), progress: new Map() };
 
@@ -63,7 +71,7 @@ export async function lockHeldRows(
   const enrollments = await lockEnrollments(trx, programIds, (row) => row("userId", "in", userIds))
     .returningAll()
     .execute();
-  const progress = await readProgress(trx, userIds, lessonIds);
+  const progress = await readProgress(trx, named);
   if (played.length > 0) {
     const files = await trx
       .selectFrom("lessonFiles")

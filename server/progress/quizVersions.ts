@@ -1,5 +1,7 @@
+import { LRUCache } from "lru-cache";
 import { quizIdOf } from "@/domain/contentId";
 import { scoreAnswers, type Quiz } from "@/domain/learning/scoring";
+import { MB } from "@/domain/limits";
 import type { Pause } from "@/domain/pause";
 import type { AttemptItem } from "@/domain/schemas/progress";
 import type { Db, Row } from "../db/tables";
@@ -8,14 +10,26 @@ import type { KnownLesson } from "./heldRows";
 export type QuizVersion = Quiz & { version: number; quizId: string };
 type Taken = { item: AttemptItem; lesson: KnownLesson };
 
+/** By the stored text of their questions, so that none is ever out of date. A crowd takes the same few quizzes. */
+const quizzesRead = new LRUCache<string, QuizVersion>({
+  maxSize: 8 * MB,
+  sizeCalculation: (_quiz, text) => text.length,
+});
+
 /** Undefined for a lesson of another type. */
 export function toQuizVersion(
   row: Pick<Row<"lessonVersions">, "version" | "passPercent" | "maxAttempts" | "questions">,
 ): QuizVersion | undefined {
   const { version, passPercent, maxAttempts, questions } = row;
   if (questions === null || passPercent === null || maxAttempts === null) return undefined;
-  const quiz: Quiz = { questions: JSON.parse(questions), quizSettings: { passPercent, maxAttempts } };
-  return { ...quiz, version, quizId: quizIdOf(quiz) };
+  const known = quizzesRead.get(questions);
+  const quizSettings = { passPercent, maxAttempts };
+  const parsed: Quiz["questions"] = known?.questions ?? JSON.parse(questions);
+  const quizId =
+    known?.quizSettings.passPercent === passPercent ? known.quizId : quizIdOf({ questions: parsed, quizSettings });
+  const quiz = { questions: parsed, quizSettings, version, quizId };
+  if (quizId !== known?.quizId) quizzesRead.set(questions, quiz);
+  return quiz;
 }
 
 /** The version that an attempt was taken on. Its number is only a hint, because a restored server reuses numbers. */

@@ -6,9 +6,9 @@ import { isPostgres } from "../db/timeouts";
 import { nextStamp } from "./stamps";
 
 type Scope = { programIds: string[]; userIds: string[] };
-type Counted = Row<"enrollments"> & { done: number; total: number };
+type Counted = Row<"enrollments"> & { done: number; total: number; finishedAt: number | null };
 
-/** The active enrollments in `scope`, each with its program's current lessons and those of them completed. */
+/** The active enrollments in `scope`, each with its program's current lessons, those completed, and when the last was. */
 export function countLessons(db: Db, { programIds, userIds }: Scope, leavingOut: string[] = []): Promise<Counted[]> {
   const lessons = db.selectFrom("lessons").where("programId", "in", programIds);
   // PostgreSQL hashes a "not in" list once, where it would join an "in" list again for every enrollment.
@@ -19,44 +19,34 @@ export function countLessons(db: Db, { programIds, userIds }: Scope, leavingOut:
     );
   const totals = lessons
     .select(({ fn }) => ["programId", fn.countAll<number>().as("total")])
-    .where("id", "not in", gone)
+    .where("deletedAt", "is", null)
+    .$if(leavingOut.length > 0, (current) => current.where("id", "not in", leavingOut))
     .groupBy("programId");
+  const finished = db
+    .selectFrom("lessonProgress")
+    .select(({ fn }) => [
+      "userId as learnerId",
+      "programId",
+      fn.countAll<number>().as("count"),
+      fn.max(fn.coalesce("completedAt", "updatedAt")).as("finishedAt"),
+    ])
+    .where("userId", "in", userIds)
+    .where("programId", "in", programIds)
+    .where("state", "=", "completed")
+    .where("lessonId", "not in", gone)
+    .groupBy(["userId", "programId"]);
   return db
     .selectFrom("enrollments")
     .innerJoin(totals.as("totals"), "totals.programId", "enrollments.programId")
+    .leftJoin(finished.as("finished"), (join) =>
+      join.onRef("learnerId", "=", "userId").onRef("finished.programId", "=", "enrollments.programId"),
+    )
     .selectAll("enrollments")
-    .select((outer) => [
-      "total",
-      outer
-        .selectFrom("lessonProgress")
-        .select(({ fn }) => fn.countAll<number>().as("done"))
-        .whereRef("lessonProgress.userId", "=", "enrollments.userId")
-        .whereRef("lessonProgress.programId", "=", "enrollments.programId")
-        .where("state", "=", "completed")
-        .where("lessonId", "not in", gone)
-        .$asScalar()
-        .$notNull()
-        .as("done"),
-    ])
+    .select(({ fn, lit }) => ["total", "finishedAt", fn.coalesce("count", lit(0)).as("done")])
     .where("enrollments.programId", "in", programIds)
     .where("status", "=", "active")
     .where("userId", "in", userIds)
     .execute();
-}
-
-/** When each learner finished the last of each program's current lessons, by "<user id> <program id>". */
-async function readFinishTimes(db: Db, enrollments: Row<"enrollments">[]): Promise<Map<string, number>> {
-  if (enrollments.length === 0) return new Map();
-  const rows = await db
-    .selectFrom("lessonProgress")
-    .innerJoin("lessons", "lessons.id", "lessonId")
-    .select(({ fn }) => ["userId", "lessons.programId", fn.max(fn.coalesce("completedAt", "updatedAt")).as("at")])
-    .where("userId", "in", [...new Set(enrollments.map(({ userId }) => userId))])
-    .where("lessons.programId", "in", [...new Set(enrollments.map(({ programId }) => programId))])
-    .where("deletedAt", "is", null)
-    .groupBy(["userId", "lessons.programId"])
-    .execute();
-  return new Map(rows.map(({ userId, programId, at }) => [`${userId} ${programId}`, at]));
 }
 
 /**
@@ -65,17 +55,14 @@ async function readFinishTimes(db: Db, enrollments: Row<"enrollments">[]): Promi
  */
 export async function settleEnrollments(trx: Db, scope: Scope, now: number): Promise<Row<"enrollments">[]> {
   const stamp = nextStamp(now);
-  const changed = (await countLessons(trx, scope)).flatMap(({ done, total, ...row }): Row<"enrollments">[] => {
+  const counted = await countLessons(trx, scope);
+  const changed = counted.flatMap(({ done, total, finishedAt, ...row }): Row<"enrollments">[] => {
     const percent = percentOf(done, total);
-    if (percent === 100) return [{ ...row, percent, stamp, status: "completed", completionReceivedAt: now }];
-    return percent === row.percent ? [] : [{ ...row, percent, stamp }];
+    if (percent < 100) return percent === row.percent ? [] : [{ ...row, percent, stamp }];
+    const completedAt = Math.min(Math.max(finishedAt ?? now, row.startedAt), now);
+    return [{ ...row, percent, stamp, status: "completed", completedAt, completionReceivedAt: now }];
   });
   const completed = changed.filter(({ status }) => status === "completed");
-  const finishTimes = await readFinishTimes(trx, completed);
-  for (const row of completed) {
-    const finishedAt = finishTimes.get(`${row.userId} ${row.programId}`) ?? now;
-    row.completedAt = Math.min(Math.max(finishedAt, row.startedAt), now);
-  }
   if (changed.length > 0) {
     await trx
       .insertInto("enrollments")

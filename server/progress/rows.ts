@@ -42,7 +42,10 @@ export function toQuizAttempt(row: Row<"quizAttempts">): QuizAttempt {
 
 /** With what it takes to show the attempt truly, and to send it again after a restore. */
 export function toScoredAttempt(row: Row<"quizAttempts">): QuizAttempt {
-  return { ...toQuizAttempt(row), passPercent: row.passPercent ?? undefined, quizId: row.quizId ?? undefined };
+  return Object.assign(toQuizAttempt(row), {
+    passPercent: row.passPercent ?? undefined,
+    quizId: row.quizId ?? undefined,
+  });
 }
 
 /** It names the learner by her address, because a restore may lose her account too. */
@@ -68,10 +71,20 @@ type LearnerRows = {
   enrollments: Row<"enrollments">[];
 };
 
+function stampsBy<Stamped extends { stamp: number }>(
+  rows: Stamped[],
+  idOf: (row: Stamped) => string,
+): Record<string, number> {
+  // Without a prototype it is a plain table. Otherwise the engine makes a new class of object for every id.
+  const stamps = Object.create(null) as Record<string, number>;
+  for (const row of rows) stamps[idOf(row)] = row.stamp;
+  return stamps;
+}
+
 export function stampsOf({ progress, attempts, enrollments }: LearnerRows): Stamps {
   return {
-    progress: Object.fromEntries(progress.map(({ lessonId, stamp }) => [lessonId, stamp])),
-    attempts: Object.fromEntries(attempts.map(({ id, stamp }) => [id, stamp])),
-    enrollments: Object.fromEntries(enrollments.map(({ programId, stamp }) => [programId, stamp])),
+    progress: stampsBy(progress, ({ lessonId }) => lessonId),
+    attempts: stampsBy(attempts, ({ id }) => id),
+    enrollments: stampsBy(enrollments, ({ programId }) => programId),
   };
 }

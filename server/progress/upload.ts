@@ -105,7 +105,20 @@ async function mergeRows(
       stamp,
     };
     rows.push(before && WORK_COLUMNS.every((name) => row[name] === before[name]) ? before : row);
-    progress.push({ id: progressId(userId, lessonId), userId, lessonId, programId, ...work });
+    const id = progressId(userId, lessonId);
+    progress.push({
+      id,
+      userId,
+      lessonId,
+      programId,
+      state,
+      positionSec,
+      timeSpentSec,
+      updatedAt,
+      watched,
+      reflections,
+      scos,
+    });
     await pause();
   }
   return { progress, rows };
@@ -183,15 +196,14 @@ export function lessonIdsOf({ progress, attempts }: Items): string[] {
  * of statements that does not depend on the number of items, so a crowd costs less per device than one device alone.
  */
 export function receiveUploads(school: School, uploads: ReceivedUpload[]): Promise<Receipt[]> {
-  const userIds = uploads.map(({ caller }) => caller.userId);
-  const lessonIds = [...new Set(uploads.flatMap(({ items }) => lessonIdsOf(items)))];
+  const named = new Map(uploads.map(({ caller, items }) => [caller.userId, lessonIdsOf(items)]));
   const unfinished = uploads.flatMap(({ items }) => items.progress).filter(({ item }) => item.state !== "completed");
   const played = unfinished.flatMap(({ item }) => (item.watched ? item.lessonId : []));
   const launched = unfinished.flatMap(({ item }) => (item.scos ? item.lessonId : []));
 
   return school.db.transaction().execute(async (trx) => {
     const pause = createPause();
-    const held = await lockHeldRows(trx, userIds, lessonIds, played, launched);
+    const held = await lockHeldRows(trx, named, played, launched);
     const now = school.now();
     return storeUploads(school, { trx, now, stamp: nextStamp(now), pause }, held, uploads);
   });

@@ -10,7 +10,7 @@ const LONGEST_WAIT_MS = 5_000;
 const MOST_WAITING = 1_000;
 const LONGEST_LISTENING_MS = 300;
 const QUIET_TURNS = 3;
-/** Each learner's rows are looked for in every lesson of the group. */
+/** Each learner's enrollments and attempts are looked for in every program and quiz of the group. */
 const GROUP_UPLOADS = 25;
 
 type Waiting = {
