@@ -23,7 +23,7 @@ export type CoursePlayer = {
   renew(): Promise<void>;
   /** It was never stored, and the last try failed. */
   missing: Observable<boolean>;
-  /** Resolves with the address of the host page for one launch. */
+  /** Resolves with the address that `CourseFrame` shows, for one launch. */
   open(request: SiteRequest): Promise<string>;
 };
 

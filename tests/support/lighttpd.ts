@@ -1,15 +1,6 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { createServer } from "node:net";
 import { lighttpdCommand } from "../../scripts/lib/lighttpd";
-
-export async function openPort() {
-  const probe = createServer().listen(0, "127.0.0.1");
-  await once(probe, "listening");
-  const { port } = probe.address();
-  await once(probe.close(), "close");
-  return port;
-}
 
 /** The system's lighttpd in the foreground. Resolves once it serves, and rejects with its words if it does not. */
 export async function startLighttpd(configPath) {

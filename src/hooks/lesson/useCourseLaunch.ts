@@ -10,7 +10,7 @@ import { useSession } from "../useSession";
 import { useLoaded, type Loaded } from "./useLoaded";
 
 export type LaunchOrder = LessonContent & { item: CourseItem; title: string; openRecord(): Promise<CourseRecord> };
-export type Launched = { hostUrl: string; members: Members; launch: CourseLaunch };
+export type Launched = { address: string; members: Members; launch: CourseLaunch };
 
 /** Launches the item once for as long as `order` is the same. `percent` is set while a phone fetches the course. */
 export function useCourseLaunch(order: LaunchOrder): Loaded<Launched> & { percent?: number } {
@@ -22,7 +22,7 @@ export function useCourseLaunch(order: LaunchOrder): Loaded<Launched> & { percen
     async (signal: AbortSignal): Promise<Launched> => {
       const { lesson, files, item, title } = order;
       const members = { list: lesson.files, main: mainFileOf(lesson), source: files };
-      const [hostUrl, record] = await Promise.all([
+      const [address, record] = await Promise.all([
         coursePlayer.open({ members, signal, onProgress: setPercent }),
         order.openRecord(),
       ]);
@@ -44,7 +44,7 @@ export function useCourseLaunch(order: LaunchOrder): Loaded<Launched> & { percen
         coursePlayer.doubt();
         if (api.reachable.get()) void coursePlayer.keep();
       });
-      return { hostUrl, members, launch };
+      return { address, members, launch };
     },
     [order, api, coursePlayer, profile, userId, i18n],
   );

@@ -1,24 +1,6 @@
-import { useMemo, useRef, type ReactElement } from "react";
+import { useRef, type ReactElement } from "react";
 import { WebView } from "react-native-webview";
-import { framePage } from "./framePage";
 import { CourseError, type CourseFrameProps } from "./types";
-
-/** The same site as the course, so that it may keep cookies, but another origin. It is never requested. */
-const BASE_URL = "http://127.0.0.1/";
-const SILENT_MS = 1_500;
-
-/** Carries the messages between the host's port and the app, as JSON. */
-const RELAY = `<script>
-var host;
-function tell(message) { ReactNativeWebView.postMessage(JSON.stringify(message)); }
-addEventListener("message", function (event) {
-  if (host || event.source !== frames[0] || !event.ports[0]) return;
-  host = event.ports[0];
-  host.onmessage = function (event) { tell(event.data); };
-  tell("hello");
-});
-addEventListener("load", function () { setTimeout(function () { if (!host) tell({ type: "failed" }); }, ${SILENT_MS}); });
-</script>`;
 
 function parsed(text: string): unknown {
   try {
@@ -29,10 +11,11 @@ function parsed(text: string): unknown {
   }
 }
 
-export function CourseFrame({ hostUrl, title, listener }: CourseFrameProps): ReactElement {
+export function CourseFrame({ address, title, listener }: CourseFrameProps): ReactElement {
   const view = useRef<WebView>(null);
-  const source = useMemo(() => ({ html: framePage(hostUrl, RELAY), baseUrl: BASE_URL }), [hostUrl]);
-  const allowed = [BASE_URL, `${new URL(hostUrl).origin}/`, "about:", "blob:", "data:"];
+  const { hostname, pathname } = new URL("./", address);
+  const isOwn = (url: string): boolean =>
+    /^(about|blob|data):/.test(url) || url.replace(/:\d+/, "").startsWith(`http://${hostname}${pathname}`);
   const ended = (): void => listener.onProblem(new CourseError("notLoaded"));
 
   function hear(message: unknown): void {
@@ -43,12 +26,13 @@ export function CourseFrame({ hostUrl, title, listener }: CourseFrameProps): Rea
   return (
     <WebView
       ref={view}
-      source={source}
+      source={{ uri: address }}
       aria-label={title}
       // The library hands every address outside this list to the phone's browser, so all are listed and refused below.
       originWhitelist={["*"]}
-      onShouldStartLoadWithRequest={({ url }) => allowed.some((start) => url.startsWith(start))}
+      onShouldStartLoadWithRequest={({ url }) => isOwn(url)}
       onMessage={({ nativeEvent }) => hear(parsed(nativeEvent.data))}
+      onError={ended}
       onContentProcessDidTerminate={ended}
       onRenderProcessGone={ended}
       allowsInlineMediaPlayback

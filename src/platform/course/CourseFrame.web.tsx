@@ -7,12 +7,12 @@ import { CourseError, type CourseFrameProps } from "./types";
 
 const fileRequestSchema = z.object({ type: z.literal("file"), address: z.string(), range: z.string().nullable() });
 
-export function CourseFrame({ hostUrl, title, members, listener }: CourseFrameProps): ReactElement {
+export function CourseFrame({ address, title, members, listener }: CourseFrameProps): ReactElement {
   const place = useRef<HTMLDivElement>(null);
 
   useLayoutEffect(() => {
     const find = memberFinder(members.list);
-    const { frame, connected } = createHostFrame(hostUrl, title);
+    const { frame, connected } = createHostFrame(address, title);
     Object.assign(frame.style, { flex: 1, minWidth: 0, border: "none" });
     place.current?.append(frame);
 
@@ -36,7 +36,7 @@ export function CourseFrame({ hostUrl, title, members, listener }: CourseFramePr
       frame.remove();
       void connected.then((port) => port?.close());
     };
-  }, [hostUrl, title, members, listener]);
+  }, [address, title, members, listener]);
 
   return <div ref={place} style={{ flex: 1, display: "flex", minHeight: 0 }} />;
 }

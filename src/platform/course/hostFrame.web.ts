@@ -1,10 +1,8 @@
 import { FRAME_ATTRIBUTES } from "@/domain/coursePlayer";
-import { framePage } from "./framePage";
+import { framePage, SILENT_MS } from "./framePage";
 
 /** The server sends it without the app's policy, which allows no frame from another origin. */
 const EMPTY_PAGE = "/course.html";
-/** The host says hello before it has loaded, so what has loaded and stays silent is an error page. */
-const SILENT_MS = 1_500;
 
 /** A frame that loads the host once it is in the document. `connected` resolves with null if the host does not start. */
 export function createHostFrame(

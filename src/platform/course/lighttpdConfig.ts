@@ -1,4 +1,4 @@
-import { COURSE_HEADERS, MEMBERS_FOLDER, playerFileType } from "@/domain/coursePlayer";
+import { COURSE_HEADERS, MEMBERS_FOLDER, playerFileType, UNLOAD_HEADER } from "@/domain/coursePlayer";
 import type { MediaFile } from "@/domain/schemas/media";
 import { storedName } from "@/offline/packages/manifest";
 
@@ -8,7 +8,11 @@ export type SiteLayout = {
   /** They lie in the server's root folder, under their stored names. */
   members: MediaFile[];
   playerFolder: string;
+  /** A second address, such as "127.0.0.1:12346", that serves only the page around the host. */
+  frameSocket: string;
 };
+
+export const FRAME_FILE = "frame.htm";
 
 /** lighttpd refuses some requests before it reads this configuration's headers, and shows these pages instead. */
 const ERROR_STATUSES = [400, 403, 404, 405, 411, 413, 414, 416, 417, 431, 500, 501, 503, 505];
@@ -17,6 +21,8 @@ export const ERROR_PAGES = ERROR_STATUSES.map((status): [string, string] => [
   `${ERROR_PREFIX}${status}.html`,
   `<!doctype html><meta http-equiv="Content-Security-Policy" content="default-src 'none'">`,
 ]);
+
+const NOTHING_ELSE = ["^", "/player/nothing"];
 
 const quoted = (text: string): string => `"${text.replaceAll('"', '\\"')}"`;
 const list = (pairs: string[][]): string => `(\n${pairs.map((pair) => pair.map(quoted).join(" => ")).join(",\n")}\n)`;
@@ -36,7 +42,7 @@ function spellings(character: string): string {
  * What `memberFinder` does in a browser, as rewrite rules: one a member, and a last one that finds nothing, so that no
  * other file in the folder can be read. Each member's type rides along as the query.
  */
-export function lighttpdConfig({ launch, members, playerFolder }: SiteLayout): string {
+export function lighttpdConfig({ launch, members, playerFolder, frameSocket }: SiteLayout): string {
   const types = [...new Set([playerFileType(".html"), playerFileType(".js"), ...members.map(({ mime }) => mime)])];
   const rule = (path: string, file: MediaFile, anyCase = true): string[] => [
     `^/${launch}/${MEMBERS_FOLDER}/${anyCase ? "(?i)" : ""}${[...path].map(spellings).join("")}(?:\\?|$)`,
@@ -54,7 +60,7 @@ export function lighttpdConfig({ launch, members, playerFolder }: SiteLayout): s
       const folder = /^(.*\/|)index\.html?$/i.exec(file.name)?.[1];
       return folder === undefined ? [] : [rule(folder, file)];
     }),
-    ["^", "/player/nothing"],
+    NOTHING_ELSE,
   ];
   // lighttpd does not start if two patterns differ only in case, so each gets its number as a comment.
   const numbered = rules.map(([pattern, target = ""], index) => [`${pattern}(?#${index})`, target]);
@@ -65,6 +71,12 @@ export function lighttpdConfig({ launch, members, playerFolder }: SiteLayout): s
     `alias.url = ${list([["/player/", `${playerFolder}/`]])}`,
     `setenv.add-response-header = ${list(Object.entries(COURSE_HEADERS))}`,
     `url.rewrite-once = ${list(numbered)}`,
+    // A service worker of the course's own could answer its requests with pages that have no policy.
+    `$REQUEST_HEADER["Service-Worker"] != "" { url.rewrite-once = ${list([NOTHING_ELSE])} }`,
+    `$SERVER["socket"] == ${quoted(frameSocket)} {`,
+    `setenv.add-response-header = ${list(Object.entries(UNLOAD_HEADER))}`,
+    `url.rewrite-once = ${list([[`^/${launch}/$`, `/player/${FRAME_FILE}?0`], NOTHING_ELSE])}`,
+    "}",
     ...types.map(
       (type, index) =>
         `$HTTP["querystring"] == "${index}" { setenv.set-response-header = ${list([["content-type", type]])} }`,

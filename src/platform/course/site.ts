@@ -6,11 +6,15 @@ import { CancelledError } from "@/offline/connection";
 import { partialName, storedName, sumBytes } from "@/offline/packages/manifest";
 import { reportAs } from "@/offline/reportError";
 import { random } from "../crypto";
-import { ERROR_PAGES, lighttpdConfig } from "./lighttpdConfig";
+import { framePage, PHONE_RELAY } from "./framePage";
+import { ERROR_PAGES, FRAME_FILE, lighttpdConfig } from "./lighttpdConfig";
 import { CourseError, type OpenSite, type SiteRequest, type StorePlayer } from "./types";
 
 const PLAYER_FOLDER = "course-player";
 const FETCHES_AT_ONCE = 6;
+const LOOPBACK = "127.0.0.1";
+/** Below the ports that the systems hand out, and above those that browsers refuse. */
+const [FIRST_PORT, PORTS] = [11_000, 9_000];
 
 const pathOf = (uri: string): string => decodeURIComponent(uri.replace(/^file:\/\/|\/$/g, ""));
 const folderOf = (uri: string): string => pathOf(new File(uri).parentDirectory.uri);
@@ -71,14 +75,21 @@ export const openSite: OpenSite = ({ files }, _kept, request) => {
     signal.aborted ? resolve(null) : signal.addEventListener("abort", resolve),
   );
   const launch = random.uuid();
+  const port = FIRST_PORT + Math.floor(random.fraction() * PORTS);
+  // Not a page given as text: Chromium lets only a page that came from loopback frame loopback.
+  const frameSocket = `${LOOPBACK}:${port + 1}`;
   const started = ended.then(async () => {
     needServer();
     const { default: StaticServer } = await import("@dr.pogodin/react-native-static-server");
-    const playerFolder = folderOf((await files.address(`${PLAYER_FOLDER}/${HOST_FILE}`, "text/html")).uri);
+    const page = framePage(`http://${LOOPBACK}:${port}/${launch}/${HOST_FILE}`, PHONE_RELAY);
+    await files.write(`${PLAYER_FOLDER}/${FRAME_FILE}`, new TextEncoder().encode(page));
+    const playerFolder = folderOf((await files.address(`${PLAYER_FOLDER}/${FRAME_FILE}`, "text/html")).uri);
     const mainUri = await members.source.storedUri?.(members.main);
     const server = new StaticServer({
+      hostname: LOOPBACK,
+      port,
       fileDir: mainUri ? folderOf(mainUri) : await fetchMembers(request),
-      extraConfig: lighttpdConfig({ launch, members: members.list, playerFolder }),
+      extraConfig: lighttpdConfig({ launch, members: members.list, playerFolder, frameSocket }),
       // iOS takes a suspended app's socket away. The library then listens again, on the same port.
       stopInBackground: Platform.OS === "ios",
     });
@@ -89,5 +100,5 @@ export const openSite: OpenSite = ({ files }, _kept, request) => {
     (server) => aborted.then(() => server.stop()).catch(reportAs("stopping a course's server")),
     () => undefined,
   );
-  return started.then(({ origin }) => `${origin}/${launch}/${HOST_FILE}`);
+  return started.then(() => `http://${frameSocket}/${launch}/`);
 };

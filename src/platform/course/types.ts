@@ -40,7 +40,7 @@ export type SiteRequest = {
   onProgress(percent: number): void;
 };
 
-/** Resolves with the address of the host page for one launch. */
+/** Resolves with the address that `CourseFrame` shows, for one launch. */
 export type OpenSite = (ports: PlayerPorts, kept: string, request: SiteRequest) => Promise<string>;
 
 export type HostListener = {
@@ -51,4 +51,4 @@ export type HostListener = {
 };
 
 /** It is mounted for one launch, and no prop may change. */
-export type CourseFrameProps = { hostUrl: string; title: string; members: Members; listener: HostListener };
+export type CourseFrameProps = { address: string; title: string; members: Members; listener: HostListener };

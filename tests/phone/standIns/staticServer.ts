@@ -1,6 +1,6 @@
 import * as fs from "node:fs";
 import { join } from "node:path";
-import { openPort, startLighttpd } from "../../support/lighttpd";
+import { startLighttpd } from "../../support/lighttpd";
 
 /** The native half of react-native-static-server, after its Kotlin source. The system's lighttpd stands in for its own. */
 export function staticServerModule(phone) {
@@ -12,7 +12,6 @@ export function staticServerModule(phone) {
       IS_MAC_CATALYST: false,
     }),
     onServerEvent() {},
-    getOpenPort: openPort,
     async start(_id, configPath) {
       if (phone.courseServer) throw new Error("Failed to launch server, another server instance is active");
       // It logs to the phone's system log, and here to us.

@@ -94,7 +94,7 @@ export function CourseScreen({ order, result, notice, onClosed }: CourseScreenPr
             )}
             {launched && !problem ? (
               <CourseFrame
-                hostUrl={launched.hostUrl}
+                address={launched.address}
                 title={title}
                 members={launched.members}
                 listener={launched.launch}
