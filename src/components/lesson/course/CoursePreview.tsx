@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { AlertPill } from "@/components/ui";
 import type { CourseRecord } from "@/data/courseLaunch";
 import type { LessonContent } from "@/data/lessonFiles";
-import { afterReport, cmiOf, finishesCourse, scoKeyOf, scoStateOf } from "@/domain/learning/scos";
+import { afterReport, cmiOf, finishesCourse, scoKeyOf, scoKeysOf, scoStateOf } from "@/domain/learning/scos";
 import type { CourseItem } from "@/domain/schemas/course";
 import type { Scos } from "@/domain/schemas/progress";
 import { PackagedCourse } from "./PackagedCourse";
@@ -13,7 +13,8 @@ export function CoursePreview({ lesson, files }: LessonContent): ReactElement {
   const { t } = useTranslation();
   const [scos, setScos] = useState<Scos>({});
   const [messaged, setMessaged] = useState(false);
-  const completed = lesson.course?.items.some(({ sco }) => sco) ? finishesCourse(scos, lesson) : messaged;
+  const keys = scoKeysOf(lesson);
+  const completed = keys ? finishesCourse(scos, keys) : messaged;
 
   async function openRecord({ id }: CourseItem, afresh: boolean): Promise<CourseRecord> {
     const key = scoKeyOf(lesson, id);
