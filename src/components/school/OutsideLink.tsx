@@ -1,7 +1,7 @@
-import { Link, type ExternalPathString } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { Text } from "@/components/ui";
+import { outsideLink } from "@/platform/outsideLink";
 import { theme } from "@/theme";
 
 export type OutsideLinkProps = { href: string; label: string };
@@ -10,15 +10,17 @@ export type OutsideLinkProps = { href: string; label: string };
 export function OutsideLink({ href, label }: OutsideLinkProps): ReactElement | null {
   if (!href) return null;
   return (
-    <Link href={href as ExternalPathString} target="_blank" rel="noopener noreferrer" style={styles.target}>
-      <Text variant="detail" ink="success" style={styles.words}>
-        {label}
-      </Text>
-    </Link>
+    <Text {...outsideLink(href)} variant="detail" ink="success" style={styles.link}>
+      {label}
+    </Text>
   );
 }
 
 const styles = StyleSheet.create({
-  target: { alignSelf: "flex-start", minHeight: theme.sizes.target, paddingVertical: theme.spacing.md },
-  words: { textDecorationLine: "underline" },
+  link: {
+    alignSelf: "flex-start",
+    minHeight: theme.sizes.target,
+    paddingVertical: theme.spacing.md,
+    textDecorationLine: "underline",
+  },
 });

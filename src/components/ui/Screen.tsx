@@ -44,7 +44,8 @@ export function Screen(props: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { inFront, goBack } = use(PlaceContext);
   const { screenRef, headingRef } = useScreenFocus(inFront);
-  const documentTitle = t("common.documentTitle", { title, school: useSchoolName() });
+  const school = useSchoolName();
+  const documentTitle = t("common.documentTitle", { title, school });
   useEffect(() => {
     if (inFront) setDocumentTitle(documentTitle);
   }, [inFront, documentTitle]);
@@ -58,7 +59,7 @@ export function Screen(props: ScreenProps): ReactElement {
   // A browser would otherwise let the keyboard reach the tabs that lie behind the current one.
   const covered = !inFront && Platform.OS === "web";
   // Named, because a simulation's own page may have a main landmark too.
-  const landmark = Platform.OS === "web" ? t("common.appName") : undefined;
+  const landmark = Platform.OS === "web" ? school : undefined;
   const content = [width, styles.content, !back && styles.belowStatusBar];
   const heading = (!back || titleBelow) && (
     <PageTitle headingRef={headingRef} title={title} overline={overline} modest={!!back} actions={!back && actions} />

@@ -34,7 +34,7 @@ export type TableLayout<Item> = {
   ];
   icon?: (item: Item) => IconName;
   onOpen?: (item: Item) => void;
-  /** At most two icon buttons, at the end of the row. */
+  /** At most two icon buttons, at the end of the row. Keep their sheets outside the table, or a tap in one opens the item. */
   actions?: (item: Item) => ReactNode;
 };
 
