@@ -1,5 +1,6 @@
 import { releasedWeb } from "../../scripts/lib/releasedWeb";
 import { caseStudyLesson, createProgram, enroll, quizLesson, startSchool, videoLesson } from "../../server/testing";
+import { courseLesson, scormZip } from "../../server/testing/courses";
 import { expectOnServer } from "../steps/enrolled";
 import { downloadProgram } from "../steps/journey";
 import { lessonPath, markComplete, takeQuiz, writeReflection } from "../steps/lessons";
@@ -12,8 +13,9 @@ test("a web app of release 0.1.0 that is still cached downloads, learns offline 
   // The first run builds that release.
   test.setTimeout(600_000);
   const school = await startSchool({}, { webDir: await releasedWeb() });
+  const course = courseLesson(scormZip("1.2", { "index.html": "<p>Hello", "data.json": "{", "empty.css": "" }));
   const { program, lessons } = await createProgram(school.admin, {
-    lessons: [quizLesson(), caseStudyLesson(), videoLesson()],
+    lessons: [quizLesson(), caseStudyLesson(), videoLesson(), course],
   });
   const learner = await school.learner();
   await enroll(learner, program.id);

@@ -58,6 +58,14 @@ describe("duplicating a program", () => {
       expect((await learner.request("GET", `/media/${path}`)).status).toBe(200);
   });
 
+  test.each([0, 1])("shows its texts as Markdown only if the original does (%i)", async (markdown) => {
+    const { program, lessons } = await createProgram(admin);
+    await school.db.updateTable("programs").set({ markdown }).where("id", "=", program.id).execute();
+    await school.db.updateTable("lessonVersions").set({ markdown }).where("lessonId", "=", lessons[0].id).execute();
+    const copy = await read((await admin.post(`/admin/programs/${program.id}/copy`)).id);
+    expect([copy.program.markdown, copy.lessons[0].markdown]).toEqual(Array(2).fill(markdown ? true : undefined));
+  });
+
   test("makes one copy however often a try is repeated", async () => {
     const { program } = await twoModules();
     const body = { editId: randomUUID(), title: "Edition of 2031" };

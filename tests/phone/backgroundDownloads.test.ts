@@ -1,6 +1,7 @@
 import { createHash } from "node:crypto";
 import { readdirSync, readFileSync, statSync } from "node:fs";
 import { join } from "node:path";
+import { zipOf } from "../../server/testing/courses";
 import { startFaultyProxy } from "../support/faultyProxy";
 import { killApp, launchApp, signIn, until } from "./support/app";
 import { startSchoolProcess } from "./support/school";
@@ -117,10 +118,8 @@ if (process.env.EXPO_OS === "android") {
 
   test("a course of more files than iOS is given transfers arrives in bundles, and only a damaged file comes again", async () => {
     const pages = Array.from({ length: 700 }, (_, n) => [`${1000 + n}.txt`, `Page ${1000 + n}`]);
-    const { learner, program, lessons } = await school.learnerWithCourse({
-      "index.html": "Hello",
-      ...Object.fromEntries(pages),
-    });
+    const zip = zipOf({ "index.html": "Hello", ...Object.fromEntries(pages) });
+    const { learner, program, lessons } = await school.enrolledLearner({ courses: [zip.toString("base64")] });
     const app = launchApp();
     await signIn(app, school, learner.email);
     await app.see(program.title);

@@ -26,7 +26,6 @@ export async function startSchoolProcess() {
   return {
     url: await answerTo("start"),
     enrolledLearner: ask("enrolledLearner"),
-    learnerWithCourse: ask("learnerWithCourse"),
     codeFor: ask("codeFor"),
     get: ask("get"),
     adminPost: ask("adminPost"),

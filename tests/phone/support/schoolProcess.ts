@@ -1,5 +1,5 @@
 import { caseStudyLesson, pdfBytes, startSchool, videoLesson } from "../../../server/testing";
-import { courseLesson, zipOf } from "../../../server/testing/courses";
+import { courseLesson } from "../../../server/testing/courses";
 import { enrolledLearner } from "../../support/enrolledLearner";
 import { markSoundOnly } from "../../support/soundOnly";
 import { createBrowserView } from "./browserView";
@@ -17,11 +17,6 @@ const answers = {
     const plans = only ? [only] : courses?.map((zip) => courseLesson(Buffer.from(zip, "base64")));
     const enrolled = await enrolledLearner(school, plans);
     if (soundOnly) await markSoundOnly(school, enrolled.lessons[0]);
-    learner = enrolled.learner;
-    return enrolled;
-  },
-  async learnerWithCourse(members) {
-    const enrolled = await enrolledLearner(school, [courseLesson(zipOf(members))]);
     learner = enrolled.learner;
     return enrolled;
   },
