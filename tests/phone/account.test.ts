@@ -35,8 +35,8 @@ const filesOnPhone = () =>
 
 test("her data goes to the share sheet as a JSON file", async () => {
   const { learner } = await school.enrolledLearner();
-  await signIn(launchApp(), school, learner.email);
   const app = launchApp("/account");
+  await signIn(app, school, learner.email);
   await app.press(/^Download my data/);
   await app.eventually(() => expect(phone.shared).toHaveLength(1));
   const [{ uri, mimeType, bytes }] = phone.shared;
