@@ -33,11 +33,11 @@ export const languageFor = (list: LanguageList, chosen: string | null): string =
   chooseLanguage(list.items, [chosen, ...deviceLanguages(), list.schoolDefault]);
 
 /** The school's file for a language: the device's copy, unless the school has a newer one and answers. */
-async function schoolTexts(tag: string): Promise<SchoolTexts | undefined> {
+async function schoolTexts(tag: string, { ask = true } = {}): Promise<SchoolTexts | undefined> {
   const version = state.get().list.items.find((item) => item.tag === tag)?.version;
   if (!version) return undefined;
   const kept = await storedTexts(tag).read();
-  if (kept?.version === version) return kept;
+  if (!ask || kept?.version === version) return kept;
   const fetched = await api
     .call("GET /languages/{id}", { params: { id: tag }, patienceMs: PATIENCE_MS })
     .catch(reportAs("fetching a language"));
@@ -46,14 +46,14 @@ async function schoolTexts(tag: string): Promise<SchoolTexts | undefined> {
 }
 
 /** Puts the wanted language on screen. One that cannot be had leaves the screen as it is, until the next wake-up. */
-async function show(): Promise<void> {
+async function show({ ask = true } = {}): Promise<void> {
   const turn = (showings += 1);
   const { list, chosen } = state.get();
   const tag = languageFor(list, chosen);
   const locale = localeOf(tag, deviceLanguages());
   const [shipped, own] = await Promise.all([
     loadTranslation(tag).catch(reportAs("loading a language")),
-    schoolTexts(tag),
+    schoolTexts(tag, { ask }),
   ]);
   if (turn !== showings) return;
   const usable = shipped !== undefined || own !== undefined || baseOf(tag) === ENGLISH;
@@ -80,10 +80,12 @@ async function start(): Promise<void> {
   const firstWish = baseOf(choice?.tag ?? deviceLanguages()[0] ?? "");
   const mustAsk = !list && !SHIPPED_LANGUAGES.some(({ tag }) => tag === firstWish);
   if (mustAsk) await askSchool();
-  await show();
+  await show({ ask: mustAsk });
+
+  const refresh = (): void => void askSchool().then(() => show());
   watchDeviceLanguages(() => void show());
-  wakeups.subscribe(() => void show().then(askSchool).then(show));
-  if (!mustAsk) void askSchool().then(show);
+  wakeups.subscribe(() => void show({ ask: false }).then(refresh));
+  if (!mustAsk) refresh();
 }
 
 export const language = {

@@ -4,7 +4,11 @@ function requireLater({ template }) {
     visitor: {
       CallExpression(path) {
         if (path.node.callee.type !== "Import") return;
-        path.replaceWith(template.expression.ast`Promise.resolve().then(() => require(${path.node.arguments[0]}))`);
+        const [name] = path.node.arguments;
+        const loaded = template.expression.ast`require(${name})`;
+        // Metro gives a JSON file as the default export.
+        const module = name.value?.endsWith(".json") ? template.expression.ast`({ default: ${loaded} })` : loaded;
+        path.replaceWith(template.expression.ast`Promise.resolve().then(() => ${module})`);
       },
     },
   };
