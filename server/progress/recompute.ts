@@ -35,10 +35,15 @@ export function countLessons(db: Db, { programIds, userIds }: Scope, leavingOut:
     .where("state", "=", "completed")
     .where("lessonId", "not in", gone)
     .groupBy(["userId", "programId"]);
+  // Materialized, because with stale statistics PostgreSQL could count it again for every enrollment.
   return db
+    .with(
+      (table) => table("finished").materialized(),
+      () => finished,
+    )
     .selectFrom("enrollments")
     .innerJoin(totals.as("totals"), "totals.programId", "enrollments.programId")
-    .leftJoin(finished.as("finished"), (join) =>
+    .leftJoin("finished", (join) =>
       join.onRef("learnerId", "=", "userId").onRef("finished.programId", "=", "enrollments.programId"),
     )
     .selectAll("enrollments")

@@ -105,20 +105,7 @@ async function mergeRows(
       stamp,
     };
     rows.push(before && WORK_COLUMNS.every((name) => row[name] === before[name]) ? before : row);
-    const id = progressId(userId, lessonId);
-    progress.push({
-      id,
-      userId,
-      lessonId,
-      programId,
-      state,
-      positionSec,
-      timeSpentSec,
-      updatedAt,
-      watched,
-      reflections,
-      scos,
-    });
+    progress.push({ id: progressId(userId, lessonId), userId, lessonId, programId, ...work });
     await pause();
   }
   return { progress, rows };
