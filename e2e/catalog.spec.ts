@@ -17,7 +17,7 @@ test("search and each filter narrow the catalog, and Reset brings it all back", 
   await device.signIn((await school.learner()).email);
   await device.openTab("Catalog");
   await expectPrograms(page, ALL);
-  await expect(page.getByRole("button", { name: /Open tenders Beginner 2 hours 1 module$/ })).toBeVisible();
+  await expect(page.getByRole("button", { name: /Open tenders A program\. Beginner 2 hours 1 module$/ })).toBeVisible();
 
   const search = page.getByRole("textbox", { name: "Search programs" });
   await search.pressSequentially("EVALU");

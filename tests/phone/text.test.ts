@@ -22,7 +22,7 @@ test("a link in a lesson's Markdown is handed to the phone, and an unsafe one st
   await app.see("Thresholds");
   await app.see("[Not this](pal://account)");
 
-  const openURL = jest.spyOn(require("react-native").Linking, "openURL").mockResolvedValue(true);
+  const openURL = jest.spyOn(jest.requireActual("react-native").Linking, "openURL").mockResolvedValue(true);
   await app.press("the rules", "link");
   expect(openURL.mock.calls).toEqual([["https://example.org/rules"]]);
 });
