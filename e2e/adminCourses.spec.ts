@@ -3,6 +3,7 @@ import { scormZip, zipOf } from "../server/testing/courses";
 import { completeLessons } from "../server/testing/learning";
 import { addModule, chooseFile, confirm, openAsAdmin, save, startLesson, upload } from "./steps/admin";
 import { box, button, row, sheet, shown } from "./steps/controls";
+import { closeCourse, seeInCourse } from "./steps/courses";
 import { expect, test } from "./support";
 
 test("an administrator is told why a file is no course, then previews and saves a ZIP", async ({ school, device }) => {
@@ -22,16 +23,9 @@ test("an administrator is told why a file is no course, then previews and saves 
   await upload(page, "Upload simulation", "tenders.zip", scormZip("1.2", members));
 
   await button(page, "Preview").click();
-  const headings = () =>
-    Promise.all(
-      page.frames().map((frame) =>
-        frame
-          .locator("h1")
-          .allInnerTexts()
-          .catch(() => []),
-      ),
-    );
-  await expect.poll(async () => (await headings()).flat()).toContain("Tenders");
+  await button(page, "Open course").click();
+  await seeInCourse(page, "Tenders");
+  await closeCourse(page);
   await button(page, "Close").last().click();
   await save(page);
   const first = await saved();

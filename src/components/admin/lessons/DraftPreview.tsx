@@ -6,7 +6,7 @@ import { useUploadedCourse } from "@/hooks/admin/useLessonUpload";
 
 export type DraftPreviewProps = { lesson: PackagedLesson };
 
-function CoursePreview({ lesson, zipPath }: DraftPreviewProps & { zipPath: string }): ReactElement {
+function ZipPreview({ lesson, zipPath }: DraftPreviewProps & { zipPath: string }): ReactElement {
   const query = useUploadedCourse(zipPath);
   const unzipped = useMemo(() => ({ ...lesson, ...query.data }), [lesson, query.data]);
   return <QueryView query={query}>{() => <LessonPreview lesson={unzipped} />}</QueryView>;
@@ -15,5 +15,5 @@ function CoursePreview({ lesson, zipPath }: DraftPreviewProps & { zipPath: strin
 /** A form holds only the ZIP of a course, so its members are read first. */
 export function DraftPreview({ lesson }: DraftPreviewProps): ReactElement {
   const zip = lesson.files.find(({ mime }) => mime === "application/zip");
-  return zip ? <CoursePreview lesson={lesson} zipPath={zip.path} /> : <LessonPreview lesson={lesson} />;
+  return zip ? <ZipPreview lesson={lesson} zipPath={zip.path} /> : <LessonPreview lesson={lesson} />;
 }

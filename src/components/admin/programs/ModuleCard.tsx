@@ -74,7 +74,7 @@ export function ModuleCard({ authored, module, lessons, conversions }: ModuleCar
                 )}
                 onPress={() => router.push(`/manage/lesson/${programId}/${lesson.id}`)}
                 trailing={
-                  <Row gap="none">
+                  <Row>
                     {authored.modules.length > 1 && (
                       <Button
                         iconOnly
