@@ -4,6 +4,7 @@ export const TOURS = {
   program: ["program/[programId]", "downloads", "(tabs)/my-progress"],
   lessons: ["lesson/[programId]/[lessonId]"],
   player: [],
+  packagedCourses: [],
   account: ["account"],
   community: [
     "(tabs)/inbox",

@@ -8,6 +8,8 @@ import {
   simulationLesson,
   videoLesson,
 } from "../../server/testing";
+import { courseLesson } from "../../server/testing/courses";
+import { scoCourse } from "../../tests/support/scormCourses";
 import { lessonPath, REFLECTION } from "../steps/lessons";
 import { expect, OFFLINE_BANNER, test as base } from "../support";
 import { Firefox } from "./firefox";
@@ -65,6 +67,19 @@ const complete = {
   },
 };
 
+async function enrollAndDownload(firefox: Firefox, school, program, learner) {
+  await firefox.start("/");
+  await firefox.type("E-mail", `${learner.email}\n`);
+  await firefox.see("Enter the 6 digits we sent");
+  await firefox.type("Code", `${school.codeFor(learner.email)}\n`);
+  await firefox.page.waitForSelector('[role="tab"]');
+  await firefox.open(`/program/${program.id}`);
+  await firefox.press("Enroll");
+  await firefox.press("Download for offline");
+  await firefox.see("Available offline");
+  await firefox.page.evaluate(() => navigator.serviceWorker.ready.then(() => undefined));
+}
+
 test("in Firefox, a program is downloaded, finished after a restart with the server gone, and earns its certificate", async ({
   school,
   firefox,
@@ -80,16 +95,7 @@ test("in Firefox, a program is downloaded, finished after a restart with the ser
   const learner = await school.learner();
 
   await test.step("sign in, enroll and download", async () => {
-    await firefox.start("/");
-    await firefox.type("E-mail", `${learner.email}\n`);
-    await firefox.see("Enter the 6 digits we sent");
-    await firefox.type("Code", `${school.codeFor(learner.email)}\n`);
-    await firefox.page.waitForSelector('[role="tab"]');
-    await firefox.open(`/program/${program.id}`);
-    await firefox.press("Enroll");
-    await firefox.press("Download for offline");
-    await firefox.see("Available offline");
-    await firefox.page.evaluate(() => navigator.serviceWorker.ready.then(() => undefined));
+    await enrollAndDownload(firefox, school, program, learner);
   });
 
   await school.stop();
@@ -124,4 +130,28 @@ test("in Firefox, a program is downloaded, finished after a restart with the ser
     const [{ serial }] = (await learner.get("/certificates")).items;
     expect((await extractText(new Uint8Array(pdf()), { mergePages: true })).text).toContain(serial);
   });
+});
+
+test("in Firefox, a SCORM course opens offline after a restart, resumes after another, and reports on unload", async ({
+  school,
+  firefox,
+}) => {
+  const onUnload = `<script>onunload = () => page > 2 && set(cmi.completion, "completed");</script>`;
+  const { program, lessons } = await createProgram(school.admin, {
+    lessons: [courseLesson(scoCourse("2004", onUnload))],
+  });
+  await enrollAndDownload(firefox, school, program, await school.learner());
+  await school.stop();
+
+  for (const [found, result] of [
+    ["Page 1, ab-initio, 0 kept", "In progress"],
+    ["Page 2, resume, 10000 kept", "All done here"],
+  ]) {
+    await firefox.start(lessonPath(lessons[0]));
+    const course = await firefox.page.waitForFrame((frame) => frame.url().endsWith("/course/index.html"));
+    await course.waitForFunction((text) => document.body?.innerText.includes(text), {}, found);
+    await firefox.press("Next page", "button", course);
+    await firefox.page.locator('[aria-label="Close course"]').click();
+    await firefox.see(result);
+  }
 });

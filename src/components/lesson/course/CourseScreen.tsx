@@ -65,7 +65,7 @@ export function CourseScreen({ order, result, notice, onClosed }: CourseScreenPr
             {!low && (
               <>
                 <View style={styles.fill}>
-                  <Text variant="strong" heading={2} numberOfLines={1}>
+                  <Text variant="label" heading={2} numberOfLines={2}>
                     {title}
                   </Text>
                 </View>
@@ -136,7 +136,7 @@ function CourseProblem({ error, onRetry }: { error: unknown; onRetry: () => void
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: theme.colors.page },
   row: { flexDirection: "row" },
-  bar: { alignItems: "center", gap: theme.spacing.xs, padding: theme.spacing.xxs },
+  bar: { alignItems: "center", gap: theme.spacing.sm, padding: theme.spacing.xs },
   result: { paddingRight: theme.spacing.sm },
   fill: { flex: 1 },
   underBar: { borderTopWidth: theme.sizes.line, borderColor: theme.colors.track },
