@@ -71,7 +71,7 @@ test("a course that unregisters the service worker still opens offline", async (
   const { lessons } = await openFirstLesson(school, device, [courseLesson(zip)]);
   await downloadProgram(device, lessons[0]);
   await device.goOffline();
-  for (const _launch of [1, 2]) {
+  for (let launch = 0; launch < 2; launch += 1) {
     await device.reopen(lessonPath(lessons[0]));
     await seeInCourse(device.page, "Tidied up");
   }
