@@ -18,7 +18,7 @@ import * as courses from "./0014-courses";
 import * as learning from "./0015-learning";
 import * as people from "./0016-people";
 import * as school from "./0017-school";
-import * as text from "./0019-text";
+import * as text from "./0018-text";
 
 /** They run in the order of their names. A released migration never changes: add another. */
 const migrations: Record<string, Migration> = {
@@ -39,7 +39,7 @@ const migrations: Record<string, Migration> = {
   "0015-learning": learning,
   "0016-people": people,
   "0017-school": school,
-  "0019-text": text,
+  "0018-text": text,
 };
 
 /** All pending migrations run in one transaction, under a lock, so instances may start together. */
