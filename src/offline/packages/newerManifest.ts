@@ -41,7 +41,7 @@ export async function newerManifest(
 ): Promise<Tagged<unknown> | null> {
   const call = { params: { id: programId }, ...options };
   const held = engine.storage.contents.manifests.get(programId);
-  if (held) {
+  if (held && etag) {
     const index = await engine.api.callIfChanged("GET /programs/{id}/package/index", etag, call);
     if (!index) return null;
     const body = await fillIndex(engine, held, index.body, options);
