@@ -33,17 +33,7 @@ afterAll(() => school.close());
 const filesOnPhone = () =>
   readdirSync(phone.folder, { recursive: true, withFileTypes: true }).filter((entry) => entry.isFile());
 
-test("her data goes to the share sheet as a JSON file", async () => {
-  const { learner } = await school.enrolledLearner();
-  const app = launchApp("/account");
-  await signIn(app, school, learner.email);
-  await app.press(/^Download my data/);
-  await app.eventually(() => expect(phone.shared).toHaveLength(1));
-  const [{ uri, mimeType, bytes }] = phone.shared;
-  expect([basename(fileURLToPath(uri)), mimeType]).toEqual(["My data.json", "application/json"]);
-  expect(JSON.parse(bytes)).toMatchObject({ profile: { email: learner.email }, enrollments: [{ status: "active" }] });
-});
-
+// It comes first because it calls the server itself, and a launch of the app replaces the global `fetch`.
 test("a certificate is opened under its title, opens in airplane mode, and goes with the account", async () => {
   const { learner, program, lessons } = await school.enrolledLearner();
   await completeLessons(createClient(school.url, learner.token), lessons);
@@ -96,4 +86,15 @@ test("a passkey made through the phone's library signs in, and cancelling its sh
   await app.see(/^No passkey was used/);
   await app.press("Sign in with a passkey");
   await app.see(program.title);
+});
+
+test("her data goes to the share sheet as a JSON file", async () => {
+  const { learner } = await school.enrolledLearner();
+  const app = launchApp("/account");
+  await signIn(app, school, learner.email);
+  await app.press(/^Download my data/);
+  await app.eventually(() => expect(phone.shared).toHaveLength(1));
+  const [{ uri, mimeType, bytes }] = phone.shared;
+  expect([basename(fileURLToPath(uri)), mimeType]).toEqual(["My data.json", "application/json"]);
+  expect(JSON.parse(bytes)).toMatchObject({ profile: { email: learner.email }, enrollments: [{ status: "active" }] });
 });
